@@ -1,0 +1,1 @@
+"""Development entry point, fakes and sample data for the server."""

@@ -1,0 +1,1 @@
+"""The server on a Tabuh TV box."""

@@ -1,0 +1,1 @@
+"""HTTP routing, validation, errors, pagination and the OpenAPI document."""

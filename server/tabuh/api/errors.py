@@ -1,0 +1,122 @@
+"""API errors and their translation to {code, message, details} responses."""
+
+import errno
+import logging
+from typing import Any, ClassVar
+
+from flask import Flask, Response, jsonify
+from pydantic import ValidationError
+from sqlalchemy.exc import DataError, OperationalError
+from sqlalchemy.orm.exc import StaleDataError
+from werkzeug.exceptions import HTTPException
+
+logger = logging.getLogger(__name__)
+
+
+class ApiError(Exception):
+    """Each subclass defines a stable code, which the OpenAPI document lists as ErrorCode."""
+
+    status: ClassVar[int]
+    code: ClassVar[str]
+
+    def __init__(self, message: str, details: dict[str, Any] | None = None) -> None:
+        super().__init__(message)
+        self.details = details or {}
+
+
+class InvalidRequestError(ApiError):
+    status = 422
+    code = "invalid_request"
+
+
+class ForbiddenError(ApiError):
+    status = 403
+    code = "forbidden"
+
+
+class LocalOnlyError(ApiError):
+    status = 403
+    code = "local_only"
+
+
+class NotFoundError(ApiError):
+    status = 404
+    code = "not_found"
+
+
+class VersionConflictError(ApiError):
+    status = 409
+    code = "version_conflict"
+
+
+class PayloadTooLargeError(ApiError):
+    status = 413
+    code = "payload_too_large"
+
+
+class RateLimitedError(ApiError):
+    status = 429
+    code = "rate_limited"
+
+
+class InternalError(ApiError):
+    status = 500
+    code = "internal_error"
+
+
+class ServiceUnavailableError(ApiError):
+    status = 503
+    code = "service_unavailable"
+
+
+class DiskFullError(ApiError):
+    status = 507
+    code = "disk_full"
+
+
+ERRORS_BY_HTTP_STATUS: dict[int | None, type[ApiError]] = {
+    error.status: error
+    for error in (NotFoundError, PayloadTooLargeError, RateLimitedError, InternalError)
+}
+
+
+def convert_validation_error(error: ValidationError) -> InvalidRequestError:
+    fields = {".".join(map(str, item["loc"])): item["msg"] for item in error.errors()}
+    message = "; ".join(f"{name or 'body'}: {reason}" for name, reason in fields.items())
+    return InvalidRequestError(message, {"fields": fields})
+
+
+def create_error_response(error: ApiError) -> Response:
+    response = jsonify(code=error.code, message=str(error), details=error.details)
+    response.status_code = error.status
+    return response
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, create_error_response)
+
+    @app.errorhandler(HTTPException)
+    def handle_http_error(error: HTTPException) -> Response:
+        error_class = ERRORS_BY_HTTP_STATUS.get(error.code, InvalidRequestError)
+        response = create_error_response(error_class(error.description or error.name))
+        response.status_code = error.code or error_class.status
+        return response
+
+    @app.errorhandler(DataError)
+    def handle_data_error(error: DataError) -> Response:
+        return create_error_response(InvalidRequestError(f"Unstorable value: {error.orig}"))
+
+    @app.errorhandler(StaleDataError)
+    def handle_stale_data(_error: StaleDataError) -> Response:
+        return create_error_response(VersionConflictError("A concurrent write changed the row."))
+
+    @app.errorhandler(OperationalError)
+    def handle_database_outage(error: OperationalError) -> Response:
+        logger.error("Database operation failed: %s", error.orig)
+        return create_error_response(ServiceUnavailableError("The database is unavailable."))
+
+    @app.errorhandler(OSError)
+    def handle_os_error(error: OSError) -> Response:
+        logger.error("Operating system error", exc_info=error)
+        error_class = DiskFullError if error.errno == errno.ENOSPC else InternalError
+        return create_error_response(error_class(error.strerror or "Operating system error."))

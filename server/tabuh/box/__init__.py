@@ -1,0 +1,1 @@
+"""The box's identity and site profile."""

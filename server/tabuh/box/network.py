@@ -1,0 +1,27 @@
+"""The addresses at which phones reach the box."""
+
+from ipaddress import IPv4Address
+
+import ifaddr
+
+from tabuh.settings import Settings
+
+VIRTUAL_ADAPTER_PREFIXES = ("docker", "br-", "veth", "virbr", "tun", "tailscale", "wg")
+
+
+def find_lan_host() -> str | None:
+    for adapter in ifaddr.get_adapters():
+        if adapter.name.startswith(VIRTUAL_ADAPTER_PREFIXES):
+            continue
+        for address in (IPv4Address(entry.ip) for entry in adapter.ips if entry.is_IPv4):
+            if not address.is_loopback and not address.is_link_local:
+                return str(address)
+    return None
+
+
+def get_local_address(settings: Settings) -> str:
+    return f"{settings.advertised_host or find_lan_host() or settings.mdns_name}:{settings.port}"
+
+
+def get_mdns_address(settings: Settings) -> str:
+    return f"{settings.mdns_name}:{settings.port}"

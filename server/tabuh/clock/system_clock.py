@@ -1,0 +1,8 @@
+"""Access to the operating system's clock."""
+
+from datetime import UTC, datetime
+
+
+class SystemClock:
+    def get_time(self) -> datetime:
+        return datetime.now(UTC)

@@ -1,0 +1,101 @@
+"""The SQLAlchemy base class, session and transaction helpers."""
+
+import enum
+import logging
+from collections.abc import Callable
+from datetime import datetime
+from typing import Any, ClassVar
+
+from flask import Flask
+from flask_sqlalchemy import SQLAlchemy
+from pydantic_core import to_json
+from sqlalchemy import DateTime, Enum, MetaData, Text, event, func, make_url, select
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction
+
+from tabuh.access.permissions import Permission
+
+logger = logging.getLogger(__name__)
+
+COMMIT_CALLBACKS_KEY = "commit_callbacks"
+
+
+class Model(DeclarativeBase):
+    """Base class of every table. Its class variables configure tabuh.changes.recording."""
+
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(column_0_label)s",
+            "uq": "uq_%(table_name)s_%(column_0_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB,
+        enum.Enum: Enum(
+            enum.Enum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+    # False only for bookkeeping tables and for rows that another logged row accounts for.
+    is_logged: ClassVar[bool] = True
+    # Secrets and bookkeeping columns. A change to these alone is not logged or announced.
+    unlogged_columns: ClassVar[frozenset[str]] = frozenset()
+    # Sockets with any of these permissions receive content:changed for this table.
+    audience: ClassVar[tuple[Permission, ...]] = ()
+
+    def get_summary(self) -> str:
+        """Return the text that identifies this row in the change log."""
+        return ""
+
+
+db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+
+def init_database(app: Flask, database_url: str) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = make_url(database_url).set(
+        drivername="postgresql+psycopg"
+    )
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_pre_ping": True,
+        "pool_size": 5,
+        "max_overflow": 15,
+        "json_serializer": to_json,
+        "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
+    }
+    db.init_app(app)
+
+
+def acquire_transaction_lock(lock_name: str) -> None:
+    """Block until no other transaction holds lock_name. Commit or rollback releases it."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Run callback once the current transaction commits. It cannot use db.session."""
+    db.session.info.setdefault(COMMIT_CALLBACKS_KEY, []).append(callback)
+
+
+@event.listens_for(Session, "after_commit")
+def run_commit_callbacks(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for callback in session.info.pop(COMMIT_CALLBACKS_KEY, []):
+        try:
+            callback()
+        except Exception:
+            # The transaction is already durable, so no callback error may fail the write.
+            logger.exception("Commit callback %r failed", callback)
+
+
+@event.listens_for(Session, "after_transaction_end")
+def discard_commit_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(COMMIT_CALLBACKS_KEY, None)

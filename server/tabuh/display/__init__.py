@@ -1,0 +1,1 @@
+"""The TV page and the routes that every theme reads."""

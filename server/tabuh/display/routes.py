@@ -1,0 +1,52 @@
+import hashlib
+
+from flask import Blueprint, Response, send_from_directory
+from sqlalchemy import func, select
+
+from tabuh.access.permissions import Permission
+from tabuh.api.routing import PUBLIC, declare_route
+from tabuh.box.schemas import BoxResponse
+from tabuh.box.service import get_box
+from tabuh.changes.models import ChangeLog
+from tabuh.clients import get_current_time
+from tabuh.database import db
+from tabuh.display.schemas import DisplayInvitation, DisplayStatus
+from tabuh.settings import get_settings
+from tabuh.users.join_codes import build_invitation, find_tv_join_code
+
+blueprint = Blueprint("display", __name__)
+
+ASSET_MAX_AGE_SECONDS = 365 * 24 * 3600
+
+
+# The page and its assets hold no site data; that needs the display token.
+@declare_route(blueprint, "GET", "/tv/", PUBLIC, local_only=True)
+def get_tv_page() -> Response:
+    return send_from_directory(get_settings().tv_directory, "index.html")
+
+
+@declare_route(blueprint, "GET", "/tv/assets/<path:name>", PUBLIC, local_only=True)
+def get_tv_asset(name: str) -> Response:
+    asset_directory = get_settings().tv_directory / "assets"
+    return send_from_directory(asset_directory, name, max_age=ASSET_MAX_AGE_SECONDS)
+
+
+@declare_route(blueprint, "GET", "/display/status", Permission.DISPLAY)
+def get_display_status() -> DisplayStatus:
+    page = (get_settings().tv_directory / "index.html").read_bytes()
+    return DisplayStatus(
+        revision=db.session.scalar(select(func.max(ChangeLog.id))) or 0,
+        server_time=get_current_time(),
+        page_version=hashlib.sha256(page).hexdigest(),
+    )
+
+
+@declare_route(blueprint, "GET", "/display/box", Permission.DISPLAY)
+def get_display_box() -> BoxResponse:
+    return BoxResponse.model_validate(get_box())
+
+
+@declare_route(blueprint, "GET", "/display/invitation", Permission.DISPLAY)
+def get_display_invitation() -> DisplayInvitation:
+    join_code = find_tv_join_code()
+    return DisplayInvitation(invitation=build_invitation(join_code) if join_code else None)

@@ -1,0 +1,1 @@
+"""The process that runs Chromium on the TV and captures preview frames."""

@@ -1,0 +1,1 @@
+"""Create, update, delete, restore and purge for user-edited records."""

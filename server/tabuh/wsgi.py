@@ -1,0 +1,8 @@
+"""The production entry point for gunicorn, Celery and the flask command."""
+
+from tabuh.app import create_app
+from tabuh.clients import create_clients
+from tabuh.settings import Settings
+
+app = create_app(Settings(), create_clients())
+celery = app.extensions["celery"]

@@ -1,0 +1,17 @@
+from datetime import timedelta
+
+import pytest
+
+from tabuh.records.tasks import purge_deleted_records
+from tests.support.announcements import post_announcement
+
+
+@pytest.mark.parametrize(("elapsed_days", "expected_status"), [(29, 200), (31, 404)])
+def test_deleted_record_is_restorable_for_30_days(media, clock, elapsed_days, expected_status):
+    path = f"/announcements/{post_announcement(media)['id']}"
+    media.delete(path)
+    clock.set_time(clock.get_time() + timedelta(days=elapsed_days))
+
+    purge_deleted_records()
+
+    assert media.post(f"{path}/restore").status_code == expected_status
