@@ -90,6 +90,14 @@ def upgrade() -> None:
     op.create_index("ix_change_log_entity", "change_log", ["entity_id", "id"], unique=False)
     op.create_index("ix_change_log_user", "change_log", ["user_id", "id"], unique=False)
     op.create_table(
+        "clock_confirmation",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("boot_id", sa.Text(), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clock_confirmation")),
+    )
+    op.create_table(
         "job",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
