@@ -1,0 +1,1 @@
+"""Uploaded images, sounds and videos."""
