@@ -1,9 +1,9 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { CURRENCIES, getCurrency } from './currencies';
 import { formatMoney, formatPlainAmount } from './money';
-import { parseAmount } from './parseAmount';
+import { parseAmount } from './parse-amount';
 
 const RINGGIT = getCurrency('MYR');
 
