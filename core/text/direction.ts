@@ -1,0 +1,15 @@
+import type { Language } from '../api/types';
+
+export type Direction = 'ltr' | 'rtl';
+
+const ARABIC_LETTER = /[\u0620-\u064A\u066E-\u06D3\u0750-\u077F\uFB50-\uFEFC]/;
+const ANY_LETTER = new RegExp(`[A-Za-z]|${ARABIC_LETTER.source}`);
+
+export function getLanguageDirection(language: Language): Direction {
+  return language === 'ar' ? 'rtl' : 'ltr';
+}
+
+/** Returns the direction of the first letter, as dir="auto" does. */
+export function getTextDirection(text: string): Direction {
+  return ARABIC_LETTER.test(ANY_LETTER.exec(text)?.[0] ?? '') ? 'rtl' : 'ltr';
+}
