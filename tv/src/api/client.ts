@@ -1,0 +1,21 @@
+import type { ApiPath, ResponseBody } from '@core/api/types';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export type DisplayPath = Extract<ApiPath<'get'>, `/display/${string}`>;
+
+export const displayToken = new URLSearchParams(location.hash.slice(1)).get('token') ?? '';
+
+// <img> and <video> cannot send an Authorization header.
+document.cookie = `display_token=${displayToken}; path=/; SameSite=Strict`;
+
+export async function fetchDisplayData<P extends DisplayPath>(
+  path: P,
+): Promise<ResponseBody<'get', P>> {
+  const response = await fetch(path, {
+    headers: { Authorization: `Bearer ${displayToken}` },
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
+  if (!response.ok) throw new Error(`GET ${path} returned HTTP ${response.status}.`);
+  return response.json();
+}

@@ -1,0 +1,6 @@
+.box {
+  display: grid;
+  align-content: safe center;
+  height: 100%;
+  overflow-wrap: anywhere;
+}

@@ -1,0 +1,12 @@
+import path from 'node:path';
+
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  root: import.meta.dirname,
+  base: '/tv/',
+  plugins: [react()],
+  resolve: { alias: { '@core': path.resolve(import.meta.dirname, '../core') } },
+  logLevel: 'warn',
+});
