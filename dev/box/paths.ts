@@ -7,3 +7,5 @@ export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 export function getPythonPath(): string {
   return path.join(SERVER_DIRECTORY, '.venv/bin/python');
 }
+
+export const PREVIEW_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview');

@@ -1,0 +1,11 @@
+import { type ApiClient, createApiClient, createHttpClient } from '@core/api/client';
+import type { Schemas } from '@core/api/types';
+
+import type { RunningBox } from './box';
+
+/** Returns a typed client that calls box as the sample user of a role, or as the main TV. */
+export function createBoxApi(box: RunningBox, caller: Schemas['Role'] | 'Display'): ApiClient {
+  const token = caller === 'Display' ? box.displayToken : box.deviceTokens[caller];
+  const httpClient = createHttpClient(box.proxyUrl, token);
+  return createApiClient(() => httpClient);
+}

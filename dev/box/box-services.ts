@@ -1,0 +1,24 @@
+/** The command line of each process that runs on a box, with fakes handed in. */
+
+const GUNICORN = ['-m', 'gunicorn', '-c', 'python:tabuh.gunicorn_config', 'tabuh_dev.wsgi:app'];
+const CELERY_WORKER = ['-m', 'celery', '-A', 'tabuh_dev.wsgi:celery', 'worker', '--loglevel=info'];
+
+/** Arguments for the server's Python interpreter. */
+export const BOX_SERVICES = {
+  api: GUNICORN,
+  worker: [...CELERY_WORKER, '--queues=default', '--pool=threads', '--concurrency=4', '--beat'],
+  videoWorker: [...CELERY_WORKER, '--queues=video', '--pool=solo'],
+  live: ['-m', 'tabuh_dev.live'],
+  kiosk: ['-m', 'tabuh.kiosk'],
+} satisfies Record<string, string[]>;
+
+export type ServiceName = keyof typeof BOX_SERVICES;
+
+// The headless window includes browser chrome, so the screen size is set as well.
+export const HEADLESS_KIOSK_FLAGS = [
+  '--headless',
+  '--mute-audio',
+  '--screen-info={1920x1080}',
+  '--window-size=1920,1080',
+  '--allow-loopback-in-peer-connection',
+];

@@ -1,0 +1,18 @@
+import { execFileSync } from 'node:child_process';
+
+import type { LaunchOptions } from '@playwright/test';
+
+export function getLaunchOptions(): LaunchOptions {
+  const executable = process.env.TABUH_CHROMIUM_EXECUTABLE ?? 'chromium';
+  return {
+    executablePath: execFileSync('which', [executable], { encoding: 'utf8' }).trim(),
+    args: [
+      '--disable-quic',
+      '--autoplay-policy=no-user-gesture-required',
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+      '--allow-loopback-in-peer-connection',
+      '--disable-features=MediaRouter,WebRtcHideLocalIpsWithMdns',
+    ],
+  };
+}

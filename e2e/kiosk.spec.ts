@@ -1,0 +1,28 @@
+import { createBoxSocket } from '@core/api/socket';
+import type { Schemas } from '@core/api/types';
+
+import type { RunningBox } from '../dev/box/box';
+import { postAnnouncement } from './support/announcements';
+import { expect, test } from './support/fixtures';
+
+test.use({ services: ['kiosk'] });
+
+/** Watches the preview like a phone, asking for a frame at every poll. */
+function watchPreview(box: RunningBox) {
+  const frames: Schemas['PreviewFrame'][] = [];
+  const socket = createBoxSocket(box.proxyUrl, box.deviceTokens.Committee!, false);
+  socket.on('preview:frame', (frame) => frames.push(frame));
+  const pollLatestFrame = () => {
+    socket.emit('preview:watch', true);
+    return frames.at(-1);
+  };
+  return { frames, pollLatestFrame };
+}
+
+test('the kiosk sends a 16:9 frame of the current slide', async ({ box, adminApi }) => {
+  await postAnnouncement(adminApi, { title: 'Air terputus', urgent: true });
+
+  await expect
+    .poll(watchPreview(box).pollLatestFrame, { timeout: 60_000 })
+    .toMatchObject({ title: 'Air terputus', width: 960, height: 540 });
+});
