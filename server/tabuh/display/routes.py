@@ -9,6 +9,7 @@ from tabuh.box.schemas import BoxResponse
 from tabuh.box.service import get_box
 from tabuh.changes.models import ChangeLog
 from tabuh.clients import get_current_time
+from tabuh.clock.service import is_clock_trusted
 from tabuh.database import db
 from tabuh.display.schemas import DisplayInvitation, DisplayStatus
 from tabuh.settings import get_settings
@@ -37,6 +38,7 @@ def get_display_status() -> DisplayStatus:
     return DisplayStatus(
         revision=db.session.scalar(select(func.max(ChangeLog.id))) or 0,
         server_time=get_current_time(),
+        is_clock_trusted=is_clock_trusted(),
         page_version=hashlib.sha256(page).hexdigest(),
     )
 

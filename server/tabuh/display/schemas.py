@@ -8,6 +8,7 @@ class DisplayStatus(Schema):
     # Changes with every logged write.
     revision: int
     server_time: datetime
+    is_clock_trusted: bool
     # Changes when the TV page is rebuilt.
     page_version: str
 

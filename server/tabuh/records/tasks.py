@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from tabuh.clients import get_current_time
+from tabuh.clock.service import is_clock_trusted
 from tabuh.database import Model, db
 from tabuh.jobs.celery_app import periodic_task
 from tabuh.records.models import Record
@@ -16,6 +17,8 @@ logger = logging.getLogger(__name__)
 
 @periodic_task(timedelta(minutes=1))
 def purge_deleted_records() -> None:
+    if not is_clock_trusted():
+        return
     for mapper in Model.registry.mappers:
         model = mapper.class_
         if issubclass(model, Record) and model.retention is not None:

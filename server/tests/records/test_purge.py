@@ -15,3 +15,14 @@ def test_deleted_record_is_restorable_for_30_days(media, clock, elapsed_days, ex
     purge_deleted_records()
 
     assert media.post(f"{path}/restore").status_code == expected_status
+
+
+def test_purge_waits_for_a_trusted_clock(media, clock):
+    path = f"/announcements/{post_announcement(media)['id']}"
+    media.delete(path)
+    clock.reboot_without_ntp()
+    clock.set_time(clock.get_time() + timedelta(days=31))
+
+    purge_deleted_records()
+
+    assert media.post(f"{path}/restore").status_code == 200
