@@ -138,6 +138,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_file")),
     )
     op.create_table(
+        "tv",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sound_enabled", sa.Boolean(), nullable=False),
+        sa.Column("live_sound_enabled", sa.Boolean(), nullable=False),
+        sa.Column("paired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_seen", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pairing_code_hash", sa.Text(), nullable=True),
+        sa.Column("pairing_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tv")),
+        sa.UniqueConstraint("pairing_code_hash", name=op.f("uq_tv_pairing_code_hash")),
+    )
+    op.create_table(
         "user",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),

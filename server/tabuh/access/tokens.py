@@ -9,6 +9,7 @@ from tabuh.access.permissions import Permission
 from tabuh.access.principal import MAIN_DISPLAY_ID, Principal, create_device_principal
 from tabuh.api.errors import ApiError
 from tabuh.database import db
+from tabuh.tvs.models import Tv
 from tabuh.users.models import Device
 
 TOKEN_ALGORITHM = "HS256"
@@ -43,7 +44,7 @@ def authenticate_token(signing_key: bytes, token: str) -> Principal:
 
 
 def authenticate_display(display_id: str) -> Principal:
-    if display_id != MAIN_DISPLAY_ID:
+    if display_id != MAIN_DISPLAY_ID and db.session.get(Tv, UUID(display_id)) is None:
         raise DeviceRevokedError(f"Display {display_id} is not paired.")
     return Principal(frozenset({Permission.DISPLAY}), display_id=display_id)
 

@@ -25,3 +25,7 @@ def get_local_address(settings: Settings) -> str:
 
 def get_mdns_address(settings: Settings) -> str:
     return f"{settings.mdns_name}:{settings.port}"
+
+
+def list_local_addresses(settings: Settings) -> list[str]:
+    return [get_local_address(settings), get_mdns_address(settings)]

@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 from tabuh.access.permissions import ROLE_PERMISSIONS
 from tabuh.box.identity import get_identity
 from tabuh.box.models import Box
-from tabuh.box.network import get_local_address, get_mdns_address
+from tabuh.box.network import list_local_addresses
 from tabuh.box.schemas import BoxResponse, SessionResponse
 from tabuh.clients import get_current_time
 from tabuh.records.service import get_singleton
@@ -33,7 +33,7 @@ def build_session(device: Device) -> SessionResponse:
         device_id=device.id,
         permissions=sorted(ROLE_PERMISSIONS[device.user.role]),
         cert_fingerprint=get_identity().fingerprint,
-        local_addresses=[get_local_address(settings), get_mdns_address(settings)],
+        local_addresses=list_local_addresses(settings),
         relay_address=None,
         mode=settings.mode,
         server_time=get_current_time(),

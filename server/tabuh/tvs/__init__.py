@@ -1,0 +1,1 @@
+"""The main TV, follower TVs and their pairing."""
