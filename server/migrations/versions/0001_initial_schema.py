@@ -56,6 +56,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_box")),
     )
     op.create_table(
+        "card",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("hadith", "zikir", "quran", name="cardkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("arabic_text", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card")),
+    )
+    op.create_table(
         "change_log",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
@@ -131,11 +149,21 @@ def upgrade() -> None:
         sa.Column("width", sa.Integer(), nullable=True),
         sa.Column("height", sa.Integer(), nullable=True),
         sa.Column("duration_sec", sa.Double(), nullable=True),
-        sa.Column("is_processed", sa.Boolean(), nullable=False),
         sa.Column("was_attached", sa.Boolean(), nullable=False),
         sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_file")),
+    )
+    op.create_table(
+        "ticker",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticker")),
     )
     op.create_table(
         "tv",
@@ -176,6 +204,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user")),
     )
     op.create_table(
+        "world_clock",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("tz", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_world_clock")),
+    )
+    op.create_table(
+        "branding",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("logo_key", sa.Uuid(), nullable=True),
+        sa.Column("donation_qr_key", sa.Uuid(), nullable=True),
+        sa.Column("donation_text", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["donation_qr_key"], ["media_file.id"], name=op.f("fk_branding_donation_qr_key")
+        ),
+        sa.ForeignKeyConstraint(["logo_key"], ["media_file.id"], name=op.f("fk_branding_logo_key")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_branding")),
+    )
+    op.create_index(
+        op.f("ix_branding_donation_qr_key"), "branding", ["donation_qr_key"], unique=False
+    )
+    op.create_index(op.f("ix_branding_logo_key"), "branding", ["logo_key"], unique=False)
+    op.create_table(
         "device",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -190,6 +246,66 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_device")),
     )
     op.create_index(op.f("ix_device_user_id"), "device", ["user_id"], unique=False)
+    op.create_table(
+        "poster",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("image_key", sa.Uuid(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.CheckConstraint("end_at >= start_at", name=op.f("ck_poster_schedule")),
+        sa.ForeignKeyConstraint(["image_key"], ["media_file.id"], name=op.f("fk_poster_image_key")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poster")),
+    )
+    op.create_index(op.f("ix_poster_end_at"), "poster", ["end_at"], unique=False)
+    op.create_index(op.f("ix_poster_image_key"), "poster", ["image_key"], unique=False)
+    op.create_table(
+        "video",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("upload", "link", "clip", name="videosource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("sound_enabled", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "ready", "failed", name="videostatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "conversionFailed",
+                "diskFull",
+                "fileMissing",
+                name="videofailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("media_key", sa.Uuid(), nullable=True),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("youtube_id", sa.Text(), nullable=True),
+        sa.Column("recording_id", sa.Uuid(), nullable=True),
+        sa.Column("clip_start", sa.Integer(), nullable=True),
+        sa.Column("clip_end", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["media_key"], ["media_file.id"], name=op.f("fk_video_media_key")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_video")),
+    )
+    op.create_index(op.f("ix_video_media_key"), "video", ["media_key"], unique=False)
     op.create_table(
         "join_code",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -14,7 +14,12 @@ from tabuh.media.images import (
 )
 from tabuh.media.models import MediaFile
 from tabuh.media.purposes import PURPOSE_RULES
-from tabuh.media.storage import get_file_path, get_thumbnail_path, write_atomically
+from tabuh.media.storage import (
+    get_file_path,
+    get_original_path,
+    get_thumbnail_path,
+    write_atomically,
+)
 
 MAX_SOUND_SECONDS = 600
 # The first frame of a video is often black.
@@ -33,6 +38,7 @@ def store_image(media_file: MediaFile, source_path: Path) -> None:
     with write_atomically(get_thumbnail_path(media_file)) as output_path:
         encode_thumbnail(image, output_path)
     media_file.width, media_file.height = image.size
+    media_file.size_bytes = get_file_path(media_file).stat().st_size
 
 
 def store_sound(media_file: MediaFile, source_path: Path) -> None:
@@ -52,22 +58,22 @@ def store_sound(media_file: MediaFile, source_path: Path) -> None:
     except FfmpegError as error:
         raise UnsupportedSoundError("file is not a decodable sound.") from error
     media_file.content_type = "audio/mpeg"
+    media_file.size_bytes = get_file_path(media_file).stat().st_size
 
 
 def store_video(media_file: MediaFile, source_path: Path) -> None:
-    """Hard-link source_path. A job in tabuh.videos replaces it with a playable file."""
+    """Hard-link source_path. A job in tabuh.videos writes the playable file."""
     try:
         describe_video(media_file, source_path)
     except FfmpegError as error:
         raise UnsupportedVideoError("file is not a decodable video.") from error
-    with write_atomically(get_file_path(media_file)) as output_path:
+    with write_atomically(get_original_path(media_file)) as output_path:
         output_path.hardlink_to(source_path)
-    media_file.content_type = "application/octet-stream"
-    media_file.is_processed = False
+    media_file.content_type = "video/mp4"
 
 
 def describe_video(media_file: MediaFile, video_path: Path) -> None:
-    """Write the thumbnail, and set the dimensions and the duration."""
+    """Write the thumbnail, and set the dimensions, the duration and the size."""
     probe = probe_file(video_path)
     stream = probe.find_stream("video")
     if stream is None:
@@ -84,3 +90,4 @@ def describe_video(media_file: MediaFile, video_path: Path) -> None:
         encode_thumbnail(decode_image(BytesIO(frame), THUMBNAIL_EDGE_PIXELS), output_path)
     media_file.width, media_file.height = stream.get_display_size()
     media_file.duration_sec = probe.format.duration
+    media_file.size_bytes = video_path.stat().st_size

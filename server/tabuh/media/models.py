@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tabuh.access.permissions import Permission
 from tabuh.clients import get_current_time
 from tabuh.database import Model
 from tabuh.media.purposes import MediaPurpose
@@ -19,6 +20,8 @@ class MediaFile(Model):
 
     __tablename__ = "media_file"
     is_logged = False
+    # A finance entry can name a photo before it arrives, and is pending until then.
+    audience = (Permission.EDIT_FINANCE,)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     purpose: Mapped[MediaPurpose]
@@ -27,8 +30,6 @@ class MediaFile(Model):
     width: Mapped[int | None]
     height: Mapped[int | None]
     duration_sec: Mapped[float | None]
-    # False for a video that still has its original container and metadata. It is not served.
-    is_processed: Mapped[bool] = mapped_column(default=True)
     # True once any row has referenced the file.
     was_attached: Mapped[bool] = mapped_column(default=False)
     # SHA-256 of the uploaded bytes, if the client supplied the id.

@@ -41,6 +41,8 @@ class PurposeRules:
     read_permission: Permission
     # A private file is unreadable by TVs and is never stored in an HTTP cache.
     is_private: bool = False
+    # A permanent file is kept even if no row references it.
+    is_permanent: bool = False
     # An image is downscaled until its longer edge fits.
     max_edge_pixels: int = 3840
     # Stored as PNG, because JPEG artifacts blur sharp edges.
@@ -76,6 +78,7 @@ PURPOSE_RULES = {
         Permission.EDIT_FINANCE,
         Permission.EDIT_FINANCE,
         is_private=True,
+        is_permanent=True,
         max_edge_pixels=3000,
     ),
     MediaPurpose.PRAYER_SOUND: PurposeRules(

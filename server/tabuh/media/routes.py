@@ -75,8 +75,6 @@ def upload_media(query: MediaUploadQuery, form: MediaUploadForm) -> MediaFileRes
 @declare_route(blueprint, "GET", "/media/<uuid:id>", READ_ACCESS)
 def download_media(id: UUID) -> Response:
     media_file = get_readable_file(id)
-    if not media_file.is_processed:
-        raise NotFoundError(f"MediaFile {id} is not processed yet.")
     return send_stored_file(media_file, get_file_path(media_file), media_file.content_type)
 
 

@@ -9,7 +9,8 @@ from tabuh.database import acquire_transaction_lock, db
 from tabuh.media.conversion import store_image, store_sound, store_video
 from tabuh.media.models import MediaFile
 from tabuh.media.purposes import PURPOSE_RULES, MediaKind, MediaPurpose
-from tabuh.media.storage import get_file_path, remove_files
+from tabuh.media.storage import remove_files
+from tabuh.realtime.events import announce_change
 from tabuh.records.service import IdConflictError
 
 STORE_FUNCTIONS = {
@@ -31,12 +32,13 @@ def store_media_file(
     media_file = MediaFile(id=media_key or uuid4(), purpose=purpose)
     try:
         STORE_FUNCTIONS[PURPOSE_RULES[purpose].kind](media_file, source_path)
-        media_file.size_bytes = get_file_path(media_file).stat().st_size
         db.session.add(media_file)
         db.session.flush()
     except Exception:
         remove_files(media_file)
         raise
+    if purpose is MediaPurpose.FINANCE_PHOTO:
+        announce_change(MediaFile, str(media_file.id))
     return media_file
 
 

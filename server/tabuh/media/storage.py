@@ -31,7 +31,13 @@ def get_thumbnail_path(media_file: MediaFile) -> Path:
     return get_media_directory(THUMBNAIL_DIRECTORY_NAME) / str(media_file.id)
 
 
+def get_original_path(media_file: MediaFile) -> Path:
+    """Return where a video waits for its job. It still has location data, so it is not served."""
+    return get_file_path(media_file).with_suffix(".original")
+
+
 def remove_files(media_file: MediaFile) -> None:
+    get_original_path(media_file).unlink(missing_ok=True)
     get_file_path(media_file).unlink(missing_ok=True)
     get_thumbnail_path(media_file).unlink(missing_ok=True)
 

@@ -6,10 +6,11 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, exists, or_, select
 
 from tabuh.clients import get_current_time
+from tabuh.clock.service import is_clock_trusted
 from tabuh.database import Model, db
 from tabuh.jobs.celery_app import periodic_task
 from tabuh.media.models import MediaFile
-from tabuh.media.purposes import MediaKind
+from tabuh.media.purposes import PURPOSE_RULES, MediaKind
 from tabuh.media.storage import (
     TEMPORARY_DIRECTORY_NAME,
     THUMBNAIL_DIRECTORY_NAME,
@@ -20,6 +21,7 @@ from tabuh.media.storage import (
 # How long an upload may wait for its form to be saved.
 UNATTACHED_RETENTION = timedelta(days=1)
 STRAY_FILE_RETENTION = timedelta(days=1)
+DIRECTORY_NAMES = (*MediaKind, THUMBNAIL_DIRECTORY_NAME, TEMPORARY_DIRECTORY_NAME)
 
 
 def build_unreferenced_filters() -> list[ColumnElement[bool]]:
@@ -34,9 +36,13 @@ def build_unreferenced_filters() -> list[ColumnElement[bool]]:
 @periodic_task(timedelta(minutes=1))
 def purge_unreferenced_files() -> None:
     """A reference that commits concurrently fails the delete, before any file is removed."""
+    if not is_clock_trusted():
+        return
+    purposes = [purpose for purpose, rules in PURPOSE_RULES.items() if not rules.is_permanent]
     is_expired = MediaFile.created_at < get_current_time() - UNATTACHED_RETENTION
     media_files = db.session.scalars(
         select(MediaFile)
+        .where(MediaFile.purpose.in_(purposes))
         .where(or_(MediaFile.was_attached, is_expired), *build_unreferenced_filters())
         .with_for_update(skip_locked=True)
     ).all()
@@ -53,7 +59,7 @@ def purge_stray_files() -> None:
     # Unlike st_mtime, st_ctime is recent for a file that a restore has just written.
     cutoff = time.time() - STRAY_FILE_RETENTION.total_seconds()
     known_names = {str(media_key) for media_key in db.session.scalars(select(MediaFile.id))}
-    for directory_name in (*MediaKind, THUMBNAIL_DIRECTORY_NAME, TEMPORARY_DIRECTORY_NAME):
+    for directory_name in DIRECTORY_NAMES:
         for path in get_media_directory(directory_name).iterdir():
-            if path.name not in known_names and path.stat().st_ctime < cutoff:
+            if path.stem not in known_names and path.stat().st_ctime < cutoff:
                 path.unlink()

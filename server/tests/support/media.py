@@ -1,8 +1,10 @@
 import subprocess
+from datetime import timedelta
 from io import BytesIO
 
 from PIL import Image
 
+from tabuh.clients import get_current_time
 from tabuh.settings import get_settings
 
 
@@ -41,3 +43,19 @@ def upload_media(client, purpose="poster", content=None):
 
 def list_stored_files():
     return [path for path in (get_settings().data_directory / "media").rglob("*") if path.is_file()]
+
+
+def build_poster(image_key, start_hours=-1, end_hours=24, **fields):
+    now = get_current_time()
+    return {
+        "imageKey": image_key,
+        "startAt": (now + timedelta(hours=start_hours)).isoformat(),
+        "endAt": (now + timedelta(hours=end_hours)).isoformat(),
+        **fields,
+    }
+
+
+def post_poster(client, **fields):
+    response = client.post("/posters", json=build_poster(upload_media(client), **fields))
+    assert response.status_code == 201, response.json
+    return response.json

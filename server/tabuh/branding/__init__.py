@@ -1,0 +1,1 @@
+"""The logo and donation QR code of the site."""

@@ -1,0 +1,1 @@
+"""Hadith, zikir and Quran cards."""

@@ -1,0 +1,1 @@
+"""Uploaded videos, YouTube links and clips of recordings."""

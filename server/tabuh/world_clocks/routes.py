@@ -1,0 +1,37 @@
+from flask import Blueprint
+
+from tabuh.access.permissions import Permission
+from tabuh.api.pagination import Page, PageQuery, fetch_page
+from tabuh.api.routing import declare_route
+from tabuh.database import db
+from tabuh.records.resource import Resource, declare_resource_routes
+from tabuh.records.service import select_records
+from tabuh.world_clocks.models import WorldClock
+from tabuh.world_clocks.schemas import DisplayWorldClocks, WorldClockFields, WorldClockResponse
+
+blueprint = Blueprint("world_clocks", __name__)
+
+SORT_KEYS = (WorldClock.created_at, WorldClock.id)
+
+declare_resource_routes(
+    blueprint,
+    Resource(
+        path="/world-clocks",
+        model=WorldClock,
+        fields_schema=WorldClockFields,
+        response_schema=WorldClockResponse,
+        read_access=Permission.READ_CONTENT,
+        write_access=Permission.EDIT_CONTENT,
+    ),
+)
+
+
+@declare_route(blueprint, "GET", "/world-clocks", Permission.READ_CONTENT)
+def list_world_clocks(query: PageQuery) -> Page[WorldClockResponse]:
+    return fetch_page(select_records(WorldClock), query, WorldClockResponse, SORT_KEYS)
+
+
+@declare_route(blueprint, "GET", "/display/world-clocks", Permission.DISPLAY)
+def list_display_world_clocks() -> DisplayWorldClocks:
+    statement = select_records(WorldClock).order_by(*SORT_KEYS)
+    return DisplayWorldClocks.model_validate({"items": db.session.scalars(statement).all()})
