@@ -125,6 +125,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_job")),
     )
     op.create_table(
+        "manual_prayer",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "jenazah",
+                "raya",
+                "tarawih",
+                "other",
+                name="manualprayerkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.CheckConstraint("end_at >= start_at", name=op.f("ck_manual_prayer_schedule")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_manual_prayer")),
+    )
+    op.create_index(op.f("ix_manual_prayer_end_at"), "manual_prayer", ["end_at"], unique=False)
+    op.create_table(
         "media_file",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -153,6 +179,101 @@ def upgrade() -> None:
         sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_file")),
+    )
+    op.create_table(
+        "prayer_import",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("zone", sa.Text(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("auto", "csv", name="prayerimportsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("rows", sa.Integer(), nullable=False),
+        sa.Column("undone", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.Column("repairs", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("skipped_dates", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("derived_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prayer_import")),
+        sa.UniqueConstraint("sequence", name=op.f("uq_prayer_import_sequence")),
+    )
+    op.create_index("ix_prayer_import_zone_year", "prayer_import", ["zone", "year"], unique=False)
+    op.create_table(
+        "prayer_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("zone", sa.Text(), nullable=True),
+        sa.Column("location_name", sa.Text(), nullable=True),
+        sa.Column("region_name", sa.Text(), nullable=True),
+        sa.Column("country_code", sa.Text(), nullable=True),
+        sa.Column("latitude", sa.Double(), nullable=True),
+        sa.Column("longitude", sa.Double(), nullable=True),
+        sa.Column(
+            "calculation_method",
+            sa.Enum(
+                "muslimWorldLeague",
+                "moonsightingCommittee",
+                "northAmerica",
+                "ummAlQura",
+                "egyptian",
+                "karachi",
+                "singapore",
+                "dubai",
+                "kuwait",
+                "qatar",
+                "uoif",
+                name="calculationmethod",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "asr_school",
+            sa.Enum("shafi", "hanafi", name="asrschool", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "high_latitude_rule",
+            sa.Enum(
+                "middleOfTheNight",
+                "seventhOfTheNight",
+                "twilightAngle",
+                name="highlatituderule",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("auto_update", sa.Boolean(), nullable=False),
+        sa.Column("iqamah_min", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("iqamah_fixed_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("dhuha_offset_min", sa.Integer(), nullable=True),
+        sa.Column("isyraq_offset_min", sa.Integer(), nullable=False),
+        sa.Column("alarms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("pre_azan_min", sa.Integer(), nullable=False),
+        sa.Column("azan_min", sa.Integer(), nullable=False),
+        sa.Column("prayer_min", sa.Integer(), nullable=False),
+        sa.Column("khutbah_min", sa.Integer(), nullable=False),
+        sa.Column("tarawih_min", sa.Integer(), nullable=False),
+        sa.Column("jumaat_enabled", sa.Boolean(), nullable=False),
+        sa.Column("hijri_adjustment_days", sa.Integer(), nullable=False),
+        sa.Column("hijri_changes_at_maghrib", sa.Boolean(), nullable=False),
+        sa.Column("uses_24_hour_clock", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prayer_settings")),
+    )
+    op.create_table(
+        "prayer_update_state",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("zone", sa.Text(), nullable=True),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("outcomes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prayer_update_state")),
     )
     op.create_table(
         "ticker",
@@ -264,6 +385,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_poster_end_at"), "poster", ["end_at"], unique=False)
     op.create_index(op.f("ix_poster_image_key"), "poster", ["image_key"], unique=False)
+    op.create_table(
+        "prayer_day",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("hijri_date", sa.Text(), nullable=True),
+        sa.Column("imsak", sa.Text(), nullable=False),
+        sa.Column("subuh", sa.Text(), nullable=False),
+        sa.Column("syuruk", sa.Text(), nullable=False),
+        sa.Column("dhuha", sa.Text(), nullable=False),
+        sa.Column("zohor", sa.Text(), nullable=False),
+        sa.Column("asar", sa.Text(), nullable=False),
+        sa.Column("maghrib", sa.Text(), nullable=False),
+        sa.Column("isyak", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["import_id"], ["prayer_import.id"], name=op.f("fk_prayer_day_import_id")
+        ),
+        sa.PrimaryKeyConstraint("import_id", "date", name=op.f("pk_prayer_day")),
+    )
+    op.create_table(
+        "prayer_sound",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("media_key", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_key"], ["media_file.id"], name=op.f("fk_prayer_sound_media_key")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prayer_sound")),
+    )
+    op.create_index(op.f("ix_prayer_sound_media_key"), "prayer_sound", ["media_key"], unique=False)
     op.create_table(
         "video",
         sa.Column("id", sa.Uuid(), nullable=False),

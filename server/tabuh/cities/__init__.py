@@ -1,0 +1,1 @@
+"""Offline city search."""

@@ -1,0 +1,1 @@
+"""Prayer times, their sources and their settings."""
