@@ -116,6 +116,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clock_confirmation")),
     )
     op.create_table(
+        "fund",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("display_on_tv", sa.Boolean(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("opening_balance_sen", sa.BigInteger(), nullable=False),
+        sa.Column("opening_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(opening_balance_sen = 0) = (opening_date IS NULL)", name=op.f("ck_fund_opening")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fund")),
+    )
+    op.create_table(
         "job",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -179,6 +196,26 @@ def upgrade() -> None:
         sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_file")),
+    )
+    op.create_table(
+        "month_close",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("year_month", sa.Text(), nullable=False),
+        sa.Column("closed_by", sa.Uuid(), nullable=False),
+        sa.Column("closed_by_name", sa.Text(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fund_names", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reopened_by_name", sa.Text(), nullable=True),
+        sa.Column("reopened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reopen_reason", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_month_close")),
+    )
+    op.create_index(
+        "ix_month_close_current",
+        "month_close",
+        ["year_month"],
+        unique=True,
+        postgresql_where=sa.text("reopened_at IS NULL"),
     )
     op.create_table(
         "prayer_import",
@@ -367,6 +404,97 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_device")),
     )
     op.create_index(op.f("ix_device_user_id"), "device", ["user_id"], unique=False)
+    op.create_table(
+        "finance_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("destination_fund_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "collection", "expense", "transfer", name="entrytype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "friday",
+                "daily",
+                "infaq",
+                "ramadan",
+                "qurban",
+                "khairat",
+                "grant",
+                "rental",
+                "utilities",
+                "allowances",
+                "honorarium",
+                "maintenance",
+                "refreshments",
+                "welfare",
+                "supplies",
+                "bankCharges",
+                "other",
+                name="entrycategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("amount_sen", sa.BigInteger(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "payment_method",
+            sa.Enum("cash", "bank", name="paymentmethod", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("voucher_number", sa.Text(), nullable=False),
+        sa.Column("denominations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("witnesses", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_by_name", sa.Text(), nullable=False),
+        sa.Column("updated_by_name", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(type = 'transfer') = (destination_fund_id IS NOT NULL)",
+            name=op.f("ck_finance_entry_transfer"),
+        ),
+        sa.CheckConstraint("amount_sen > 0", name=op.f("ck_finance_entry_amount")),
+        sa.CheckConstraint(
+            "destination_fund_id <> fund_id", name=op.f("ck_finance_entry_destination")
+        ),
+        sa.ForeignKeyConstraint(
+            ["destination_fund_id"], ["fund.id"], name=op.f("fk_finance_entry_destination_fund_id")
+        ),
+        sa.ForeignKeyConstraint(["fund_id"], ["fund.id"], name=op.f("fk_finance_entry_fund_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_finance_entry")),
+    )
+    op.create_index(
+        "ix_finance_entry_destination_sum",
+        "finance_entry",
+        ["destination_fund_id", "date"],
+        unique=False,
+        postgresql_include=["amount_sen"],
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_finance_entry_fund_sum",
+        "finance_entry",
+        ["fund_id", "type", "date"],
+        unique=False,
+        postgresql_include=["amount_sen"],
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_finance_entry_order", "finance_entry", ["date", "created_at", "id"], unique=False
+    )
     op.create_table(
         "poster",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,1 @@
+"""Funds, entries, month closes and statements."""

@@ -1,0 +1,138 @@
+"""Totals for the phone's overview and for the TV."""
+
+from collections import Counter
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import undefer
+
+from tabuh.box.service import get_box, get_site_date
+from tabuh.database import db
+from tabuh.finance.balances import (
+    AMOUNT_SUM,
+    IS_ACTIVE_ENTRY,
+    LEDGER_ORDER,
+    build_period_filter,
+    select_funds,
+)
+from tabuh.finance.fund_rules import is_currency_locked
+from tabuh.finance.fund_schemas import (
+    DisplayFund,
+    DisplayFunds,
+    FridayCollection,
+    FundResponse,
+)
+from tabuh.finance.models import EntryCategory, EntryType, FinanceEntry, Fund
+from tabuh.finance.months import (
+    add_months,
+    get_end_date,
+    get_first_day,
+    get_year_month,
+    list_months,
+)
+from tabuh.finance.periods import find_first_month, find_last_closed_month
+from tabuh.finance.statement_schemas import FinanceOverview, MonthTotals, StatementQuery
+from tabuh.finance.statements import sum_entries
+
+OVERVIEW_MONTH_COUNT = 6
+FRIDAY_COLLECTION_MAX_AGE = timedelta(days=14)
+
+IS_FRIDAY_COLLECTION = (
+    IS_ACTIVE_ENTRY
+    & (FinanceEntry.type == EntryType.COLLECTION)
+    & (FinanceEntry.category == EntryCategory.FRIDAY)
+)
+
+
+def list_month_totals(
+    first_month: str, last_month: str, last_closed_month: str | None
+) -> list[MonthTotals]:
+    """Return one row per month, latest first."""
+    period = build_period_filter(get_first_day(first_month), get_end_date(last_month))
+    # Grouping by the plain date spares PostgreSQL a function call per entry.
+    keys = (FinanceEntry.date, FinanceEntry.type)
+    rows = db.session.execute(
+        select(*keys, AMOUNT_SUM).where(IS_ACTIVE_ENTRY, period).group_by(*keys)
+    )
+    sums: Counter[tuple[str, EntryType]] = Counter()
+    for day, entry_type, amount_sen in rows:
+        sums[get_year_month(day), entry_type] += amount_sen
+    return [
+        MonthTotals(
+            year_month=year_month,
+            collections_sen=sums[year_month, EntryType.COLLECTION],
+            expenses_sen=sums[year_month, EntryType.EXPENSE],
+            closed=last_closed_month is not None and year_month <= last_closed_month,
+        )
+        for year_month in reversed(list_months(first_month, last_month))
+    ]
+
+
+def list_all_months() -> list[MonthTotals]:
+    current_month = get_year_month(get_site_date())
+    last_closed_month = find_last_closed_month()
+    first_month = min(filter(None, [find_first_month(), last_closed_month, current_month]))
+    return list_month_totals(first_month, current_month, last_closed_month)
+
+
+def list_funds_with_balances() -> list[FundResponse]:
+    funds = db.session.scalars(select_funds().options(undefer(Fund.balance_sen)))
+    return [FundResponse.model_validate(fund) for fund in funds]
+
+
+def find_friday_fund_id() -> UUID | None:
+    latest_first = [key.desc() for key in LEDGER_ORDER]
+    return db.session.scalar(
+        select(FinanceEntry.fund_id).where(IS_FRIDAY_COLLECTION).order_by(*latest_first).limit(1)
+    )
+
+
+def build_overview() -> FinanceOverview:
+    current_month = get_year_month(get_site_date())
+    first_month, last_closed_month = find_first_month(), find_last_closed_month()
+    funds = list_funds_with_balances()
+    return FinanceOverview(
+        is_currency_locked=is_currency_locked(first_month, last_closed_month),
+        total_sen=sum(fund.balance_sen for fund in funds),
+        funds=funds,
+        months=list_month_totals(
+            add_months(current_month, 1 - OVERVIEW_MONTH_COUNT), current_month, last_closed_month
+        ),
+        first_month=first_month,
+        last_closed_month=last_closed_month,
+        friday_fund_id=find_friday_fund_id(),
+    )
+
+
+def find_friday_collection(fund_ids: list[UUID]) -> FridayCollection | None:
+    is_recent = FinanceEntry.date >= get_site_date() - FRIDAY_COLLECTION_MAX_AGE
+    row = db.session.execute(
+        select(FinanceEntry.date, AMOUNT_SUM.label("amount_sen"))
+        .where(IS_FRIDAY_COLLECTION, is_recent, FinanceEntry.fund_id.in_(fund_ids))
+        .group_by(FinanceEntry.date)
+        .order_by(FinanceEntry.date.desc())
+    ).first()
+    return FridayCollection.model_validate(row) if row else None
+
+
+def build_display_funds() -> DisplayFunds:
+    year_month = get_year_month(get_site_date())
+    sums = sum_entries(StatementQuery(first_month=year_month, last_month=year_month))
+    items = [
+        DisplayFund(
+            id=fund.id,
+            name=fund.name,
+            balance_sen=fund.balance_sen,
+            collections_sen=sums.by_fund[fund.id, EntryType.COLLECTION],
+            expenses_sen=sums.by_fund[fund.id, EntryType.EXPENSE],
+        )
+        for fund in list_funds_with_balances()
+        if fund.display_on_tv and not fund.archived
+    ]
+    return DisplayFunds(
+        currency=get_box().currency,
+        year_month=year_month,
+        items=items,
+        friday_collection=find_friday_collection([item.id for item in items]),
+    )

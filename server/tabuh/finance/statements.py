@@ -1,0 +1,175 @@
+"""The statement of a month range, and the report that adds its entries."""
+
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select
+
+from tabuh.box.service import get_box
+from tabuh.database import db
+from tabuh.finance.balances import (
+    AMOUNT_SUM,
+    IS_ACTIVE_ENTRY,
+    LEDGER_ORDER,
+    build_fund_filter,
+    build_period_filter,
+    build_running_balance,
+    compute_balances,
+    list_funds,
+)
+from tabuh.finance.models import EntryCategory, EntryType, FinanceEntry, Fund, MonthClose
+from tabuh.finance.months import get_end_date, get_first_day
+from tabuh.finance.periods import find_covering_close
+from tabuh.finance.statement_schemas import (
+    CategoryTotal,
+    CloseRecord,
+    FinanceReport,
+    FundTotals,
+    PeriodTotals,
+    ReportEntry,
+    ReportOpening,
+    Statement,
+    StatementQuery,
+)
+from tabuh.records.service import get_record
+
+
+@dataclass
+class EntrySums:
+    entry_count: int = 0
+    # Keyed by the source fund.
+    by_fund: Counter[tuple[UUID, EntryType]] = field(default_factory=Counter)
+    by_destination: Counter[UUID | None] = field(default_factory=Counter)
+    by_category: Counter[tuple[EntryType, EntryCategory | None]] = field(default_factory=Counter)
+
+
+def build_entry_filter(query: StatementQuery) -> ColumnElement[bool]:
+    period = build_period_filter(get_first_day(query.first_month), get_end_date(query.last_month))
+    return and_(IS_ACTIVE_ENTRY, period, build_fund_filter(query.fund_id))
+
+
+def sum_entries(query: StatementQuery) -> EntrySums:
+    keys = (
+        FinanceEntry.fund_id,
+        FinanceEntry.destination_fund_id,
+        FinanceEntry.type,
+        FinanceEntry.category,
+    )
+    rows = db.session.execute(
+        select(*keys, AMOUNT_SUM, func.count()).where(build_entry_filter(query)).group_by(*keys)
+    )
+    sums = EntrySums()
+    for fund_id, destination_fund_id, entry_type, category, amount_sen, entry_count in rows:
+        sums.entry_count += entry_count
+        sums.by_fund[fund_id, entry_type] += amount_sen
+        sums.by_destination[destination_fund_id] += amount_sen
+        sums.by_category[entry_type, category] += amount_sen
+    return sums
+
+
+def list_category_totals(sums: EntrySums, entry_type: EntryType) -> list[CategoryTotal]:
+    return [
+        CategoryTotal(category=category, amount_sen=amount_sen)
+        for category in EntryCategory
+        if (amount_sen := sums.by_category[entry_type, category])
+    ]
+
+
+def list_openings(funds: Sequence[Fund], query: StatementQuery) -> list[ReportOpening]:
+    start_date, end_date = get_first_day(query.first_month), get_end_date(query.last_month)
+    openings = [
+        ReportOpening(date=fund.opening_date, fund_id=fund.id, amount_sen=fund.opening_balance_sen)
+        for fund in funds
+        if fund.opening_date is not None and start_date <= fund.opening_date < end_date
+    ]
+    return sorted(openings, key=lambda opening: opening.date)
+
+
+def get_fund_name(fund: Fund, close: MonthClose | None) -> str:
+    return str(close.fund_names.get(str(fund.id), fund.name)) if close else fund.name
+
+
+def list_fund_totals(
+    query: StatementQuery, sums: EntrySums, close: MonthClose | None
+) -> list[FundTotals]:
+    funds = [get_record(Fund, query.fund_id)] if query.fund_id else list_funds()
+    opening_balances = compute_balances(get_first_day(query.first_month), query.fund_id)
+    brought_forward = {item.fund_id: item.amount_sen for item in list_openings(funds, query)}
+    fund_totals = []
+    for fund in funds:
+        credits = {
+            "opening_balance_sen": opening_balances[fund.id],
+            "brought_forward_sen": brought_forward.get(fund.id, 0),
+            "collections_sen": sums.by_fund[fund.id, EntryType.COLLECTION],
+            "transfers_in_sen": sums.by_destination[fund.id],
+        }
+        debits = {
+            "expenses_sen": sums.by_fund[fund.id, EntryType.EXPENSE],
+            "transfers_out_sen": sums.by_fund[fund.id, EntryType.TRANSFER],
+        }
+        # An all-zero row is omitted, so that a new fund does not alter a closed month's report.
+        if query.fund_id or any(credits.values()) or any(debits.values()):
+            fund_totals.append(
+                FundTotals(
+                    id=fund.id,
+                    name=get_fund_name(fund, close),
+                    closing_balance_sen=sum(credits.values()) - sum(debits.values()),
+                    **credits,
+                    **debits,
+                )
+            )
+    return fund_totals
+
+
+def build_statement(query: StatementQuery) -> Statement:
+    close = find_covering_close(query.last_month)
+    sums = sum_entries(query)
+    funds = list_fund_totals(query, sums, close)
+    return Statement(
+        **{name: sum(getattr(fund, name) for fund in funds) for name in PeriodTotals.model_fields},
+        **query.model_dump(),
+        currency=get_box().currency,
+        entry_count=sums.entry_count,
+        collections=list_category_totals(sums, EntryType.COLLECTION),
+        expenses=list_category_totals(sums, EntryType.EXPENSE),
+        funds=funds,
+        close=CloseRecord.model_validate(close) if close else None,
+    )
+
+
+def list_report_entries(query: StatementQuery) -> list[ReportEntry]:
+    computed_columns = {
+        "balance_sen": build_running_balance(get_first_day(query.first_month), query.fund_id),
+        "photo_count": func.cardinality(FinanceEntry.photo_keys),
+    }
+    stored_columns = [
+        getattr(FinanceEntry, name)
+        for name in ReportEntry.model_fields
+        if name not in computed_columns
+    ]
+    statement = select(
+        *stored_columns, *(column.label(name) for name, column in computed_columns.items())
+    )
+    rows = db.session.execute(statement.where(build_entry_filter(query)).order_by(*LEDGER_ORDER))
+    return [ReportEntry.model_validate(row._asdict()) for row in rows]
+
+
+def build_report(query: StatementQuery) -> FinanceReport:
+    statement = build_statement(query)
+    entries = list_report_entries(query)
+    mentioned_ids: set[UUID | None] = {fund.id for fund in statement.funds}
+    for entry in entries:
+        mentioned_ids |= {entry.fund_id, entry.destination_fund_id}
+    close = find_covering_close(query.last_month)
+    return FinanceReport(
+        statement=statement,
+        openings=list_openings(list_funds(query.fund_id), query),
+        entries=entries,
+        fund_names={
+            str(fund.id): get_fund_name(fund, close)
+            for fund in list_funds()
+            if fund.id in mentioned_ids
+        },
+    )
