@@ -1,0 +1,1 @@
+"""The six TV themes and the settings that choose and order the slides."""
