@@ -8,7 +8,7 @@ import { usePreviewCapture } from './hooks/usePreviewCapture';
 import { useRotation } from './hooks/useRotation';
 import { TV_TEXT } from './locales/text';
 import { useAnnouncementSlides } from './slides/useAnnouncementSlides';
-import { MihrabLayout } from './themes/mihrab/MihrabLayout';
+import { Backdrop } from './themes/Backdrop';
 
 export function Board({ box }: { box: Schemas['BoxResponse'] }) {
   const now = useBoxTime();
@@ -19,8 +19,8 @@ export function Board({ box }: { box: Schemas['BoxResponse'] }) {
     if (isReloadRequired()) location.reload();
   }, [now]);
   return (
-    <MihrabLayout box={box} now={now}>
+    <Backdrop>
       <Fragment key={slide?.key}>{slide?.content ?? <h1>{title}</h1>}</Fragment>
-    </MihrabLayout>
+    </Backdrop>
   );
 }

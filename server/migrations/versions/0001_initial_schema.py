@@ -547,6 +547,48 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_prayer_sound_media_key"), "prayer_sound", ["media_key"], unique=False)
     op.create_table(
+        "theme",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "base",
+            sa.Enum(
+                "mihrab",
+                "bar",
+                "flipboard",
+                "horizon",
+                "songket",
+                "paper",
+                name="themebase",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("colours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "font",
+            sa.Enum(
+                "sora",
+                "outfit",
+                "archivo",
+                "barlowCondensed",
+                "sourceSerif",
+                name="themefont",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("background_key", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["background_key"], ["media_file.id"], name=op.f("fk_theme_background_key")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_theme")),
+        sa.UniqueConstraint("base", name=op.f("uq_theme_base")),
+    )
+    op.create_index(op.f("ix_theme_background_key"), "theme", ["background_key"], unique=False)
+    op.create_table(
         "video",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -588,6 +630,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_video")),
     )
     op.create_index(op.f("ix_video_media_key"), "video", ["media_key"], unique=False)
+    op.create_table(
+        "display_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("active_theme_id", sa.Uuid(), nullable=True),
+        sa.Column("is_24_hour", sa.Boolean(), nullable=False),
+        sa.Column("slides", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["active_theme_id"], ["theme.id"], name=op.f("fk_display_settings_active_theme_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_display_settings")),
+    )
     op.create_table(
         "join_code",
         sa.Column("id", sa.Uuid(), nullable=False),

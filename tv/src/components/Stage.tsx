@@ -1,27 +1,68 @@
-import { type PropsWithChildren, useSyncExternalStore } from 'react';
+import { type PropsWithChildren, useMemo, useSyncExternalStore } from 'react';
 
-import type { Language } from '@core/api/types';
+import type { Schemas } from '@core/api/types';
 import { getLanguageDirection } from '@core/text/direction';
+import type { ThemeChoice } from '@core/theme/definitions';
+import { formatClockTime } from '@core/time/format';
 
-const WIDTH = 1920;
-const HEIGHT = 1080;
+import { TV_TEXT } from '../locales/text';
+import { type Orientation, type Site, SiteContext } from '../site';
+import { buildThemeVariables } from '../themes/variables';
+import styles from './Stage.module.css';
+
+export const STAGE_SIZES = {
+  landscape: { width: 1920, height: 1080 },
+  portrait: { width: 1080, height: 1920 },
+};
+
+interface StageProps extends PropsWithChildren {
+  box: Schemas['BoxResponse'];
+  theme: ThemeChoice;
+  is24Hour: boolean;
+}
 
 function subscribeToResize(onResize: () => void): () => void {
   addEventListener('resize', onResize);
   return () => removeEventListener('resize', onResize);
 }
 
-function getScale(): number {
-  return Math.min(innerWidth / WIDTH, innerHeight / HEIGHT);
+function getOrientation(): Orientation {
+  return innerHeight > innerWidth ? 'portrait' : 'landscape';
 }
 
-/** A 1920 x 1080 canvas, scaled to the TV's resolution. */
-export function Stage({ language, children }: PropsWithChildren<{ language: Language }>) {
-  const zoom = useSyncExternalStore(subscribeToResize, getScale);
-  const direction = getLanguageDirection(language);
+function getScale(): number {
+  const { width, height } = STAGE_SIZES[getOrientation()];
+  return Math.min(innerWidth / width, innerHeight / height);
+}
+
+/** A canvas of fixed size in the theme's colours, scaled to the screen. */
+export function Stage({ box, theme, is24Hour, children }: StageProps) {
+  const orientation = useSyncExternalStore(subscribeToResize, getOrientation);
+  const scale = useSyncExternalStore(subscribeToResize, getScale);
+  const variables = useMemo(() => buildThemeVariables(theme), [theme]);
+  const site = useMemo<Site>(
+    () => ({
+      box,
+      theme,
+      is24Hour,
+      orientation,
+      language: box.tvLang,
+      timeZone: box.timeZone,
+      text: TV_TEXT[box.tvLang],
+      formatTime: (time) => formatClockTime(time, is24Hour),
+    }),
+    [box, theme, is24Hour, orientation],
+  );
   return (
-    <div lang={language} dir={direction} style={{ width: WIDTH, height: HEIGHT, zoom }}>
-      {children}
+    <div
+      className={styles.stage}
+      lang={site.language}
+      dir={getLanguageDirection(site.language)}
+      data-orientation={orientation}
+      data-theme={theme.base}
+      style={{ ...variables, ...STAGE_SIZES[orientation], scale }}
+    >
+      <SiteContext value={site}>{children}</SiteContext>
     </div>
   );
 }

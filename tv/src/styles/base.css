@@ -1,33 +1,38 @@
-@import '@fontsource/sora/latin-400.css';
-@import '@fontsource/sora/latin-600.css';
-@import '@fontsource/sora/latin-700.css';
-@import '@fontsource/ibm-plex-sans-arabic/arabic-400.css';
-@import '@fontsource/ibm-plex-sans-arabic/arabic-600.css';
-
-:root {
-  --color-background: #081128;
-  --color-text: #fbf6ea;
-  --color-text-muted: #b4c0de;
-  --color-accent: #ffc94a;
-  --color-on-accent: #081128;
-  --color-ornament: #c2a565;
-  --color-border: #22305a;
-  --font-body: 'Sora', 'IBM Plex Sans Arabic', sans-serif;
-}
+@import './fonts.css';
+@import './tones.css';
 
 * {
+  box-sizing: border-box;
   margin: 0;
   padding: 0;
 }
 
 body {
-  display: grid;
-  place-content: center;
-  height: 100vh;
   overflow: hidden;
-  background: var(--color-background);
-  color: var(--color-text);
-  font-family: var(--font-body);
-  font-variant-numeric: tabular-nums lining-nums;
+  background: #000;
+  font-synthesis: none;
+  font-variant-numeric: lining-nums;
   cursor: none;
+}
+
+svg {
+  flex: none;
+}
+
+/* Arabic vowel marks need more room between lines than Latin text does. */
+[dir]:dir(ltr) {
+  --leading: 1.14;
+}
+
+[dir]:dir(rtl) {
+  --leading: 1.45;
+}
+
+time {
+  direction: ltr;
+  unicode-bidi: isolate;
+  font-family: var(--font-numeric);
+  font-kerning: none;
+  font-variant-numeric: tabular-nums lining-nums;
+  white-space: nowrap;
 }

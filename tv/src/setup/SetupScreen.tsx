@@ -1,18 +1,20 @@
-import { QRCodeSVG } from 'qrcode.react';
-
 import type { Schemas } from '@core/api/types';
 import { formatCode, formatFingerprint } from '@core/text/codes';
+import { QRCodeSVG } from 'qrcode.react';
 
 import logoUrl from '../assets/logo.svg';
-import type { TvText } from '../locales/text';
+import { Star } from '../components/Star';
+import { useSite } from '../site';
+import { Arch } from '../themes/mihrab/Arch';
 import styles from './SetupScreen.module.css';
 
-interface SetupScreenProps {
-  invitation: Schemas['Invitation'];
-  text: TvText;
-}
+const ARCH_SIZES = {
+  landscape: { width: 940, height: 1080 },
+  portrait: { width: 1080, height: 1000 },
+};
 
-export function SetupScreen({ invitation, text }: SetupScreenProps) {
+export function SetupScreen({ invitation }: { invitation: Schemas['Invitation'] }) {
+  const { text, orientation } = useSite();
   return (
     <main className={styles.screen}>
       <section className={styles.instructions}>
@@ -21,8 +23,12 @@ export function SetupScreen({ invitation, text }: SetupScreenProps) {
         </p>
         <h1>{text.setupTitle}</h1>
         <ol>
-          {text.setupSteps.map(([step, detail]) => (
+          {text.setupSteps.map(([step, detail], index) => (
             <li key={step}>
+              <p className={styles.stepNumber}>
+                <Star size={96} isOutline />
+                <b>{index + 1}</b>
+              </p>
               <strong>{step}</strong>
               <span>{detail}</span>
             </li>
@@ -36,10 +42,18 @@ export function SetupScreen({ invitation, text }: SetupScreenProps) {
         </dl>
       </section>
       <section className={styles.invitation}>
-        <QRCodeSVG value={invitation.link} size={400} bgColor="#FBF6EA" fgColor="#081128" />
+        <Arch {...ARCH_SIZES[orientation]} />
+        <QRCodeSVG
+          className={styles.qrCode}
+          value={invitation.link}
+          size={480}
+          marginSize={4}
+          bgColor="#FBF6EA"
+          fgColor="#081128"
+        />
         <p>{text.joinCode}</p>
         <strong dir="ltr">{formatCode(invitation.code)}</strong>
-        <p>{text.singleUse}</p>
+        <span>{text.singleUse}</span>
       </section>
     </main>
   );

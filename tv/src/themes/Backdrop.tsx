@@ -1,0 +1,21 @@
+import type { PropsWithChildren } from 'react';
+
+import { STAGE_SIZES } from '../components/Stage';
+import { useSite } from '../site';
+import styles from './Backdrop.module.css';
+import { Ornament } from './Ornament';
+
+interface BackdropProps extends PropsWithChildren {
+  tone?: 'default' | 'accent';
+}
+
+/** The theme's full-screen ornament. It centres children in 1300 x 740, or 860 x 1240. */
+export function Backdrop({ tone = 'default', children }: BackdropProps) {
+  const { orientation } = useSite();
+  return (
+    <div className={styles.backdrop} data-tone={tone}>
+      <Ornament {...STAGE_SIZES[orientation]} />
+      <div className={styles.content}>{children}</div>
+    </div>
+  );
+}
