@@ -1,7 +1,7 @@
 import type { Schemas } from '../api/types';
 
 export type ThemeBase = Schemas['ThemeBase'];
-export type ThemeColours = Partial<Schemas['ThemeColours']>;
+export type ThemeColours = Schemas['ThemeUpdate']['colours'];
 
 /** A saved theme, or a draft of one. */
 export interface ThemeChoice {

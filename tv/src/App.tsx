@@ -11,6 +11,7 @@ export function App() {
   const now = useBoxTime();
   const box = useDisplayData('/display/box', ['Box']);
   const settings = useDisplayData('/display/settings', ['DisplaySettings', 'Theme']);
+  const prayerSchedule = useDisplayData('/display/prayer', ['PrayerSettings']);
   const invitation = useDisplayData(
     '/display/invitation',
     ['JoinCode'],
@@ -21,7 +22,11 @@ export function App() {
   const isInvitationShown =
     invitation && now < Date.parse(invitation.shownOnTvUntil ?? invitation.expiresAt);
   return (
-    <Stage box={box} theme={settings.theme} is24Hour={settings.is24Hour}>
+    <Stage
+      box={box}
+      theme={settings.theme}
+      is24Hour={prayerSchedule?.settings.uses24HourClock ?? false}
+    >
       {isInvitationShown ? <SetupScreen invitation={invitation} /> : <Board box={box} />}
     </Stage>
   );

@@ -634,7 +634,6 @@ def upgrade() -> None:
         "display_settings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("active_theme_id", sa.Uuid(), nullable=True),
-        sa.Column("is_24_hour", sa.Boolean(), nullable=False),
         sa.Column("slides", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(

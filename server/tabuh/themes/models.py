@@ -69,6 +69,5 @@ class DisplaySettings(VersionedModel):
 
     # Null until a theme is applied, which means Mihrab.
     active_theme_id: Mapped[UUID | None] = mapped_column(ForeignKey("theme.id"))
-    is_24_hour: Mapped[bool] = mapped_column(default=False)
     # SlideSetting values in rotation order. A kind that is absent has its default setting.
     slides: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)

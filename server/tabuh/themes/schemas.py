@@ -46,7 +46,6 @@ class SlideSetting(Schema):
 
 
 class DisplaySettingsUpdate(UpdateRequest):
-    is_24_hour: bool
     slides: list[SlideSetting] = Field(max_length=len(SlideKind))
 
     @field_validator("slides")
@@ -59,6 +58,5 @@ class DisplaySettingsUpdate(UpdateRequest):
 
 class DisplaySettingsResponse(Schema):
     version: int
-    is_24_hour: bool
     slides: list[SlideSetting]
     theme: ThemeResponse

@@ -66,7 +66,6 @@ def build_display_settings() -> DisplaySettingsResponse:
     settings = get_singleton(DisplaySettings)
     return DisplaySettingsResponse(
         version=settings.version,
-        is_24_hour=settings.is_24_hour,
         slides=list_slide_settings(settings),
         theme=ThemeResponse.model_validate(get_active_theme()),
     )
