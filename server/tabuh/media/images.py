@@ -26,8 +26,10 @@ def decode_image(source: Path | IO[bytes], max_edge_pixels: int) -> Image.Image:
                 raise Image.DecompressionBombError(f"The image size is {original.size}.")
             # JPEG can decode at a fraction of its size, which saves most of the time and memory.
             original.draft(None, fit_size(original.size, max_edge_pixels))
-            image = downscale_image(convert_pixel_mode(original), max_edge_pixels)
-            image = convert_to_srgb(ImageOps.exif_transpose(image))
+            original.load()
+        image = downscale_image(convert_pixel_mode(original), max_edge_pixels)
+        ImageOps.exif_transpose(image, in_place=True)
+        image = convert_to_srgb(image)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"The limit is {MAX_PIXEL_COUNT} pixels. {error}") from error
     # Decoder plugins report damaged input with any of these types.
@@ -45,7 +47,9 @@ def fit_size(size: tuple[int, int], max_edge_pixels: int) -> tuple[int, int]:
 
 def downscale_image(image: Image.Image, max_edge_pixels: int) -> Image.Image:
     size = fit_size(image.size, max_edge_pixels)
-    return image.resize(size, Image.Resampling.HAMMING, reducing_gap=2)
+    if size == image.size:
+        return image
+    return image.resize(size, Image.Resampling.HAMMING, reducing_gap=1.5)
 
 
 def convert_pixel_mode(image: Image.Image) -> Image.Image:

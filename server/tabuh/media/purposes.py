@@ -43,8 +43,8 @@ class PurposeRules:
     is_private: bool = False
     # A permanent file is kept even if no row references it.
     is_permanent: bool = False
-    # An image is downscaled until its longer edge fits.
-    max_edge_pixels: int = 3840
+    # An image is downscaled until its longer edge fits. A 12 MP photo fits without resampling.
+    max_edge_pixels: int = 4096
     # Stored as PNG, because JPEG artifacts blur sharp edges.
     is_lossless: bool = False
 
