@@ -1,5 +1,5 @@
 import type { Language } from '../api/types';
-import type { TimeLabel } from './types';
+import type { ManualPrayer, TimeLabel } from './types';
 
 const NAMES: Record<TimeLabel, Record<Language, string>> = {
   imsak: { ms: 'Imsak', en: 'Imsak', ar: 'الإمساك' },
@@ -22,3 +22,11 @@ export function getPrayerName(
 ): string {
   return NAMES[label][isInternational && language === 'ms' ? 'en' : language];
 }
+
+/** What is being prayed, for the prayers that have no fixed time. */
+export const MANUAL_PRAYER_NAMES: Record<ManualPrayer['kind'], Record<Language, string>> = {
+  jenazah: { ms: 'Solat jenazah', en: 'Funeral prayer', ar: 'صلاة الجنازة' },
+  raya: { ms: 'Solat hari raya', en: 'Eid prayer', ar: 'صلاة العيد' },
+  tarawih: { ms: 'Solat tarawih', en: 'Tarawih prayer', ar: 'صلاة التراويح' },
+  other: { ms: 'Solat berjemaah', en: 'Congregational prayer', ar: 'صلاة الجماعة' },
+};

@@ -1,10 +1,20 @@
-import type { Schemas } from '../api/types';
+import type { EntityName, Schemas } from '../api/types';
 
 export type PrayerSchedule = Schemas['PrayerSchedule'];
 export type PrayerSettings = Schemas['PrayerSettingsResponse'];
 export type PrayerDay = Schemas['PrayerDayResponse'];
 export type ManualPrayer = Schemas['ManualPrayerResponse'];
 export type AlarmEvent = keyof Schemas['PrayerAlarms'];
+
+/** A change to any of these can change the schedule. */
+export const PRAYER_SCHEDULE_ENTITIES: EntityName[] = [
+  'Box',
+  'ClockConfirmation',
+  'ManualPrayer',
+  'PrayerImport',
+  'PrayerSettings',
+  'PrayerSound',
+];
 
 /** The five prayers with an azan and an iqamah. */
 export const PRAYERS = ['subuh', 'zohor', 'asar', 'maghrib', 'isyak'] as const;

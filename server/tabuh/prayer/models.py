@@ -48,7 +48,7 @@ class BuiltInSound(StrEnum):
     NONE = "none"
     BEEP = "beep"
     CHIME = "chime"
-    BELL = "bell"
+    SOFT = "soft"
     DRUM = "drum"
 
 
