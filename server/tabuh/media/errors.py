@@ -16,6 +16,11 @@ class UnsupportedVideoError(ApiError):
     code = "unsupported_video"
 
 
+class FileTooLargeError(ApiError):
+    status = 413
+    code = "file_too_large"
+
+
 class ImageTooLargeError(ApiError):
     status = 413
     code = "image_too_large"

@@ -11,16 +11,16 @@ from tabuh.api.errors import (
     ForbiddenError,
     LocalOnlyError,
     NotFoundError,
-    PayloadTooLargeError,
     convert_validation_error,
 )
 from tabuh.api.routing import declare_route
 from tabuh.database import db
+from tabuh.media.errors import FileTooLargeError
 from tabuh.media.models import MediaFile
-from tabuh.media.purposes import MAX_BYTES_BY_KIND, PURPOSE_RULES, MediaKind
-from tabuh.media.schemas import MediaFileResponse, MediaUploadForm, MediaUploadQuery
+from tabuh.media.purposes import MAX_BYTES_BY_KIND, MEBIBYTE, PURPOSE_RULES, MediaKind
+from tabuh.media.schemas import MediaCapacity, MediaFileResponse, MediaUploadForm, MediaUploadQuery
 from tabuh.media.service import store_media_file, store_media_file_once
-from tabuh.media.storage import get_file_path, get_thumbnail_path
+from tabuh.media.storage import get_available_bytes, get_file_path, get_thumbnail_path
 from tabuh.media.upload_request import UploadRequest
 from tabuh.settings import ConnectionMode, get_settings
 
@@ -54,8 +54,9 @@ def check_upload_purpose() -> None:
     max_bytes = MAX_BYTES_BY_KIND[rules.kind]
     request.max_content_length = max_bytes + MULTIPART_OVERHEAD_BYTES
     if (request.content_length or 0) > request.max_content_length:
-        raise PayloadTooLargeError(
-            f"The limit for purpose {purpose} is {max_bytes} bytes.", {"maxBytes": max_bytes}
+        raise FileTooLargeError(
+            f"The limit for purpose {purpose} is {max_bytes} bytes.",
+            {"maxMegabytes": max_bytes // MEBIBYTE},
         )
     # A transfer can take minutes, so the database connection returns to the pool first.
     db.session.commit()
@@ -70,6 +71,11 @@ def upload_media(query: MediaUploadQuery, form: MediaUploadForm) -> MediaFileRes
     else:
         media_file = store_media_file_once(query.purpose, source_path, query.id)
     return MediaFileResponse.model_validate(media_file)
+
+
+@declare_route(blueprint, "GET", "/media-capacity", UPLOAD_ACCESS)
+def get_media_capacity() -> MediaCapacity:
+    return MediaCapacity(available_bytes=get_available_bytes())
 
 
 @declare_route(blueprint, "GET", "/media/<uuid:id>", READ_ACCESS)

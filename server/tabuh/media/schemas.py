@@ -24,3 +24,8 @@ class MediaFileResponse(Schema):
     width: int | None
     height: int | None
     duration_sec: float | None
+
+
+class MediaCapacity(Schema):
+    # What uploads may still occupy.
+    available_bytes: int

@@ -42,9 +42,12 @@ def remove_files(media_file: MediaFile) -> None:
     get_thumbnail_path(media_file).unlink(missing_ok=True)
 
 
+def get_available_bytes() -> int:
+    return max(0, shutil.disk_usage(get_settings().data_directory).free - MIN_FREE_BYTES)
+
+
 def check_free_space(required_bytes: int) -> None:
-    free_bytes = shutil.disk_usage(get_settings().data_directory).free
-    if free_bytes - required_bytes < MIN_FREE_BYTES:
+    if required_bytes > get_available_bytes():
         raise DiskFullError(
             f"Writing {required_bytes} bytes would leave under {MIN_FREE_BYTES} bytes free."
         )

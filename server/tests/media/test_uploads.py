@@ -111,7 +111,7 @@ def test_reused_id_does_not_replace_the_stored_file(media):
 def test_oversized_upload_is_refused_from_its_headers(media, purpose, mebibytes):
     response = post_incomplete_body(media, purpose, 0, mebibytes * 1024 * 1024)
 
-    assert get_error_code(response) == "payload_too_large"
+    assert get_error_code(response) == "file_too_large"
 
 
 def test_upload_dropped_at_90_percent_leaves_no_file(media):
@@ -127,6 +127,13 @@ def test_upload_that_would_leave_under_1_gb_is_refused(media, monkeypatch):
 
     assert get_error_code(post_media(media)) == "disk_full"
     assert list_stored_files() == []
+
+
+def test_capacity_excludes_the_reserved_space(media, monkeypatch):
+    usage = SimpleNamespace(free=MIN_FREE_BYTES + 100)
+    monkeypatch.setattr(shutil, "disk_usage", lambda _path: usage)
+
+    assert media.get("/media-capacity").json == {"availableBytes": 100}
 
 
 @pytest.mark.parametrize("extension", ["mp3", "m4a", "wav", "opus"])
