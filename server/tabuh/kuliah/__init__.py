@@ -1,0 +1,1 @@
+"""Speakers, kitab and kuliah sessions."""
