@@ -56,6 +56,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_box")),
     )
     op.create_table(
+        "calendar_event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_event")),
+    )
+    op.create_index(op.f("ix_calendar_event_date"), "calendar_event", ["date"], unique=False)
+    op.create_table(
         "card",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -140,6 +152,30 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_job")),
+    )
+    op.create_table(
+        "kitab",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("author", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_kitab")),
+    )
+    op.create_table(
+        "kuliah_suspension",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_kuliah_suspension_date_order")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_kuliah_suspension")),
     )
     op.create_table(
         "manual_prayer",
@@ -312,6 +348,48 @@ def upgrade() -> None:
         sa.Column("version", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_prayer_update_state")),
     )
+    op.create_table(
+        "programme",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("time", sa.Text(), nullable=True),
+        sa.Column(
+            "after_prayer",
+            sa.Enum(
+                "subuh",
+                "dhuha",
+                "zohor",
+                "asar",
+                "maghrib",
+                "isyak",
+                name="prayeranchor",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_programme")),
+    )
+    op.create_index(op.f("ix_programme_date"), "programme", ["date"], unique=False)
+    op.create_table(
+        "roster_slot",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("duty", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("person_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_roster_slot")),
+    )
+    op.create_index(op.f("ix_roster_slot_date"), "roster_slot", ["date"], unique=False)
     op.create_table(
         "ticker",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -547,6 +625,40 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_prayer_sound_media_key"), "prayer_sound", ["media_key"], unique=False)
     op.create_table(
+        "speaker",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_key"], ["media_file.id"], name=op.f("fk_speaker_photo_key")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_speaker")),
+    )
+    op.create_index(op.f("ix_speaker_photo_key"), "speaker", ["photo_key"], unique=False)
+    op.create_table(
+        "task",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("due", sa.Date(), nullable=True),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["user.id"], name=op.f("fk_task_assignee_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task")),
+    )
+    op.create_index(op.f("ix_task_assignee_id"), "task", ["assignee_id"], unique=False)
+    op.create_table(
         "theme",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -661,3 +773,123 @@ def upgrade() -> None:
         sa.UniqueConstraint("code_hash", name=op.f("uq_join_code_code_hash")),
     )
     op.create_index(op.f("ix_join_code_user_id"), "join_code", ["user_id"], unique=False)
+    op.create_table(
+        "kuliah_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "repeat",
+            sa.Enum(
+                "weekly", "monthly", "monthlyLast", name="repeatrule", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("until", sa.Date(), nullable=True),
+        sa.Column("generated_until", sa.Date(), nullable=True),
+        sa.Column("stopped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column("speaker_id", sa.Uuid(), nullable=True),
+        sa.Column("kitab_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "after_prayer",
+            sa.Enum(
+                "subuh",
+                "dhuha",
+                "zohor",
+                "asar",
+                "maghrib",
+                "isyak",
+                name="prayeranchor",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("start_time", sa.Text(), nullable=True),
+        sa.Column("end_time", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(after_prayer IS NULL) <> (start_time IS NULL)",
+            name=op.f("ck_kuliah_series_one_start"),
+        ),
+        sa.ForeignKeyConstraint(["kitab_id"], ["kitab.id"], name=op.f("fk_kuliah_series_kitab_id")),
+        sa.ForeignKeyConstraint(
+            ["speaker_id"], ["speaker.id"], name=op.f("fk_kuliah_series_speaker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_kuliah_series")),
+    )
+    op.create_index(op.f("ix_kuliah_series_kitab_id"), "kuliah_series", ["kitab_id"], unique=False)
+    op.create_index(
+        op.f("ix_kuliah_series_speaker_id"), "kuliah_series", ["speaker_id"], unique=False
+    )
+    op.create_table(
+        "kuliah_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "postponed",
+                "cancelled",
+                name="sessionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ignores_suspension", sa.Boolean(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("overridden_columns", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column("speaker_id", sa.Uuid(), nullable=True),
+        sa.Column("kitab_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "after_prayer",
+            sa.Enum(
+                "subuh",
+                "dhuha",
+                "zohor",
+                "asar",
+                "maghrib",
+                "isyak",
+                name="prayeranchor",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("start_time", sa.Text(), nullable=True),
+        sa.Column("end_time", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(after_prayer IS NULL) <> (start_time IS NULL)",
+            name=op.f("ck_kuliah_session_one_start"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["kitab_id"], ["kitab.id"], name=op.f("fk_kuliah_session_kitab_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["series_id"], ["kuliah_series.id"], name=op.f("fk_kuliah_session_series_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["speaker_id"], ["speaker.id"], name=op.f("fk_kuliah_session_speaker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_kuliah_session")),
+    )
+    op.create_index("ix_kuliah_session_date", "kuliah_session", ["date"], unique=False)
+    op.create_index(
+        op.f("ix_kuliah_session_kitab_id"), "kuliah_session", ["kitab_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_kuliah_session_series_id"), "kuliah_session", ["series_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_kuliah_session_speaker_id"), "kuliah_session", ["speaker_id"], unique=False
+    )

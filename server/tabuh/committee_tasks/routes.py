@@ -9,6 +9,7 @@ from tabuh.committee_tasks.service import (
     COMPLETION_SORT_KEYS,
     DUE_SORT_KEYS,
     TaskRules,
+    is_task_slide_enabled,
     select_tasks,
 )
 from tabuh.database import db
@@ -40,5 +41,7 @@ def list_tasks(query: TaskPageQuery) -> Page[TaskResponse]:
 
 @declare_route(blueprint, "GET", "/display/tasks", Permission.DISPLAY)
 def list_display_tasks() -> DisplayTasks:
+    if not is_task_slide_enabled():
+        return DisplayTasks(items=[])
     statement = select_tasks(done=False).order_by(*DUE_SORT_KEYS)
     return DisplayTasks.model_validate({"items": db.session.scalars(statement).all()})

@@ -22,6 +22,6 @@ class TaskPageQuery(PageQuery):
 
 
 class DisplayTasks(Schema):
-    """Open tasks, the earliest due date first."""
+    """Open tasks, the earliest due date first. Empty while the task slide is off."""
 
     items: list[TaskResponse]

@@ -5,7 +5,9 @@ from sqlalchemy import Select, func, inspect
 from tabuh.clients import get_current_time
 from tabuh.committee_tasks.models import Task
 from tabuh.records.resource import WriteRules
-from tabuh.records.service import check_reference, select_records
+from tabuh.records.service import check_reference, get_singleton, select_records
+from tabuh.themes.models import DisplaySettings, SlideKind
+from tabuh.themes.service import list_slide_settings
 from tabuh.users.models import User
 
 # Tasks without a due date sort last.
@@ -26,3 +28,8 @@ class TaskRules(WriteRules[Task]):
 def select_tasks(*, done: bool | None) -> Select[Task]:
     statement = select_records(Task)
     return statement if done is None else statement.where(Task.done == done)
+
+
+def is_task_slide_enabled() -> bool:
+    slides = list_slide_settings(get_singleton(DisplaySettings))
+    return any(slide.enabled for slide in slides if slide.kind is SlideKind.TASKS)

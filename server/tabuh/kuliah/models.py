@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
 
 from tabuh.access.permissions import Permission
+from tabuh.media.models import MediaKey
 from tabuh.records.dates import PrayerAnchor, build_start_sort_key
 from tabuh.records.models import Record
 
@@ -33,7 +34,7 @@ class Speaker(Record):
 
     name: Mapped[str]
     bio: Mapped[str] = mapped_column(default="")
-    photo_key: Mapped[str | None]
+    photo_key: Mapped[MediaKey | None]
 
     def get_summary(self) -> str:
         return self.name

@@ -12,7 +12,7 @@ from tabuh.records.dates import ClockTime, PrayerAnchor
 class SpeakerFields(Schema):
     name: str = Field(min_length=1, max_length=80)
     bio: str = Field("", max_length=200)
-    photo_key: str | None = Field(None, max_length=100)
+    photo_key: UUID | None = None
 
 
 class SpeakerResponse(SpeakerFields, RecordResponse):

@@ -6,6 +6,8 @@ from tabuh.api.errors import ApiError
 from tabuh.box.service import get_site_date
 from tabuh.database import db
 from tabuh.kuliah.models import Kitab, KuliahDetails, KuliahSession, KuliahSuspension, Speaker
+from tabuh.media.purposes import MediaPurpose
+from tabuh.media.service import attach_media_file
 from tabuh.records.resource import WriteRules
 from tabuh.records.service import check_reference, select_records
 
@@ -24,6 +26,9 @@ class UsedByKuliahError(ApiError):
 
 
 class SpeakerRules(WriteRules[Speaker]):
+    def before_save(self, record: Speaker) -> None:
+        attach_media_file(record.photo_key, MediaPurpose.SPEAKER_PHOTO, "photoKey")
+
     def after_write(self, record: Speaker) -> None:
         if record.deleted_at is not None:
             check_no_upcoming_sessions(KuliahSession.speaker_id == record.id)

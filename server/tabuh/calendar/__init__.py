@@ -1,0 +1,1 @@
+"""The calendar: the site's own events, public holidays and Hijri dates."""
