@@ -120,6 +120,44 @@ def upgrade() -> None:
     op.create_index("ix_change_log_entity", "change_log", ["entity_id", "id"], unique=False)
     op.create_index("ix_change_log_user", "change_log", ["user_id", "id"], unique=False)
     op.create_table(
+        "channel",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("client_secret", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("refresh_token", sa.Text(), nullable=True),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "unreachable",
+                "notConnected",
+                "consentExpired",
+                "invalidClient",
+                "accessDenied",
+                "codeExpired",
+                "apiDisabled",
+                "noChannel",
+                "liveNotEnabled",
+                "liveBlocked",
+                "quotaExceeded",
+                "longUploadNotAllowed",
+                "rejected",
+                name="platformfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("device_code", sa.Text(), nullable=True),
+        sa.Column("user_code", sa.Text(), nullable=True),
+        sa.Column("verification_url", sa.Text(), nullable=True),
+        sa.Column("code_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("poll_interval_seconds", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channel")),
+    )
+    op.create_table(
         "clock_confirmation",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("boot_id", sa.Text(), nullable=True),
@@ -176,6 +214,23 @@ def upgrade() -> None:
         sa.Column("version", sa.Integer(), nullable=False),
         sa.CheckConstraint("end_date >= start_date", name=op.f("ck_kuliah_suspension_date_order")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_kuliah_suspension")),
+    )
+    op.create_table(
+        "live_source",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("camera", "audio", name="sourcekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("origin", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_live_source")),
     )
     op.create_table(
         "manual_prayer",
@@ -574,6 +629,176 @@ def upgrade() -> None:
         "ix_finance_entry_order", "finance_entry", ["date", "created_at", "id"], unique=False
     )
     op.create_table(
+        "live_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "idle",
+                "starting",
+                "live",
+                "stopping",
+                "ended",
+                "error",
+                name="livestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("speaker_name", sa.Text(), nullable=False),
+        sa.Column(
+            "destinations",
+            sa.ARRAY(
+                sa.Enum(
+                    "screen", "platform", "record", name="destination", native_enum=False, length=32
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "privacy",
+            sa.Enum("public", "unlisted", "private", name="privacy", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("user_name", sa.Text(), nullable=False),
+        sa.Column("camera_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "extra_audio",
+            sa.Enum("none", "phone", "stream", name="extraaudio", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("audio_source_id", sa.Uuid(), nullable=True),
+        sa.Column("extra_audio_volume", sa.Double(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "stopped",
+                "noSignal",
+                "abandoned",
+                "timeLimit",
+                name="endreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("has_signal", sa.Boolean(), nullable=False),
+        sa.Column("has_extra_audio", sa.Boolean(), nullable=False),
+        sa.Column(
+            "source_failure",
+            sa.Enum(
+                "invalidAddress",
+                "forbiddenAddress",
+                "unreachable",
+                "unauthorized",
+                "pathNotFound",
+                "noVideo",
+                "noAudio",
+                name="sourcefailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "screen_state",
+            sa.Enum(
+                "off",
+                "waiting",
+                "active",
+                "failed",
+                name="destinationstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "platform_state",
+            sa.Enum(
+                "off",
+                "waiting",
+                "active",
+                "failed",
+                name="destinationstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "record_state",
+            sa.Enum(
+                "off",
+                "waiting",
+                "active",
+                "failed",
+                name="destinationstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "platform_failure",
+            sa.Enum(
+                "unreachable",
+                "notConnected",
+                "consentExpired",
+                "invalidClient",
+                "accessDenied",
+                "codeExpired",
+                "apiDisabled",
+                "noChannel",
+                "liveNotEnabled",
+                "liveBlocked",
+                "quotaExceeded",
+                "longUploadNotAllowed",
+                "rejected",
+                name="platformfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("platform_broadcast_id", sa.Text(), nullable=True),
+        sa.Column("platform_ingest_url", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["audio_source_id"],
+            ["live_source.id"],
+            name=op.f("fk_live_session_audio_source_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["camera_id"],
+            ["live_source.id"],
+            name=op.f("fk_live_session_camera_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_live_session")),
+    )
+    op.create_index(
+        op.f("ix_live_session_audio_source_id"), "live_session", ["audio_source_id"], unique=False
+    )
+    op.create_index(op.f("ix_live_session_camera_id"), "live_session", ["camera_id"], unique=False)
+    op.create_index(
+        op.f("ix_live_session_created_at"), "live_session", ["created_at"], unique=False
+    )
+    op.create_index(
+        "uq_live_session_open",
+        "live_session",
+        [sa.literal_column("(ended_at IS NULL)")],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "poster",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -825,6 +1050,85 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_kuliah_series_speaker_id"), "kuliah_series", ["speaker_id"], unique=False
     )
+    op.create_table(
+        "recording",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("speaker_name", sa.Text(), nullable=False),
+        sa.Column(
+            "file_status",
+            sa.Enum(
+                "recording",
+                "processing",
+                "ready",
+                "failed",
+                "absent",
+                name="recordingstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "upload_status",
+            sa.Enum(
+                "none",
+                "queued",
+                "uploading",
+                "done",
+                "failed",
+                name="uploadstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("upload_title", sa.Text(), nullable=False),
+        sa.Column(
+            "upload_privacy",
+            sa.Enum("public", "unlisted", "private", name="privacy", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_waiting_for_wifi", sa.Boolean(), nullable=False),
+        sa.Column(
+            "upload_failure",
+            sa.Enum(
+                "unreachable",
+                "notConnected",
+                "consentExpired",
+                "invalidClient",
+                "accessDenied",
+                "codeExpired",
+                "apiDisabled",
+                "noChannel",
+                "liveNotEnabled",
+                "liveBlocked",
+                "quotaExceeded",
+                "longUploadNotAllowed",
+                "rejected",
+                name="platformfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("upload_url", sa.Text(), nullable=True),
+        sa.Column("uploaded_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("platform_url", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["live_session.id"], name=op.f("fk_recording_session_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recording")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_recording_session_id")),
+    )
+    op.create_index("ix_recording_order", "recording", ["created_at", "id"], unique=False)
     op.create_table(
         "kuliah_session",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,1 @@
+"""Recordings of broadcasts, and their upload to the channel."""
