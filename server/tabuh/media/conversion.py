@@ -1,6 +1,6 @@
 """For each kind of file: validate the upload, write the stored files and describe them."""
 
-import threading
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from pathlib import Path
 
@@ -25,14 +25,14 @@ MAX_SOUND_SECONDS = 600
 # The first frame of a video is often black.
 THUMBNAIL_POSITION_SECONDS = 1
 
-# One decoded image can occupy 440 MB.
-image_decode_slots = threading.Semaphore(2)
+# A decoded image can occupy 440 MB, and malloc keeps freed memory per thread, so one thread
+# decodes them all.
+image_decoder = ThreadPoolExecutor(max_workers=1)
 
 
 def store_image(media_file: MediaFile, source_path: Path) -> None:
     rules = PURPOSE_RULES[media_file.purpose]
-    with image_decode_slots:
-        image = decode_image(source_path, rules.max_edge_pixels)
+    image = image_decoder.submit(decode_image, source_path, rules.max_edge_pixels).result()
     with write_atomically(get_file_path(media_file)) as output_path:
         media_file.content_type = encode_image(image, output_path, is_lossless=rules.is_lossless)
     with write_atomically(get_thumbnail_path(media_file)) as output_path:

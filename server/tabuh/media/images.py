@@ -13,6 +13,8 @@ MAX_PIXEL_COUNT = 110_000_000
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF", "AVIF", "GIF", "BMP")
 THUMBNAIL_EDGE_PIXELS = 640
 JPEG_QUALITY = 88
+# Half of a 50 MP photo is 4080 px wide, just under the 4096 px limit.
+DRAFT_TOLERANCE = 0.95
 
 register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
@@ -25,7 +27,7 @@ def decode_image(source: Path | IO[bytes], max_edge_pixels: int) -> Image.Image:
             if original.width * original.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError(f"The image size is {original.size}.")
             # JPEG can decode at a fraction of its size, which saves most of the time and memory.
-            original.draft(None, fit_size(original.size, max_edge_pixels))
+            original.draft(None, fit_size(original.size, round(max_edge_pixels * DRAFT_TOLERANCE)))
             original.load()
         image = downscale_image(convert_pixel_mode(original), max_edge_pixels)
         ImageOps.exif_transpose(image, in_place=True)
