@@ -1,0 +1,39 @@
+import { useEffect, useRef } from 'react';
+
+import type { Language } from '@core/api/types';
+
+import { useDisplayData } from '../hooks/useDisplayData';
+import { useSite } from '../site';
+import styles from './LiveFeed.module.css';
+import type { Feed } from './useLiveFeed';
+
+const TEXT: Record<Language, { live: string; interrupted: string }> = {
+  ms: { live: 'Langsung', interrupted: 'Siaran akan disambung sebentar lagi' },
+  en: { live: 'Live', interrupted: 'The broadcast will resume shortly' },
+  ar: { live: 'مباشر', interrupted: 'سيُستأنف البث بعد قليل' },
+};
+
+/** Fills its parent with the whole picture, uncropped. */
+export function LiveFeed({ feed }: { feed: Feed }) {
+  const text = TEXT[useSite().language];
+  const isSoundEnabled = useDisplayData('/display/tv', ['Tv'])?.liveSoundEnabled;
+  const videoRef = useRef<HTMLVideoElement>(null);
+
+  useEffect(() => {
+    if (videoRef.current) videoRef.current.srcObject = feed.stream;
+  }, [feed.stream]);
+
+  return (
+    <div className={styles.feed}>
+      <video ref={videoRef} aria-label={feed.title} muted={!isSoundEnabled} autoPlay playsInline />
+      {feed.isInterrupted && <p className={styles.interruption}>{text.interrupted}</p>}
+      <div className={styles.caption}>
+        <span className={styles.badge}>{text.live}</span>
+        <span className={styles.names}>
+          <strong dir="auto">{feed.title}</strong>
+          {feed.speakerName && <span dir="auto">{feed.speakerName}</span>}
+        </span>
+      </div>
+    </div>
+  );
+}

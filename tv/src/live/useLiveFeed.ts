@@ -1,0 +1,68 @@
+import { useEffect, useState } from 'react';
+
+import type { Schemas } from '@core/api/types';
+import { startViewing } from '@core/live/viewer';
+
+import { displayToken } from '../api/client';
+import { useDisplayData } from '../hooks/useDisplayData';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const INTERRUPTED_AFTER_MS = 2500;
+// After this long without a picture, the slides are more useful than a frozen frame.
+const HIDDEN_AFTER_MS = 30_000;
+
+export type Feed = Schemas['DisplayBroadcast'] & { stream: MediaStream; isInterrupted: boolean };
+
+type Signal = 'none' | 'playing' | 'interrupted';
+
+async function exchangeSdp(sessionId: string, sdp: string): Promise<string> {
+  const response = await fetch(`/live-sessions/${sessionId}/whep`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${displayToken}`, 'Content-Type': 'application/json' },
+    body: JSON.stringify({ sdp }),
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
+  if (!response.ok) throw new Error(`The WHEP offer returned HTTP ${response.status}.`);
+  const answer: Schemas['SessionDescription'] = await response.json();
+  return answer.sdp;
+}
+
+/**
+ * Returns the broadcast while it has a picture. With isEnabled false, as during a prayer, the TV
+ * disconnects, which is how the phone learns that the screen is not showing it.
+ */
+export function useLiveFeed(isEnabled = true): Feed | undefined {
+  const broadcast = useDisplayData('/display/live', ['LiveSession'])?.broadcast;
+  const sessionId = isEnabled ? broadcast?.id : undefined;
+  const [stream, setStream] = useState<MediaStream>();
+  const [signal, setSignal] = useState<Signal>('none');
+
+  useEffect(() => {
+    if (!sessionId) return undefined;
+    let newestStream: MediaStream | undefined;
+    let timers: number[] = [];
+    const stopViewing = startViewing({
+      createPeer: () => new RTCPeerConnection(),
+      kinds: ['video', 'audio'],
+      exchangeSdp: (sdp) => exchangeSdp(sessionId, sdp),
+      onStream: (receivedStream) => (newestStream = receivedStream),
+      onFrames() {
+        setStream(newestStream);
+        setSignal('playing');
+        timers.forEach(clearTimeout);
+        timers = [
+          window.setTimeout(() => setSignal('interrupted'), INTERRUPTED_AFTER_MS),
+          window.setTimeout(() => setSignal('none'), HIDDEN_AFTER_MS),
+        ];
+      },
+    });
+    return () => {
+      stopViewing();
+      timers.forEach(clearTimeout);
+      setSignal('none');
+    };
+  }, [sessionId]);
+
+  if (!sessionId || !broadcast || !stream || signal === 'none') return undefined;
+  return { ...broadcast, stream, isInterrupted: signal === 'interrupted' };
+}
