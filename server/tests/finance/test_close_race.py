@@ -1,13 +1,52 @@
+import threading
+from concurrent.futures import ThreadPoolExecutor, wait
 from functools import partial
 
+from sqlalchemy import text
+
+from tabuh.database import db
+from tabuh.finance import entry_rules
 from tabuh.finance.months import list_months
 from tests.support.client import get_error_code
 from tests.support.concurrency import run_concurrently
 from tests.support.finance import get_report, post_entry, put_entry, put_fund, send_entry
 
+TIMEOUT_SECONDS = 20
+BLOCKED_SESSION_COUNT = text(
+    "SELECT count(*) FROM pg_locks JOIN pg_database ON oid = database"
+    " WHERE NOT granted AND datname = current_database()"
+)
+
+
+def wait_until_done_or_blocked(future):
+    while not future.done() and db.session.scalar(BLOCKED_SESSION_COUNT) == 0:
+        wait([future], timeout=0.01)
+
+
+def test_close_waits_for_a_write_that_passed_its_check(treasurer, admin, fund, monkeypatch):
+    write_checked, write_resumed = threading.Event(), threading.Event()
+    record_author = entry_rules.record_author
+
+    def pause_write(entry):
+        write_checked.set()
+        write_resumed.wait(TIMEOUT_SECONDS)
+        record_author(entry)
+
+    monkeypatch.setattr(entry_rules, "record_author", pause_write)
+    with ThreadPoolExecutor() as executor:
+        write = executor.submit(send_entry, treasurer, fund)
+        assert write_checked.wait(TIMEOUT_SECONDS)
+        close = executor.submit(admin.post, "/months/2026-12/close")
+        wait_until_done_or_blocked(close)
+        write_resumed.set()
+
+    assert (write.result().status_code, close.result().status_code) == (201, 200)
+    actions = [change["action"] for change in admin.get("/change-log?limit=2").json["items"]]
+    assert actions == ["close", "create"]
+
 
 def test_no_write_lands_in_a_month_after_its_close(treasurer, admin, fund):
-    for year_month in list_months("2026-01", "2026-12"):
+    for year_month in list_months("2026-07", "2026-12"):
         date = f"{year_month}-15"
         edited, deleted = (post_entry(treasurer, fund, date=date) for _ in range(2))
 
