@@ -73,7 +73,6 @@ class ReportEntry(Schema):
     fund_id: UUID
     destination_fund_id: UUID | None
     amount_sen: int
-    balance_sen: int
     note: str
     payment_method: PaymentMethod | None
     voucher_number: str

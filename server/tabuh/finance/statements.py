@@ -15,7 +15,6 @@ from tabuh.finance.balances import (
     LEDGER_ORDER,
     build_fund_filter,
     build_period_filter,
-    build_running_balance,
     compute_balances,
     list_funds,
 )
@@ -140,17 +139,10 @@ def build_statement(query: StatementQuery) -> Statement:
 
 
 def list_report_entries(query: StatementQuery) -> list[ReportEntry]:
-    computed_columns = {
-        "balance_sen": build_running_balance(get_first_day(query.first_month), query.fund_id),
-        "photo_count": func.cardinality(FinanceEntry.photo_keys),
-    }
-    stored_columns = [
-        getattr(FinanceEntry, name)
-        for name in ReportEntry.model_fields
-        if name not in computed_columns
-    ]
+    names = [name for name in ReportEntry.model_fields if name != "photo_count"]
     statement = select(
-        *stored_columns, *(column.label(name) for name, column in computed_columns.items())
+        *(getattr(FinanceEntry, name) for name in names),
+        func.cardinality(FinanceEntry.photo_keys).label("photo_count"),
     )
     rows = db.session.execute(statement.where(build_entry_filter(query)).order_by(*LEDGER_ORDER))
     return [ReportEntry.model_validate(row._asdict()) for row in rows]

@@ -24,6 +24,8 @@ def wait_until_done_or_blocked(future):
 
 
 def test_close_waits_for_a_write_that_passed_its_check(treasurer, admin, fund, monkeypatch):
+    # The first read inserts the Box row. Left to the write, that insert would block the close.
+    admin.get("/session")
     write_checked, write_resumed = threading.Event(), threading.Event()
     record_author = entry_rules.record_author
 
