@@ -7,6 +7,7 @@ from tabuh.box.models import Box
 from tabuh.box.network import list_local_addresses
 from tabuh.box.schemas import BoxResponse, SessionResponse
 from tabuh.clients import get_current_time
+from tabuh.cloud.service import find_cloud_link
 from tabuh.records.service import get_singleton
 from tabuh.settings import get_settings
 from tabuh.users.models import Device
@@ -27,6 +28,7 @@ def get_site_date() -> date:
 
 def build_session(device: Device) -> SessionResponse:
     settings = get_settings()
+    cloud_link = find_cloud_link()
     return SessionResponse(
         box=BoxResponse.model_validate(get_box()),
         user=UserResponse.model_validate(device.user),
@@ -34,7 +36,7 @@ def build_session(device: Device) -> SessionResponse:
         permissions=sorted(ROLE_PERMISSIONS[device.user.role]),
         cert_fingerprint=get_identity().fingerprint,
         local_addresses=list_local_addresses(settings),
-        relay_address=None,
+        relay_address=cloud_link.address if cloud_link else None,
         mode=settings.mode,
         server_time=get_current_time(),
     )

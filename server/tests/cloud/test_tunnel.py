@@ -1,0 +1,86 @@
+import ssl
+
+import httpx
+import pytest
+
+from tabuh.box.identity import get_identity
+from tabuh.cloud.tunnel import TunnelSupervisor
+from tabuh.settings import get_settings
+from tabuh_dev.relay import find_free_port
+from tests.support.announcements import build_announcement, list_titles
+from tests.support.gunicorn import is_box_listening, run_cloud_process
+from tests.support.waiting import wait_until
+
+LOCAL_CLIENT_HEADERS = {
+    "Host": "tabuh.local:8443",
+    "X-Forwarded-For": "192.168.1.20",
+    "X-Real-IP": "192.168.1.20",
+    "Forwarded": "for=192.168.1.20",
+    "Tabuh-Mode": "local",
+}
+
+
+@pytest.fixture(scope="module")
+def cloud_process(session_app):
+    with session_app.app_context():
+        get_settings().cloud_port = find_free_port()
+        with run_cloud_process():
+            yield
+
+
+@pytest.fixture
+def remote_admin(cloud_process, app, admin, relay):
+    """The Administrator's phone away from the site, connected through the relay."""
+    admin.put("/cloud-link", json={"linkCode": relay.link_code})
+    supervisor = TunnelSupervisor(app)
+    supervisor.start()
+    wait_for_status(admin, "connected")
+    context = ssl.create_default_context(cafile=get_identity().certificate_path)
+    context.check_hostname = False
+    with httpx.Client(
+        base_url=f"https://{relay.access.public_address}",
+        headers={"Authorization": f"Bearer {admin.token}", "Connection": "close"},
+        verify=context,
+        trust_env=False,
+        timeout=60,
+    ) as client:
+        yield client
+    supervisor.stop()
+
+
+def wait_for_status(admin, expected_status):
+    wait_until(lambda: admin.get("/cloud-link").json["link"]["status"] == expected_status)
+
+
+def test_content_edit_succeeds_through_the_relay(admin, remote_admin):
+    remote_admin.post("/announcements", json=build_announcement(title="Dari Makkah"))
+
+    assert list_titles(admin) == ["Dari Makkah"]
+
+
+def test_video_upload_and_join_are_refused_whatever_the_headers(admin, remote_admin):
+    code = admin.post(f"/users/{admin.user_id}/invitations").json["code"]
+    remote_admin.headers.update(LOCAL_CLIENT_HEADERS)
+
+    responses = [
+        remote_admin.post("/media?purpose=video", files={"file": ("kuliah.mp4", b"video")}),
+        remote_admin.post("/join", json={"code": code, "deviceName": "A", "platform": "ios"}),
+    ]
+
+    assert [response.json()["code"] for response in responses] == ["local_only", "local_only"]
+
+
+def test_link_recovers_after_the_relay_restarts(admin, remote_admin, relay):
+    relay.stop()
+    wait_for_status(admin, "failed")
+
+    relay.start()
+    wait_for_status(admin, "connected")
+
+    assert remote_admin.get("/session").json()["mode"] == "cloud"
+
+
+def test_unlink_closes_the_public_port(admin, remote_admin, relay):
+    admin.delete("/cloud-link")
+
+    assert wait_until(lambda: not is_box_listening(relay.access.public_address))

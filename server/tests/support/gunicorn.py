@@ -1,0 +1,41 @@
+import os
+import subprocess
+import sys
+from contextlib import contextmanager
+
+from tabuh.box.identity import get_identity
+from tabuh.box.pinning import connect_pinned
+from tabuh.settings import SERVER_DIRECTORY, get_settings
+from tests.support.waiting import wait_until
+
+
+def is_box_listening(address):
+    try:
+        connect_pinned(address, get_identity().fingerprint).close()
+    except OSError:
+        return False
+    return True
+
+
+@contextmanager
+def run_cloud_process():
+    """Run the current app's box under gunicorn in cloud mode, on its cloud_port."""
+    settings = get_settings()
+    environment = {
+        **os.environ,
+        "PYTHONPATH": f"{SERVER_DIRECTORY}:{SERVER_DIRECTORY.parent / 'dev' / 'server'}",
+        "DATABASE_URL": settings.database_url,
+        "TABUH_REDIS_PREFIX": settings.redis_prefix,
+        "TABUH_DATA_DIRECTORY": str(settings.data_directory),
+        "TABUH_MODE": "cloud",
+        "TABUH_CLOUD_PORT": str(settings.cloud_port),
+    }
+    arguments = ["-c", "python:tabuh.gunicorn_config", "tabuh_dev.wsgi:app"]
+    with subprocess.Popen(
+        [sys.executable, "-m", "gunicorn", *arguments], env=environment
+    ) as server:
+        try:
+            wait_until(lambda: is_box_listening(f"127.0.0.1:{settings.cloud_port}"))
+            yield
+        finally:
+            server.terminate()
