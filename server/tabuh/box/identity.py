@@ -1,6 +1,5 @@
 """The box's TLS certificate and token signing key, created on first start."""
 
-import os
 import secrets
 import shutil
 import tempfile
@@ -13,6 +12,10 @@ from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 from flask import current_app
 
+from tabuh.box.files import replace_file
+from tabuh.settings import get_settings
+
+IDENTITY_DIRECTORY_NAME = "identity"
 CERTIFICATE_FILE = "certificate.pem"
 PRIVATE_KEY_FILE = "private-key.pem"
 SIGNING_KEY_FILE = "signing-key"
@@ -29,24 +32,47 @@ class BoxIdentity:
     signing_key: bytes
     # SHA-256 of the DER certificate, in lowercase hexadecimal.
     fingerprint: str
+    certificate_modified_ns: int
+
+    def is_replaced(self) -> bool:
+        """True once a restore has installed another identity in the same directory."""
+        return self.certificate_path.stat().st_mtime_ns != self.certificate_modified_ns
 
 
 def get_identity() -> BoxIdentity:
     identity: BoxIdentity = current_app.extensions["identity"]
+    if identity.is_replaced():
+        identity = current_app.extensions["identity"] = read_identity(get_settings().data_directory)
     return identity
 
 
 def load_identity(data_directory: Path) -> BoxIdentity:
-    directory = data_directory / "identity"
+    directory = data_directory / IDENTITY_DIRECTORY_NAME
     if not directory.exists():
         create_identity_directory(directory)
+    return read_identity(data_directory)
+
+
+def read_identity(data_directory: Path) -> BoxIdentity:
+    directory = data_directory / IDENTITY_DIRECTORY_NAME
+    certificate_modified_ns = (directory / CERTIFICATE_FILE).stat().st_mtime_ns
     certificate = x509.load_pem_x509_certificate((directory / CERTIFICATE_FILE).read_bytes())
     return BoxIdentity(
         certificate_path=directory / CERTIFICATE_FILE,
         private_key_path=directory / PRIVATE_KEY_FILE,
         signing_key=(directory / SIGNING_KEY_FILE).read_bytes(),
         fingerprint=certificate.fingerprint(hashes.SHA256()).hex(),
+        certificate_modified_ns=certificate_modified_ns,
     )
+
+
+def replace_identity(data_directory: Path, source_data_directory: Path) -> None:
+    """Safe to repeat. gunicorn reads the files on each handshake, so nothing needs a restart."""
+    directory = data_directory / IDENTITY_DIRECTORY_NAME
+    # The certificate is last because its change makes other processes reload.
+    for file_name in (SIGNING_KEY_FILE, PRIVATE_KEY_FILE, CERTIFICATE_FILE):
+        content = (source_data_directory / IDENTITY_DIRECTORY_NAME / file_name).read_bytes()
+        replace_file(directory / file_name, content)
 
 
 def create_identity_directory(directory: Path) -> None:
@@ -64,10 +90,7 @@ def create_identity_directory(directory: Path) -> None:
         SIGNING_KEY_FILE: secrets.token_bytes(32),
     }
     for file_name, content in contents.items():
-        with (staging_directory / file_name).open("wb") as file:
-            file.write(content)
-            file.flush()
-            os.fsync(file.fileno())
+        replace_file(staging_directory / file_name, content)
     try:
         staging_directory.rename(directory)
     except OSError:

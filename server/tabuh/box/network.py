@@ -1,6 +1,7 @@
 """The addresses at which phones reach the box."""
 
 from ipaddress import IPv4Address
+from urllib.parse import urlencode
 
 import ifaddr
 
@@ -29,3 +30,13 @@ def get_mdns_address(settings: Settings) -> str:
 
 def list_local_addresses(settings: Settings) -> list[str]:
     return [get_local_address(settings), get_mdns_address(settings)]
+
+
+def format_join_link(settings: Settings, code: str, fingerprint: str) -> str:
+    parameters = {
+        "address": get_local_address(settings),
+        "mdns": get_mdns_address(settings),
+        "code": code,
+        "fingerprint": fingerprint,
+    }
+    return f"tabuh://join?{urlencode(parameters)}"

@@ -21,6 +21,10 @@ def link_relay(link_code: str) -> CloudLink:
     """Replace the current link, but only with a relay that accepts the code."""
     access = parse_link_code(link_code)
     check_relay_login(access)
+    return save_link(access)
+
+
+def save_link(access: RelayAccess) -> CloudLink:
     unlink_relay()
     link = CloudLink(address=access.public_address, link_code=format_link_code(access))
     db.session.add(link)

@@ -1,0 +1,1 @@
+"""Encrypted restic backups, restore, and takeover by a replacement box."""

@@ -1,0 +1,41 @@
+from tabuh.api.errors import ApiError
+
+
+class BackupNotFoundError(ApiError):
+    status = 404
+    code = "backup_not_found"
+
+
+class WrongRecoveryKeyError(ApiError):
+    status = 422
+    code = "recovery_key_wrong"
+
+
+class BackupDamagedError(ApiError):
+    status = 422
+    code = "backup_damaged"
+
+
+class BackupTooNewError(ApiError):
+    status = 422
+    code = "backup_too_new"
+
+
+class BackupFailedError(ApiError):
+    status = 500
+    code = "backup_failed"
+
+
+class UsbDriveAbsentError(ApiError):
+    status = 404
+    code = "usb_drive_absent"
+
+
+class RestoreNotReadyError(ApiError):
+    status = 409
+    code = "restore_not_ready"
+
+
+class BoxBusyError(ApiError):
+    status = 409
+    code = "box_busy"

@@ -1,0 +1,109 @@
+"""Replacement of the live rows by the staged rows, inside the caller's transaction."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import (
+    ColumnElement,
+    Connection,
+    Table,
+    TableClause,
+    column,
+    func,
+    literal,
+    select,
+    table,
+    text,
+)
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import OperationalError
+
+from tabuh.backups.dump import STAGING_SCHEMA, list_stored_columns
+from tabuh.backups.errors import BoxBusyError
+from tabuh.clients import get_current_time
+from tabuh.database import Model, db
+
+# A restore on the same box leaves these as they are now, so that it cannot undo a revocation, a
+# demotion or a key rotation, and cannot erase the audit trail.
+PRESERVED_TABLE_NAMES = frozenset(
+    {
+        "backup",
+        "backup_copy",
+        "change_log",
+        "clock_confirmation",
+        "cloud_link",
+        "device",
+        "join_code",
+        "mail_preference",
+        "recovery_key",
+        "restore",
+        "tv",
+        "user",
+    }
+)
+LOCK_ATTEMPT_COUNT = 10
+# Below PostgreSQL's default deadlock_timeout, so that the restore yields and no user write fails.
+LOCK_TIMEOUT = "500ms"
+
+
+def lock_all_tables() -> None:
+    """Block other writers until the transaction ends. Readers continue to see the old rows."""
+    connection = db.session.connection()
+    names = ", ".join(map(connection.dialect.identifier_preparer.quote, Model.metadata.tables))
+    for _ in range(LOCK_ATTEMPT_COUNT):
+        try:
+            with connection.begin_nested():
+                connection.execute(text(f"SET LOCAL lock_timeout = '{LOCK_TIMEOUT}'"))
+                connection.execute(text(f"LOCK TABLE {names} IN EXCLUSIVE MODE"))
+                connection.execute(text("RESET lock_timeout"))
+        except OperationalError:
+            continue
+        return
+    raise BoxBusyError(f"Tables were still in use after {LOCK_ATTEMPT_COUNT} attempts.")
+
+
+def replace_all_rows(connection: Connection) -> None:
+    replace_rows(connection, Model.metadata.sorted_tables)
+
+
+def replace_content_rows(connection: Connection) -> None:
+    """Restored rows can reference users purged since. Those return deleted, without access."""
+    tables = Model.metadata.tables
+    insert_staged_rows(connection, tables["user"], deleted_at=literal(get_current_time()))
+    insert_staged_rows(connection, tables["device"], revoked=literal(True))
+    replace_rows(
+        connection,
+        [item for item in Model.metadata.sorted_tables if item.name not in PRESERVED_TABLE_NAMES],
+    )
+
+
+def replace_rows(connection: Connection, live_tables: Sequence[Table]) -> None:
+    for live_table in reversed(live_tables):
+        connection.execute(live_table.delete())
+    for live_table in live_tables:
+        insert_staged_rows(connection, live_table)
+        advance_sequences(connection, live_table)
+
+
+def get_staged_table(live_table: Table) -> TableClause:
+    columns = (column(item.name, item.type) for item in live_table.columns)
+    return table(live_table.name, *columns, schema=STAGING_SCHEMA)
+
+
+def insert_staged_rows(
+    connection: Connection, live_table: Table, **overrides: ColumnElement[object]
+) -> None:
+    """Insert the staged rows that live_table lacks. overrides replaces values by column name."""
+    staged_table = get_staged_table(live_table)
+    names = list_stored_columns(live_table)
+    rows = select(*(overrides.get(name, staged_table.c[name]) for name in names))
+    statement = insert(live_table).from_select(names, rows, include_defaults=False)
+    connection.execute(statement.on_conflict_do_nothing() if overrides else statement)
+
+
+def advance_sequences(connection: Connection, live_table: Table) -> None:
+    """Move each sequence past the rows. A rollback keeps setval, so none is ever decreased."""
+    for item in live_table.columns:
+        if item.identity is not None or item is live_table.autoincrement_column:
+            sequence = func.pg_get_serial_sequence(f'"{live_table.name}"', item.name)
+            last_value = func.greatest(func.max(item), func.nextval(sequence))
+            connection.execute(select(func.setval(sequence, last_value)))

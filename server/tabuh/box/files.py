@@ -1,0 +1,15 @@
+"""Writes that survive a power cut."""
+
+import os
+from pathlib import Path
+
+
+def replace_file(path: Path, content: bytes) -> None:
+    """Atomically give path this content, readable by its owner only."""
+    temporary_path = path.with_name(f"{path.name}.new")
+    temporary_path.touch(mode=0o600)
+    with temporary_path.open("wb") as file:
+        file.write(content)
+        file.flush()
+        os.fsync(file.fileno())
+    temporary_path.replace(path)

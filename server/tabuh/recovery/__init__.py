@@ -1,0 +1,1 @@
+"""The recovery key, which encrypts backups and enrols a new Administrator phone."""

@@ -1,0 +1,85 @@
+import importlib
+import pkgutil
+from urllib.parse import parse_qs, urlsplit
+
+from tabuh.access.permissions import Role
+from tabuh.backups.models import BackupLocation
+from tabuh.box.identity import get_identity
+from tabuh.database import db
+from tabuh.settings import get_settings
+from tabuh_dev import seeds
+from tabuh_dev.logins import enroll_sample_device
+from tests.support.backups import (
+    become_new_box,
+    confirm_restore,
+    read_all_rows,
+    read_files,
+    run_backup,
+    stage_latest_snapshot,
+)
+from tests.support.client import get_error_code
+from tests.support.media import post_poster
+
+
+def seed_every_domain():
+    for role in Role:
+        enroll_sample_device(role)
+    for module in pkgutil.iter_modules(seeds.__path__, f"{seeds.__name__}."):
+        importlib.import_module(module.name).seed_sample_data()
+        db.session.flush()
+    db.session.commit()
+
+
+def read_images():
+    files = read_files(get_settings().data_directory / "media")
+    return {name: content for name, content in files.items() if not name.startswith("video/")}
+
+
+def test_new_box_gets_identical_rows_and_images(
+    admin, login, run_jobs, usb_directory, select_location, tmp_path
+):
+    usb_directory.mkdir()
+    select_location(BackupLocation.USB)
+    seed_every_domain()
+    post_poster(admin)
+    key = admin.post("/recovery-sheet").json["recoveryKey"]
+    run_jobs()
+    admin.post("/backups")
+    expected_rows, expected_images = read_all_rows(), read_images()
+    run_jobs()
+    become_new_box(tmp_path / "new-box")
+    new_admin = login(Role.ADMIN)
+    restore = stage_latest_snapshot(new_admin, run_jobs, location="usb", recoveryKey=key)
+
+    confirm_restore(new_admin, restore, [device["id"] for device in restore["devices"]])
+
+    actual_rows = read_all_rows()
+    (restore_log_row,) = set(actual_rows["change_log"]) - set(expected_rows["change_log"])
+    actual_rows["change_log"].remove(restore_log_row)
+    assert "restore" in restore_log_row
+    # The job table holds the backup's own attempt and the job that installs the identity.
+    assert actual_rows | {"job": []} == expected_rows | {"job": []}
+    assert read_images() == expected_images != {}
+
+
+def test_new_box_takes_over_from_the_relay_with_reviewed_phones_only(
+    admin, media, login, anonymous, run_jobs, select_location, relay, tmp_path
+):
+    select_location(BackupLocation.RELAY)
+    admin.put("/cloud-link", json={"linkCode": relay.link_code})
+    sheet = admin.post("/recovery-sheet").json
+    run_backup(admin, run_jobs)
+    become_new_box(tmp_path / "new-box")
+    select_location(BackupLocation.BOX)
+    new_admin = login(Role.ADMIN)
+    source = {"recoveryKey": sheet["recoveryKey"], "linkCode": sheet["relayLinkCode"]}
+    restore = stage_latest_snapshot(new_admin, run_jobs, location="relay", **source)
+
+    join_link = confirm_restore(new_admin, restore, [media.device_id]).json["joinLink"]
+
+    assert get_identity().fingerprint == sheet["certFingerprint"]
+    assert media.get("/session").json["relayAddress"] == relay.access.public_address
+    assert get_error_code(admin.get("/session")) == "device_revoked"
+    (code,) = parse_qs(urlsplit(join_link).query)["code"]
+    session = anonymous.post("/join", json={"code": code, "deviceName": "A", "platform": "ios"})
+    assert session.json["user"]["id"] == admin.user_id
