@@ -20,7 +20,7 @@ PAGE_LOADED_EXPRESSION = "'capturable' in document.documentElement.dataset"
 
 
 def run_kiosk(settings: KioskSettings, target: DisplayTarget) -> None:
-    """Run until Chromium fails. The service manager then restarts the process."""
+    """Return when target is outdated. Raise if Chromium fails, so that systemd restarts it."""
     capture_requested = threading.Event()
 
     def handle_event(message: Message) -> None:
@@ -29,7 +29,7 @@ def run_kiosk(settings: KioskSettings, target: DisplayTarget) -> None:
 
     flags = [
         f"--user-data-dir={settings.data_directory / 'chromium'}",
-        f"--ignore-certificate-errors-spki-list={target.get_public_key_hash()}",
+        *target.chromium_flags,
         *settings.chromium_flags,
     ]
     browser = Browser(settings.chromium_executable, flags, handle_event)
@@ -37,7 +37,7 @@ def run_kiosk(settings: KioskSettings, target: DisplayTarget) -> None:
         browser.attach_to_page()
         browser.send_command("Runtime.enable")
         browser.send_command("Runtime.addBinding", name=CAPTURE_BINDING_NAME)
-        while True:
+        while not target.is_outdated():
             load_page_if_absent(browser, target)
             while capture_requested.wait(PAGE_CHECK_INTERVAL_SECONDS):
                 capture_requested.clear()
