@@ -97,8 +97,8 @@ class LoopbackRelay:
 
     def _serve_connection(self, connection: socket.socket) -> None:
         executable = shutil.which("sshd") or "/usr/sbin/sshd"
-        command = [executable, "-i", "-f", self.directory / "sshd_config"]
-        command += ["-E", self.directory / "sshd.log"]
+        command = [executable, "-i", "-f", f"{self.directory}/sshd_config"]
+        command += ["-E", f"{self.directory}/sshd.log"]
         descriptor = connection.fileno()
         self._connections.append(connection)
         self._processes.append(subprocess.Popen(command, stdin=descriptor, stdout=descriptor))

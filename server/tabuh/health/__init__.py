@@ -1,0 +1,1 @@
+"""Box health, and warning mail through the site's own SMTP server."""
