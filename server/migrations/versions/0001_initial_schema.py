@@ -42,6 +42,34 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "backup",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "nightly", "manual", "preRestore", name="backupkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "running",
+                "succeeded",
+                "partial",
+                "failed",
+                name="backupstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_backup")),
+    )
+    op.create_index(op.f("ix_backup_created_at"), "backup", ["created_at"], unique=False)
+    op.create_table(
         "box",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -166,6 +194,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clock_confirmation")),
     )
     op.create_table(
+        "cloud_link",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("link_code", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "connecting",
+                "connected",
+                "failed",
+                name="tunnelstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cloud_link")),
+    )
+    op.create_table(
         "fund",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -231,6 +281,20 @@ def upgrade() -> None:
         sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_live_source")),
+    )
+    op.create_table(
+        "mail_preference",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("ms", "en", "ar", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("last_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("mailed_warnings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mail_preference")),
     )
     op.create_table(
         "manual_prayer",
@@ -433,6 +497,43 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_programme_date"), "programme", ["date"], unique=False)
     op.create_table(
+        "recovery_key",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sheet_issued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sheet_user_id", sa.Uuid(), nullable=True),
+        sa.Column("sheet_link_id", sa.Uuid(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recovery_key")),
+        sa.UniqueConstraint("key", name=op.f("uq_recovery_key_key")),
+    )
+    op.create_table(
+        "restore",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "location",
+            sa.Enum("box", "usb", "relay", name="backuplocation", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("snapshot_id", sa.Text(), nullable=False),
+        sa.Column("recovery_key", sa.Text(), nullable=True),
+        sa.Column("link_code", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "preparing", "ready", "failed", name="restorestate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("snapshot_created_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_takeover", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_restore")),
+    )
+    op.create_table(
         "roster_slot",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("duty", sa.Text(), nullable=False),
@@ -504,6 +605,21 @@ def upgrade() -> None:
         sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_world_clock")),
+    )
+    op.create_table(
+        "backup_copy",
+        sa.Column("backup_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "location",
+            sa.Enum("box", "usb", "relay", name="backuplocation", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["backup_id"], ["backup.id"], name=op.f("fk_backup_copy_backup_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("backup_id", "location", name=op.f("pk_backup_copy")),
     )
     op.create_table(
         "branding",
