@@ -6,12 +6,12 @@ from uuid import UUID
 from tabuh.box.service import get_box, get_site_date
 from tabuh.database import db
 from tabuh.prayer.calculation import CalculationInput, calculate_times
-from tabuh.prayer.hijri import HijriDate, get_hijri_dates
+from tabuh.prayer.hijri import get_hijri_dates
 from tabuh.prayer.models import ManualPrayer, PrayerDay, PrayerSettings, PrayerSound
 from tabuh.prayer.schemas import PrayerDayResponse, PrayerSchedule
 from tabuh.prayer.settings import get_prayer_settings, is_international
 from tabuh.prayer.stored_days import select_days_in_force
-from tabuh.prayer.times import TIME_FIELDS, Times, format_time, list_dates, parse_time
+from tabuh.prayer.times import TIME_FIELDS, DayTimes, Times, format_time, list_dates, parse_time
 from tabuh.records.schedule import SchedulePeriod, build_period_filter
 from tabuh.records.service import select_records
 
@@ -21,21 +21,23 @@ SCHEDULE_FUTURE_DAYS = 62
 def list_prayer_days(first_date: date, last_date: date) -> list[PrayerDayResponse]:
     """An imported day takes precedence over a calculated one. Dates with neither are omitted."""
     settings = get_prayer_settings()
-    statement = select_days_in_force(
-        settings.zone, first_date, last_date, *PrayerDay.__table__.columns
-    )
+    if (zone := settings.zone) is None:
+        return []
+    statement = select_days_in_force(zone, first_date, last_date, *PrayerDay.__table__.columns)
     stored_rows = {row["date"]: row for row in db.session.execute(statement).mappings()}
     hijri_dates = get_hijri_dates(first_date, last_date)
     site = build_calculation_input(settings)
     days = []
     for day in list_dates(first_date, last_date):
-        if row := stored_rows.get(day):
-            stored_times = {field: parse_time(row[field]) for field in TIME_FIELDS}
-            days.append(
-                build_day(settings, day, stored_times, hijri_dates.get(day), row["import_id"])
-            )
-        elif site and (times := calculate_times(site, day)):
-            days.append(build_day(settings, day, times, hijri_dates.get(day), None))
+        row = stored_rows.get(day)
+        if row:
+            times: Times | None = {field: parse_time(row[field]) for field in TIME_FIELDS}
+        else:
+            times = calculate_times(site, day) if site else None
+        if times:
+            hijri_date = str(hijri_dates[day]) if day in hijri_dates else None
+            import_id = row["import_id"] if row else None
+            days.append(build_day(settings, zone, DayTimes(day, times, hijri_date), import_id))
     return days
 
 
@@ -53,20 +55,17 @@ def build_calculation_input(settings: PrayerSettings) -> CalculationInput | None
 
 
 def build_day(
-    settings: PrayerSettings,
-    day: date,
-    times: Times,
-    hijri_date: HijriDate | None,
-    import_id: UUID | None,
+    settings: PrayerSettings, zone: str, day: DayTimes, import_id: UUID | None
 ) -> PrayerDayResponse:
+    times = day.times
     if settings.dhuha_offset_min is not None:
         times = {**times, "dhuha": times["syuruk"] + settings.dhuha_offset_min}
     isyraq = min(times["syuruk"] + settings.isyraq_offset_min, times["dhuha"])
     return PrayerDayResponse(
-        date=day,
-        zone=settings.zone,
+        date=day.date,
+        zone=zone,
         import_id=import_id,
-        hijri_date=str(hijri_date) if hijri_date else None,
+        hijri_date=day.hijri_date,
         isyraq=format_time(isyraq),
         **{field: format_time(minutes) for field, minutes in times.items()},
     )

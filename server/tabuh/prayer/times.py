@@ -16,9 +16,6 @@ DERIVATIONS: dict[TimeField, tuple[TimeField, int]] = {
     "imsak": ("subuh", -10),
     "dhuha": ("syuruk", 25),
 }
-# At high latitudes these fall after midnight, up to this time.
-EVENING_FIELDS: tuple[TimeField, ...] = ("maghrib", "isyak")
-LATEST_TIME_AFTER_MIDNIGHT = 3 * 60
 
 
 @dataclass
