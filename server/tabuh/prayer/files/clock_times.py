@@ -33,9 +33,13 @@ TYPICAL_HOURS: dict[TimeField, int] = {
     "maghrib": 19,
     "isyak": 21,
 }
-# At high latitudes these can fall after midnight.
-NIGHT_FIELDS: tuple[TimeField, ...] = ("maghrib", "isyak")
-LATEST_NIGHT_MINUTES = 3 * 60
+# At high latitudes these can fall on the other side of midnight, in these ranges of minutes.
+MIDNIGHT_CROSSINGS: dict[TimeField, range] = {
+    "imsak": range(23 * 60, 24 * 60),
+    "subuh": range(23 * 60, 24 * 60),
+    "maghrib": range(3 * 60),
+    "isyak": range(3 * 60),
+}
 
 
 class ClockTime(NamedTuple):
@@ -78,11 +82,11 @@ def parse_time_column(field: TimeField, texts: list[str]) -> list[int | None]:
     def resolve_time(time: ClockTime) -> int:
         if is_12_hour and time.is_ambiguous:
             period = HALF_DAY_MINUTES
-        elif field in NIGHT_FIELDS and time.minutes < LATEST_NIGHT_MINUTES:
+        elif time.minutes in MIDNIGHT_CROSSINGS.get(field, ()):
             period = MINUTES_PER_DAY
         else:
             return time.minutes
-        # The result passes MINUTES_PER_DAY for an evening time after midnight.
+        # A time across midnight is negative or above MINUTES_PER_DAY.
         return time.minutes + period * round((typical_minutes - time.minutes) / period)
 
     return [resolve_time(time) if time else None for time in times]
