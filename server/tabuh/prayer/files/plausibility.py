@@ -11,19 +11,23 @@ from tabuh.prayer.outliers import (
     find_spikes,
     is_plausible_in_malaysia,
 )
-from tabuh.prayer.times import DayTimes, TimeField
+from tabuh.prayer.times import TIME_FIELDS, DayTimes, TimeField
 
 # Sunrise, noon and sunset change smoothly everywhere. Twilight rules make the others jump.
 SMOOTH_FIELDS: tuple[TimeField, ...] = ("syuruk", "zohor", "maghrib")
 MAX_STEP_MINUTES = 15
 CLOCK_CHANGE_MINUTES = range(25, 76)
 
+Columns = dict[TimeField, dict[date, int]]
 
-def build_utc_series(
-    days: list[DayTimes], field: TimeField, time_zone: ZoneInfo
-) -> dict[date, int]:
+
+def build_utc_columns(days: list[DayTimes], time_zone: ZoneInfo) -> Columns:
     """Remove the UTC offset, so that a correct daylight-saving change leaves no step."""
-    return {day.date: day.times[field] - get_offset_minutes(day.date, time_zone) for day in days}
+    offsets = {day.date: get_offset_minutes(day.date, time_zone) for day in days}
+    return {
+        field: {day.date: day.times[field] - offsets[day.date] for day in days}
+        for field in TIME_FIELDS
+    }
 
 
 def get_offset_minutes(day: date, time_zone: ZoneInfo) -> int:
@@ -31,9 +35,9 @@ def get_offset_minutes(day: date, time_zone: ZoneInfo) -> int:
     return offset // timedelta(minutes=1)
 
 
-def find_clock_change_mismatches(days: list[DayTimes], time_zone: ZoneInfo) -> list[date]:
-    """Return the dates on which the whole day shifts in a way that time_zone does not."""
-    all_series = [build_utc_series(days, field, time_zone) for field in SMOOTH_FIELDS]
+def find_clock_change_mismatches(days: list[DayTimes], utc_columns: Columns) -> list[date]:
+    """Return the dates on which the whole day shifts in a way that the time zone does not."""
+    all_series = [utc_columns[field] for field in SMOOTH_FIELDS]
     return [
         day.date
         for previous, day in pairwise(days)
@@ -46,10 +50,10 @@ def find_clock_change_mismatches(days: list[DayTimes], time_zone: ZoneInfo) -> l
 
 
 def find_implausible_times(
-    days: list[DayTimes], fields: list[TimeField], time_zone: ZoneInfo, *, is_malaysian: bool
+    days: list[DayTimes], fields: list[TimeField], utc_columns: Columns, *, is_malaysian: bool
 ) -> Iterator[tuple[date, TimeField]]:
     for field in fields:
-        series = build_utc_series(days, field, time_zone)
+        series = utc_columns[field]
         if is_malaysian:
             dates = find_outliers(series, MALAYSIA_MAX_STEP_MINUTES) | {
                 day.date for day in days if not is_plausible_in_malaysia(field, day.times[field])

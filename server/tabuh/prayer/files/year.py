@@ -7,7 +7,11 @@ from zoneinfo import ZoneInfo
 
 from tabuh.prayer.files.clock_times import parse_time_column
 from tabuh.prayer.files.dates import is_yearless_leap_day, parse_date_column, parse_hijri_date
-from tabuh.prayer.files.plausibility import find_clock_change_mismatches, find_implausible_times
+from tabuh.prayer.files.plausibility import (
+    build_utc_columns,
+    find_clock_change_mismatches,
+    find_implausible_times,
+)
 from tabuh.prayer.files.records import FileRecord, HeaderError, select_records
 from tabuh.prayer.files.table import UnreadableFileError, read_rows
 from tabuh.prayer.import_schemas import PrayerFileIssue, PrayerFileReport
@@ -50,14 +54,15 @@ def parse_year_file(
     derived_fields = [name for name in DERIVATIONS if is_column_absent(records, name)]
     fields = [name for name in TIME_FIELDS if name not in derived_fields]
     days = read_days(records_by_date, fields, issues)
-    if mismatches := find_clock_change_mismatches(days, time_zone):
+    utc_columns = build_utc_columns(days, time_zone)
+    if mismatches := find_clock_change_mismatches(days, utc_columns):
         code = Code.DAYLIGHT_SAVING_MISMATCH
         issues += [build_issue(code, records_by_date[day]) for day in mismatches]
     else:
         issues += [
             build_issue(Code.IMPLAUSIBLE_TIME, records_by_date[day], name)
             for day, name in find_implausible_times(
-                days, fields, time_zone, is_malaysian=is_malaysian
+                days, fields, utc_columns, is_malaysian=is_malaysian
             )
         ]
     missing_dates = [day for day in list_year_dates(year) if day not in records_by_date]
