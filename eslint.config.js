@@ -13,7 +13,7 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['build', 'tv/dist', 'server', 'android', 'ios', 'dev/.data', '**/generated'] },
+  { ignores: ['build', '**/dist', 'server', 'android', 'ios', 'dev/.data', '**/generated'] },
   expoConfig,
   {
     files: ['**/*.{ts,tsx,mts}'],

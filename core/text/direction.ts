@@ -13,3 +13,8 @@ export function getLanguageDirection(language: Language): Direction {
 export function getTextDirection(text: string): Direction {
   return ARABIC_LETTER.test(ANY_LETTER.exec(text)?.[0] ?? '') ? 'rtl' : 'ltr';
 }
+
+/** Keeps a code, an address or a signed amount in order inside right-to-left text. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}

@@ -1,0 +1,62 @@
+import type { join as source } from '../ms/join';
+import type { Translation } from '../types';
+
+export const join: Translation<typeof source> = {
+  welcome: 'Welcome',
+  tagline: 'Run the TV, the accounts and live broadcasts from your phone.',
+  illustration: 'Scan to join',
+  scan: 'Scan the QR code',
+  scanTitle: 'Scan the QR code',
+  scanHint: "Point the camera at the QR code on the TV or on the Administrator's phone.",
+  otherCode: 'That is not a Tabuh QR code.',
+  cameraDenied:
+    'The camera is not available. Type the code below, or allow the camera in Settings.',
+  typeCode: 'Type a code',
+  paste: 'Paste an invitation',
+  nothingToPaste: 'Copy the whole invitation message first, then paste it here.',
+  code: 'Join code',
+  codePlaceholder: '8-character code',
+  codeHint: "Lost the Administrator's phone? Type the recovery key here.",
+  codeIncomplete: 'A join code has 8 characters.',
+  address: 'TV box address',
+  addressHint: 'Shown beside the code.',
+  addressInvalid: 'Type an address such as 192.168.1.20:8443.',
+  join: 'Join',
+  wifiHint: "Make sure that your phone is on the mosque's or surau's Wi-Fi.",
+  free: 'Free · No ads',
+  identity: 'Box identity',
+  confirmTitle: 'Is this your TV box?',
+  confirmMessage: "This must be the same as on the TV or on the Administrator's phone.",
+  confirm: 'Yes, it matches. Join',
+  replacesEnrollment:
+    'This phone has already joined a TV box. Continuing replaces that connection.',
+  setupTitle: "Let's begin",
+  setupMessage: 'You are the first Administrator. You can change all of this later.',
+  yourName: 'Your name',
+  siteName: 'Name of the mosque or surau',
+  siteNameHint: 'Shown on the TV.',
+  tvLanguage: 'TV language',
+  entities: {
+    Box: 'the site details',
+    JoinCode: 'the join code',
+  },
+  fields: {
+    tvLang: 'TV language',
+    timeZone: 'Time zone',
+    currency: 'Currency',
+    expiresAt: 'Valid until',
+    used: 'Used',
+    shownOnTvUntil: 'On the TV until',
+  },
+  values: {
+    ms: 'Malay',
+    en: 'English',
+    ar: 'Arabic',
+  },
+  errors: {
+    join_code_invalid: 'This code is not recognised. Please check it and try again.',
+    join_code_expired: 'This code has expired. Ask the Administrator for a new one.',
+    join_code_used: 'This code has already been used. Ask the Administrator for a new one.',
+    device_revoked: 'The Administrator has removed this phone. Ask for a new code to join again.',
+  },
+};

@@ -1,0 +1,53 @@
+export const announcements = {
+  title: 'Pengumuman',
+  new: 'Pengumuman baharu',
+  edit: 'Pengumuman',
+  publish: 'Papar di TV',
+  addFirst: 'Tambah pengumuman pertama',
+  emptyTitle: 'Belum ada pengumuman',
+  emptyMessage: 'Tulis makluman untuk jemaah. Ia terus dipaparkan di TV.',
+  titlePlaceholder: 'Tajuk pengumuman',
+  urgentHint: 'Didahulukan dan diserlahkan',
+  urgentCount: '%{total} segera',
+  urgentNotice: 'Segera: %{title}',
+  deleted: 'Pengumuman dipadam',
+  saved: {
+    showing: 'Pengumuman dipaparkan di TV',
+    scheduled: 'Pengumuman dijadualkan',
+    ended: 'Disimpan, tetapi tempohnya sudah tamat',
+  },
+  useDeathTemplate: 'Guna templat berita kematian',
+  makeGeneral: 'Jadikan pengumuman biasa',
+  death: {
+    name: 'Nama si mati',
+    gender: 'Jantina',
+    funeralPrayer: 'Solat jenazah (jika ada)',
+    funeralPlaceholder: 'Selepas Zohor di surau',
+    funeralLine: 'Solat jenazah: %{details}',
+    apply: 'Guna teks ini',
+    male: {
+      label: 'Lelaki',
+      notice: 'Allahyarham telah kembali ke rahmatullah.',
+      prayer: 'Semoga rohnya dicucuri rahmat.',
+    },
+    female: {
+      label: 'Perempuan',
+      notice: 'Allahyarhamah telah kembali ke rahmatullah.',
+      prayer: 'Semoga rohnya dicucuri rahmat.',
+    },
+  },
+  entities: {
+    Announcement: 'pengumuman',
+  },
+  fields: {
+    title: 'Tajuk',
+    body: 'Butiran',
+    urgent: 'Segera',
+    lang: 'Bahasa',
+    kind: 'Jenis',
+  },
+  values: {
+    general: 'Biasa',
+    death: 'Berita kematian',
+  },
+};

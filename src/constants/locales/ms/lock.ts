@@ -1,0 +1,37 @@
+export const lock = {
+  createTitle: 'Tetapkan PIN',
+  createMessage: 'Pilih 6 angka untuk membuka Tabuh.',
+  repeatTitle: 'Ulang PIN',
+  repeatMessage: 'Masukkan 6 angka yang sama.',
+  mismatch: 'PIN tidak sama. Sila mula semula.',
+  enterTitle: 'Masukkan PIN',
+  currentTitle: 'PIN sekarang',
+  digitCount: '%{entered} daripada 6 angka',
+  wrongPin: {
+    other: 'PIN salah. Tinggal %{count} cubaan.',
+  },
+  lockedOut: {
+    other: 'Terlalu banyak cubaan. Tunggu %{count} saat.',
+  },
+  forgot: 'Lupa PIN?',
+  forgotMessage:
+    'Keluarkan telefon ini, kemudian sertai semula dengan kod baharu daripada Pentadbir. Jika anda Pentadbir tunggal, sediakan kunci pemulihan dahulu. Data di kotak TV tidak hilang.',
+  forgotConfirm: 'Keluar dan sertai semula',
+  biometrics: 'Cap jari',
+  biometricsPrompt: 'Buka Tabuh',
+  usePin: 'Guna PIN',
+  useBiometrics: 'Buka dengan cap jari atau wajah',
+  biometricsOfferTitle: 'Buka dengan cap jari atau wajah?',
+  biometricsOfferMessage: 'PIN anda tetap boleh digunakan.',
+  biometricsAccept: 'Ya, gunakan',
+  biometricsDecline: 'PIN sahaja',
+  settingsTitle: 'Kunci aplikasi',
+  timeout: 'Minta PIN',
+  timeoutHint: 'Dikira dari masa anda meninggalkan aplikasi.',
+  afterMinutes: {
+    other: 'Selepas %{count} minit',
+  },
+  off: 'Jangan kunci',
+  change: 'Tukar PIN',
+  changed: 'PIN telah ditukar',
+};

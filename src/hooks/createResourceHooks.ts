@@ -1,0 +1,127 @@
+import { type InfiniteData, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useRef, useState } from 'react';
+
+import { hasErrorCode } from '@core/api/client';
+import type { ApiPath, EntityName, RequestBody, ResponseBody } from '@core/api/types';
+
+import { api } from '@/lib/api';
+import { translate, type TranslationKey } from '@/lib/i18n';
+import { queryClient } from '@/lib/query-client';
+import { showToast } from '@/stores/toasts';
+
+import { type Page, useApiMutation } from './useApi';
+
+type ResourcePath = {
+  [P in ApiPath<'post'>]: `${P}/{id}/restore` extends ApiPath<'post'> ? P : never;
+}[ApiPath<'post'>];
+
+interface RecordIdentity {
+  id: string;
+  version: number;
+}
+
+interface ResourceOptions {
+  entities: EntityName[];
+  /** The text of the undo toast. */
+  deletedMessage: TranslationKey;
+}
+
+/** Returns the read, save and delete hooks of a collection with the standard routes. */
+export function createResourceHooks<P extends ResourcePath>(
+  path: P,
+  { entities, deletedMessage }: ResourceOptions,
+) {
+  type Item = ResponseBody<'post', P>;
+  type Fields = Omit<RequestBody<'post', P>, 'id'>;
+
+  const getItemPath = (id: string) => `${path}/${encodeURIComponent(id)}`;
+  const fetchRecord = <T = Item>(id: string) => api.request<T>('get', getItemPath(id));
+  const putRecord = ({ id, version }: RecordIdentity, fields: Fields) =>
+    api.request<Item>('put', getItemPath(id), { body: { ...fields, version } });
+
+  function findListedRecord(id: string): Item | undefined {
+    return queryClient
+      .getQueriesData<Partial<InfiniteData<Page<RecordIdentity>>>>({ queryKey: [path] })
+      .flatMap(([, data]) => data?.pages?.flatMap((page) => page.items) ?? [])
+      .filter((item) => item.id === id)
+      .sort((first, second) => second.version - first.version)[0] as Item | undefined;
+  }
+
+  async function createRecord(id: string, fields: Fields): Promise<Item> {
+    try {
+      return await api.request<Item>('post', path, { body: { ...fields, id } });
+    } catch (error) {
+      if (!hasErrorCode(error, 'id_conflict')) throw error;
+      // An earlier attempt was stored but its reply was lost, and the user has edited since.
+      return putRecord(await fetchRecord<RecordIdentity>(id), fields);
+    }
+  }
+
+  /** Starts from the list's copy, so a record opens at once and also offline. */
+  function useRecord(id: string) {
+    return useQuery({
+      queryKey: [getItemPath(id)],
+      queryFn: () => fetchRecord(id),
+      initialData: () => findListedRecord(id),
+      gcTime: 0,
+      meta: { entities, isPersisted: false },
+    });
+  }
+
+  /** Updates record, or creates one if it is omitted. Call it once per form. */
+  function useSave(record?: RecordIdentity): (fields: Fields) => Promise<Item> {
+    const [newId] = useState(randomUUID);
+    const baseVersion = useRef(record?.version);
+
+    async function saveRecord(fields: Fields): Promise<Item> {
+      if (!record || baseVersion.current === undefined) return createRecord(newId, fields);
+      try {
+        const saved = await putRecord({ id: record.id, version: baseVersion.current }, fields);
+        baseVersion.current = (saved as RecordIdentity).version;
+        return saved;
+      } catch (error) {
+        // The error's text tells the user that saving again replaces the other person's change.
+        if (hasErrorCode(error, 'version_conflict')) {
+          baseVersion.current = (await fetchRecord<RecordIdentity>(record.id)).version;
+        }
+        throw error;
+      }
+    }
+
+    return useApiMutation({ mutationFn: saveRecord, entities, handlesErrors: true }).mutateAsync;
+  }
+
+  function useRestore() {
+    const mutationFn = (id: string) => api.request<Item>('post', `${getItemPath(id)}/restore`);
+    return useApiMutation({ mutationFn, entities });
+  }
+
+  /** Deletes at once and offers undo. The result is false if the box refused. */
+  function useDelete(): (record: { id: string }) => Promise<boolean> {
+    const { mutate: restoreRecord } = useRestore();
+
+    async function deleteRecord({ id }: { id: string }): Promise<void> {
+      await api.request('delete', getItemPath(id));
+      const undoDelete = () => {
+        void impactAsync(ImpactFeedbackStyle.Light);
+        restoreRecord(id);
+      };
+      showToast({
+        message: translate(deletedMessage),
+        action: { label: translate('common.undo'), onPress: undoDelete },
+      });
+    }
+
+    const { mutateAsync } = useApiMutation({ mutationFn: deleteRecord, entities });
+    // useApiMutation has already shown the error.
+    return (record) =>
+      mutateAsync(record).then(
+        () => true,
+        () => false,
+      );
+  }
+
+  return { useRecord, useSave, useDelete, useRestore };
+}

@@ -1,0 +1,57 @@
+/** The form rules and labels of content that is on the TV from startAt to endAt. */
+import { z } from 'zod';
+
+import type { Language } from '@core/api/types';
+import { formatDate, formatTimeOfDay } from '@core/time/format';
+import { getScheduleStatus, type Schedule } from '@core/time/schedule';
+import { addDays, getSiteDate, getSiteTime, type Instant, toInstant } from '@core/time/site-time';
+
+import { createTranslator } from './i18n';
+import { withMessage } from './validation';
+
+const END_OF_DAY = '23:59';
+
+export interface TimeContext {
+  now: number;
+  timeZone: string;
+  language: Language;
+}
+
+export const scheduleSchema = z
+  .object({ startAt: z.string(), endAt: z.string() })
+  .refine(
+    ({ startAt, endAt }) => Date.parse(endAt) >= Date.parse(startAt),
+    withMessage('common.schedule.endBeforeStart'),
+  );
+
+/** Returns a schedule from now to the end of day dayCount, where today is day 1. */
+export function createSchedule(dayCount: number, { now, timeZone }: TimeContext): Schedule {
+  const lastDate = addDays(getSiteDate(now, timeZone), dayCount - 1);
+  const endOfLastMinute = toInstant(lastDate, END_OF_DAY, timeZone) + 59_999;
+  // The phone's estimate of the box's clock can be slightly ahead, which would delay the start.
+  const startAt = now - 5_000;
+  return {
+    startAt: new Date(startAt).toISOString(),
+    endAt: new Date(endOfLastMinute).toISOString(),
+  };
+}
+
+/** Formats '3:41 petang' for today, and 'Jumaat, 15 Jan, 3:41 petang' for another day. */
+export function formatMoment(instant: Instant, { now, timeZone, language }: TimeContext): string {
+  const date = getSiteDate(instant, timeZone);
+  const today = getSiteDate(now, timeZone);
+  const time = getSiteTime(instant, timeZone);
+  if (date === today) return formatTimeOfDay(time, language);
+  const style = date.slice(0, 4) === today.slice(0, 4) ? 'weekdayDayMonth' : 'dayMonthYear';
+  const dateText = formatDate(date, style, language);
+  const separator = language === 'ar' ? '،' : ',';
+  return time === END_OF_DAY
+    ? dateText
+    : `${dateText}${separator} ${formatTimeOfDay(time, language)}`;
+}
+
+export function describeSchedule(schedule: Schedule, context: TimeContext): string {
+  const status = getScheduleStatus(schedule, context.now);
+  const moment = formatMoment(status === 'scheduled' ? schedule.startAt : schedule.endAt, context);
+  return createTranslator(context.language)(`common.schedule.caption.${status}`, { moment });
+}

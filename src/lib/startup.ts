@@ -1,0 +1,23 @@
+import { getLanguageDirection } from '@core/text/direction';
+
+import { getServices } from '@/services';
+import { usePreferences } from '@/stores/preferences';
+import { useSessionStore } from '@/stores/session';
+
+import { lockAfterAbsence, readAppLock } from './app-lock';
+import { restoreCache } from './cache-persistence';
+import { readEnrollment } from './enrollment';
+
+/** Loads everything stored on the phone. It makes no network request. */
+export async function loadStoredState(): Promise<void> {
+  const [enrollment, appLock] = await Promise.all([
+    readEnrollment(),
+    readAppLock(),
+    usePreferences.persist.rehydrate(),
+  ]);
+  useSessionStore.setState({ enrollment, appLock });
+  lockAfterAbsence(Infinity);
+  await restoreCache();
+  const direction = getLanguageDirection(usePreferences.getState().language);
+  await getServices().layoutDirection.apply(direction);
+}

@@ -1,0 +1,3 @@
+import type { AudioServices } from '../audio';
+
+export const nativeAudioServices: AudioServices = {};

@@ -1,0 +1,3 @@
+import type { BroadcastServices } from '../broadcast';
+
+export const nativeBroadcastServices: BroadcastServices = {};
