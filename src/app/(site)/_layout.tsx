@@ -1,0 +1,3 @@
+export { SessionGate as default } from '@/components/shell/SessionGate';
+
+export const unstable_settings = { anchor: '(tabs)' };

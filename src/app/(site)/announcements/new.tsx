@@ -1,0 +1,1 @@
+export { AnnouncementForm as default } from '@/components/announcements/AnnouncementForm';

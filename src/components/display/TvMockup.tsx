@@ -1,0 +1,48 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatClockTime } from '@core/time/format';
+import { getSiteTime } from '@core/time/site-time';
+
+import { Column, Row } from '@/components/ui/Layout';
+import { SectionTitle } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { gradients } from '@/constants/colors';
+import { radius, spacing } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
+import { useSession } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** A sketch of the TV around a form's unsaved content. */
+export function TvMockup({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const { box } = useSession();
+  return (
+    <Column gap="sm">
+      <SectionTitle title={t('home.tvMockup')} />
+      <LinearGradient aria-hidden colors={gradients.brand} style={styles.screen}>
+        <Row>
+          <Text
+            variant="label"
+            color="onHero"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            style={styles.siteName}
+          >
+            {box.name}
+          </Text>
+          <Text variant="numeral" color="heroAccent" maxFontSizeMultiplier={1}>
+            {formatClockTime(getSiteTime(useNow(), box.timeZone))}
+          </Text>
+        </Row>
+        {children}
+      </LinearGradient>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { minHeight: 196, gap: spacing.sm, padding: spacing.md, borderRadius: radius.md },
+  siteName: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export function FinanceTile() {
+  return null;
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useIsOnline } from '@/hooks/useConnection';
+import { usePreviewFrame } from '@/hooks/usePreviewFrame';
+import { usePermission } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+
+import { PreviewImage, usePreviewStatus } from './PreviewImage';
+
+export function PreviewCard() {
+  const { t } = useTranslation();
+  const frame = usePreviewFrame();
+  const status = usePreviewStatus(frame);
+  const isOnline = useIsOnline();
+  const canEdit = usePermission('editContent');
+  return (
+    <Card>
+      <Touchable onPress={() => router.navigate('/preview')}>
+        <Row gap="md">
+          <PreviewImage frame={frame} status={status} style={styles.thumbnail} />
+          <Column grows gap="xs">
+            <Text variant="eyebrow" color={status === 'live' ? 'success' : 'textSecondary'}>
+              {t('home.onTvNow')}
+            </Text>
+            <Text variant="headline" numberOfLines={3}>
+              {status === 'live' ? frame?.title : t(`home.preview.${status}`)}
+            </Text>
+          </Column>
+        </Row>
+      </Touchable>
+      {canEdit && (
+        <Button
+          icon={isOnline ? 'add-circle' : 'lock-closed'}
+          label={t('announcements.new')}
+          isDisabled={!isOnline}
+          onPress={() => router.push('/announcements/new')}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ thumbnail: { width: '56%' } });

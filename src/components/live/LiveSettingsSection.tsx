@@ -1,0 +1,3 @@
+export function LiveSettingsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MessageTiles() {
+  return null;
+}

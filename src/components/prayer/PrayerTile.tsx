@@ -1,0 +1,3 @@
+export function PrayerTile() {
+  return null;
+}

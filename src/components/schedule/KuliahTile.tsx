@@ -1,0 +1,3 @@
+export function KuliahTile() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScheduleSection() {
+  return null;
+}

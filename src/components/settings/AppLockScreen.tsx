@@ -1,0 +1,70 @@
+import { useEffect, useState } from 'react';
+
+import { NewPinPad } from '@/components/lock/PinSetupScreen';
+import { VerifyPinPad } from '@/components/lock/VerifyPinPad';
+import { Button } from '@/components/ui/Button';
+import { ChoiceList } from '@/components/ui/ChoiceList';
+import { Field } from '@/components/ui/Field';
+import { ListRow, SwitchRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/useTranslation';
+import { updateAppLock } from '@/lib/app-lock';
+import { getServices } from '@/services';
+import { useSessionStore } from '@/stores/session';
+import { showToast } from '@/stores/toasts';
+
+const TIMEOUT_MINUTES = [1, 5, 15];
+
+export function AppLockScreen() {
+  const { t } = useTranslation();
+  const appLock = useSessionStore((session) => session.appLock);
+  const [step, setStep] = useState<'settings' | 'verifyPin' | 'newPin'>('settings');
+  const [hasBiometrics, setHasBiometrics] = useState(false);
+  useEffect(() => void getServices().biometrics.isAvailable().then(setHasBiometrics), []);
+
+  function finishPinChange(): void {
+    setStep('settings');
+    showToast({ message: t('lock.changed') });
+  }
+
+  const cancelButton = (
+    <Button variant="plain" label={t('common.cancel')} onPress={() => setStep('settings')} />
+  );
+  if (step === 'newPin') return <NewPinPad onSaved={finishPinChange}>{cancelButton}</NewPinPad>;
+  if (step === 'verifyPin') {
+    return (
+      <VerifyPinPad title={t('lock.currentTitle')} onVerified={() => setStep('newPin')}>
+        {cancelButton}
+      </VerifyPinPad>
+    );
+  }
+  return (
+    <Screen title={t('lock.settingsTitle')} hidesConnectionBanner>
+      <Field label={t('lock.timeout')} hint={t('lock.timeoutHint')}>
+        <ChoiceList
+          value={appLock?.timeoutMinutes}
+          onChange={(timeoutMinutes) => updateAppLock({ timeoutMinutes })}
+          choices={[
+            ...TIMEOUT_MINUTES.map((count) => ({
+              value: count,
+              label: t('lock.afterMinutes', { count }),
+            })),
+            { value: null, label: t('lock.off') },
+          ]}
+        />
+      </Field>
+      <Section>
+        {hasBiometrics && (
+          <SwitchRow
+            icon="finger-print"
+            title={t('lock.useBiometrics')}
+            value={appLock?.isBiometricsEnabled ?? false}
+            onChange={(isBiometricsEnabled) => updateAppLock({ isBiometricsEnabled })}
+          />
+        )}
+        <ListRow icon="keypad" title={t('lock.change')} onPress={() => setStep('verifyPin')} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { Redirect } from 'expo-router';
+
+import { SiteSetupScreen } from '@/components/join/SiteSetupScreen';
+import { PinSetupScreen } from '@/components/lock/PinSetupScreen';
+import { ConnectionScreen } from '@/components/settings/ConnectionScreen';
+import { SessionContext, useSessionQuery } from '@/hooks/useSession';
+import { useUrgentNotices } from '@/hooks/useUrgentNotices';
+import { useSessionStore } from '@/stores/session';
+
+import { ScreenStack } from './ScreenStack';
+
+function SiteScreens() {
+  useUrgentNotices();
+  return <ScreenStack />;
+}
+
+function EnrolledScreens() {
+  const { data: session } = useSessionQuery();
+  if (!session) return <ConnectionScreen isRoot />;
+  const needsSetup = session.box.name === '' && session.permissions.includes('manageBox');
+  return (
+    <SessionContext value={session}>
+      {needsSetup ? <SiteSetupScreen /> : <SiteScreens />}
+    </SessionContext>
+  );
+}
+
+/** Leads through join, PIN and site set-up before any screen with site data. */
+export function SessionGate() {
+  const isEnrolled = useSessionStore((session) => session.enrollment !== null);
+  const hasPin = useSessionStore((session) => session.appLock !== null);
+  if (!isEnrolled) return <Redirect href="/join" />;
+  return hasPin ? <EnrolledScreens /> : <PinSetupScreen />;
+}

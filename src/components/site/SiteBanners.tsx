@@ -1,0 +1,3 @@
+export function SiteBanners() {
+  return null;
+}

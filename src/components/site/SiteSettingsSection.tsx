@@ -1,0 +1,3 @@
+export function SiteSettingsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ThemeTiles() {
+  return null;
+}

@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { sizes, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+
+import { Icon, IconBox, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon box, for example with a thumbnail. */
+  leading?: ReactNode;
+  value?: string;
+  /** Replaces the chevron. It is outside the row's touch target, so it may be a control. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, icon, tone, leading, value, trailing, isDestructive, onPress } = props;
+  const enabledColor = isDestructive ? 'danger' : 'text';
+  const content = (
+    <Row gap="md" style={styles.content}>
+      {leading ?? (icon && <IconBox name={icon} tone={isDestructive ? 'danger' : tone} />)}
+      <Column grows>
+        <Text
+          variant="headline"
+          color={props.isDisabled ? 'textSecondary' : enabledColor}
+          numberOfLines={3}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="subhead" color="textSecondary" numberOfLines={4}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {value ? (
+        <Text color="textSecondary" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {onPress && !trailing && !isDestructive && (
+        <Icon name="chevron-forward" color="textSecondary" />
+      )}
+    </Row>
+  );
+  return (
+    <Row gap="xs" style={trailing ? styles.withTrailing : undefined}>
+      {onPress ? (
+        <Touchable disabled={props.isDisabled} onPress={() => onPress()} style={styles.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <Column grows>{content}</Column>
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+export interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'isDisabled'
+> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProps) {
+  const colors = useColors();
+  const activeColor = row.tone === 'danger' ? colors.dangerFill : colors.primary;
+  return (
+    <Touchable
+      role="switch"
+      aria-label={row.title}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <Column aria-hidden style={styles.inert}>
+        <ListRow
+          {...row}
+          trailing={
+            <Switch
+              value={value}
+              disabled={isDisabled}
+              trackColor={{ false: colors.border, true: activeColor }}
+              thumbColor={colors.white}
+              ios_backgroundColor={colors.border}
+            />
+          }
+        />
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 1 },
+  content: { minHeight: sizes.row, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  withTrailing: { paddingEnd: spacing.md },
+  value: { maxWidth: '45%' },
+  inert: { pointerEvents: 'none' },
+});

@@ -1,0 +1,128 @@
+import { setStringAsync as writeClipboard } from 'expo-clipboard';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import type Svg from 'react-native-svg';
+
+import type { Schemas } from '@core/api/types';
+import { formatCode, formatFingerprint } from '@core/text/codes';
+import { isolateLeftToRight } from '@core/text/direction';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Hint } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { lightColors } from '@/constants/colors';
+import { radius } from '@/constants/theme';
+import { showErrorToast } from '@/hooks/useApi';
+import { useTimeContext } from '@/hooks/useNow';
+import { useSession } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+import { type User, useShowInvitationOnTv } from '@/hooks/useUsers';
+import { formatMoment } from '@/lib/schedule';
+import { getServices } from '@/services';
+import { showToast } from '@/stores/toasts';
+
+interface InvitationSheetProps {
+  user: User;
+  invitation: Schemas['Invitation'];
+  onClose: () => void;
+}
+
+export function InvitationSheet({ user, invitation, onClose }: InvitationSheetProps) {
+  const { t } = useTranslation();
+  const { box } = useSession();
+  const qrCodeRef = useRef<Svg>(null);
+  const showOnTv = useShowInvitationOnTv();
+  const details = {
+    code: isolateLeftToRight(formatCode(invitation.code)),
+    address: isolateLeftToRight(invitation.address),
+    identity: isolateLeftToRight(formatFingerprint(invitation.certFingerprint)),
+    expiry: formatMoment(invitation.expiresAt, useTimeContext()),
+  };
+  const message = `${t('users.invitation.message', { ...details, name: user.displayName, site: box.name })}\n\n${invitation.link}`;
+
+  const shareInvitation = (imageDataUri?: string) =>
+    getServices().messageSharing.shareMessage(message, imageDataUri).catch(showErrorToast);
+  const shareQrCode = () =>
+    // iOS wraps the base64 text in lines.
+    qrCodeRef.current?.toDataURL((base64) =>
+      shareInvitation(`data:image/png;base64,${base64.replace(/\s/g, '')}`),
+    );
+
+  async function copyInvitation(): Promise<void> {
+    await writeClipboard(message);
+    showToast({ message: t('users.invitation.copied') });
+  }
+
+  return (
+    <Sheet title={`${user.displayName} · ${t(`users.values.${user.role}`)}`} onClose={onClose}>
+      <Card>
+        <View role="img" aria-label={t('users.invitation.qrCode')} style={styles.qrCode}>
+          <QRCode
+            value={invitation.link}
+            size={220}
+            quietZone={14}
+            color={lightColors.screenBackground}
+            getRef={(svg) => (qrCodeRef.current = svg)}
+          />
+        </View>
+        <Row>
+          <Column grows>
+            <Text variant="eyebrow" color="textSecondary">
+              {t('join.code')}
+            </Text>
+            <Text variant="numeral" selectable style={styles.code}>
+              {details.code}
+            </Text>
+          </Column>
+          <Button
+            isCompact
+            variant="secondary"
+            icon="copy-outline"
+            label={t('common.copy')}
+            onPress={copyInvitation}
+          />
+        </Row>
+        <Text variant="subhead" color="textSecondary" selectable>
+          {`${t('join.address')}: ${details.address}\n${t('join.identity')}: ${details.identity}`}
+        </Text>
+      </Card>
+      <Hint>{t('users.invitation.validity', details)}</Hint>
+      <Column gap="sm">
+        <Button
+          icon="share-social"
+          label={t('users.invitation.shareText')}
+          onPress={shareInvitation}
+        />
+        <Row align="stretch">
+          <Button
+            variant="secondary"
+            label={t('users.invitation.shareQrCode')}
+            onPress={shareQrCode}
+            style={styles.half}
+          />
+          <Button
+            variant="secondary"
+            label={t('users.invitation.showOnTv')}
+            isLoading={showOnTv.isPending}
+            onPress={() =>
+              showOnTv.mutate(invitation.id, {
+                onSuccess: () => showToast({ message: t('users.invitation.shownOnTv') }),
+              })
+            }
+            style={styles.half}
+          />
+        </Row>
+      </Column>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  qrCode: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.sm },
+  code: { fontSize: 28, lineHeight: 36, letterSpacing: 1 },
+  half: { flex: 1 },
+});
