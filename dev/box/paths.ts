@@ -8,4 +8,4 @@ export function getPythonPath(): string {
   return path.join(SERVER_DIRECTORY, '.venv/bin/python');
 }
 
-export const PREVIEW_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview');
+export const PREVIEW_BUILD_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');

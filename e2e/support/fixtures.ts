@@ -1,2 +1,2 @@
 export { expect } from '@playwright/test';
-export { test } from './box-fixtures';
+export { test } from './phone-fixtures';

@@ -1,0 +1,3 @@
+import type { AudioServices } from '@/services/audio';
+
+export const previewAudioServices: AudioServices = {};

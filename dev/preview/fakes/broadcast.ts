@@ -1,0 +1,3 @@
+import type { BroadcastServices } from '@/services/broadcast';
+
+export const previewBroadcastServices: BroadcastServices = {};

@@ -1,0 +1,3 @@
+import type { MediaServices } from '@/services/media';
+
+export const previewMediaServices: MediaServices = {};

@@ -1,0 +1,64 @@
+import path from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+
+import { createTranslator, type Translate } from '../support/translation';
+import { ROOT_DIRECTORY } from '../../dev/box/paths';
+import type { PhoneOptions } from '../support/phone-fixtures';
+
+export interface PhoneVariant {
+  name: string;
+  options: PhoneOptions;
+  /** Translates into the variant's language, for locators. */
+  t: Translate;
+}
+
+function createVariant(
+  name: string,
+  options: PhoneOptions & Required<Pick<PhoneOptions, 'language'>>,
+): PhoneVariant {
+  return { name, options, t: createTranslator(options.language) };
+}
+
+export const PHONE_VARIANTS = [
+  createVariant('light', { language: 'ms', colorScheme: 'light' }),
+  createVariant('dark', {
+    language: 'en',
+    colorScheme: 'dark',
+    viewport: { width: 430, height: 932 },
+  }),
+  createVariant('arabic', {
+    language: 'ar',
+    colorScheme: 'light',
+    viewport: { width: 360, height: 780 },
+  }),
+];
+
+/** Writes screenshots/<name>.png once the page has loaded and two captures in a row are equal. */
+export async function saveScreenshot(
+  page: Page,
+  name: string,
+  { isLoading = false } = {},
+): Promise<void> {
+  if (!isLoading)
+    await expect(page.getByRole('progressbar', { name: /Loading|dimuatkan|التحميل/ })).toHaveCount(
+      0,
+    );
+  const options = {
+    path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`),
+    animations: 'disabled',
+  } as const;
+  let previous = await page.screenshot(options);
+  // A running countdown never settles, so the number of captures is bounded.
+  for (let captureCount = 0; captureCount < 8; captureCount++) {
+    const current = await page.screenshot(options);
+    if (current.equals(previous)) return;
+    previous = current;
+  }
+}
+
+/** Opens path with a full page load and waits for its first heading. */
+export async function openScreen(page: Page, screenPath: string): Promise<void> {
+  await page.goto(screenPath);
+  await page.getByRole('heading').first().waitFor();
+}

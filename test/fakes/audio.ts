@@ -1,0 +1,5 @@
+import type { AudioServices } from '@/services/audio';
+
+export function createFakeAudioServices() {
+  return {} satisfies AudioServices;
+}

@@ -1,0 +1,5 @@
+import type { BroadcastServices } from '@/services/broadcast';
+
+export function createFakeBroadcastServices() {
+  return {} satisfies BroadcastServices;
+}

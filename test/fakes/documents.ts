@@ -1,0 +1,5 @@
+import type { DocumentServices } from '@/services/documents';
+
+export function createFakeDocumentServices() {
+  return {} satisfies DocumentServices;
+}

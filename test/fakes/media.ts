@@ -1,0 +1,5 @@
+import type { MediaServices } from '@/services/media';
+
+export function createFakeMediaServices() {
+  return {} satisfies MediaServices;
+}
