@@ -80,6 +80,8 @@ class KuliahDetails(Record):
     after_prayer: Mapped[PrayerAnchor | None]
     start_time: Mapped[str | None]
     end_time: Mapped[str | None]
+    # True for a session that takes place during a suspension, such as a Ramadan tazkirah.
+    ignores_suspension: Mapped[bool] = mapped_column(default=False)
 
     @declared_attr
     @classmethod
@@ -121,8 +123,6 @@ class KuliahSession(KuliahDetails):
     unlogged_columns = frozenset({"overridden_columns"})
 
     status: Mapped[SessionStatus] = mapped_column(default=SessionStatus.SCHEDULED)
-    # True for a session that takes place during a suspension, such as a Ramadan tazkirah.
-    ignores_suspension: Mapped[bool] = mapped_column(default=False)
     series_id: Mapped[UUID | None] = mapped_column(ForeignKey("kuliah_series.id"), index=True)
     # Columns edited for this date only. A later edit of the series leaves them unchanged.
     overridden_columns: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)

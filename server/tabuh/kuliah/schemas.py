@@ -36,6 +36,7 @@ class KuliahDetailFields(Schema):
     after_prayer: PrayerAnchor | None = None
     start_time: ClockTime | None = None
     end_time: ClockTime | None = None
+    ignores_suspension: bool = False
 
     @model_validator(mode="after")
     def check_start_and_end(self) -> Self:
@@ -50,11 +51,10 @@ class KuliahDetailFields(Schema):
 
 class KuliahSessionFields(KuliahDetailFields):
     status: SessionStatus = SessionStatus.SCHEDULED
-    ignores_suspension: bool = False
 
 
 class KuliahFollowingUpdate(KuliahSessionFields, UpdateRequest):
-    """date, status and ignoresSuspension apply to the addressed session only."""
+    """date and status apply to the addressed session only."""
 
 
 class KuliahSeriesCreate(KuliahDetailFields, CreateRequest):

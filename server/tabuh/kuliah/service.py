@@ -16,6 +16,7 @@ DETAIL_COLUMN_GROUPS = (
     ("topic",),
     ("speaker_id",),
     ("kitab_id",),
+    ("ignores_suspension",),
     ("after_prayer", "start_time", "end_time"),
 )
 

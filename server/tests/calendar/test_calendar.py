@@ -4,6 +4,7 @@ from tabuh.api.schemas import Language
 from tabuh.box.service import get_box
 from tabuh.database import db
 from tabuh.prayer.settings import get_prayer_settings
+from tabuh.prayer.zones import load_districts
 from tests.support.records import post_record, set_site_date
 
 
@@ -44,6 +45,13 @@ def test_each_federal_territory_has_its_own_holidays(media, location_name, expec
 )
 def test_site_without_a_state_has_national_holidays(media, lang, expected_title):
     assert list_titles(media, "2027-08-31", lang=lang) == [expected_title]
+
+
+def test_every_malaysian_state_has_holidays(media):
+    for district in {district.state: district for district in load_districts()}.values():
+        set_site_region("MY", district.state, district.name)
+
+        assert list_titles(media, "2027-08-31") == ["Hari Kebangsaan"], district
 
 
 def test_site_abroad_has_its_countrys_holidays(media):

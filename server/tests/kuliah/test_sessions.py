@@ -3,6 +3,7 @@ import pytest
 from tabuh.access.permissions import Role
 from tests.support.client import get_error_code
 from tests.support.kuliah import build_session, list_sessions, post_session, post_speaker
+from tests.support.media import upload_media
 from tests.support.records import list_values, post_record, put_record, set_site_date
 
 
@@ -97,6 +98,19 @@ def test_past_session_keeps_a_deleted_speaker(media, clock):
     updated = put_record(media, "/kuliah-sessions", session, topic="Tafsir")
 
     assert updated["speaker"]["name"] == speaker["name"]
+
+
+def test_tv_can_read_a_speakers_photo(media, display):
+    photo_key = upload_media(media, "speakerPhoto")
+    speaker = post_record(media, "/speakers", name="Ustaz Hakim Daud", photoKey=photo_key)
+
+    assert display.get(f"/media/{speaker['photoKey']}").status_code == 200
+
+
+def test_photo_uploaded_for_another_purpose_is_refused(media):
+    fields = {"name": "Ustaz Hakim Daud", "photoKey": upload_media(media, "poster")}
+
+    assert get_error_code(media.post("/speakers", json=fields)) == "media_missing"
 
 
 def test_speakers_sort_by_name_ignoring_case(media):

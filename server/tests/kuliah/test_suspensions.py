@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.kuliah import post_session
+from tests.support.kuliah import build_session, post_session
 from tests.support.records import list_values, post_record, set_site_date
 
 
@@ -33,6 +33,13 @@ def test_display_receives_only_the_sessions_that_ignore_the_suspension(media, di
 
     assert [session["topic"] for session in kuliah["sessions"]] == ["tazkirah"]
     assert kuliah["suspensions"] == [suspension]
+
+
+def test_series_can_ignore_the_suspension(media, suspension):
+    fields = build_session(repeat="weekly", until="2027-01-18", ignoresSuspension=True)
+    post_record(media, "/kuliah-series", **fields)
+
+    assert list_values(media, "/kuliah-sessions", "isSuspended") == [False]
 
 
 def test_ended_suspension_leaves_the_display(display, clock, suspension):
