@@ -1,15 +1,17 @@
 /** Calendar months as 'YYYY-MM' strings, which sort in calendar order. */
 import type { Language } from '../api/types';
+import { shiftMonth } from '../schedule/calendar';
 import { formatDate } from '../time/format';
 
 export function getYearMonth(date: string): string {
   return date.slice(0, 7);
 }
 
-export function addMonths(yearMonth: string, monthCount: number): string {
-  const date = new Date(`${yearMonth}-01`);
-  date.setUTCMonth(date.getUTCMonth() + monthCount);
-  return getYearMonth(date.toISOString());
+/** Returns the months from first to last, both included. */
+export function listMonths(first: string, last: string): string[] {
+  const months: string[] = [];
+  for (let month = first; month <= last; month = shiftMonth(month, 1)) months.push(month);
+  return months;
 }
 
 export function isMonthClosed(yearMonth: string, lastClosedMonth: string | null): boolean {
