@@ -1,3 +1,12 @@
 import type { MediaServices } from '../media';
+import { filePicker } from './file-picker';
+import { NativeVideoPlayer, NativeWebFrame } from './players';
+import { pendingFiles, uploader } from './uploads';
 
-export const nativeMediaServices: MediaServices = {};
+export const nativeMediaServices: MediaServices = {
+  filePicker,
+  uploader,
+  pendingFiles,
+  VideoPlayer: NativeVideoPlayer,
+  WebFrame: NativeWebFrame,
+};

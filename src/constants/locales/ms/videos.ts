@@ -1,1 +1,68 @@
-export const videos = {};
+export const videos = {
+  title: 'Video',
+  edit: 'Video',
+  addFirst: 'Tambah video pertama',
+  emptyTitle: 'Belum ada video',
+  emptyMessage: 'Video dari telefon, YouTube atau rakaman kuliah dimainkan di TV di antara slaid.',
+  deleted: 'Video dipadam',
+  upload: 'Muat naik video',
+  wifiRequired: 'Sambung ke Wi-Fi masjid atau surau untuk memuat naik video.',
+  playbackNeedsWifi: 'Sambung ke Wi-Fi masjid atau surau untuk menontonnya.',
+  chooseFile: 'Pilih video',
+  changeFile: 'Tukar video',
+  fileHint: 'Pilih video daripada galeri, sehingga 2 GB.',
+  fileSize: 'Saiz: %{size}',
+  fileRequired: 'Sila pilih video.',
+  tooLarge: 'Video ini melebihi 2 GB. Pendekkan dalam galeri, kemudian pilih semula.',
+  startUpload: 'Mula muat naik',
+  sound: 'Mainkan bunyi',
+  soundHint: 'Sentiasa senyap semasa azan dan solat',
+  withSound: 'Berbunyi',
+  muted: 'Senyap',
+  converting: 'Kotak TV sedang menyediakannya…',
+  notOnTv: 'Video ini tidak dimainkan di TV.',
+  paste: 'Tampal pautan',
+  linkHint: 'Dalam YouTube, tekan Kongsi, kemudian Salin pautan.',
+  previewHint: 'Pratonton dipaparkan di sini.',
+  checkingLink: 'Menyemak pautan…',
+  linkUnverified:
+    'Kotak TV tidak dapat menghubungi YouTube sekarang. TV melangkau video ini selagi tiada internet.',
+  sections: {
+    queued: 'Giliran muat naik',
+    failed: 'Perlu perhatian',
+    pending: 'Sedang disediakan',
+  },
+  queue: {
+    progress: '%{percent}% daripada %{size}',
+    keepOpen: 'Biarkan Tabuh terbuka sehingga selesai.',
+    waiting: 'Menunggu giliran',
+    waitingForWifi: 'Menunggu Wi-Fi masjid atau surau',
+    failed: 'Gagal dimuat naik',
+    cancelTitle: 'Batalkan muat naik ini?',
+    cancelMessage: 'Video asal kekal dalam galeri anda.',
+  },
+  failures: {
+    conversionFailed: 'Tidak dapat disediakan untuk TV. Failnya mungkin rosak.',
+    diskFull: 'Ruang kotak TV penuh. Padam video atau rakaman lama, kemudian cuba lagi.',
+    fileMissing: 'Failnya tiada di kotak TV, kerana video tidak disandarkan. Muat naik semula.',
+  },
+  errors: {
+    invalid_video_link:
+      'Ini bukan pautan video YouTube. Salin pautan satu video, bukan saluran atau senarai main.',
+    video_unavailable:
+      'Video ini peribadi, telah dipadam, atau pemiliknya tidak membenarkannya dimainkan di luar YouTube.',
+  },
+  entities: {
+    Video: 'video',
+  },
+  fields: {
+    url: 'Pautan',
+    source: 'Sumber',
+    soundEnabled: 'Bunyi',
+  },
+  values: {
+    upload: 'Dari telefon',
+    link: 'Pautan YouTube',
+    clip: 'Klip rakaman',
+  },
+};

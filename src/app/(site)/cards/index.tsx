@@ -1,0 +1,1 @@
+export { CardListScreen as default } from '@/components/cards/CardListScreen';

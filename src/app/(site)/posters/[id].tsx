@@ -1,0 +1,1 @@
+export { EditPosterScreen as default } from '@/components/posters/EditPosterScreen';

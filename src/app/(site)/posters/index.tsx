@@ -1,0 +1,1 @@
+export { PosterListScreen as default } from '@/components/posters/PosterListScreen';

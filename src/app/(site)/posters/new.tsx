@@ -1,0 +1,1 @@
+export { PosterForm as default } from '@/components/posters/PosterForm';

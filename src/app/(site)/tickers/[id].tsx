@@ -1,0 +1,1 @@
+export { EditTickerScreen as default } from '@/components/tickers/EditTickerScreen';

@@ -1,0 +1,1 @@
+export { TickerListScreen as default } from '@/components/tickers/TickerListScreen';

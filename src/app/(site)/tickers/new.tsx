@@ -1,0 +1,1 @@
+export { TickerForm as default } from '@/components/tickers/TickerForm';

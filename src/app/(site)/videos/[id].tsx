@@ -1,0 +1,1 @@
+export { EditVideoScreen as default } from '@/components/videos/EditVideoScreen';

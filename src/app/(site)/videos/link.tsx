@@ -1,0 +1,1 @@
+export { VideoLinkForm as default } from '@/components/videos/VideoLinkForm';

@@ -1,0 +1,1 @@
+export { VideoUploadForm as default } from '@/components/videos/VideoUploadForm';

@@ -1,0 +1,1 @@
+export { EditWorldClockScreen as default } from '@/components/world-clocks/EditWorldClockScreen';

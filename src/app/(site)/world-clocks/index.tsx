@@ -1,0 +1,1 @@
+export { WorldClockListScreen as default } from '@/components/world-clocks/WorldClockListScreen';

@@ -1,0 +1,1 @@
+export { WorldClockForm as default } from '@/components/world-clocks/WorldClockForm';

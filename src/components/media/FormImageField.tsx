@@ -1,0 +1,172 @@
+import { Image } from 'expo-image';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { type BindingProps, useFormField } from '@/components/form/fields';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Field } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+import { useIsOnline } from '@/hooks/useConnection';
+import { useFilePicker } from '@/hooks/useFilePicker';
+import { useImageUpload } from '@/hooks/useImageUpload';
+import { useTranslation } from '@/hooks/useTranslation';
+import { UPLOADING_KEY } from '@/lib/image-key';
+import type { MediaPurpose } from '@/lib/upload';
+
+import { MediaImage } from './MediaImage';
+import { ProgressBar } from './ProgressBar';
+
+interface FormImageFieldProps {
+  purpose: MediaPurpose;
+  label: string;
+  hint?: string;
+  /** wide shows the whole image as the TV does. circle crops it, as for a portrait. */
+  shape?: 'wide' | 'square' | 'circle';
+  /** Hides the remove button. Use it with requiredImageKeySchema. */
+  isRequired?: boolean;
+  allowsCamera?: boolean;
+}
+
+/** Edits a media key or null. The form's schema must use imageKeySchema for this field. */
+export function FormImageField<Values extends FieldValues, Output>(
+  props: BindingProps<Values, Output> & FormImageFieldProps,
+) {
+  const { label, shape = 'wide' } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const { pickImages, takePhoto } = useFilePicker();
+  const { value, onChange, error, isReadOnly } = useFormField(props);
+  const { upload, startUpload, cancelUpload } = useImageUpload(props.purpose, value, onChange);
+  const isUploading = value === UPLOADING_KEY;
+  const chooseImage = async () => startUpload((await pickImages())[0]);
+
+  function renderPicture() {
+    const contentFit = shape === 'circle' ? 'cover' : 'contain';
+    const style = [styles[shape], shape === 'wide' && { backgroundColor: colors.screenBackground }];
+    if (isUploading) {
+      return (
+        <Image source={upload?.file.uri} contentFit={contentFit} style={[style, styles.dimmed]} />
+      );
+    }
+    if (value) {
+      return (
+        <MediaImage
+          mediaKey={value}
+          label={label}
+          contentFit={contentFit}
+          isFullSize={shape === 'wide'}
+          style={style}
+        />
+      );
+    }
+    // The button beside it does the same, so screen readers skip this one.
+    return (
+      <Touchable
+        aria-hidden
+        disabled={isReadOnly || !isOnline}
+        onPress={chooseImage}
+        style={[
+          styles[shape],
+          styles.empty,
+          { borderColor: colors.border, backgroundColor: colors.background },
+        ]}
+      >
+        <Icon
+          name={shape === 'circle' ? 'person-outline' : 'image-outline'}
+          color="textSecondary"
+          size={36}
+        />
+      </Touchable>
+    );
+  }
+
+  function renderControls() {
+    if (isUploading) {
+      return (
+        <Row gap="md">
+          <Column grows gap="sm">
+            <Text variant="label">{t('media.uploading')}</Text>
+            <ProgressBar fraction={upload?.fraction ?? 0} label={t('media.uploading')} />
+          </Column>
+          <Button
+            isIconOnly
+            variant="secondary"
+            icon="close"
+            label={t('media.cancelUpload')}
+            onPress={cancelUpload}
+          />
+        </Row>
+      );
+    }
+    const common = {
+      isCompact: true,
+      variant: 'secondary',
+      isDisabled: !isOnline,
+      style: styles.button,
+    } as const;
+    return (
+      <Row style={styles.buttons}>
+        {upload?.errorText && (
+          <Button
+            {...common}
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => startUpload(upload.file)}
+          />
+        )}
+        <Button
+          {...common}
+          icon="images"
+          label={t(value ? 'media.changeImage' : 'media.chooseImage')}
+          onPress={chooseImage}
+        />
+        {props.allowsCamera && (
+          <Button
+            {...common}
+            icon="camera"
+            label={t('media.takePhoto')}
+            onPress={async () => startUpload(await takePhoto())}
+          />
+        )}
+        {value && !props.isRequired && (
+          <Button
+            {...common}
+            variant="plainDestructive"
+            label={t('media.removeImage')}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </Row>
+    );
+  }
+
+  return (
+    <Field label={label} hint={props.hint} error={upload?.errorText ?? error}>
+      <Card role="group" aria-label={label} style={shape !== 'wide' && styles.besideControls}>
+        {renderPicture()}
+        {!isReadOnly && <View style={shape !== 'wide' && styles.controls}>{renderControls()}</View>}
+      </Card>
+    </Field>
+  );
+}
+
+const SIDE_PICTURE_SIZE = 104;
+
+const styles = StyleSheet.create({
+  wide: { width: '100%', aspectRatio: 16 / 9, borderRadius: radius.sm },
+  square: { width: SIDE_PICTURE_SIZE, height: SIDE_PICTURE_SIZE, borderRadius: radius.sm },
+  circle: { width: SIDE_PICTURE_SIZE, height: SIDE_PICTURE_SIZE, borderRadius: radius.full },
+  dimmed: { opacity: 0.6 },
+  empty: { alignItems: 'center', borderWidth: 1.5, borderStyle: 'dashed' },
+  besideControls: { flexDirection: 'row', alignItems: 'center' },
+  controls: { flex: 1 },
+  buttons: { flexWrap: 'wrap' },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

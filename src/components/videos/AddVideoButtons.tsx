@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useConnection';
+import { useIsOnSiteWifi } from '@/hooks/useSiteWifi';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export function AddVideoButtons() {
+  const { t } = useTranslation();
+  const isOnSiteWifi = useIsOnSiteWifi();
+  const secondaryProps = {
+    variant: 'secondary',
+    isCompact: true,
+    isDisabled: !useIsOnline(),
+    style: styles.button,
+  } as const;
+  return (
+    <Column gap="sm">
+      <Button
+        icon={isOnSiteWifi ? 'cloud-upload' : 'lock-closed'}
+        label={t('videos.upload')}
+        isDisabled={!isOnSiteWifi}
+        onPress={() => router.push('/videos/upload')}
+      />
+      {!isOnSiteWifi && <Banner icon="wifi" message={t('videos.wifiRequired')} />}
+      <Row style={styles.buttons}>
+        <Button
+          {...secondaryProps}
+          icon="logo-youtube"
+          label={t('videos.values.link')}
+          onPress={() => router.push('/videos/link')}
+        />
+        <Button
+          {...secondaryProps}
+          icon="cut"
+          label={t('videos.values.clip')}
+          onPress={() => router.push('/recordings?pick=clip')}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexWrap: 'wrap' },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+
+import { RecordListScreen } from '@/components/records/RecordListScreen';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useDeleteWorldClock, useWorldClocks } from '@/hooks/useWorldClocks';
+
+import { WorldClockRow } from './WorldClockRow';
+
+export function WorldClockListScreen() {
+  const { t } = useTranslation();
+  const clocks = useWorldClocks();
+  const items = clocks.data ?? [];
+  return (
+    <RecordListScreen
+      title={t('content.worldClocks.title')}
+      query={clocks}
+      sections={[
+        {
+          title: t('common.schedule.section.showing', { total: items.length }),
+          color: 'success',
+          items,
+        },
+      ]}
+      renderRow={({ id, label, tz }) => (
+        <WorldClockRow label={label} tz={tz} onPress={() => router.push(`/world-clocks/${id}`)} />
+      )}
+      permission="editContent"
+      addHref="/world-clocks/new"
+      onDelete={useDeleteWorldClock()}
+      empty={{
+        icon: 'earth',
+        title: t('content.worldClocks.emptyTitle'),
+        message: t('content.worldClocks.emptyMessage'),
+        actionLabel: t('content.worldClocks.addFirst'),
+      }}
+    />
+  );
+}
