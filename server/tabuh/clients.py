@@ -7,6 +7,7 @@ import httpx
 from flask import current_app
 
 from tabuh.clock.system_clock import SystemClock
+from tabuh.health.smtp import MailClient, MailSettings
 
 HTTP_TIMEOUT_SECONDS = 30
 
@@ -16,6 +17,7 @@ class ExternalClients:
     clock: SystemClock
     esolat: httpx.Client
     youtube: httpx.Client
+    mail: MailClient
 
 
 def create_clients() -> ExternalClients:
@@ -23,6 +25,7 @@ def create_clients() -> ExternalClients:
         clock=SystemClock(),
         esolat=httpx.Client(timeout=HTTP_TIMEOUT_SECONDS),
         youtube=httpx.Client(timeout=HTTP_TIMEOUT_SECONDS),
+        mail=MailClient(MailSettings()),
     )
 
 

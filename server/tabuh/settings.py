@@ -26,6 +26,8 @@ class Settings(BaseSettings):
     mode: ConnectionMode = ConnectionMode.LOCAL
     bind_host: str = "0.0.0.0"
     port: int = 8443
+    # The loopback port of the process that runs in cloud mode.
+    cloud_port: int = 8444
     # The host in invitations. None selects the box's LAN address.
     advertised_host: str | None = None
     mdns_name: str = "tabuh.local"

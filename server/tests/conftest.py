@@ -25,6 +25,7 @@ from tabuh.settings import ConnectionMode, Settings, get_settings
 from tabuh.users.service import create_device_token
 from tabuh_dev.clients import create_fake_clients
 from tabuh_dev.logins import enroll_sample_device
+from tabuh_dev.relay import LoopbackRelay
 from tests.support.client import ApiClient
 from tests.support.database import create_temporary_database
 from tests.support.sockets import SocketListener
@@ -154,6 +155,15 @@ def run_jobs(app):
                 run_job(job.id)
 
     return run_due_jobs
+
+
+@pytest.fixture
+def relay(tmp_path):
+    """A real sshd on loopback."""
+    relay = LoopbackRelay(tmp_path / "relay")
+    relay.start()
+    yield relay
+    relay.stop()
 
 
 @pytest.fixture(scope="session")

@@ -5,6 +5,7 @@ import httpx
 from tabuh.clients import ExternalClients
 from tabuh_dev.fakes.clock import FakeSystemClock
 from tabuh_dev.fakes.esolat import create_esolat_transport
+from tabuh_dev.fakes.mail import FakeMailClient
 from tabuh_dev.fakes.youtube import create_youtube_transport
 
 
@@ -16,4 +17,5 @@ def create_fake_clients(data_directory: Path) -> ExternalClients:
         clock=FakeSystemClock(state_directory),
         esolat=httpx.Client(transport=create_esolat_transport(state_directory)),
         youtube=httpx.Client(transport=create_youtube_transport(state_directory)),
+        mail=FakeMailClient(state_directory),
     )

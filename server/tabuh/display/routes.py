@@ -13,6 +13,7 @@ from tabuh.clock.service import is_clock_trusted
 from tabuh.database import db
 from tabuh.display.schemas import DisplayInvitation, DisplayStatus
 from tabuh.settings import get_settings
+from tabuh.tvs.service import get_current_tv, update_current_tv_last_seen
 from tabuh.users.join_codes import build_invitation, find_tv_join_code
 
 blueprint = Blueprint("display", __name__)
@@ -34,6 +35,7 @@ def get_tv_asset(name: str) -> Response:
 
 @declare_route(blueprint, "GET", "/display/status", Permission.DISPLAY)
 def get_display_status() -> DisplayStatus:
+    update_current_tv_last_seen()
     page = (get_settings().tv_directory / "index.html").read_bytes()
     return DisplayStatus(
         revision=db.session.scalar(select(func.max(ChangeLog.id))) or 0,
@@ -50,5 +52,6 @@ def get_display_box() -> BoxResponse:
 
 @declare_route(blueprint, "GET", "/display/invitation", Permission.DISPLAY)
 def get_display_invitation() -> DisplayInvitation:
-    join_code = find_tv_join_code()
+    # A follower can hang in any room, so only the main TV shows a join code.
+    join_code = find_tv_join_code() if get_current_tv().is_main else None
     return DisplayInvitation(invitation=build_invitation(join_code) if join_code else None)

@@ -1,18 +1,17 @@
 """Issuing and redeeming single-use join codes."""
 
 import hmac
-import re
 from datetime import timedelta
-from urllib.parse import urlencode
 from uuid import UUID, uuid4
 
 from sqlalchemy import Select, exists, select
 
+from tabuh.access.codes import CODE_ALPHABET, normalize_code
 from tabuh.access.permissions import Role
 from tabuh.access.principal import create_device_principal, set_principal
 from tabuh.api.errors import ApiError
 from tabuh.box.identity import get_identity
-from tabuh.box.network import get_local_address, get_mdns_address
+from tabuh.box.network import format_join_link, get_local_address
 from tabuh.clients import get_current_time
 from tabuh.database import acquire_transaction_lock, db
 from tabuh.records.service import select_records
@@ -20,8 +19,6 @@ from tabuh.settings import get_settings
 from tabuh.users.models import Device, JoinCode, User
 from tabuh.users.schemas import DeviceDescription, Invitation, JoinRequest
 
-# 32 symbols without 0, 1, I and O, so each byte maps to a symbol without bias.
-CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 CODE_LENGTH = 8
 CODE_LIFETIME = timedelta(hours=24)
 TV_DISPLAY_DURATION = timedelta(minutes=2)
@@ -55,7 +52,7 @@ def derive_code(join_code_id: UUID) -> str:
 
 
 def hash_code(code: str) -> str:
-    return compute_digest("code-hash", re.sub(r"[\s-]", "", code).upper()).hex()
+    return compute_digest("code-hash", normalize_code(code)).hex()
 
 
 def select_valid_codes() -> Select[JoinCode]:
@@ -86,18 +83,13 @@ def issue_join_code(user: User) -> JoinCode:
 
 def build_invitation(join_code: JoinCode) -> Invitation:
     settings = get_settings()
-    parameters = {
-        "address": get_local_address(settings),
-        "mdns": get_mdns_address(settings),
-        "code": derive_code(join_code.id),
-        "fingerprint": get_identity().fingerprint,
-    }
+    code, fingerprint = derive_code(join_code.id), get_identity().fingerprint
     return Invitation(
         id=join_code.id,
-        code=parameters["code"],
-        link=f"tabuh://join?{urlencode(parameters)}",
-        address=parameters["address"],
-        cert_fingerprint=parameters["fingerprint"],
+        code=code,
+        link=format_join_link(settings, code, fingerprint),
+        address=get_local_address(settings),
+        cert_fingerprint=fingerprint,
         expires_at=join_code.expires_at,
         shown_on_tv_until=join_code.shown_on_tv_until,
     )

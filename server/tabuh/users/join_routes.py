@@ -11,6 +11,8 @@ from tabuh.box.service import build_session
 from tabuh.clients import get_current_time
 from tabuh.database import db
 from tabuh.records.service import get_record
+from tabuh.recovery.keys import is_recovery_key
+from tabuh.recovery.service import recover_admin_device
 from tabuh.users import join_codes
 from tabuh.users.models import JoinCode, User
 from tabuh.users.schemas import Invitation, JoinRequest
@@ -22,7 +24,10 @@ blueprint = Blueprint("join", __name__)
 @declare_route(blueprint, "POST", "/join", PUBLIC, local_only=True)
 @limit_failed_attempts
 def join_box(body: JoinRequest) -> JoinResponse:
-    device = join_codes.redeem_join_code(body)
+    if is_recovery_key(body.code):
+        device = recover_admin_device(body)
+    else:
+        device = join_codes.redeem_join_code(body)
     return JoinResponse(**dict(build_session(device)), token=create_device_token(device))
 
 
