@@ -10,6 +10,7 @@ const STYLE_SHEET = `
   @font-face { font-family: Roboto; font-weight: 600 700; src: local('Inter SemiBold'); }
   body { background: #2a2f3a; }
   #root { max-width: 480px; margin: 0 auto; overflow: hidden; }
+  div:has(> input[role='switch']) > div:nth-child(2) { background: white !important; }
   input, textarea { outline: none; }
 `;
 

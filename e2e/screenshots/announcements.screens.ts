@@ -39,6 +39,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       const phone = await openPhone({ ...options, role: 'Media', path: '/connection' });
       await phone.route('**/announcements?*', () => undefined);
       await openScreen(phone, '/announcements');
+      await phone.getByRole('heading', { name: t('announcements.title') }).waitFor();
       await saveScreenshot(phone, `announcements/loading-${name}`, { isLoading: true });
 
       await phone.route('**/announcements?*', (route) => route.abort());

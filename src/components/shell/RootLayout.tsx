@@ -43,9 +43,10 @@ function LoadedApp() {
       <View aria-hidden={isLocked} style={[styles.fill, isLocked && styles.hidden]}>
         <BottomSheetModalProvider>
           <ScreenStack />
+          <ToastHost edge="bottom" />
           <ConfirmationHost />
         </BottomSheetModalProvider>
-        <ToastHost />
+        <ToastHost edge="top" />
       </View>
       {isLocked && <UnlockScreen />}
     </>

@@ -3,6 +3,9 @@ import { Redirect } from 'expo-router';
 import { SiteSetupScreen } from '@/components/join/SiteSetupScreen';
 import { PinSetupScreen } from '@/components/lock/PinSetupScreen';
 import { ConnectionScreen } from '@/components/settings/ConnectionScreen';
+import { QueryPlaceholder } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useConnectionStatus } from '@/hooks/useConnection';
 import { SessionContext, useSessionQuery } from '@/hooks/useSession';
 import { useUrgentNotices } from '@/hooks/useUrgentNotices';
 import { useSessionStore } from '@/stores/session';
@@ -15,8 +18,17 @@ function SiteScreens() {
 }
 
 function EnrolledScreens() {
-  const { data: session } = useSessionQuery();
-  if (!session) return <ConnectionScreen isRoot />;
+  const query = useSessionQuery();
+  const status = useConnectionStatus();
+  const session = query.data;
+  if (!session) {
+    if (status === 'offline' || status === 'identityChanged') return <ConnectionScreen isRoot />;
+    return (
+      <Screen>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
+  }
   const needsSetup = session.box.name === '' && session.permissions.includes('manageBox');
   return (
     <SessionContext value={session}>

@@ -68,15 +68,22 @@ function ToastView({ id, message, tone = 'success', action }: Toast) {
   );
 }
 
-export function ToastHost() {
+/** Toasts with an action sit at the bottom, within reach. The others sit at the top. */
+export function ToastHost({ edge }: { edge: 'top' | 'bottom' }) {
   const toasts = useToasts((state) => state.toasts);
-  // Clears both the tab bar and a form's footer button.
-  const bottom = useSafeAreaInsets().bottom + sizes.tabBar + spacing.xxl;
+  const insets = useSafeAreaInsets();
+  const position =
+    edge === 'top'
+      ? { top: insets.top + spacing.sm }
+      : // Clears both the tab bar and a form's footer button.
+        { bottom: insets.bottom + sizes.tabBar + spacing.xxl };
   return (
-    <View style={[styles.host, { bottom }]}>
-      {toasts.map((toast) => (
-        <ToastView key={toast.id} {...toast} />
-      ))}
+    <View style={[styles.host, position]}>
+      {toasts
+        .filter((toast) => edge === (toast.action ? 'bottom' : 'top'))
+        .map((toast) => (
+          <ToastView key={toast.id} {...toast} />
+        ))}
     </View>
   );
 }
