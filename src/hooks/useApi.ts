@@ -18,6 +18,7 @@ interface QuerySettings {
   /** False keeps the response out of the offline cache, as for a search. */
   isPersisted?: boolean;
   refetchInterval?: number | false;
+  staleTime?: number;
 }
 
 type QueryOptions<P> = RequestOptions<'get', P> & QuerySettings;
@@ -30,8 +31,15 @@ export interface Page<Item> {
 type PageItem<P> = ResponseBody<'get', P> extends Page<infer Item> ? Item : never;
 
 function splitOptions(path: string, options: QuerySettings) {
-  const { entities, enabled, isPersisted, refetchInterval, ...request } = options;
-  const settings = { enabled, refetchInterval, meta: { entities, isPersisted } };
+  const { entities, enabled, isPersisted, refetchInterval, staleTime, ...request } = options;
+  const meta = { entities, isPersisted };
+  // An undefined staleTime would replace the client's default.
+  const settings = {
+    enabled,
+    refetchInterval,
+    meta,
+    ...(staleTime !== undefined && { staleTime }),
+  };
   return { request: request as UntypedOptions, queryKey: [path, request], settings };
 }
 

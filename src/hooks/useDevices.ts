@@ -6,8 +6,12 @@ import { useApiMutation, usePagedQuery } from './useApi';
 
 export type Device = Schemas['DeviceResponse'];
 
-export function useDevices() {
-  return usePagedQuery('/devices', { entities: ['Device', 'User'], loadsAllPages: true });
+export function useDevices({ includeRevoked = false } = {}) {
+  return usePagedQuery('/devices', {
+    query: { includeRevoked },
+    entities: ['Device', 'User'],
+    loadsAllPages: true,
+  });
 }
 
 export function useRenameDevice(id: string) {

@@ -31,15 +31,19 @@ export function createTranslator(language: Language): Translate {
 export const translate: Translate = (key, options) =>
   createTranslator(usePreferences.getState().language)(key, options);
 
+/** Searches every domain, starting with the one that names entity. */
 export function findTranslation(
   section: LookupSection,
   name: string,
   language: Language,
+  entity = '',
 ): string | undefined {
   const domains: Partial<Record<LookupSection, Record<string, string>>>[] = Object.values(
     translations[language] as object,
   );
-  return domains.map((domain) => domain[section]?.[name]).find((text) => typeof text === 'string');
+  return [...domains.filter((domain) => domain.entities?.[entity]), ...domains]
+    .map((domain) => domain[section]?.[name])
+    .find((text) => typeof text === 'string');
 }
 
 /** Returns the user's text for an error. The error's details fill its placeholders. */

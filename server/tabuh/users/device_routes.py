@@ -1,22 +1,23 @@
 from uuid import UUID
 
 from flask import Blueprint
+from sqlalchemy import select
 
 from tabuh.access.permissions import Permission
-from tabuh.api.pagination import Page, PageQuery, fetch_page
+from tabuh.api.pagination import Page, fetch_page
 from tabuh.api.routing import declare_route
 from tabuh.database import db
 from tabuh.users.models import Device
-from tabuh.users.schemas import DeviceResponse, DeviceUpdate, RevokedDevices
+from tabuh.users.schemas import DeviceQuery, DeviceResponse, DeviceUpdate, RevokedDevices
 from tabuh.users.service import get_device, revoke_devices, select_enrolled_devices
 
 blueprint = Blueprint("devices", __name__)
 
 
 @declare_route(blueprint, "GET", "/devices", Permission.MANAGE_USERS)
-def list_devices(query: PageQuery) -> Page[DeviceResponse]:
-    sort_keys = (Device.enrolled_at, Device.id)
-    return fetch_page(select_enrolled_devices(), query, DeviceResponse, sort_keys)
+def list_devices(query: DeviceQuery) -> Page[DeviceResponse]:
+    statement = select(Device) if query.include_revoked else select_enrolled_devices()
+    return fetch_page(statement, query, DeviceResponse, (Device.enrolled_at, Device.id))
 
 
 @declare_route(blueprint, "PUT", "/devices/<uuid:id>", Permission.MANAGE_USERS)

@@ -32,6 +32,10 @@ class UserName(Schema):
     display_name: str
 
 
+class DeviceQuery(PageQuery):
+    include_revoked: bool = False
+
+
 class DeviceUpdate(Schema):
     name: DeviceName
 

@@ -21,6 +21,8 @@ export interface ListRowProps {
   /** Replaces the chevron. It is outside the row's touch target, so it may be a control. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Shows the whole subtitle instead of its first four lines. */
+  isUnabridged?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
 }
@@ -40,7 +42,11 @@ export function ListRow(props: ListRowProps) {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="subhead" color="textSecondary" numberOfLines={4}>
+          <Text
+            variant="subhead"
+            color="textSecondary"
+            numberOfLines={props.isUnabridged ? undefined : 4}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -1,0 +1,1 @@
+export { ChangeLogScreen as default } from '@/components/changes/ChangeLogScreen';

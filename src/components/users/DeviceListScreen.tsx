@@ -1,0 +1,87 @@
+import { useState } from 'react';
+
+import { RecordListScreen } from '@/components/records/RecordListScreen';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { useIsOnline } from '@/hooks/useConnection';
+import { type Device, useDevices, useRevokeInactiveDevices } from '@/hooks/useDevices';
+import { useTimeContext } from '@/hooks/useNow';
+import { useSession } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatMoment } from '@/lib/schedule';
+import { requestConfirmation } from '@/stores/confirmation';
+
+import { DeviceSheet } from './DeviceSheet';
+
+export function DeviceListScreen() {
+  const { t } = useTranslation();
+  const { deviceId } = useSession();
+  const context = useTimeContext();
+  const isOnline = useIsOnline();
+  const devices = useDevices();
+  const revokeInactive = useRevokeInactiveDevices();
+  const [selectedDevice, setSelectedDevice] = useState<Device>();
+  const activeDevices = devices.data?.filter((device) => !device.isInactive) ?? [];
+  const inactiveDevices = devices.data?.filter((device) => device.isInactive) ?? [];
+
+  async function confirmAndRevokeInactive(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('devices.removeInactiveTitle', { total: inactiveDevices.length }),
+      message: t('devices.revokeMessage'),
+      confirmLabel: t('devices.revokeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) revokeInactive.mutate();
+  }
+
+  function renderRow(device: Device) {
+    const activity =
+      device.id === deviceId
+        ? t('devices.thisPhone')
+        : t('devices.lastSeen', { moment: formatMoment(device.lastSeen, context) });
+    return (
+      <ListRow
+        icon="phone-portrait"
+        tone={device.isInactive ? 'neutral' : 'primary'}
+        title={device.name}
+        subtitle={`${device.user.displayName}\n${activity}`}
+        onPress={() => setSelectedDevice(device)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <RecordListScreen
+        title={t('devices.title')}
+        query={devices}
+        sections={[
+          { title: t('devices.active'), items: activeDevices },
+          { title: t('devices.inactive'), items: inactiveDevices },
+        ]}
+        renderRow={renderRow}
+        permission="manageUsers"
+        empty={{
+          icon: 'phone-portrait',
+          title: t('devices.title'),
+          message: t('devices.emptyMessage'),
+        }}
+        footer={
+          inactiveDevices.length > 0 && (
+            <Button
+              variant="secondary"
+              icon="trash-outline"
+              label={t('devices.removeInactive')}
+              isDisabled={!isOnline}
+              isLoading={revokeInactive.isPending}
+              onPress={confirmAndRevokeInactive}
+            />
+          )
+        }
+      />
+      {selectedDevice && (
+        <DeviceSheet device={selectedDevice} onClose={() => setSelectedDevice(undefined)} />
+      )}
+    </>
+  );
+}
