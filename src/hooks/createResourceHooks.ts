@@ -26,20 +26,31 @@ interface ResourceOptions {
   entities: EntityName[];
   /** The text of the undo toast. */
   deletedMessage: TranslationKey;
+  /** Follows the record's path in an update, a delete and a restore, as '/following' does. */
+  writePathSuffix?: string;
+}
+
+export function showUndoToast(message: string, undoChange: () => void): void {
+  const onPress = () => {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    undoChange();
+  };
+  showToast({ message, action: { label: translate('common.undo'), onPress } });
 }
 
 /** Returns the read, save and delete hooks of a collection with the standard routes. */
 export function createResourceHooks<P extends ResourcePath>(
   path: P,
-  { entities, deletedMessage }: ResourceOptions,
+  { entities, deletedMessage, writePathSuffix = '' }: ResourceOptions,
 ) {
   type Item = ResponseBody<'post', P>;
   type Fields = Omit<RequestBody<'post', P>, 'id'>;
 
   const getItemPath = (id: string) => `${path}/${encodeURIComponent(id)}`;
+  const getWritePath = (id: string) => getItemPath(id) + writePathSuffix;
   const fetchRecord = <T = Item>(id: string) => api.request<T>('get', getItemPath(id));
   const putRecord = ({ id, version }: RecordIdentity, fields: Fields) =>
-    api.request<Item>('put', getItemPath(id), { body: { ...fields, version } });
+    api.request<Item>('put', getWritePath(id), { body: { ...fields, version } });
 
   function findListedRecord(id: string): Item | undefined {
     return queryClient
@@ -94,7 +105,7 @@ export function createResourceHooks<P extends ResourcePath>(
   }
 
   function useRestore() {
-    const mutationFn = (id: string) => api.request<Item>('post', `${getItemPath(id)}/restore`);
+    const mutationFn = (id: string) => api.request<Item>('post', `${getWritePath(id)}/restore`);
     return useApiMutation({ mutationFn, entities });
   }
 
@@ -103,15 +114,8 @@ export function createResourceHooks<P extends ResourcePath>(
     const { mutate: restoreRecord } = useRestore();
 
     async function deleteRecord({ id }: { id: string }): Promise<void> {
-      await api.request('delete', getItemPath(id));
-      const undoDelete = () => {
-        void impactAsync(ImpactFeedbackStyle.Light);
-        restoreRecord(id);
-      };
-      showToast({
-        message: translate(deletedMessage),
-        action: { label: translate('common.undo'), onPress: undoDelete },
-      });
+      await api.request('delete', getWritePath(id));
+      showUndoToast(translate(deletedMessage), () => restoreRecord(id));
     }
 
     const { mutateAsync } = useApiMutation({ mutationFn: deleteRecord, entities });

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { lockAfterAbsence } from '@/lib/app-lock';
 import { startPersistingCache } from '@/lib/cache-persistence';
 import { connectToBox, disconnectFromBox } from '@/lib/connection';
+import { startVideoQueue } from '@/lib/video-queue';
 import { getServices } from '@/services';
 import { useSessionStore } from '@/stores/session';
 
@@ -17,7 +18,9 @@ export function useAppLifecycle(): void {
     void connectToBox();
     const stopPersistingCache = startPersistingCache();
     const stopWatchingNetwork = getServices().network.subscribe(connectToBox);
+    const stopVideoQueue = startVideoQueue();
     return () => {
+      stopVideoQueue();
       stopWatchingNetwork();
       stopPersistingCache();
       disconnectFromBox();

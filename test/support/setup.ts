@@ -20,6 +20,7 @@ jest.mock('expo-image', () => ({
   Image: Object.assign(jest.requireActual('react-native').Image, {
     clearMemoryCache: jest.fn(),
     clearDiskCache: jest.fn(),
+    getCachePathAsync: async () => null,
   }),
 }));
 jest.mock('react-native-keyboard-controller', () =>

@@ -42,6 +42,8 @@ interface RecordListScreenProps<Item> {
   addHref?: Href;
   /** Enables swipe to delete. */
   onDelete?: (item: Item) => unknown;
+  /** Returns false for an item that has no swipe to delete. */
+  canDelete?: (item: Item) => boolean;
   header?: ReactNode;
   footer?: ReactNode;
 }
@@ -94,7 +96,8 @@ export function RecordListScreen<Item extends { id: string | number }>(
         </View>
       );
     }
-    const deleteItem = canEdit && isOnline && onDelete ? () => onDelete(entry.item) : undefined;
+    const isDeletable = canEdit && isOnline && (props.canDelete?.(entry.item) ?? true);
+    const deleteItem = isDeletable && onDelete ? () => onDelete(entry.item) : undefined;
     return (
       <GroupedRow
         itemKey={entry.key}

@@ -1,7 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { FormScreen } from '@/components/form/FormScreen';
-import { RecordLoader } from '@/components/records/RecordLoader';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useIsOnline } from '@/hooks/useConnection';
@@ -11,7 +8,6 @@ import {
   useDeleteUser,
   type User,
   useSaveUser,
-  useUser,
 } from '@/hooks/useUsers';
 import { useZodForm } from '@/hooks/useZodForm';
 import { requestConfirmation } from '@/stores/confirmation';
@@ -19,7 +15,7 @@ import { requestConfirmation } from '@/stores/confirmation';
 import { InvitationSheet } from './InvitationSheet';
 import { UserFields, userSchema } from './UserFields';
 
-function EditUserForm({ user }: { user: User }) {
+export function EditUserForm({ user }: { user: User }) {
   const { t } = useTranslation();
   const form = useZodForm(userSchema, { displayName: user.displayName, role: user.role });
   const deleteUser = useDeleteUser();
@@ -58,15 +54,5 @@ function EditUserForm({ user }: { user: User }) {
         <InvitationSheet user={user} invitation={invitation.data} onClose={invitation.reset} />
       )}
     </FormScreen>
-  );
-}
-
-export function EditUserScreen() {
-  const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <RecordLoader title={t('users.edit')} query={useUser(id)}>
-      {(user) => <EditUserForm user={user} />}
-    </RecordLoader>
   );
 }
