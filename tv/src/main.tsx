@@ -6,15 +6,24 @@ import { createRoot } from 'react-dom/client';
 import { App } from './App';
 import { startKioskBridge } from './api/kiosk-bridge';
 import { persistOptions, queryClient } from './api/query-client';
-import { startSynchronization } from './api/synchronization';
-
-startKioskBridge(startSynchronization());
+import { pollStatus, startSynchronization } from './api/synchronization';
+import { getThemeDraft, loadThemePreview } from './preview/ThemePreview';
+import { preloadFonts } from './styles/preload-fonts';
 
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no element with id "root".');
+const root = createRoot(container);
 
-createRoot(container).render(
-  <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-    <App />
-  </PersistQueryClientProvider>,
-);
+if (getThemeDraft()) {
+  root.render(await loadThemePreview());
+} else {
+  startKioskBridge(startSynchronization());
+  // Sets the box's time before the first paint. This device's own clock may be wrong.
+  await pollStatus();
+  root.render(
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <App />
+    </PersistQueryClientProvider>,
+  );
+  await preloadFonts();
+}

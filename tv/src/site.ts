@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import type { Language, Schemas } from '@core/api/types';
 import type { ThemeChoice } from '@core/theme/definitions';
 
-import type { TvText } from './locales/text';
+import type { TvText } from './locales/ms';
 
 export type Orientation = 'landscape' | 'portrait';
 

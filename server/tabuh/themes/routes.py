@@ -26,10 +26,10 @@ def list_themes() -> ThemeList:
     )
 
 
-@declare_route(blueprint, "PUT", "/themes/<uuid:theme_id>", Permission.EDIT_CONTENT)
-def apply_theme(theme_id: UUID, body: ThemeUpdate) -> ThemeResponse:
+@declare_route(blueprint, "PUT", "/themes/<uuid:id>", Permission.EDIT_CONTENT)
+def apply_theme(id: UUID, body: ThemeUpdate) -> ThemeResponse:
     """Save the theme and make it the active one."""
-    return ThemeResponse.model_validate(service.apply_theme(theme_id, body))
+    return ThemeResponse.model_validate(service.apply_theme(id, body))
 
 
 @declare_route(blueprint, "GET", "/display-settings", Permission.READ_CONTENT)

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.announcements import post_announcement
 from tests.support.client import get_error_code
 from tests.support.media import upload_media
 
@@ -65,3 +66,19 @@ def test_stale_theme_version_is_refused(media):
 
 def test_unknown_theme_is_not_found(media):
     assert media.put(f"/themes/{uuid4()}", json=get_theme(media, "bar")).status_code == 404
+
+
+def test_preview_leaves_out_announcements_that_hide_the_theme(media):
+    post_announcement(media, title="Biasa")
+    post_announcement(media, title="Segera", urgent=True)
+
+    announcements = media.get("/theme-preview").json["announcements"]["items"]
+
+    assert [announcement["title"] for announcement in announcements] == ["Biasa"]
+
+
+def test_preview_fields_match_the_display_routes(media, display):
+    preview = media.get("/theme-preview").json
+
+    for name in preview.keys() - {"status"}:
+        assert preview[name] == display.get(f"/display/{name}").json

@@ -2,9 +2,14 @@ import type { ApiPath, ResponseBody } from '@core/api/types';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-export type DisplayPath = Extract<ApiPath<'get'>, `/display/${string}`>;
+export type DisplayPath = Extract<ApiPath<'get'>, `/display/${string}` | '/theme-preview'>;
 
-export const displayToken = new URLSearchParams(location.hash.slice(1)).get('token') ?? '';
+/** Parameters are in the fragment, which reaches neither a log nor a Referer header. */
+export function getPageParameter(name: string): string | null {
+  return new URLSearchParams(location.hash.slice(1)).get(name);
+}
+
+export const displayToken = getPageParameter('token') ?? '';
 
 // <img> and <video> cannot send an Authorization header.
 document.cookie = `display_token=${displayToken}; path=/; SameSite=Strict`;

@@ -1,8 +1,8 @@
 import { invalidateEntities } from '@core/api/invalidation';
 import { type BoxSocket, createBoxSocket } from '@core/api/socket';
 import type { Schemas } from '@core/api/types';
+import { synchronizeBoxClock } from '@core/time/box-clock';
 
-import { synchronizeBoxClock } from './box-clock';
 import { displayToken, fetchDisplayData } from './client';
 import { queryClient } from './query-client';
 
@@ -10,6 +10,22 @@ const STATUS_POLL_INTERVAL_MS = 30_000;
 
 let previousStatus: Schemas['DisplayStatus'] | undefined;
 let isUpgradePending = false;
+let isSocketConnected = false;
+const connectionListeners = new Set<() => void>();
+
+export function isConnected(): boolean {
+  return isSocketConnected;
+}
+
+export function subscribeToConnection(listener: () => void): () => void {
+  connectionListeners.add(listener);
+  return () => connectionListeners.delete(listener);
+}
+
+function setConnected(value: boolean): void {
+  isSocketConnected = value;
+  connectionListeners.forEach((listener) => listener());
+}
 
 /** True once the server has a newer page than the one that is running. */
 export function isReloadRequired(): boolean {
@@ -34,10 +50,15 @@ export async function pollStatus(): Promise<void> {
 export function startSynchronization(): BoxSocket {
   const socket = createBoxSocket(location.origin, displayToken, true);
   socket.on('connect', () => {
+    setConnected(true);
     void queryClient.invalidateQueries();
     void pollStatus();
   });
-  socket.on('content:changed', ({ entity }) => void invalidateEntities(queryClient, [entity]));
+  socket.on('disconnect', () => setConnected(false));
+  socket.on('content:changed', ({ entity }) => {
+    void invalidateEntities(queryClient, [entity]);
+    if (entity === 'ClockConfirmation') void pollStatus();
+  });
   setInterval(() => {
     // socket.io does not reconnect by itself after the server refuses or closes the socket.
     if (!socket.active) socket.connect();

@@ -1,6 +1,4 @@
 .box {
-  display: grid;
+  min-width: 0;
   align-content: safe center;
-  height: 100%;
-  overflow-wrap: anywhere;
 }

@@ -1,29 +1,21 @@
-import { type PropsWithChildren, useLayoutEffect, useRef } from 'react';
+import { type PropsWithChildren, useRef } from 'react';
 
 import styles from './FittedBox.module.css';
+import { shrinkToFit, useMeasurement } from './fitting';
 
-const SCALES = [1, 0.88, 0.76, 0.66, 0.58, 0.5, 0.42, 0.34];
-
-function fitContent(box: HTMLElement): void {
-  for (const scale of SCALES) {
-    box.style.setProperty('--fit-scale', String(scale));
-    if (box.scrollHeight <= box.clientHeight) return;
-  }
+interface FittedBoxProps extends PropsWithChildren {
+  /** Must give the box a height. */
+  className?: string;
+  /** Changes when the text changes. */
+  contentKey: string;
 }
 
-/** Lowers the CSS variable --fit-scale until its content fits. */
-export function FittedBox({ children }: PropsWithChildren) {
+/** Shrinks a short text to fit. */
+export function FittedBox({ className, contentKey, children }: FittedBoxProps) {
   const boxRef = useRef<HTMLDivElement>(null);
-  useLayoutEffect(() => {
-    const box = boxRef.current;
-    if (!box) return;
-    const refit = () => fitContent(box);
-    refit();
-    document.fonts.addEventListener('loadingdone', refit);
-    return () => document.fonts.removeEventListener('loadingdone', refit);
-  }, []);
+  useMeasurement(() => shrinkToFit(boxRef.current!), contentKey);
   return (
-    <div ref={boxRef} className={styles.box}>
+    <div ref={boxRef} className={`${styles.box} ${className}`}>
       <div>{children}</div>
     </div>
   );

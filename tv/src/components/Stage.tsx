@@ -1,10 +1,11 @@
 import { type PropsWithChildren, useMemo, useSyncExternalStore } from 'react';
 
-import type { Schemas } from '@core/api/types';
+import { PRAYER_SCHEDULE_ENTITIES } from '@core/prayer/types';
 import { getLanguageDirection } from '@core/text/direction';
 import type { ThemeChoice } from '@core/theme/definitions';
 import { formatClockTime } from '@core/time/format';
 
+import { useDisplayData } from '../hooks/useDisplayData';
 import { TV_TEXT } from '../locales/text';
 import { type Orientation, type Site, SiteContext } from '../site';
 import { buildThemeVariables } from '../themes/variables';
@@ -15,8 +16,8 @@ export const STAGE_SIZES = {
   portrait: { width: 1080, height: 1920 },
 };
 
-interface StageProps extends PropsWithChildren {
-  box: Schemas['BoxResponse'];
+interface CanvasProps extends PropsWithChildren {
+  box: Site['box'];
   theme: ThemeChoice;
   is24Hour: boolean;
 }
@@ -35,8 +36,7 @@ function getScale(): number {
   return Math.min(innerWidth / width, innerHeight / height);
 }
 
-/** A canvas of fixed size in the theme's colours, scaled to the screen. */
-export function Stage({ box, theme, is24Hour, children }: StageProps) {
+function Canvas({ box, theme, is24Hour, children }: CanvasProps) {
   const orientation = useSyncExternalStore(subscribeToResize, getOrientation);
   const scale = useSyncExternalStore(subscribeToResize, getScale);
   const variables = useMemo(() => buildThemeVariables(theme), [theme]);
@@ -64,5 +64,17 @@ export function Stage({ box, theme, is24Hour, children }: StageProps) {
     >
       <SiteContext value={site}>{children}</SiteContext>
     </div>
+  );
+}
+
+/** A canvas of fixed size in the theme's colours, scaled to the screen. Empty while loading. */
+export function Stage({ theme, children }: PropsWithChildren<{ theme: ThemeChoice | undefined }>) {
+  const box = useDisplayData('/display/box', ['Box']);
+  const schedule = useDisplayData('/display/prayer', PRAYER_SCHEDULE_ENTITIES);
+  if (!box || !theme) return null;
+  return (
+    <Canvas box={box} theme={theme} is24Hour={schedule?.settings.uses24HourClock ?? false}>
+      {children}
+    </Canvas>
   );
 }

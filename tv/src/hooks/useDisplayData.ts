@@ -10,10 +10,11 @@ export function useDisplayData<P extends DisplayPath>(
   entities: EntityName[],
   refetchInterval?: number,
 ): ResponseBody<'get', P> | undefined {
-  return useQuery({
+  // Inferring the result for every display route at once exceeds the compiler's union limit.
+  return useQuery<unknown>({
     queryKey: [path],
-    queryFn: () => fetchDisplayData(path),
+    queryFn: (): Promise<unknown> => fetchDisplayData(path),
     meta: { entities },
     ...(refetchInterval && { refetchInterval }),
-  }).data;
+  }).data as ResponseBody<'get', P> | undefined;
 }

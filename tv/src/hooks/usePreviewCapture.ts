@@ -2,12 +2,15 @@ import { useLayoutEffect } from 'react';
 
 import { requestCapture, setCapturable } from '../api/kiosk-bridge';
 
-/** Names what is on screen, and sends watching phones a frame as soon as contentKey changes. */
-export function usePreviewCapture(title: string, contentKey: string): void {
+/** Names what is on screen, and sends watching phones a frame delayMs after contentKey changes. */
+export function usePreviewCapture(title: string, contentKey: string, delayMs = 0): void {
   useLayoutEffect(() => {
     document.title = title;
     setCapturable(true);
-    requestCapture();
-    return () => setCapturable(false);
-  }, [title, contentKey]);
+    const timer = setTimeout(requestCapture, delayMs);
+    return () => {
+      clearTimeout(timer);
+      setCapturable(false);
+    };
+  }, [title, contentKey, delayMs]);
 }

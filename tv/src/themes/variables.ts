@@ -44,6 +44,8 @@ export function buildThemeVariables(theme: ThemeChoice): Variables {
     '--color-shade': mixColours(background, surface, 0.4),
     '--color-surface': surface,
     '--color-highlight': highlight,
+    // Unlike the surface, it is the same under every tone.
+    '--color-lattice': surface,
     '--color-border': palette.border,
     '--color-text': palette.text,
     '--color-text-muted': palette.textMuted,

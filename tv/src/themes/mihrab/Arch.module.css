@@ -1,9 +1,19 @@
 .lattice {
   composes: ornament from '../ornament.module.css';
+  background: var(--color-background);
+}
+
+.stars {
+  inset: 0;
+  background: var(--color-lattice);
+  mask: url('../../assets/lattice-star.svg') top center;
+}
+
+.strapwork {
+  inset: 0;
   background:
     linear-gradient(transparent, rgb(from var(--color-background) r g b / 0.82)),
-    url('../../assets/lattice.svg') top center,
-    var(--color-background);
+    url('../../assets/lattice.svg') top center;
 }
 
 .band {

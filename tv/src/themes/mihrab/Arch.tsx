@@ -34,6 +34,8 @@ export const Arch = memo(function Arch({ hasLamp, ...size }: OrnamentProps) {
   const innerPath = buildArchPath(size, 42);
   return (
     <div className={styles.lattice}>
+      <div className={styles.stars} />
+      <div className={styles.strapwork} />
       <svg {...size} aria-hidden>
         <path className={styles.band} d={buildArchPath(size, 0)} />
         <path className={styles.outline} d={buildArchPath(size, 0)} strokeWidth={5} />

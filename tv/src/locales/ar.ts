@@ -1,0 +1,65 @@
+import type { TvText } from './ms';
+
+function formatMinutes(count: number): string {
+  if (count === 1) return 'دقيقة';
+  if (count === 2) return 'دقيقتين';
+  return `${count} ${count <= 10 ? 'دقائق' : 'دقيقة'}`;
+}
+
+export const ar: TvText = {
+  welcome: 'أهلًا وسهلًا',
+  setupTitle: 'اربط هاتفك',
+  setupSteps: [
+    ['اتصل بشبكة Wi-Fi هنا', 'الشبكة نفسها التي يستخدمها جهاز الشاشة.'],
+    ['افتح تطبيق Tabuh', 'امسح رمز QR أو اكتب رمز الانضمام.'],
+    ['عيّن الرقم السري', 'ستة أرقام لفتح التطبيق.'],
+  ],
+  boxAddress: 'عنوان جهاز الشاشة',
+  securityCode: 'هوية الجهاز',
+  joinCode: 'رمز الانضمام',
+  singleUse: 'صالح 24 ساعة ولمرة واحدة',
+  silencePhones: 'يرجى جعل الهاتف على الوضع الصامت',
+  noPrayerTimes: 'لا مواقيت صلاة لليوم',
+  clockUntrusted: 'قد تكون الساعة غير مضبوطة',
+  mainBoxConnected: 'متصل بالجهاز الرئيسي',
+  mainBoxUnreachable: 'تعذّر الوصول إلى الجهاز الرئيسي',
+  iftar: 'الإفطار',
+  iftarIn: 'الإفطار بعد',
+  imsakIn: 'الإمساك بعد',
+  today: 'اليوم',
+  day: 'اليوم',
+  date: 'التاريخ',
+  time: 'الوقت',
+  notice: 'تنبيه',
+  kuliahToday: 'درس اليوم',
+  kuliahTonight: 'درس الليلة',
+  kuliahTomorrow: 'درس الغد',
+  kuliahWeek: 'دروس هذا الأسبوع',
+  kuliahSuspended: 'الدروس متوقفة مؤقتًا',
+  speaker: 'المحاضر',
+  topic: 'الموضوع',
+  programme: 'برنامج خاص',
+  calendar: 'التقويم',
+  event: 'المناسبة',
+  publicHoliday: 'عطلة رسمية',
+  tasks: 'المهام',
+  task: 'المهمة',
+  due: 'الموعد',
+  assignee: 'المسؤول',
+  roster: 'مناوبات هذا الأسبوع',
+  funds: 'الصناديق',
+  fund: 'الصندوق',
+  balance: 'الرصيد',
+  collections: 'تحصيلات',
+  fridayCollection: 'تحصيلات الجمعة',
+  thanks: 'جزاكم الله خيرًا',
+  donation: 'ساهم معنا',
+  scanToGive: 'امسح الرمز',
+  worldTime: 'الوقت حول العالم',
+  poster: 'ملصق',
+  video: 'فيديو',
+  cardKinds: { hadith: 'حديث شريف', zikir: 'ذكر', quran: 'القرآن الكريم' },
+  formatRemainingTime: ({ hours, minutes }) =>
+    hours > 0 ? `بعد ${hours} س ${minutes} د` : `بعد ${formatMinutes(minutes)}`,
+  formatAzanNotice: (prayerName, minutes) => `${prayerName} بعد ${formatMinutes(minutes)}`,
+};

@@ -1,0 +1,13 @@
+.title {
+  font-family: var(--font-heading);
+  font-size: max(48px, 84px * var(--fit-scale));
+  font-weight: 600;
+  line-height: var(--leading);
+}
+
+.countdown {
+  color: var(--color-accent-text);
+  font-size: calc(230px * var(--fit-scale));
+  font-weight: 600;
+  line-height: 1.1;
+}
