@@ -20,7 +20,7 @@ export async function confirmCancellation(video: QueuedVideo): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: translate('videos.queue.cancelTitle'),
     message: translate('videos.queue.cancelMessage'),
-    confirmLabel: translate('media.cancelUpload'),
+    confirmLabel: translate('videos.queue.confirmCancel'),
     cancelLabel: translate('common.back'),
     isDestructive: true,
   });

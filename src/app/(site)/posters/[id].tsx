@@ -1,1 +1,7 @@
-export { EditPosterScreen as default } from '@/components/posters/EditPosterScreen';
+import { PosterForm } from '@/components/posters/PosterForm';
+import { createEditScreen } from '@/components/records/createEditScreen';
+import { usePoster } from '@/hooks/usePosters';
+
+export default createEditScreen('content.posters.edit', usePoster, (poster) => (
+  <PosterForm poster={poster} />
+));

@@ -43,6 +43,7 @@ export const videos: Translation<typeof source> = {
     failed: 'تعذّر الرفع',
     cancelTitle: 'إلغاء هذا الرفع؟',
     cancelMessage: 'يبقى الفيديو الأصلي في المعرض.',
+    confirmCancel: 'نعم، ألغِه',
   },
   failures: {
     conversionFailed: 'تعذّر تجهيزه للشاشة. قد يكون الملف تالفًا.',

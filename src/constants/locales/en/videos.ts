@@ -43,6 +43,7 @@ export const videos: Translation<typeof source> = {
     failed: 'Upload failed',
     cancelTitle: 'Cancel this upload?',
     cancelMessage: 'The original stays in your gallery.',
+    confirmCancel: 'Yes, cancel it',
   },
   failures: {
     conversionFailed: 'It could not be prepared for the TV. The file may be damaged.',

@@ -40,6 +40,7 @@ export const videos = {
     failed: 'Gagal dimuat naik',
     cancelTitle: 'Batalkan muat naik ini?',
     cancelMessage: 'Video asal kekal dalam galeri anda.',
+    confirmCancel: 'Ya, batalkan',
   },
   failures: {
     conversionFailed: 'Tidak dapat disediakan untuk TV. Failnya mungkin rosak.',
