@@ -9,10 +9,9 @@ import { useColors } from '@/hooks/useColors';
 
 const FADE_DURATION_MS = 150;
 
-interface MediaImageProps {
-  mediaKey: string;
-  /** Loads the stored image instead of its 640 px thumbnail. */
-  isFullSize?: boolean;
+interface BoxImageProps {
+  /** A URL path on the box. */
+  path: string;
   /** Keeps the image out of the disk cache. */
   isPrivate?: boolean;
   contentFit?: ImageContentFit;
@@ -37,9 +36,19 @@ function useImageSource(path: string): ImageSource | null {
   }, [boxSource, cachePath, path]);
 }
 
-export function MediaImage(props: MediaImageProps) {
-  const { mediaKey, label, contentFit = 'cover' } = props;
-  const source = useImageSource(`/media/${mediaKey}${props.isFullSize ? '' : '/thumbnail'}`);
+interface MediaImageProps extends Omit<BoxImageProps, 'path'> {
+  mediaKey: string;
+  /** Loads the stored image instead of its 640 px thumbnail. */
+  isFullSize?: boolean;
+}
+
+export function MediaImage({ mediaKey, isFullSize, ...props }: MediaImageProps) {
+  return <BoxImage path={`/media/${mediaKey}${isFullSize ? '' : '/thumbnail'}`} {...props} />;
+}
+
+export function BoxImage(props: BoxImageProps) {
+  const { path, label, contentFit = 'cover' } = props;
+  const source = useImageSource(path);
   const [failedSource, setFailedSource] = useState<ImageSource>();
   const backgroundColor = useColors().surfaceMuted;
   return (
@@ -47,7 +56,7 @@ export function MediaImage(props: MediaImageProps) {
       {source && source !== failedSource ? (
         <Image
           source={source}
-          recyclingKey={mediaKey}
+          recyclingKey={path}
           cachePolicy={props.isPrivate ? 'memory' : 'memory-disk'}
           contentFit={contentFit}
           transition={FADE_DURATION_MS}
