@@ -1,7 +1,7 @@
 import { test } from '../support/fixtures';
 import { chooseFile, createVideoFile, setPhoneNetwork } from '../support/media';
 import { pressButton } from '../support/phone';
-import { PHONE_VARIANTS, saveScreenshot } from './capture';
+import { openScreen, PHONE_VARIANTS, saveScreenshot } from './capture';
 
 for (const { name, options, t } of PHONE_VARIANTS) {
   test.describe(name, () => {
@@ -56,8 +56,20 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       });
     });
 
-    test('video list states', async ({ box, openPhone }) => {
-      const phone = await openPhone({ ...options, role: 'Media', path: '/videos' });
+    test('video list states', async ({ box, gateway, openPhone }) => {
+      const phone = await openPhone({ ...options, role: 'Media', path: '/connection' });
+      const isListRequest = (url: URL) => url.pathname === '/videos' && url.origin !== gateway.url;
+      await phone.route(isListRequest, () => undefined);
+      await openScreen(phone, '/videos');
+      await saveScreenshot(phone, `videos/loading-${name}`, { isLoading: true });
+
+      await phone.route(isListRequest, (route) => route.abort());
+      await openScreen(phone, '/videos');
+      await phone.getByText(t('common.loadFailed')).waitFor();
+      await saveScreenshot(phone, `videos/error-${name}`);
+
+      await phone.unrouteAll();
+      await pressButton(phone, t('common.retry'));
       await phone.getByText(t('videos.addFirst')).waitFor();
       await saveScreenshot(phone, `videos/empty-${name}`);
 

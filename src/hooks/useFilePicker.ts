@@ -31,6 +31,7 @@ export function useFilePicker() {
   return {
     pickImages: async (limit = 1) =>
       (await filePicker.pickImages(limit).catch(reportFailure)) ?? [],
+    pickSquareImage: () => filePicker.pickSquareImage().catch(reportFailure),
     pickVideo: () => filePicker.pickVideo().catch(reportFailure),
     pickDocument: (mimeTypes: string[]) => filePicker.pickDocument(mimeTypes).catch(reportFailure),
     takePhoto: () => takePhoto().catch(reportFailure),

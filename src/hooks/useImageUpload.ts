@@ -1,11 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { hasErrorCode } from '@core/api/client';
+
 import { describeError } from '@/lib/i18n';
 import { UPLOADING_KEY } from '@/lib/image-key';
 import { type MediaPurpose, uploadMedia } from '@/lib/upload';
 import type { LocalFile } from '@/services/media';
 
-type UploadState = { file: LocalFile; fraction: number; errorText?: string };
+interface UploadState {
+  file: LocalFile;
+  fraction: number;
+  errorText?: string;
+  canRetry?: boolean;
+}
 
 /** Uploads an image for a form field. A failed or cancelled upload restores the field's key. */
 export function useImageUpload(
@@ -29,9 +36,11 @@ export function useImageUpload(
       setUpload(undefined);
     } catch (error) {
       onChange(currentKey);
-      setUpload(
-        signal.aborted ? undefined : { file, fraction: 0, errorText: describeError(error) },
-      );
+      const failure = {
+        errorText: describeError(error),
+        canRetry: hasErrorCode(error, 'unreachable'),
+      };
+      setUpload(signal.aborted ? undefined : { file, fraction: 0, ...failure });
     }
   }
 

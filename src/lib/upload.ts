@@ -47,7 +47,7 @@ export async function uploadFile<P extends ApiPath<'post'>>(
 }
 
 /** The box refuses a larger file too, but the phone reads that reply only after the transfer. */
-function checkFileSize({ name, sizeBytes }: LocalFile, purpose: MediaPurpose): void {
+export function checkFileSize({ name, sizeBytes }: LocalFile, purpose: MediaPurpose): void {
   const maxBytes = purpose === 'video' ? MAX_VIDEO_BYTES : MAX_FILE_BYTES;
   if (sizeBytes > maxBytes) {
     const message = `${name} has ${sizeBytes} bytes, but the limit is ${maxBytes}.`;

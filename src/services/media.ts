@@ -9,6 +9,8 @@ export interface LocalFile {
 /** Each function resolves to null, or to an empty list, if the user cancels. */
 export interface FilePicker {
   pickImages: (limit: number) => Promise<LocalFile[]>;
+  /** The user crops the picture to a square in the system's editor. */
+  pickSquareImage: () => Promise<LocalFile | null>;
   pickVideo: () => Promise<LocalFile | null>;
   pickDocument: (mimeTypes: string[]) => Promise<LocalFile | null>;
   requestCameraPermission: () => Promise<boolean>;

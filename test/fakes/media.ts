@@ -34,6 +34,7 @@ export function createFakeMediaServices() {
   return {
     filePicker: {
       pickImages: jest.fn(async (_limit: number) => [buildLocalFile()]),
+      pickSquareImage: jest.fn(async (): Promise<LocalFile | null> => buildLocalFile()),
       pickVideo: jest.fn(async (): Promise<LocalFile | null> => buildLocalFile('video.mp4')),
       pickDocument: jest.fn(async (_mimeTypes: string[]): Promise<LocalFile | null> =>
         buildLocalFile('document.pdf'),

@@ -45,6 +45,7 @@ async function upload({ url, headers, file, fields = {}, onProgress, signal }: U
 export const previewMediaServices: MediaServices = {
   filePicker: {
     pickImages: (limit) => chooseFiles('image/*', limit),
+    pickSquareImage: () => chooseFile('image/*'),
     pickVideo: () => chooseFile('video/*'),
     pickDocument: (mimeTypes) => chooseFile(mimeTypes.join()),
     requestCameraPermission: async () => true,

@@ -70,6 +70,7 @@ function BrandingForm({
         control={control}
         name="donationQrKey"
         purpose="donationQr"
+        isCropped
         shape="square"
         label={t('content.fields.donationQrKey')}
         hint={t('content.branding.qrHint')}

@@ -1,16 +1,16 @@
-import { StyleSheet } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 import { Text, type TextProps } from '@/components/ui/Text';
 import { fonts } from '@/constants/theme';
 
 /** Vowelled Arabic needs its own font, and lines tall enough for stacked marks. */
-export const arabicTextStyle = StyleSheet.flatten({
+export const arabicTextStyle: TextStyle = {
   fontFamily: fonts.quran,
-  fontSize: 22,
-  lineHeight: 48,
+  fontSize: 26,
+  lineHeight: 56,
   letterSpacing: 0,
-  writingDirection: 'rtl' as const,
-});
+  writingDirection: 'rtl',
+};
 
 export function ArabicText({ style, ...props }: TextProps) {
   return <Text {...props} style={[arabicTextStyle, style]} />;

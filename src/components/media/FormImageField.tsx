@@ -31,21 +31,24 @@ interface FormImageFieldProps {
   /** Hides the remove button. Use it with requiredImageKeySchema. */
   isRequired?: boolean;
   allowsCamera?: boolean;
+  /** Opens the system's square crop editor after a picture is chosen. */
+  isCropped?: boolean;
 }
 
 /** Edits a media key or null. The form's schema must use imageKeySchema for this field. */
 export function FormImageField<Values extends FieldValues, Output>(
   props: BindingProps<Values, Output> & FormImageFieldProps,
 ) {
-  const { label, shape = 'wide' } = props;
+  const { label, shape = 'wide', isCropped = shape === 'circle' } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const isOnline = useIsOnline();
-  const { pickImages, takePhoto } = useFilePicker();
+  const { pickImages, pickSquareImage, takePhoto } = useFilePicker();
   const { value, onChange, error, isReadOnly } = useFormField(props);
   const { upload, startUpload, cancelUpload } = useImageUpload(props.purpose, value, onChange);
   const isUploading = value === UPLOADING_KEY;
-  const chooseImage = async () => startUpload((await pickImages())[0]);
+  const chooseImage = async () =>
+    startUpload(isCropped ? await pickSquareImage() : (await pickImages())[0]);
 
   function renderPicture() {
     const contentFit = shape === 'circle' ? 'cover' : 'contain';
@@ -113,7 +116,7 @@ export function FormImageField<Values extends FieldValues, Output>(
     } as const;
     return (
       <Row style={styles.buttons}>
-        {upload?.errorText && (
+        {upload?.canRetry && (
           <Button
             {...common}
             icon="refresh"

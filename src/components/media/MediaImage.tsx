@@ -14,6 +14,8 @@ interface BoxImageProps {
   path: string;
   /** Keeps the image out of the disk cache. */
   isPrivate?: boolean;
+  /** Decodes at full resolution instead of the view's size. */
+  isZoomable?: boolean;
   contentFit?: ImageContentFit;
   /** Omit it for a decorative image. */
   label?: string;
@@ -57,6 +59,7 @@ export function BoxImage(props: BoxImageProps) {
         <Image
           source={source}
           recyclingKey={path}
+          allowDownscaling={!props.isZoomable}
           cachePolicy={props.isPrivate ? 'memory' : 'memory-disk'}
           contentFit={contentFit}
           transition={FADE_DURATION_MS}

@@ -19,7 +19,7 @@ export function AddVideoButtons() {
     style: styles.button,
   } as const;
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.group}>
       <Button
         icon={isOnSiteWifi ? 'cloud-upload' : 'lock-closed'}
         label={t('videos.upload')}
@@ -46,6 +46,7 @@ export function AddVideoButtons() {
 }
 
 const styles = StyleSheet.create({
+  group: { paddingBottom: spacing.sm },
   buttons: { flexWrap: 'wrap' },
   button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -59,14 +59,20 @@ export function QueuedVideoRow({ video }: { video: QueuedVideo }) {
         }
       />
       {video.errorCode && (
-        <Column style={styles.details}>
+        <Column gap="sm" style={styles.details}>
           <Banner
             tone="danger"
             message={
               findTranslation('errors', video.errorCode, language) ??
               t('common.errors.internal_error')
             }
-            action={{ label: t('common.retry'), onPress: () => retryQueuedVideo(video.id) }}
+          />
+          <Button
+            isCompact
+            variant="secondary"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => retryQueuedVideo(video.id)}
           />
         </Column>
       )}

@@ -27,6 +27,15 @@ export const filePicker: FilePicker = {
     return listPickedFiles(result).slice(0, limit);
   },
 
+  async pickSquareImage() {
+    const result = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsEditing: true,
+      aspect: [1, 1],
+    });
+    return listPickedFiles(result)[0] ?? null;
+  },
+
   async pickVideo() {
     const options = { shouldDownloadFromNetwork: true };
     const result = await launchImageLibraryAsync({ mediaTypes: 'videos', ...options });

@@ -1,11 +1,11 @@
 """Posters, scrolling text, cards, world clocks, a video, the logo and the donation QR code."""
 
 import subprocess
-from datetime import timedelta
+from datetime import datetime, time, timedelta
 
+from tabuh.box.service import get_site_date, get_site_time_zone
 from tabuh.branding.models import Branding
 from tabuh.cards.models import Card, CardKind
-from tabuh.clients import get_current_time
 from tabuh.database import db
 from tabuh.media.purposes import MediaPurpose
 from tabuh.media.service import attach_media_file, store_media_file
@@ -70,13 +70,13 @@ def seed_sample_data() -> None:
 
 
 def seed_posters() -> None:
-    now = get_current_time()
+    start_of_today = datetime.combine(get_site_date(), time.min, get_site_time_zone())
     for design, first_day, last_day in SAMPLE_POSTERS:
         poster = Poster(
             title=design.title,
             image_key=store_picture(draw_poster(design), MediaPurpose.POSTER),
-            start_at=now + timedelta(days=first_day),
-            end_at=now + timedelta(days=last_day),
+            start_at=start_of_today + timedelta(days=first_day),
+            end_at=start_of_today + timedelta(days=last_day + 1, seconds=-1),
             duration_sec=15,
         )
         db.session.add(poster)

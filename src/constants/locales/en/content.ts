@@ -98,7 +98,7 @@ export const content: Translation<typeof source> = {
     name: 'Name of the mosque or surau',
     logoHint: 'Shown beside the name. A logo with a transparent background looks best.',
     qrHint:
-      'Crop the picture so that the QR code fills it. After saving, try scanning it from the TV.',
+      'Choose the QR picture from your bank and crop it around the code. After saving, try scanning it from the TV.',
     textHint: 'Shown with the QR code. Example: the bank and account number.',
     noPayments: 'Tabuh only shows this code. Money goes straight to your bank account.',
     saved: 'Name and logo saved',

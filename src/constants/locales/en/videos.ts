@@ -13,7 +13,7 @@ export const videos: Translation<typeof source> = {
   playbackNeedsWifi: 'Connect to the mosque’s Wi-Fi to watch it.',
   chooseFile: 'Choose video',
   changeFile: 'Change video',
-  fileHint: 'Choose a video from your gallery, up to 2 GB.',
+  fileHint: 'Choose a video from your gallery, up to 2 GB.',
   fileSize: 'Size: %{size}',
   fileRequired: 'Please choose a video.',
   tooLarge: 'This video is over 2 GB. Shorten it in your gallery, then choose it again.',

@@ -92,7 +92,8 @@ export const content = {
     title: 'Nama dan logo',
     name: 'Nama masjid atau surau',
     logoHint: 'Dipaparkan di sebelah nama. Logo berlatar lutsinar paling kemas.',
-    qrHint: 'Potong gambar supaya kod QR memenuhinya. Selepas menyimpan, cuba imbas dari TV.',
+    qrHint:
+      'Pilih gambar kod QR daripada bank anda dan potong di sekeliling kodnya. Selepas menyimpan, cuba imbas dari TV.',
     textHint: 'Dipaparkan bersama kod QR. Contoh: nama bank dan nombor akaun.',
     noPayments: 'Tabuh hanya memaparkan kod ini. Wang terus masuk ke akaun bank anda.',
     saved: 'Nama dan logo disimpan',

@@ -10,7 +10,7 @@ export const videos = {
   playbackNeedsWifi: 'Sambung ke Wi-Fi masjid atau surau untuk menontonnya.',
   chooseFile: 'Pilih video',
   changeFile: 'Tukar video',
-  fileHint: 'Pilih video daripada galeri, sehingga 2 GB.',
+  fileHint: 'Pilih video daripada galeri, sehingga 2 GB.',
   fileSize: 'Saiz: %{size}',
   fileRequired: 'Sila pilih video.',
   tooLarge: 'Video ini melebihi 2 GB. Pendekkan dalam galeri, kemudian pilih semula.',
