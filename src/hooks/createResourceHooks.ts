@@ -38,6 +38,39 @@ export function showUndoToast(message: string, undoChange: () => void): void {
   showToast({ message, action: { label: translate('common.undo'), onPress } });
 }
 
+/** Returns the delete and restore hooks alone, for a collection that users do not add to. */
+export function createDeletionHooks<Item>(
+  path: string,
+  { entities, deletedMessage }: ResourceOptions,
+) {
+  const getItemPath = (id: string) => `${path}/${encodeURIComponent(id)}`;
+
+  function useRestore() {
+    const mutationFn = (id: string) => api.request<Item>('post', `${getWritePath(id)}/restore`);
+    return useApiMutation({ mutationFn, entities });
+  }
+
+  /** Deletes at once and offers undo. The result is false if the box refused. */
+  function useDelete(): (record: { id: string }) => Promise<boolean> {
+    const { mutate: restoreRecord } = useRestore();
+
+    async function deleteRecord({ id }: { id: string }): Promise<void> {
+      await api.request('delete', getWritePath(id));
+      showUndoToast(translate(deletedMessage), () => restoreRecord(id));
+    }
+
+    const { mutateAsync } = useApiMutation({ mutationFn: deleteRecord, entities });
+    // useApiMutation has already shown the error.
+    return (record) =>
+      mutateAsync(record).then(
+        () => true,
+        () => false,
+      );
+  }
+
+  return { useDelete, useRestore };
+}
+
 /** Returns the read, save and delete hooks of a collection with the standard routes. */
 export function createResourceHooks<P extends ResourcePath>(
   path: P,
@@ -104,28 +137,5 @@ export function createResourceHooks<P extends ResourcePath>(
     return useApiMutation({ mutationFn: saveRecord, entities, handlesErrors: true }).mutateAsync;
   }
 
-  function useRestore() {
-    const mutationFn = (id: string) => api.request<Item>('post', `${getWritePath(id)}/restore`);
-    return useApiMutation({ mutationFn, entities });
-  }
-
-  /** Deletes at once and offers undo. The result is false if the box refused. */
-  function useDelete(): (record: { id: string }) => Promise<boolean> {
-    const { mutate: restoreRecord } = useRestore();
-
-    async function deleteRecord({ id }: { id: string }): Promise<void> {
-      await api.request('delete', getWritePath(id));
-      showUndoToast(translate(deletedMessage), () => restoreRecord(id));
-    }
-
-    const { mutateAsync } = useApiMutation({ mutationFn: deleteRecord, entities });
-    // useApiMutation has already shown the error.
-    return (record) =>
-      mutateAsync(record).then(
-        () => true,
-        () => false,
-      );
-  }
-
-  return { useRecord, useSave, useDelete, useRestore };
+  return { useRecord, useSave, ...createDeletionHooks<Item>(path, { entities, deletedMessage }) };
 }

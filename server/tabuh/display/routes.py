@@ -21,13 +21,14 @@ blueprint = Blueprint("display", __name__)
 ASSET_MAX_AGE_SECONDS = 365 * 24 * 3600
 
 
-# The page and its assets hold no site data; that needs the display token.
-@declare_route(blueprint, "GET", "/tv/", PUBLIC, local_only=True)
+# The page and its assets hold no site data; that needs a token. Cloud mode serves them too,
+# because the phone's theme preview embeds the page.
+@declare_route(blueprint, "GET", "/tv/", PUBLIC)
 def get_tv_page() -> Response:
     return send_from_directory(get_settings().tv_directory, "index.html")
 
 
-@declare_route(blueprint, "GET", "/tv/assets/<path:name>", PUBLIC, local_only=True)
+@declare_route(blueprint, "GET", "/tv/assets/<path:name>", PUBLIC)
 def get_tv_asset(name: str) -> Response:
     asset_directory = get_settings().tv_directory / "assets"
     return send_from_directory(asset_directory, name, max_age=ASSET_MAX_AGE_SECONDS)

@@ -8,7 +8,7 @@ import { IsTabScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing } from '@/constants/theme';
-import { useColors } from '@/hooks/useColors';
+import { ColorSchemeOverride, useColors } from '@/hooks/useColors';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -65,11 +65,21 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   );
 }
 
+/** The Live tab is always dark, and so is the bar beneath it. */
+function renderTabBar(props: BottomTabBarProps) {
+  const isLiveTab = props.state.routes[props.state.index]?.name === 'live';
+  return (
+    <ColorSchemeOverride value={isLiveTab ? 'dark' : null}>
+      <TabBar {...props} />
+    </ColorSchemeOverride>
+  );
+}
+
 export function TabLayout() {
   const { permissions } = useSession();
   return (
     <IsTabScreen value>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
         {TABS.map(({ name, permission }) => (
           <Tabs.Protected key={name} guard={permissions.includes(permission)}>
             <Tabs.Screen name={name} />

@@ -43,7 +43,7 @@ export function Banner({ message, title, tone = 'accent', icon, action }: Banner
         </Text>
       </Column>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable onPress={action.onPress} style={styles.action}>
           <Text variant="label" color={isInverse ? 'inverseAction' : foreground} isCentered>
             {action.label}
           </Text>

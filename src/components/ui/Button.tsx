@@ -40,7 +40,7 @@ export function Button(props: ButtonProps) {
       aria-label={label}
       aria-busy={isLoading}
       disabled={props.isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         (isCompact || isIconOnly) && styles.compact,

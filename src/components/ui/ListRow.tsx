@@ -64,7 +64,7 @@ export function ListRow(props: ListRowProps) {
   return (
     <Row gap="xs" style={trailing ? styles.withTrailing : undefined}>
       {onPress ? (
-        <Touchable disabled={props.isDisabled} onPress={() => onPress()} style={styles.main}>
+        <Touchable disabled={props.isDisabled} onPress={onPress} style={styles.main}>
           {content}
         </Touchable>
       ) : (
