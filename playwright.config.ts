@@ -11,6 +11,7 @@ export default defineConfig({
   use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'native', testDir: 'test/native', testMatch: '*.spec.ts' },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
