@@ -9,7 +9,7 @@ import { BOX_SERVICES, HEADLESS_KIOSK_FLAGS, type ServiceName } from './box-serv
 import { ensureDatabase, getDatabaseUrl } from './database';
 import { LOOPBACK_HOST, retryUntilSuccess } from './network';
 import { DEV_DIRECTORY, getPythonPath, SERVER_DIRECTORY } from './paths';
-import { startPinnedProxy } from './pinned-proxy';
+import { readFingerprint, startPinnedProxy } from './pinned-proxy';
 import { type RunningProcess, startProcess } from './processes';
 
 /** empty is unclaimed, blank has one user per role, and baseline has five years of data. */
@@ -89,7 +89,7 @@ export async function startBox(
     processes.set(name, service);
     if (name !== 'api') return;
     await Promise.race([
-      retryUntilSuccess(() => fetch(`${proxy.url}/session`)),
+      retryUntilSuccess(() => readFingerprint(config.port)),
       service.exited.then(() => Promise.reject(new Error(`The API exited. See ${logPath}.`))),
     ]);
   }

@@ -4,6 +4,8 @@ import { cpSync, mkdtempSync, renameSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { getSiteDate, toInstant } from '@core/time/site-time';
+
 import {
   type BoxConfig,
   type BoxCredentials,
@@ -80,4 +82,10 @@ export function setBoxTime(box: BoxConfig, time: string | number): void {
   const offsetPath = path.join(box.dataDirectory, 'fakes/clock-offset-seconds');
   writeFileSync(`${offsetPath}.new`, String((new Date(time).getTime() - Date.now()) / 1000));
   renameSync(`${offsetPath}.new`, offsetPath);
+}
+
+/** Sets the clock to 10:00 today at the sample site, when no prayer phase covers the slides. */
+export function setBoxTimeToMorning(box: BoxConfig): void {
+  const timeZone = 'Asia/Kuala_Lumpur';
+  setBoxTime(box, toInstant(getSiteDate(Date.now(), timeZone), '10:00', timeZone));
 }
