@@ -1,9 +1,9 @@
 import type { ApiClient } from '@core/api/client';
 import type { Schemas } from '@core/api/types';
-import { DAY_MS, MINUTE_MS } from '@core/time/site-time';
+import { DAY_MS } from '@core/time/site-time';
 
 export function postAnnouncement(api: ApiClient, fields: Partial<Schemas['AnnouncementCreate']>) {
-  const startAt = new Date(Date.now() - MINUTE_MS).toISOString();
+  const startAt = new Date(Date.now() - DAY_MS).toISOString();
   const endAt = new Date(Date.now() + DAY_MS).toISOString();
   return api.post('/announcements', { body: { title: 'Makluman', startAt, endAt, ...fields } });
 }
