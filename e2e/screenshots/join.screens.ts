@@ -1,0 +1,51 @@
+import { createBoxApi } from '../../dev/box/api';
+import { test } from '../support/fixtures';
+import { enterPin, pressButton } from '../support/phone';
+import { PHONE_VARIANTS, saveScreenshot } from './capture';
+
+test.use({ dataset: 'empty' });
+
+for (const { name, options, t } of PHONE_VARIANTS) {
+  test(`join, set-up and lock, ${name}`, async ({ box, openPhone }) => {
+    const { invitation } = await createBoxApi(box, 'Display').get('/display/invitation');
+    const phone = await openPhone(options);
+    const saveStep = async (step: string, expectedText: string) => {
+      await phone.getByText(expectedText).last().waitFor();
+      await saveScreenshot(phone, `join/${step}-${name}`);
+    };
+
+    await saveStep('01-welcome', t('join.welcome'));
+    await pressButton(phone, t('join.scan'));
+    await saveStep('02-scan', t('join.scanHint'));
+    await pressButton(phone, t('common.cancel'));
+    await phone.evaluate(() => localStorage.setItem('preview.camera', 'denied'));
+    await pressButton(phone, t('join.scan'));
+    await saveStep('03-camera-denied', t('join.cameraDenied'));
+    await phone.getByLabel(t('join.code')).fill(invitation!.code);
+    await pressButton(phone, t('join.join'));
+    await saveStep('04-unreachable', t('common.errors.unreachable'));
+    await phone.getByLabel(t('join.address')).fill(box.address);
+    await pressButton(phone, t('join.join'));
+    await saveStep('05-confirm', t('join.confirmTitle'));
+    await pressButton(phone, t('join.confirm'));
+    await enterPin(phone, '2468');
+    await saveStep('06-pin', t('lock.createTitle'));
+    await enterPin(phone, '10');
+    await phone.getByText(t('lock.repeatTitle')).waitFor();
+    await enterPin(phone, '246810');
+    await phone.getByLabel(t('join.yourName')).fill('Haji Rosli Hamid');
+    await phone.getByLabel(t('join.siteName')).fill('Surau Al-Ikhlas');
+    await saveStep('07-setup', t('join.setupTitle'));
+    await pressButton(phone, t('common.continue'));
+    await phone.getByText(t('join.setupTitle')).waitFor({ state: 'detached' });
+
+    await phone.goto('/');
+    await enterPin(phone, '000000');
+    await saveStep('08-unlock', t('lock.enterTitle'));
+    await pressButton(phone, t('lock.forgot'));
+    await saveStep('09-forgot-pin', t('lock.forgotMessage'));
+    await pressButton(phone, t('common.back'));
+    await enterPin(phone, '246810');
+    await saveStep('10-empty-home', t('home.onTvNow'));
+  });
+}

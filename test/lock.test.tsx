@@ -1,0 +1,110 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { MINUTE_MS } from '@core/time/site-time';
+
+import { updateAppLock } from '@/lib/app-lock';
+import type { AppLock } from '@/stores/session';
+
+import { FakeBox } from './fakes/box';
+import { closeApp, createFakeServices, pressButton, renderApp, TEST_PIN } from './support/render';
+
+const WRONG_PIN = '000000';
+
+async function enterPin(pin: string) {
+  for (const digit of pin)
+    await fireEvent.press(await screen.findByRole('button', { name: digit }));
+}
+
+/** Returns a function that restarts the app with the same stored state. */
+async function startWithLock(settings: Partial<AppLock> = {}) {
+  const box = new FakeBox('Treasurer');
+  const services = await renderApp(box, '/more', { services: createFakeServices(box) });
+  await screen.findByText('App lock');
+  await act(() => updateAppLock({ timeoutMinutes: 5, ...settings }));
+  const restartApp = async () => {
+    await closeApp();
+    await renderApp(box, '/more', { services, enrolls: false });
+  };
+  return { services, restartApp };
+}
+
+async function leaveApp(durationMs: number) {
+  const emitState = (state: AppStateStatus) =>
+    act(async () =>
+      jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
+    );
+  await emitState('background');
+  jest.setSystemTime(Date.now() + durationMs);
+  await emitState('active');
+}
+
+beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+
+test('a restart hides the app until the PIN is entered', async () => {
+  await (await startWithLock()).restartApp();
+  await screen.findByText('Enter your PIN');
+  expect(screen.queryByText('App lock')).toBeNull();
+
+  await enterPin(TEST_PIN);
+
+  expect(await screen.findByText('App lock')).toBeOnTheScreen();
+});
+
+test('five failures start a wait that a restart does not end', async () => {
+  const { restartApp } = await startWithLock();
+  await restartApp();
+  for (let attempt = 0; attempt < 5; attempt++) await enterPin(WRONG_PIN);
+  await screen.findByText('Too many attempts. Wait 60 seconds.');
+
+  await restartApp();
+  await enterPin(TEST_PIN);
+
+  expect(screen.getByText(/^Too many attempts/)).toBeOnTheScreen();
+});
+
+test('the PIN is accepted again after 60 seconds', async () => {
+  await (await startWithLock({ lockedOutAt: Date.now() })).restartApp();
+  await screen.findByText(/^Too many attempts/);
+
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS + 1_000));
+  await enterPin(TEST_PIN);
+
+  expect(await screen.findByText('App lock')).toBeOnTheScreen();
+});
+
+test.each([
+  { timeoutMinutes: 5, absenceMinutes: 4, isLocked: false },
+  { timeoutMinutes: 5, absenceMinutes: 5, isLocked: true },
+  { timeoutMinutes: null, absenceMinutes: 600, isLocked: false },
+])(
+  'timeout $timeoutMinutes after $absenceMinutes minutes away: locked is $isLocked',
+  async ({ timeoutMinutes, absenceMinutes, isLocked }) => {
+    await startWithLock({ timeoutMinutes });
+
+    await leaveApp(absenceMinutes * MINUTE_MS);
+
+    expect(screen.queryByText('Enter your PIN') !== null).toBe(isLocked);
+  },
+);
+
+test('a fingerprint unlocks the app when it is enabled', async () => {
+  const { services, restartApp } = await startWithLock({ isBiometricsEnabled: true });
+  services.biometrics.authenticate.mockResolvedValue(true);
+
+  await restartApp();
+
+  expect(await screen.findByText('App lock')).toBeOnTheScreen();
+  expect(services.biometrics.authenticate).toHaveBeenCalledTimes(1);
+});
+
+test('a forgotten PIN signs the phone out and leads to Join', async () => {
+  const { services, restartApp } = await startWithLock();
+  await restartApp();
+
+  await pressButton('Forgot your PIN?');
+  await pressButton('Sign out and join again');
+
+  expect(await screen.findByText('Welcome')).toBeOnTheScreen();
+  await waitFor(async () => expect(await services.secureStorage.read('enrollment')).toBeNull());
+});
