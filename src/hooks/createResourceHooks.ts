@@ -41,9 +41,9 @@ export function showUndoToast(message: string, undoChange: () => void): void {
 /** Returns the delete and restore hooks alone, for a collection that users do not add to. */
 export function createDeletionHooks<Item>(
   path: string,
-  { entities, deletedMessage }: ResourceOptions,
+  { entities, deletedMessage, writePathSuffix = '' }: ResourceOptions,
 ) {
-  const getItemPath = (id: string) => `${path}/${encodeURIComponent(id)}`;
+  const getWritePath = (id: string) => `${path}/${encodeURIComponent(id)}${writePathSuffix}`;
 
   function useRestore() {
     const mutationFn = (id: string) => api.request<Item>('post', `${getWritePath(id)}/restore`);
@@ -72,10 +72,8 @@ export function createDeletionHooks<Item>(
 }
 
 /** Returns the read, save and delete hooks of a collection with the standard routes. */
-export function createResourceHooks<P extends ResourcePath>(
-  path: P,
-  { entities, deletedMessage, writePathSuffix = '' }: ResourceOptions,
-) {
+export function createResourceHooks<P extends ResourcePath>(path: P, options: ResourceOptions) {
+  const { entities, writePathSuffix = '' } = options;
   type Item = ResponseBody<'post', P>;
   type Fields = Omit<RequestBody<'post', P>, 'id'>;
 
@@ -137,5 +135,5 @@ export function createResourceHooks<P extends ResourcePath>(
     return useApiMutation({ mutationFn: saveRecord, entities, handlesErrors: true }).mutateAsync;
   }
 
-  return { useRecord, useSave, ...createDeletionHooks<Item>(path, { entities, deletedMessage }) };
+  return { useRecord, useSave, ...createDeletionHooks<Item>(path, options) };
 }
