@@ -1,0 +1,1 @@
+"""Generates kuliah timetables with invented names, for tests and the accuracy benchmark."""

@@ -1,0 +1,1 @@
+"""Extracts entries from a picture or PDF. Imports OpenCV, so only the worker loads it."""

@@ -1,0 +1,145 @@
+"""Reads the cells of a month grid."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+import numpy as np
+
+from tabuh.records.dates import PrayerAnchor
+from tabuh.timetables.entries import Entry
+from tabuh.timetables.reader.cell_text import SessionText, parse_cell
+from tabuh.timetables.reader.geometry import Box, PageContent, Word, group_lines, split_phrases
+from tabuh.timetables.reader.grid_columns import Column, create_equal_columns, find_columns
+from tabuh.timetables.reader.grid_rows import (
+    WRAP_DAY_COUNT,
+    Row,
+    find_numbered_rows,
+    find_unnumbered_rows,
+)
+from tabuh.timetables.reader.sessions import Layout, LocatedSession
+from tabuh.timetables.text.dates import parse_day_number
+
+SHORTEST_MONTH_DAY_COUNT = 28
+DOUBLE_WIDTH_RATIO = 1.5
+
+
+@dataclass(frozen=True)
+class Cell:
+    column: Column
+    row_index: int
+    box: Box
+    sessions: list[tuple[Box, SessionText]]
+    printed_days: set[int]
+    # A note below the grid runs across columns.
+    has_overflowing_text: bool
+
+
+def split_wide_cell(box: Box, words: list[Word], typical_width: float) -> list[Box]:
+    """Return the two halves of a double-width cell, unless text crosses its middle."""
+    phrases = [phrase for line in group_lines(words) for phrase in split_phrases(line)]
+    margin = 0.05 * box.width
+    is_crossed = any(
+        phrase.box.left + margin < box.center_x < phrase.box.right - margin
+        for phrase in phrases
+        if not any(parse_day_number(word.text) for word in phrase.words)
+    )
+    if box.width < DOUBLE_WIDTH_RATIO * typical_width or is_crossed:
+        return [box]
+    return [
+        Box(box.left, box.top, box.center_x, box.bottom),
+        Box(box.center_x, box.top, box.right, box.bottom),
+    ]
+
+
+def read_row(page: PageContent, columns: list[Column], row: Row, row_index: int) -> Iterator[Cell]:
+    typical_width = float(np.median([column.box.width for column in columns]))
+    row_words = page.find_words(Box(page.box.left, row.top, page.box.right, row.bottom))
+    phrases = [phrase.box for line in group_lines(row_words) for phrase in split_phrases(line)]
+    for column in columns:
+        box = Box(column.box.left, row.top, column.box.right, row.bottom)
+        words = page.find_words(box)
+        expected_day = None if row.first_day is None else row.first_day + column.offset
+        numbers = {word: day for word in words if (day := parse_day_number(word.text))}
+        text_words = [
+            word for word in words if word not in numbers or numbers[word] != expected_day
+        ]
+        sessions = [
+            (part, session)
+            for part in split_wide_cell(box, words, typical_width)
+            for session in parse_cell(
+                [word for word in text_words if part.contains_center(word.box)]
+            )
+        ]
+        has_overflow = any(
+            phrase.measure_horizontal_overlap(box) > 0 and phrase.width > 1.3 * box.width
+            for phrase in phrases
+        )
+        yield Cell(column, row_index, box, sessions, set(numbers.values()), has_overflow)
+
+
+def date_numbered_cell(cell: Cell, first_day: int) -> Entry | None:
+    """Return the date parts of a cell, or None if the cell lies outside the month."""
+    day = first_day + cell.column.offset
+    is_wrapped = day < 1
+    if is_wrapped:
+        day += WRAP_DAY_COUNT
+    if day > 31:
+        return None
+    if day <= SHORTEST_MONTH_DAY_COUNT or day in cell.printed_days:
+        # A cell such as "24/31" holds two days.
+        return Entry(
+            day=day,
+            weekday=cell.column.weekday,
+            is_uncertain=day + 7 in cell.printed_days and day > 22,
+        )
+    is_other_month = is_wrapped and any(number > 22 for number in cell.printed_days)
+    is_session = any(session.is_labeled for _, session in cell.sessions)
+    if is_other_month or cell.has_overflowing_text or not is_session:
+        return None
+    return Entry(day=day, weekday=cell.column.weekday, is_uncertain=True)
+
+
+def date_unnumbered_cell(cell: Cell, first_offset: int) -> Entry | None:
+    """first_offset is the column of the first session, which is taken to be in the first week."""
+    if cell.has_overflowing_text:
+        return None
+    column = cell.column
+    return Entry(
+        weekday=column.offset if column.weekday is None else column.weekday,
+        weekday_ordinal=cell.row_index + (column.offset >= first_offset),
+        is_uncertain=first_offset > 0 or column.weekday is None,
+    )
+
+
+def read_month_grid(page: PageContent, marked_region: Box | None) -> Layout | None:
+    """marked_region is the rectangle whose corners the user marked."""
+    columns = find_columns(page)
+    if not columns and marked_region:
+        columns = create_equal_columns(marked_region)
+    if not columns:
+        return None
+    rows = find_numbered_rows(page, columns)
+    if not rows:
+        rows = find_unnumbered_rows(page, columns)
+    cells = [
+        cell
+        for index, row in enumerate(rows)
+        for cell in read_row(page, columns, row, index)
+        if cell.sessions
+    ]
+
+    located_sessions = []
+    for cell in cells:
+        first_day = rows[cell.row_index].first_day
+        if first_day is None:
+            entry = date_unnumbered_cell(cell, cells[0].column.offset)
+        else:
+            entry = date_numbered_cell(cell, first_day)
+        if entry is None:
+            continue
+        first_session = cell.sessions[0][1]
+        if len(cell.sessions) == 2 and not first_session.start_text:
+            # The upper half of a split cell is the morning.
+            first_session.start_text = PrayerAnchor.SUBUH.title()
+        located_sessions += [LocatedSession(entry, session, box) for box, session in cell.sessions]
+    return Layout(rows[0].top, located_sessions) if located_sessions else None

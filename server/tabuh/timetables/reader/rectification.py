@@ -1,0 +1,115 @@
+"""Removes rotation and perspective from a photo."""
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+
+from tabuh.timetables.reader.geometry import Pixels
+
+ANALYSIS_SIZE = 900
+MIN_SEGMENT_LENGTH = 0.03 * ANALYSIS_SIZE
+# Moire and wood grain form fainter segments.
+MIN_SEGMENT_CONTRAST = 28
+MAX_SLOPE = 0.6
+# The distance in pixels by which a segment's end may miss the fitted direction.
+INLIER_DISTANCE = 1.0
+CANDIDATE_COUNT = 40
+# The slope may change by this much from one edge of the image to the other.
+MAX_CONVERGENCE = 0.5
+
+Matrix = NDArray[np.float64]
+
+
+def detect_segments(gray: Pixels) -> Matrix:
+    """Return rows of (x1, y1, x2, y2). The blurred pass finds the edges of lines of text."""
+    detector = cv2.createLineSegmentDetector(cv2.LSD_REFINE_NONE)
+    found = [detector.detect(image)[0] for image in (gray, cv2.blur(gray, (13, 1)))]
+    segments = [np.reshape(lines, (-1, 4)) for lines in found if lines is not None]
+    candidates = np.concatenate([np.empty((0, 4)), *segments], dtype=np.float64)
+    return candidates[measure_contrast(gray, candidates) > MIN_SEGMENT_CONTRAST]
+
+
+def measure_contrast(gray: Pixels, segments: Matrix) -> Matrix:
+    """Return the mean local intensity range along each segment."""
+    ranges = cv2.morphologyEx(gray, cv2.MORPH_GRADIENT, np.ones((3, 3), np.uint8))
+    fractions = np.linspace(0.1, 0.9, 9)[:, None, None]
+    points = segments[:, :2] * (1 - fractions) + segments[:, 2:] * fractions
+    x, y = points.round().astype(int).clip(0, np.array(gray.shape[::-1]) - 1).T
+    return np.asarray(ranges[y, x].mean(axis=1), np.float64)
+
+
+def fit_slopes(segments: Matrix) -> tuple[float, float] | None:
+    """Fit slope = a + b * intercept to the near-horizontal segments, and return (a, b).
+
+    Lines that are parallel on paper meet at a vanishing point, which makes the relation linear.
+    Coordinates are relative to the image center.
+    """
+    run, rise = segments[:, 2] - segments[:, 0], segments[:, 3] - segments[:, 1]
+    selected = (np.abs(run) > MIN_SEGMENT_LENGTH) & (np.abs(rise) < MAX_SLOPE * np.abs(run))
+    if selected.sum() < 3:
+        return None
+    lengths, slopes = np.abs(run[selected]), rise[selected] / run[selected]
+    intercepts = segments[selected, 1] - slopes * segments[selected, 0]
+
+    longest = np.argsort(-lengths)[:CANDIDATE_COUNT]
+    first, second = (indices.ravel() for indices in np.meshgrid(longest, longest))
+    distances = intercepts[second] - intercepts[first]
+    gradients = (slopes[second] - slopes[first]) / np.where(
+        np.abs(distances) > 20, distances, np.inf
+    )
+    gradients[np.abs(gradients) * ANALYSIS_SIZE > MAX_CONVERGENCE] = 0
+    predicted = slopes[first, None] + gradients[:, None] * (intercepts - intercepts[first, None])
+    inlier_masks = np.abs(predicted - slopes) * lengths / 2 < INLIER_DISTANCE
+    inliers = inlier_masks[np.argmax(inlier_masks @ lengths)]
+
+    if np.ptp(intercepts[inliers]) < ANALYSIS_SIZE / 8:
+        return float(np.average(slopes[inliers], weights=lengths[inliers])), 0
+    gradient, offset = np.polyfit(intercepts[inliers], slopes[inliers], 1, w=lengths[inliers])
+    return float(offset), float(gradient)
+
+
+def estimate_corners(gray: Pixels) -> Matrix:
+    """Return the corners, clockwise from top left, of a centered rectangle on the paper."""
+    scale = ANALYSIS_SIZE / max(gray.shape)
+    small = np.asarray(
+        cv2.resize(gray, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA), np.uint8
+    )
+    center = np.array(small.shape[::-1]) / 2
+    segments = detect_segments(small) - np.tile(center, 2)
+    horizontal = fit_slopes(segments) or (0, 0)
+    vertical = fit_slopes(segments[:, [1, 0, 3, 2]]) or (-horizontal[0], 0)
+    corners = []
+    for x, y in np.array([[-1, -1], [1, -1], [1, 1], [-1, 1]]) * center / 2:
+        row_slope, column_slope = horizontal[0] + horizontal[1] * y, vertical[0] + vertical[1] * x
+        corners.append(np.linalg.solve([[-row_slope, 1], [1, -column_slope]], [y, x]))
+    return np.asarray((np.array(corners) + center) / scale, np.float64)
+
+
+def create_transform(corners: Matrix, width: int, height: int) -> tuple[Matrix, tuple[int, int]]:
+    """Return the homography that makes corners a rectangle, and the size that holds the image."""
+    edge_lengths = np.linalg.norm(corners - np.roll(corners, -1, axis=0), axis=1)
+    unit_square = np.array([[0, 0], [1, 0], [1, 1], [0, 1]], np.float32)
+    rectangle = unit_square * (edge_lengths[::2].mean(), edge_lengths[1::2].mean())
+    homography = cv2.getPerspectiveTransform(corners.astype("f4"), rectangle.astype("f4"))
+    outline = cv2.perspectiveTransform((unit_square * (width, height))[None], homography)[0]
+    # Strong perspective sends the image corners far away, so the output size is bounded.
+    margin = max(width, height)
+    outline = outline.clip(rectangle[2] / 2 - margin, rectangle[2] / 2 + margin)
+    (left, top), (right, bottom) = outline.min(axis=0), outline.max(axis=0)
+    translation = np.array([[1, 0, -left], [0, 1, -top], [0, 0, 1]], np.float64)
+    return translation @ homography, (round(right - left), round(bottom - top))
+
+
+def warp_image(image: Pixels, homography: Matrix, size: tuple[int, int], scale: float) -> Pixels:
+    scaled_homography = np.diag([scale, scale, 1]) @ homography
+    if scale < 1:
+        # warpPerspective does not average the pixels that it skips.
+        image = np.asarray(cv2.GaussianBlur(image, (0, 0), 0.4 / scale))
+    warped = cv2.warpPerspective(
+        image,
+        scaled_homography,
+        (round(size[0] * scale), round(size[1] * scale)),
+        flags=cv2.INTER_CUBIC,
+        borderMode=cv2.BORDER_REPLICATE,
+    )
+    return np.asarray(warped, np.uint8)

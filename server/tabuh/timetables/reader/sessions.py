@@ -1,0 +1,197 @@
+"""Turns the sessions of a page into entries, using what the page's cells have in common."""
+
+import re
+from collections import defaultdict
+from dataclasses import dataclass
+
+from tabuh.timetables.entries import Entry, Region
+from tabuh.timetables.reader.cell_text import SessionText
+from tabuh.timetables.reader.geometry import Box, Line
+from tabuh.timetables.text import names
+from tabuh.timetables.text.vocabulary import split_tokens
+
+MIN_CONFIDENCE = 80
+# A page lists kitab below speakers if this fraction of its sessions clearly does.
+MIN_SUBJECT_FRACTION = 0.1
+MAX_NAME_TOKEN_COUNT = 5
+MIN_TEXT_LENGTH = 3
+# If this fraction of the speakers has a title, a name without one has probably lost a line.
+MIN_TITLE_FRACTION = 0.75
+
+
+@dataclass(frozen=True)
+class LocatedSession:
+    # Holds the date parts.
+    entry: Entry
+    text: SessionText
+    box: Box
+
+
+@dataclass(frozen=True)
+class Layout:
+    # Text above this y is the title.
+    top: float
+    sessions: list[LocatedSession]
+
+
+def join_lines(lines: list[Line]) -> str:
+    return " ".join(line.text for line in lines)
+
+
+def is_name_incomplete(lines: list[Line], index: int) -> bool:
+    """Return whether the name cannot end before lines[index]."""
+    tokens = names.strip_titles(join_lines(lines[:index]))
+    adjacent_tokens = tokens[-1:] + split_tokens(lines[index].text)[:1]
+    return (
+        not tokens
+        or lines[index - 1].text.endswith(("-", "&"))
+        or not names.NAME_PARTICLES.isdisjoint(adjacent_tokens)
+    )
+
+
+def list_name_ends(lines: list[Line]) -> list[int]:
+    return [index for index in range(1, len(lines)) if not is_name_incomplete(lines, index)]
+
+
+def is_upper_case(line: Line) -> bool:
+    return sum(map(str.isupper, line.text)) > 2 * sum(map(str.islower, line.text))
+
+
+def find_marked_subject(lines: list[Line]) -> int | None:
+    """Return the index of the first line whose wording or style marks it as the kitab."""
+    for index in list_name_ends(lines):
+        previous, line = lines[index - 1], lines[index]
+        has_new_style = line.words[0].style != previous.words[-1].style or (
+            is_upper_case(previous) and not is_upper_case(line) and len(line.text) > 5
+        )
+        if has_new_style or names.is_subject(line.text) or line.text[0] in '("“':
+            return index
+    return None
+
+
+class SubjectFinder:
+    """Decides where a wrapped name ends and the kitab begins."""
+
+    def __init__(self, sessions: list[LocatedSession]) -> None:
+        self.sessions = sessions
+        texts = [session.text.main_lines for session in sessions if not session.text.subject_lines]
+        marked_count = sum(find_marked_subject(lines) is not None for lines in texts)
+        long_count = sum(
+            len(names.strip_titles(join_lines(lines))) >= MAX_NAME_TOKEN_COUNT for lines in texts
+        )
+        self.has_subjects = (
+            marked_count > MIN_SUBJECT_FRACTION * len(sessions) or long_count > len(sessions) / 2
+        )
+        self.preceding_tokens: dict[str, set[str]] = defaultdict(set)
+        for lines in texts:
+            tokens = split_tokens(join_lines(lines))
+            for index in range(1, len(tokens)):
+                self.preceding_tokens[" ".join(tokens[index:])].add(tokens[index - 1])
+
+    def is_explicit_break(self, session: LocatedSession, index: int) -> bool:
+        """Return whether the first word of a line would have fitted on the previous line."""
+        widest = max(
+            line.box.width
+            for other in self.sessions
+            for line in other.text.main_lines
+            if other.box.width < 1.05 * session.box.width
+        )
+        previous, line = session.text.main_lines[index - 1 : index + 1]
+        return previous.box.width + line.box.height / 2 + line.words[0].box.width < 0.97 * widest
+
+    def find_subject(self, session: LocatedSession) -> tuple[int, bool]:
+        """Return the index of the first kitab line, and whether that index is a guess."""
+        lines = session.text.main_lines
+        if (index := find_marked_subject(lines)) is not None:
+            return index, False
+        candidates = list_name_ends(lines)
+        if not self.has_subjects or session.text.subject_lines or not candidates:
+            return len(lines), False
+        if len(candidates) == 1:
+            return candidates[0], False
+        # A kitab that several speakers teach follows several different words.
+        for index in reversed(candidates):
+            if len(self.preceding_tokens[" ".join(split_tokens(join_lines(lines[index:])))]) > 1:
+                return index, False
+        for index in candidates:
+            if self.is_explicit_break(session, index):
+                return index, False
+        return candidates[-1], True
+
+
+def has_low_confidence(lines: list[Line]) -> bool:
+    return any(
+        word.confidence < MIN_CONFIDENCE and not names.TITLES.issuperset(split_tokens(word.text))
+        for line in lines
+        for word in line.words
+    )
+
+
+def is_plausible_name(name: str, expects_title: bool) -> bool:
+    tokens = names.strip_titles(name)
+    return (
+        1 <= len(tokens) <= MAX_NAME_TOKEN_COUNT + 1
+        and tokens[-1] not in names.NAME_PARTICLES
+        and not re.search(r"[^\w .'@/()-]|\d|[a-z][A-Z]", name)
+        and (not expects_title or names.get_leading_title(name) is not None)
+    )
+
+
+def describes_activity(text: str) -> bool:
+    """ "Imam Bertugas" is an activity, but "Ustaz Ahmad Yasin" is a speaker."""
+    if names.get_leading_title(text):
+        return names.is_activity(" ".join(names.strip_titles(text)[:1]))
+    return names.is_activity(text)
+
+
+def create_entry(session: LocatedSession, finder: SubjectFinder, expects_title: bool) -> Entry:
+    text = session.text
+    entry = session.entry.model_copy(update={"start_text": text.start_text})
+    main_text, subject_lines = join_lines(text.main_lines), text.subject_lines
+    if describes_activity(main_text):
+        entry.topic = names.clean_text(main_text)
+    elif not main_text or names.is_subject(main_text):
+        entry.topic, entry.is_uncertain = names.clean_text(main_text), True
+    else:
+        index, is_guess = finder.find_subject(session)
+        name_lines, subject_lines = text.main_lines[:index], subject_lines + text.main_lines[index:]
+        entry.speaker_name = names.format_speaker_name(join_lines(name_lines))
+        entry.is_name_uncertain = has_low_confidence(name_lines) or not is_plausible_name(
+            entry.speaker_name, expects_title
+        )
+        entry.is_uncertain |= is_guess
+    subject = names.clean_text(join_lines(subject_lines))
+    if names.is_activity(subject) and not entry.topic:
+        entry.topic = subject
+    elif len(subject) >= MIN_TEXT_LENGTH:
+        entry.kitab_title = subject
+    return entry
+
+
+def create_region(box: Box, page_box: Box, page_index: int) -> Region:
+    left, top = max(0, box.left), max(0, box.top)
+    return Region(
+        page_index=page_index,
+        left=left / page_box.width,
+        top=top / page_box.height,
+        width=(min(box.right, page_box.right) - left) / page_box.width,
+        height=(min(box.bottom, page_box.bottom) - top) / page_box.height,
+    )
+
+
+def create_entries(layout: Layout, page_box: Box, page_index: int) -> list[Entry]:
+    finder = SubjectFinder(layout.sessions)
+    title_count = sum(
+        bool(names.get_leading_title(join_lines(session.text.main_lines)))
+        for session in layout.sessions
+    )
+    expects_title = title_count > MIN_TITLE_FRACTION * len(layout.sessions)
+    entries = []
+    for session in layout.sessions:
+        text = join_lines(session.text.main_lines + session.text.subject_lines)
+        if not names.NO_SESSION.search(text) and (
+            session.text.start_text or len(text) >= MIN_TEXT_LENGTH
+        ):
+            entries.append(create_entry(session, finder, expects_title))
+            entries[-1].region = create_region(session.box, page_box, page_index)
+    return entries

@@ -1,0 +1,142 @@
+"""Finds lines of dark and of light text, which Tesseract's page segmentation misses in grids."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+
+from tabuh.timetables.reader.geometry import Box, Pixels
+
+# detect_text_regions expects an image that is scaled to this median glyph height.
+GLYPH_HEIGHT = 16
+MIN_CONTRAST = 26
+MAX_GLYPH_COUNT = 12_000
+
+# Rows of (left, top, width, height).
+Glyphs = NDArray[np.int32]
+
+
+@dataclass(frozen=True)
+class TextRegion:
+    box: Box
+    is_light: bool
+    glyph_count: int
+
+
+def create_kernel(width: int, height: int) -> Pixels:
+    return np.ones((height, width), np.uint8)
+
+
+def find_components(gray: Pixels, window: int) -> tuple[Glyphs, Glyphs]:
+    """Return the dark and the light components under a local threshold.
+
+    Flat areas count as foreground in both polarities. The background around a glyph of the
+    opposite polarity therefore joins a large or a mostly flat component, which is rejected.
+    """
+    kernel = create_kernel(window, window)
+    lightest, darkest = cv2.dilate(gray, kernel), cv2.erode(gray, kernel)
+    is_flat = cv2.subtract(lightest, darkest) < MIN_CONTRAST
+    is_dark = gray < cv2.addWeighted(lightest, 0.5, darkest, 0.5, 0)
+    return label_strokes(is_dark, is_flat, window), label_strokes(~is_dark, is_flat, window)
+
+
+def label_strokes(is_ink: NDArray[np.bool_], is_flat: NDArray[np.bool_], window: int) -> Glyphs:
+    mask = (is_ink | is_flat).view(np.uint8)
+    count, labels, stats, _ = cv2.connectedComponentsWithStats(mask, connectivity=4)
+    flat_fractions = np.bincount(labels[is_flat], minlength=count) / stats[
+        :, cv2.CC_STAT_AREA
+    ].clip(1)
+    # Only the strokes of a large title are wide enough to have a flat interior.
+    is_stroke = flat_fractions < np.where(stats[:, cv2.CC_STAT_HEIGHT] > 4 * window, 0.5, 0.05)
+    return np.asarray(stats[1:, :4][is_stroke[1:]], np.int32)
+
+
+def estimate_glyph_height(gray: Pixels) -> float | None:
+    """Return the median height of glyph-sized components, weighted by their width."""
+    glyphs = np.concatenate(find_components(gray, 9))
+    widths, heights = glyphs[:, 2], glyphs[:, 3]
+    is_glyph = (heights >= 5) & (heights < max(gray.shape) / 20) & (widths < 4 * heights)
+    if is_glyph.sum() < 10:
+        return None
+    return float(np.median(np.repeat(heights[is_glyph], widths[is_glyph])))
+
+
+def create_rule_mask(gray: Pixels) -> Pixels:
+    """Return the long dark lines, which join the glyphs that touch them into one component."""
+    thin = cv2.morphologyEx(gray, cv2.MORPH_BLACKHAT, create_kernel(7, 7)) > MIN_CONTRAST / 2
+    horizontal, vertical = (
+        cv2.morphologyEx(thin.view(np.uint8), cv2.MORPH_OPEN, kernel)
+        for kernel in (
+            create_kernel(15 * GLYPH_HEIGHT + 1, 1),
+            create_kernel(1, 5 * GLYPH_HEIGHT + 1),
+        )
+    )
+    return np.asarray(
+        cv2.dilate(cv2.bitwise_or(horizontal, vertical), create_kernel(3, 3)), np.uint8
+    )
+
+
+def select_glyphs(components: Glyphs) -> Glyphs:
+    widths, heights = components[:, 2] / GLYPH_HEIGHT, components[:, 3] / GLYPH_HEIGHT
+    is_panel = (heights > 1.6) & (widths > 1.8 * heights)
+    is_rule = (heights > 1.6) & (widths < 0.3)
+    is_glyph = (heights > 0.45) & (heights < 9) & (widths < 12) & ~is_panel & ~is_rule
+    return components[is_glyph][:MAX_GLYPH_COUNT]
+
+
+def chain_glyphs(glyphs: Glyphs) -> list[Glyphs]:
+    """Group glyphs of similar height that follow each other on a baseline."""
+    glyphs = glyphs[np.argsort(glyphs[:, 0])]
+    lefts, tops, widths, heights = glyphs.T
+    bottoms = tops + heights
+    labels = np.arange(len(glyphs))
+    ends = np.searchsorted(lefts, lefts + widths + 1.25 * np.maximum(heights, GLYPH_HEIGHT))
+    for index, end in enumerate(ends):
+        after = slice(index + 1, end)
+        overlaps = np.minimum(bottoms[after], bottoms[index]) - np.maximum(tops[after], tops[index])
+        is_neighbor = overlaps > 0.48 * np.maximum(heights[after], heights[index])
+        for label in set(labels[after][is_neighbor].tolist()):
+            labels[labels == label] = labels[index]
+    return [glyphs[labels == label] for label in np.unique(labels)]
+
+
+def create_region(glyphs: Glyphs, is_light: bool) -> TextRegion:
+    left, top = glyphs[:, :2].min(axis=0).tolist()
+    right, bottom = (glyphs[:, :2] + glyphs[:, 2:]).max(axis=0).tolist()
+    return TextRegion(Box(left, top, right, bottom), is_light, len(glyphs))
+
+
+def is_plausible_text(region: TextRegion) -> bool:
+    height = region.box.height / GLYPH_HEIGHT
+    return height > 0.65 and (height < 2.6 or region.glyph_count > 1)
+
+
+def is_counter(inner: TextRegion, outer: TextRegion) -> bool:
+    """Return whether inner consists of the holes in the glyphs of outer, as in "O" and "B"."""
+    if not outer.box.contains_center(inner.box) or inner.box.height >= outer.box.height:
+        return False
+    is_word = outer.glyph_count >= max(3, inner.glyph_count)
+    return is_word or inner.box.height > 0.62 * outer.box.height
+
+
+def detect_text_regions(gray: Pixels) -> tuple[list[TextRegion], Pixels]:
+    """Return the lines of text, and a copy of gray without its ruling lines."""
+    rule_mask = create_rule_mask(gray)
+    background = cv2.morphologyEx(gray, cv2.MORPH_CLOSE, create_kernel(9, 9))
+    cleaned = np.where(rule_mask, background, gray).astype(np.uint8)
+    components = find_components(np.asarray(cv2.GaussianBlur(cleaned, (3, 3), 0)), 11)
+    regions = [
+        region
+        for candidates, is_light in zip(components, (False, True), strict=True)
+        for glyphs in chain_glyphs(select_glyphs(candidates))
+        if is_plausible_text(region := create_region(glyphs, is_light))
+    ]
+    text_regions = [
+        inner
+        for inner in regions
+        if not any(
+            outer.is_light != inner.is_light and is_counter(inner, outer) for outer in regions
+        )
+    ]
+    return text_regions, cleaned

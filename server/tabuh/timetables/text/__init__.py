@@ -1,0 +1,1 @@
+"""Parsers for the dates, times and names that timetables print."""

@@ -1,0 +1,113 @@
+"""Speaker names and kitab titles: recognition, display form and comparison keys."""
+
+import re
+from itertools import dropwhile
+
+from tabuh.timetables.text.vocabulary import index_spellings, match_token, split_tokens
+
+# These start a speaker's name wherever they occur.
+SPEAKER_TITLES = frozenset(
+    split_tokens(
+        "ust ustaz ustadz ustad ustz ustazah ustadzah ustzh ustzah dr dato datuk datin prof"
+        " tuan tn puan pn encik en cikgu maulana mufti habib alfadhil alfadil ybhg ss bro"
+    )
+)
+# These also occur inside a name or a kitab title, as in "Hadis 40 Imam Nawawi".
+AMBIGUOUS_TITLES = frozenset(
+    split_tokens("imam syeikh sheikh syaikh hj haji hjh hajah guru madya seri ir ts")
+)
+TITLES = SPEAKER_TITLES | AMBIGUOUS_TITLES
+NAME_PARTICLES = frozenset(split_tokens("bin binti bt bte b"))
+NAME_SPELLINGS = index_spellings(
+    {
+        "muhammad": "mohd muhd mohamad mohammad mohamed mohammed muhamad muhammed md",
+        "abdul": "abd ab",
+        "nur": "nor noor",
+    }
+)
+ACTIVITY = re.compile(
+    r"\b(bacaan|yaa?s+ii?n|tahlil|bertugas|\w?emputan|tazkirah|majlis|gotong|solat hajat|qiam\w*"
+    r"|tadarus|moreh|iftar|sambutan|forum|selawat|ceramah (khas|perdana)|guest|tba)\b",
+    re.IGNORECASE,
+)
+NO_SESSION = re.compile(
+    r"\b(tiada|cuti|ditangguhkan|tangguh|dibatalkan|batal|cancelled|postponed|no class)\b",
+    re.IGNORECASE,
+)
+SUBJECTS = dict.fromkeys(
+    split_tokens(
+        "kitab tajuk topik topic tafsir tafseer tadabbur fiqh fiqah feqah fekah fikah hadis hadith"
+        " sirah seerah tauhid akidah aqidah tasawuf tasawwuf akhlak adab tajwid quran surah syarah"
+        " matan risalah fardhu fardu ibadah solat muamalat munakahat faraid kisah bab umum"
+        " riyadhus riyadus bidayatul munyatul penawar"
+    ),
+    True,
+)
+FIELD_LABEL = re.compile(r"^(penceramah|speaker|oleh|bersama|kitab|tajuk|topik|topic)\s*:\s*", re.I)
+SPEAKER_PREFIX = re.compile(r"^(oleh|bersama|al[- ]?fadh?il(ah)?)\s+", re.IGNORECASE)
+# OCR drops the period of "UST.AHMAD", and confuses the thin letters of "Hj." and "Imam".
+OCR_TITLE_REPAIRS = (
+    (re.compile(r"^(ust)(?!a[zd]|z[ah]?h?\b)(?=[a-z]{2})", re.IGNORECASE), r"\1. "),
+    (re.compile(r"^(ustaz)(?!ah)(?=[a-z]{3})", re.IGNORECASE), r"\1 "),
+    (re.compile(r"\bH(?![Jj]?[.,])[Jjil\d\])}/|]{1,2}[.,]"), "Hj."),
+    (re.compile(r"^[l1|](?=mam\b)", re.IGNORECASE), "I"),
+)
+
+
+def clean_text(text: str) -> str:
+    """Remove a field label and stray punctuation, and convert upper case to title case."""
+    text = FIELD_LABEL.sub("", " ".join(text.split()))
+    text = re.sub(r"^[^\w(]+|[^\w)]+$", "", text.replace("_", " ")).strip()
+    if text.startswith("(") and text.endswith(")"):
+        text = text[1:-1]
+    if sum(map(str.isupper, text)) > 2 * sum(map(str.islower, text)):
+        text = re.sub(r"[^\W\d_][\w'’]*", lambda match: match[0].capitalize(), text)
+    return text
+
+
+def format_speaker_name(text: str) -> str:
+    name = SPEAKER_PREFIX.sub("", clean_text(text))
+    for pattern, replacement in OCR_TITLE_REPAIRS:
+        name = pattern.sub(replacement, name)
+    name = re.sub(r"[.,]+\s*", ". ", name).replace("’", "'").replace("- ", "-")
+    return " ".join(
+        word.lower() if word.lower() in ("bin", "binti") else word[0].upper() + word[1:]
+        for word in name.split()
+    )
+
+
+def get_leading_title(text: str) -> str | None:
+    tokens = split_tokens(format_speaker_name(text))
+    if not tokens:
+        return None
+    return tokens[0] if tokens[0] in TITLES else match_token(tokens[0], {"ustaz": "ustaz"})
+
+
+def strip_titles(name: str) -> list[str]:
+    """Return the tokens of name that follow its titles."""
+    tokens = split_tokens(format_speaker_name(name))
+    return list(dropwhile(lambda token: token in TITLES, tokens[bool(get_leading_title(name)) :]))
+
+
+def create_speaker_key(name: str) -> str:
+    """Return a key that ignores titles, "bin", spacing and the spellings of Muhammad."""
+    tokens = strip_titles(name) or split_tokens(name)
+    return "".join(
+        NAME_SPELLINGS.get(token, token) for token in tokens if token not in NAME_PARTICLES
+    )
+
+
+def create_kitab_key(title: str) -> str:
+    return re.sub(r"^kitab(?=.)", "", re.sub(r"[\W_]", "", title.casefold()))
+
+
+def is_activity(text: str) -> bool:
+    return ACTIVITY.search(text) is not None
+
+
+def is_subject(text: str) -> bool:
+    """Return whether text starts like a kitab title or a topic."""
+    tokens = split_tokens(text)
+    if tokens[:1] == ["al"]:
+        tokens = tokens[1:]
+    return bool(tokens) and tokens[0] in SUBJECTS

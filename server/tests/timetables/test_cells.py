@@ -1,0 +1,89 @@
+import pytest
+
+from tabuh.timetables.entries import Entry
+from tabuh.timetables.reader.cell_text import parse_cell
+from tabuh.timetables.reader.geometry import Box
+from tabuh.timetables.reader.sessions import Layout, LocatedSession, create_entries
+from tests.support.timetables import create_words
+
+CELL = Box(0, 0, 200, 200)
+
+
+def read_cell(text):
+    sessions = [
+        LocatedSession(Entry(), session, CELL) for session in parse_cell(create_words(text))
+    ]
+    return create_entries(Layout(0, sessions), CELL, 0)
+
+
+def read_fields(text):
+    return [
+        (entry.start_text, entry.speaker_name, entry.kitab_title, entry.topic)
+        for entry in read_cell(text)
+    ]
+
+
+def test_name_continues_on_the_next_line():
+    assert read_fields("UST.AHMAD\nFULAN") == [("", "Ust. Ahmad Fulan", "", "")]
+
+
+def test_kitab_follows_a_wrapped_name():
+    assert read_fields("Kuliah Subuh\nUstaz Ahmad bin\nFulan\nFiqh\nSolat") == [
+        ("Kuliah Subuh", "Ustaz Ahmad bin Fulan", "Fiqh Solat", "")
+    ]
+
+
+def test_kitab_may_precede_the_speaker():
+    assert read_fields("Minhajul Abidin\nUstaz Ahmad") == [
+        ("", "Ustaz Ahmad", "Minhajul Abidin", "")
+    ]
+
+
+def test_kitab_may_precede_each_of_two_speakers():
+    entries = read_cell("Fiqh Solat\nUstaz Ahmad\nSirah Nabi\nUstaz Hakim")
+
+    assert [entry.kitab_title for entry in entries] == ["Fiqh Solat", "Sirah Nabi"]
+
+
+def test_imam_inside_a_kitab_title_starts_no_session():
+    assert read_fields("Ustaz Ahmad\nHadis 40\nImam Nawawi") == [
+        ("", "Ustaz Ahmad", "Hadis 40 Imam Nawawi", "")
+    ]
+
+
+def test_each_prayer_starts_a_session():
+    assert read_fields("Subuh: Ust Ahmad\nMaghrib: Ust Hakim") == [
+        ("Subuh:", "Ust Ahmad", "", ""),
+        ("Maghrib:", "Ust Hakim", "", ""),
+    ]
+
+
+@pytest.mark.parametrize(
+    ("text", "topic"),
+    [
+        ("BACAAN YASIN\n& TAHLIL", "Bacaan Yasin & Tahlil"),
+        ("BACAAN\nYASIN & TAHLIL", "Bacaan Yasin & Tahlil"),
+        ("IMAM\nBERTUGAS", "Imam Bertugas"),
+        ("(JEMPUTAN)", "Jemputan"),
+    ],
+)
+def test_activity_has_no_speaker(text, topic):
+    assert read_fields(text) == [("", "", "", topic)]
+
+
+def test_speaker_named_yasin_is_not_an_activity():
+    assert read_fields("Ustaz Ahmad\nYasin") == [("", "Ustaz Ahmad Yasin", "", "")]
+
+
+def test_activity_with_a_speaker_is_one_session():
+    assert read_fields("Tazkirah Jumaat\nUstaz Ahmad") == [
+        ("", "Ustaz Ahmad", "", "Tazkirah Jumaat")
+    ]
+
+
+def test_cell_that_announces_no_kuliah_gives_no_entry():
+    assert read_fields("TIADA KULIAH") == []
+
+
+def test_name_that_ends_in_bin_is_uncertain():
+    assert read_cell("Ustaz Ahmad bin")[0].is_name_uncertain
