@@ -56,6 +56,13 @@ def test_photo_with_one_malformed_time_saves_the_other_rows(media, import_file):
     assert [session["date"][-2:] for session in list_sessions(media)] == ["11", "13", "16", "17"]
 
 
+def test_poster_without_a_month_asks_for_it(media, import_file):
+    body = media.get(import_file(read_fixture("poster-without-month.jpg"))).json
+
+    assert body["yearMonth"] is None
+    assert {tuple(row["errors"]) for row in body["rows"]} == {("missing_month",)}
+
+
 def test_sideways_photo_is_read(media, import_file):
     photo = Image.open(BytesIO(read_fixture("malformed-time.jpg"))).rotate(-90, expand=True)
 

@@ -35,20 +35,18 @@ class Cell:
 
 
 def split_wide_cell(box: Box, words: list[Word], typical_width: float) -> list[Box]:
-    """Return the two halves of a double-width cell, unless text crosses its middle."""
-    phrases = [phrase for line in group_lines(words) for phrase in split_phrases(line)]
-    margin = 0.05 * box.width
-    is_crossed = any(
-        phrase.box.left + margin < box.center_x < phrase.box.right - margin
-        for phrase in phrases
-        if not any(parse_day_number(word.text) for word in phrase.words)
-    )
-    if box.width < DOUBLE_WIDTH_RATIO * typical_width or is_crossed:
+    """Divide a double-width cell at a gap near its middle that has text on both sides."""
+    if box.width < DOUBLE_WIDTH_RATIO * typical_width:
         return [box]
-    return [
-        Box(box.left, box.top, box.center_x, box.bottom),
-        Box(box.center_x, box.top, box.right, box.bottom),
-    ]
+    text_words = [word for word in words if not parse_day_number(word.text)]
+    phrases = [phrase.box for line in group_lines(text_words) for phrase in split_phrases(line)]
+    for shift in sorted(np.linspace(-0.12, 0.12, 25).tolist(), key=abs):
+        x = box.center_x + shift * box.width
+        left_count = sum(phrase.right <= x for phrase in phrases)
+        right_count = sum(phrase.left >= x for phrase in phrases)
+        if left_count and right_count and left_count + right_count == len(phrases):
+            return [Box(box.left, box.top, x, box.bottom), Box(x, box.top, box.right, box.bottom)]
+    return [box]
 
 
 def read_row(page: PageContent, columns: list[Column], row: Row, row_index: int) -> Iterator[Cell]:

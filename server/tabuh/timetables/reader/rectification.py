@@ -10,6 +10,7 @@ ANALYSIS_SIZE = 900
 MIN_SEGMENT_LENGTH = 0.03 * ANALYSIS_SIZE
 # Moire and wood grain form fainter segments.
 MIN_SEGMENT_CONTRAST = 28
+MIN_RULE_COUNT = 6
 MAX_SLOPE = 0.6
 # The distance in pixels by which a segment's end may miss the fitted direction.
 INLIER_DISTANCE = 1.0
@@ -21,12 +22,21 @@ Matrix = NDArray[np.float64]
 
 
 def detect_segments(gray: Pixels) -> Matrix:
-    """Return rows of (x1, y1, x2, y2). The blurred pass finds the edges of lines of text."""
-    detector = cv2.createLineSegmentDetector(cv2.LSD_REFINE_NONE)
-    found = [detector.detect(image)[0] for image in (gray, cv2.blur(gray, (13, 1)))]
-    segments = [np.reshape(lines, (-1, 4)) for lines in found if lines is not None]
-    candidates = np.concatenate([np.empty((0, 4)), *segments], dtype=np.float64)
-    return candidates[measure_contrast(gray, candidates) > MIN_SEGMENT_CONTRAST]
+    """Return rows of (x1, y1, x2, y2)."""
+    found = cv2.createLineSegmentDetector(cv2.LSD_REFINE_NONE).detect(gray)[0]
+    segments = np.reshape([] if found is None else found, (-1, 4)).astype(np.float64)
+    return segments[measure_contrast(gray, segments) > MIN_SEGMENT_CONTRAST]
+
+
+def detect_rules_or_text_edges(gray: Pixels) -> Matrix:
+    """Without ruling lines, a horizontal blur turns each line of text into two edges."""
+    segments = detect_segments(gray)
+    runs = np.abs(segments[:, 2] - segments[:, 0])
+    if runs[runs > 2 * MIN_SEGMENT_LENGTH].sum() > MIN_RULE_COUNT * ANALYSIS_SIZE:
+        return segments
+    return np.concatenate(
+        [segments, detect_segments(np.asarray(cv2.blur(gray, (13, 1)), np.uint8))]
+    )
 
 
 def measure_contrast(gray: Pixels, segments: Matrix) -> Matrix:
@@ -75,7 +85,7 @@ def estimate_corners(gray: Pixels) -> Matrix:
         cv2.resize(gray, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA), np.uint8
     )
     center = np.array(small.shape[::-1]) / 2
-    segments = detect_segments(small) - np.tile(center, 2)
+    segments = detect_rules_or_text_edges(small) - np.tile(center, 2)
     horizontal = fit_slopes(segments) or (0, 0)
     vertical = fit_slopes(segments[:, [1, 0, 3, 2]]) or (-horizontal[0], 0)
     corners = []

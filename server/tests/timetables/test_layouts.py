@@ -1,0 +1,170 @@
+"""Each form of timetable, printed by Chromium and read from the file."""
+
+import calendar
+from datetime import date
+from html import escape
+from random import Random
+
+import pypdfium2
+import pytest
+
+from tabuh.timetables.documents import count_pages
+from tabuh.timetables.draft import Draft
+from tabuh.timetables.reader.timetable import read_timetable
+from tabuh.timetables.row_dates import resolve_date
+from tabuh.timetables.text.names import create_speaker_key
+from tabuh_dev.timetables.content import MALAY_WEEKDAYS, create_sessions
+from tabuh_dev.timetables.generator import FORMS, generate_timetable, print_pdf
+from tabuh_dev.timetables.layouts import BASE_STYLE, LayoutInput, render_text_grid
+from tabuh_dev.timetables.profiles import TUNING
+
+# Starts on a Saturday, so it spans six weeks.
+MONTH = date(2026, 8, 1)
+SESSIONS = create_sessions(Random(3), TUNING, MONTH)
+FIRST_SESSIONS = [session for session in SESSIONS if session.date.day <= 10]
+FRAME_HEAD = f"<!doctype html><style>{BASE_STYLE} body {{ font-family: sans-serif }}</style>"
+WEEKS = calendar.Calendar().monthdayscalendar(MONTH.year, MONTH.month)
+
+
+def list_read_sessions(path, page_count=1):
+    timetable = read_timetable(path, page_count)
+    draft = Draft(month=timetable.month, year=timetable.year)
+    return sorted(
+        (resolve_date(entry, draft, MONTH), create_speaker_key(entry.speaker_name))
+        for entry in timetable.entries
+    )
+
+
+def list_expected_sessions(sessions):
+    return sorted((session.date, create_speaker_key(session.speaker)) for session in sessions)
+
+
+def render_day(day, prayer=None):
+    return "<br>".join(
+        f"{session.speaker or session.activity}<br>{session.kitab}"
+        for session in SESSIONS
+        if session.date.day == day and prayer in (None, session.prayer)
+    )
+
+
+def render_nth_weekday(weekday, week_index):
+    return render_day(1 + (weekday - MONTH.weekday()) % 7 + 7 * week_index)
+
+
+def render_table(rows, style=""):
+    cells = "".join("<tr>" + "".join(f"<td>{cell}" for cell in row) for row in rows)
+    return f"""<style>table {{ width: 1120px; margin: auto; border-collapse: collapse;
+    table-layout: fixed; font-size: 12px }} td {{ position: relative; border: 1px solid;
+    padding: 6px }} {style}</style><h1>KULIAH OGOS 2026 / SAFAR 1448H</h1><table>{cells}</table>
+    <p>Sebarang pertanyaan hubungi setiausaha masjid"""
+
+
+def render_grid(header, style, format_number=str):
+    weeks = [
+        [f"<b>{format_number(day)}</b><br>{render_day(day)}" if day else "" for day in week]
+        for week in WEEKS
+    ]
+    return render_table(
+        [header, *weeks], f"tr + tr td {{ height: 110px; vertical-align: top }} {style}"
+    )
+
+
+def render_merged_dates():
+    rows = ""
+    for day in sorted({session.date for session in FIRST_SESSIONS}):
+        sessions = [session for session in FIRST_SESSIONS if session.date == day]
+        merged = f"<td rowspan={len(sessions)}>{day.day} Ogos<br>({MALAY_WEEKDAYS[day.weekday()]})"
+        for session in sessions:
+            name = session.speaker or session.activity
+            rows += f"<tr>{merged}<td>{session.prayer}<td>{name}<td>Dewan Solat"
+            merged = ""
+    header = ["TARIKH /<br>HARI", "MASA", "NAMA<br>PENCERAMAH", "TEMPAT"]
+    return render_table([header]).replace("</table>", f"{rows}</table>")
+
+
+LAYOUTS = {
+    "wrapped sixth week": (render_text_grid(LayoutInput(Random(0), MONTH, SESSIONS, "")), SESSIONS),
+    "numbers below the text": (
+        render_grid(MALAY_WEEKDAYS, "b { position: absolute; right: 4px; bottom: 2px }"),
+        SESSIONS,
+    ),
+    "no ruling lines": (
+        render_grid(calendar.day_abbr, "td { border: 0; text-align: left }"),
+        SESSIONS,
+    ),
+    "Hijri days": (
+        render_grid(MALAY_WEEKDAYS, "", lambda day: f"{day} Ogos / {(day + 16) % 29 + 1} Safar"),
+        SESSIONS,
+    ),
+    "Jawi header": (
+        render_grid(["اثنين", "ثلاثاء", "رابو", "خميس", "جمعة", "سبتو", "احد"], ""),
+        SESSIONS,
+    ),
+    "row for each week, without dates": (
+        render_table(
+            [
+                MALAY_WEEKDAYS,
+                *([render_nth_weekday(weekday, week) for weekday in range(7)] for week in range(5)),
+            ],
+            "tr + tr td { height: 110px }",
+        ),
+        SESSIONS,
+    ),
+    "column for each week": (
+        render_table(
+            [
+                ["HARI", *(f"MINGGU {week + 1}" for week in range(5))],
+                *(
+                    [name, *(render_nth_weekday(weekday, week) for week in range(5))]
+                    for weekday, name in enumerate(MALAY_WEEKDAYS)
+                ),
+            ]
+        ),
+        SESSIONS,
+    ),
+    "column for each prayer": (
+        render_table(
+            [
+                ["Tarikh", "Kuliah Subuh", "Kuliah Maghrib"],
+                *(
+                    [day, render_day(day, "subuh") or "-", render_day(day, "maghrib")]
+                    for day in range(1, 11)
+                ),
+            ]
+        ),
+        FIRST_SESSIONS,
+    ),
+    "merged date cells": (render_merged_dates(), FIRST_SESSIONS),
+}
+
+
+@pytest.fixture(scope="module")
+def layout_pages(tmp_path_factory):
+    """Print every layout with one Chromium process, and return a one-page PDF for each."""
+    directory = tmp_path_factory.mktemp("layouts")
+    frames = "".join(
+        f'<section><iframe width=1200 height=890 srcdoc="{escape(FRAME_HEAD + body)}">'
+        "</iframe></section>"
+        for body, _ in LAYOUTS.values()
+    )
+    print_pdf(frames, "Liberation Sans", directory / "all.pdf")
+    source = pypdfium2.PdfDocument(directory / "all.pdf")
+    for index, name in enumerate(LAYOUTS):
+        document = pypdfium2.PdfDocument.new()
+        document.import_pages(source, [index])
+        document.save(directory / name)
+    return directory
+
+
+@pytest.mark.parametrize("name", LAYOUTS)
+def test_layout_is_read(layout_pages, name):
+    assert list_read_sessions(layout_pages / name) == list_expected_sessions(LAYOUTS[name][1])
+
+
+@pytest.mark.parametrize("name", ["designed-poster-pdf", "row-table-pdf", "ruled-grid-photo"])
+def test_generated_form_is_read(tmp_path, name):
+    timetable = generate_timetable(FORMS[name], TUNING, 0, tmp_path)
+
+    sessions = list_read_sessions(timetable.path, count_pages(timetable.path))
+
+    assert sessions == list_expected_sessions(timetable.sessions)
