@@ -558,6 +558,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ticker")),
     )
     op.create_table(
+        "timetable_import",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("file_hash", sa.Text(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column("read_page_count", sa.Integer(), nullable=False),
+        sa.Column("reading_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "reading",
+                "ready",
+                "failed",
+                name="timetableimportstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "not_found", "reader_error", name="timetablefailure", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("draft_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_timetable_import")),
+        sa.UniqueConstraint("file_hash", name=op.f("uq_timetable_import_file_hash")),
+    )
+    op.create_table(
         "tv",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),

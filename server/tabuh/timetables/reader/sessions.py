@@ -57,16 +57,25 @@ def is_upper_case(line: Line) -> bool:
     return sum(map(str.isupper, line.text)) > 2 * sum(map(str.islower, line.text))
 
 
+def starts_subject(previous: Line, line: Line) -> bool:
+    has_new_case = is_upper_case(previous) and not is_upper_case(line) and len(line.text) > 5
+    has_new_style = line.words[0].style != previous.words[-1].style
+    return has_new_case or has_new_style or names.is_subject(line.text) or line.text[0] in '("“'
+
+
 def find_marked_subject(lines: list[Line]) -> int | None:
-    """Return the index of the first line whose wording or style marks it as the kitab."""
-    for index in list_name_ends(lines):
-        previous, line = lines[index - 1], lines[index]
-        has_new_style = line.words[0].style != previous.words[-1].style or (
-            is_upper_case(previous) and not is_upper_case(line) and len(line.text) > 5
-        )
-        if has_new_style or names.is_subject(line.text) or line.text[0] in '("“':
-            return index
-    return None
+    """Return the index of the line whose wording or style marks it as the kitab.
+
+    Most names have two words or more, so an index that leaves a single word is the last choice.
+    """
+    indices = [
+        index for index in list_name_ends(lines) if starts_subject(lines[index - 1], lines[index])
+    ]
+    return min(
+        indices,
+        key=lambda index: len(names.strip_titles(join_lines(lines[:index]))) < 2,
+        default=None,
+    )
 
 
 class SubjectFinder:

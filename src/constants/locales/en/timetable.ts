@@ -1,4 +1,181 @@
 import type { timetable as source } from '../ms/timetable';
 import type { Translation } from '../types';
 
-export const timetable: Translation<typeof source> = {};
+export const timetable: Translation<typeof source> = {
+  title: 'Import timetable',
+  stepLabel: 'Step %{number} of 3: %{name}',
+  steps: {
+    pick: 'Pick',
+    check: 'Check',
+    save: 'Save',
+  },
+  pick: {
+    introduction:
+      'No retyping. The TV box reads the kuliah timetable, and you check it before anything is saved.',
+    gallery: 'Choose from gallery',
+    galleryHint: 'A poster or a photo from WhatsApp',
+    camera: 'Take a photo',
+    cameraHint: 'Include the title and the whole table',
+    pdf: 'Choose a PDF',
+    pdfHint: 'Most accurate. Up to 12 pages',
+    uploading: 'Sending to the TV box',
+    uploadingHint: 'Stay on this screen until it is sent.',
+    failed: 'The file could not be imported',
+    unsaved: 'Not saved yet',
+    resume: 'Continue checking',
+  },
+  reading: {
+    queued: 'Waiting to start',
+    title: 'Reading the timetable',
+    page: 'Reading page %{number} of %{total}',
+    hint: 'This usually takes a few seconds. You can leave and come back later.',
+  },
+  failures: {
+    not_found: {
+      title: 'No timetable found',
+      message:
+        'Mark the four corners of the timetable, or take a closer, brighter photo. Names must be in Latin letters.',
+    },
+    reader_error: {
+      title: 'The timetable could not be read',
+      message: 'The TV box stopped while reading. Send the file again, or try a screenshot of it.',
+    },
+    pickAnother: 'Choose another file',
+  },
+  month: {
+    question: 'Which month?',
+    missing: 'The title does not name a month. Choose the month of this timetable.',
+    label: 'Month',
+    mismatch: 'Most weekdays do not match their dates. Check the month below.',
+  },
+  counts: {
+    ready: '%{total} ready',
+    uncertain: '%{total} to check',
+    invalid: '%{total} to fix',
+    duplicate: '%{total} already saved',
+  },
+  review: {
+    title: 'Check timetable',
+    defaultPrayer: 'If no time is printed',
+    filter: 'Rows shown',
+    showAll: 'All (%{total})',
+    showFlagged: 'Flagged (%{total})',
+    clashes: '%{total} rows clash with saved kuliah.',
+    replaceAll: 'Replace all',
+    unreadPage: 'No timetable was found on page %{number}.',
+    missing: 'Anything missing?',
+    readAgain: 'Mark corners and read again',
+    invalidHint: 'Rows marked in red will not be saved.',
+    alreadySaved: 'This timetable is already saved.',
+    save: {
+      one: 'Save 1 row',
+      other: 'Save %{count} rows',
+    },
+    uncertainTitle: {
+      one: '1 row is not checked yet',
+      other: '%{count} rows are not checked yet',
+    },
+    uncertainMessage:
+      'Rows marked in yellow may have been misread. They will appear on the TV as shown.',
+    saveAnyway: 'Save anyway',
+    checkFirst: 'Check first',
+  },
+  row: {
+    untitled: 'No name',
+    printed: 'Printed: %{text}',
+    newSpeaker: 'New speaker',
+    newKitab: 'New kitab',
+    replaces: 'Will replace: %{sessions}',
+    fix: 'Fix',
+    confirm: 'Yes, correct',
+    pickTime: 'Choose the right time',
+    replace: 'Replace it',
+    keepBoth: 'Keep both',
+    include: 'Include again',
+    status: {
+      valid: 'Ready',
+      uncertain: 'Needs checking',
+      invalid: 'Needs fixing',
+      duplicate: 'Already saved',
+      excluded: 'Left out',
+    },
+  },
+  problems: {
+    missing_month: 'The month is not chosen yet.',
+    invalid_date: 'The date is invalid or unreadable.',
+    weekday_mismatch: 'The timetable says %{printed}, but the date is %{date}.',
+    invalid_time: '“%{time}” is not a valid time.',
+    missing_speaker: 'Enter a speaker, a kitab or a topic.',
+    text_too_long: 'A name or title is too long.',
+    clash: 'A kuliah is already saved at this time: %{sessions}',
+    low_confidence: 'Hard to read. Compare it with the picture.',
+    similar_speaker: 'Printed as “%{name}”. Is it the same person?',
+    assumed_period: 'Morning or evening is not printed. Is the time right?',
+    same_start: 'Another row has the same time.',
+  },
+  form: {
+    editTitle: 'Check row',
+    addTitle: 'Add a row',
+    source: 'In the timetable',
+    speaker: 'Speaker',
+    kitab: 'Kitab (optional)',
+    suggestions: 'Suggestions',
+    dateRequired: 'Please choose a date.',
+    startRequired: 'Please choose when it starts.',
+  },
+  picture: {
+    title: 'Original timetable',
+    open: 'Enlarge the timetable',
+    pages: 'Pages',
+    page: 'Page %{number}',
+    missingTitle: 'The picture is gone',
+    missingMessage: 'Import the same file again to see it.',
+  },
+  corners: {
+    title: 'Mark corners',
+    hint: 'Drag the four circles to the corners of the table, including the row of weekday names.',
+    read: 'Read again',
+    confirmTitle: 'Read this page again?',
+    confirmMessage: 'Your corrections to its rows will be lost.',
+    topLeft: 'Top left corner',
+    topRight: 'Top right corner',
+    bottomRight: 'Bottom right corner',
+    bottomLeft: 'Bottom left corner',
+    move: {
+      left: 'Move left',
+      right: 'Move right',
+      up: 'Move up',
+      down: 'Move down',
+    },
+  },
+  result: {
+    title: {
+      one: '1 kuliah saved',
+      other: '%{count} kuliah saved',
+    },
+    message: 'The TV shows them as their dates come.',
+    leftOutCount: 'Left out',
+    duplicateCount: 'Already saved',
+    replacedCount: 'Earlier kuliah replaced',
+    newSpeakerCount: 'New speakers',
+    newKitabCount: 'New kitab',
+    review: 'Check the rows left out',
+  },
+  errors: {
+    unreadable_timetable:
+      'This file is damaged, or is not a picture or a PDF. Choose a picture of the timetable, or save the document as a PDF.',
+    encrypted_pdf:
+      'This PDF is locked with a password. Open it, take a screenshot, and choose that picture.',
+    too_many_pages:
+      'This PDF has more than 12 pages. Take a screenshot of the timetable page only.',
+    import_not_editable: 'This timetable is still being read. Wait a moment, then try again.',
+  },
+  entities: {
+    TimetableImport: 'timetable import',
+  },
+  fields: {
+    fileName: 'File name',
+    pageCount: 'Pages',
+    savedAt: 'Saved at',
+  },
+};
