@@ -1,0 +1,1 @@
+export { SlideSettingsScreen as default } from '@/components/themes/SlideSettingsScreen';

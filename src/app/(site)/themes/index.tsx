@@ -1,0 +1,1 @@
+export { ThemeListScreen as default } from '@/components/themes/ThemeListScreen';

@@ -1,0 +1,48 @@
+import type { Language, Schemas } from '@core/api/types';
+import type { ThemeChoice } from '@core/theme/definitions';
+
+import { api } from '@/lib/api';
+
+import { useApiMutation, useApiQuery } from './useApi';
+
+export type Theme = Schemas['ThemeResponse'];
+export type SlideSetting = Schemas['DisplaySettingsResponse']['slides'][number];
+
+export function useThemes() {
+  return useApiQuery('/themes', { entities: ['Theme', 'DisplaySettings'] });
+}
+
+export function useTheme(id: string) {
+  const { data, error, refetch } = useThemes();
+  return { data: data?.items.find((theme) => theme.id === id), error, refetch };
+}
+
+/** Saves the choice and puts the theme on the TV. */
+export function useApplyTheme({ id, version }: Theme) {
+  return useApiMutation({
+    mutationFn: ({ colours, font, backgroundKey }: ThemeChoice) =>
+      api.put('/themes/{id}', { path: { id }, body: { version, colours, font, backgroundKey } }),
+    entities: ['Theme', 'DisplaySettings'],
+    handlesErrors: true,
+  }).mutateAsync;
+}
+
+export function useDisplaySettings() {
+  return useApiQuery('/display-settings', { entities: ['DisplaySettings', 'Theme'] });
+}
+
+export function useSaveSlideSettings(version: number) {
+  return useApiMutation({
+    mutationFn: (slides: SlideSetting[]) =>
+      api.put('/display-settings', { body: { version, slides } }),
+    entities: ['DisplaySettings'],
+    handlesErrors: true,
+  }).mutateAsync;
+}
+
+export function useSetTvLanguage(box: Schemas['BoxResponse']) {
+  return useApiMutation({
+    mutationFn: (tvLang: Language) => api.put('/box', { body: { ...box, tvLang } }),
+    entities: ['Box'],
+  });
+}
