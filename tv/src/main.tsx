@@ -15,6 +15,8 @@ if (!container) throw new Error('index.html has no element with id "root".');
 const root = createRoot(container);
 
 if (getThemeDraft()) {
+  // The phone's own sketch shows through until the board is drawn.
+  document.body.style.background = 'transparent';
   root.render(await loadThemePreview());
 } else {
   startKioskBridge(startSynchronization());

@@ -8,8 +8,11 @@ export const SCALES = [1, 0.88, 0.77, 0.67, 0.58, 0.5, 0.42];
  */
 export function shrinkToFit(box: HTMLElement): boolean {
   const content = box.firstElementChild as HTMLElement;
+  // scrollWidth counts overflow at the end side only, which differs for text of the other direction.
+  const blocks = [content, ...content.querySelectorAll('[dir=auto]')];
   const isFitting = () =>
-    content.offsetHeight <= box.clientHeight && content.scrollWidth <= content.clientWidth;
+    content.offsetHeight <= box.clientHeight &&
+    blocks.every((block) => block.scrollWidth <= block.clientWidth);
   box.style.overflowWrap = 'normal';
   for (const scale of SCALES) {
     box.style.setProperty('--fit-scale', String(scale));

@@ -1,4 +1,5 @@
 .grid {
+  --row-size: max(38px, 54px * var(--fit-scale));
   --edge: left;
   --far-edge: right;
 
@@ -32,7 +33,7 @@
   composes: grid;
   padding-block: calc(22px * var(--fit-scale) - 2px);
   border-bottom: 2px solid rgb(from var(--color-text) r g b / 0.16);
-  font-size: max(38px, 54px * var(--fit-scale));
+  font-size: var(--row-size);
   break-inside: avoid;
 
   p,

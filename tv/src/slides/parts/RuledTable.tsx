@@ -4,18 +4,23 @@ import styles from './RuledTable.module.css';
 import { getLongestLength, type Table } from './table';
 
 const MAX_COLUMN_WEIGHT = 34;
+// The mean for the widest font, so that a column has room for its longest word.
+const LETTER_WIDTH_EM = 0.68;
 // A detail line is set smaller than the text above it.
 const DETAIL_WIDTH_RATIO = 0.75;
 
 /** Each row is its own grid, so that a page can break between rows. The rows share these tracks. */
 function buildGridStyle({ columns, rows }: Table): CSSProperties {
-  const tracks = columns.map(({ label }, index) => {
+  const tracks = columns.map(({ label, isAmount }, index) => {
     const cells = rows.map((row) => row.cells[index]);
+    const wordLength = getLongestLength(cells.flatMap((cell) => cell?.text.split(' ')));
+    const wordWidth = `var(--row-size) * ${wordLength * LETTER_WIDTH_EM}`;
+    const minWidth = isAmount ? 'min-content' : `min(${wordWidth}, ${88 / columns.length}%)`;
     const length = Math.max(
       getLongestLength(cells.map((cell) => cell?.text || cell?.alert)),
       getLongestLength([label, ...cells.map((cell) => cell?.detail)]) * DETAIL_WIDTH_RATIO,
     );
-    return `minmax(min-content, ${Math.min(length, MAX_COLUMN_WEIGHT) + 3}fr)`;
+    return `minmax(${minWidth}, ${Math.min(length, MAX_COLUMN_WEIGHT) + 3}fr)`;
   });
   return { gridTemplateColumns: tracks.join(' ') };
 }

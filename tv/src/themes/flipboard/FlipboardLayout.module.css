@@ -14,7 +14,7 @@
 
 .header {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 480px auto;
+  grid-template-columns: minmax(0, 1fr) auto;
   align-items: end;
   gap: 18px;
   padding: 0 56px 20px;
@@ -22,11 +22,19 @@
   bdi {
     text-transform: uppercase;
   }
+}
 
-  > [role='timer'] {
-    --flap-seam-opacity: 1;
+.clock {
+  --flap-seam-opacity: 1;
 
-    justify-self: end;
+  display: flex;
+  align-items: end;
+  gap: 18px;
+  min-width: 580px;
+  justify-content: end;
+
+  :dir(rtl) > & {
+    justify-content: start;
   }
 }
 

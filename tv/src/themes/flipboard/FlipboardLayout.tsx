@@ -26,8 +26,10 @@ export function FlipboardLayout({ tone, slide, footer }: LayoutProps) {
           <SiteName />
           <Dates isInline />
         </div>
-        <Clock />
-        <Seconds />
+        <div className={styles.clock} dir="ltr">
+          <Clock />
+          <Seconds />
+        </div>
       </header>
       <PrayerTimes className={styles.prayers} arrangement="stack" />
       <main className={styles.slide} data-tone={tone}>

@@ -1,6 +1,6 @@
 .panel {
   composes: ornament from '../ornament.module.css';
-  inset: var(--panel-inset, 28px);
+  margin: 28px;
   border-radius: 18px;
   background: var(--photo), linear-gradient(var(--color-surface), var(--color-shade));
 }

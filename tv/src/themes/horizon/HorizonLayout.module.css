@@ -14,7 +14,7 @@
   position: relative;
   isolation: isolate;
   display: grid;
-  grid-template: 'header clock' 104px 'slide clock' 456px / minmax(0, 1fr) 530px;
+  grid-template: 'header clock' 104px 'slide clock' 448px / minmax(0, 1fr) 530px;
   column-gap: 24px;
   padding: 18px 64px 0;
 }
@@ -53,7 +53,7 @@
   display: grid;
   grid-auto-columns: 230px;
   grid-auto-flow: column;
-  padding: 44px 40px 10px;
+  padding: 40px 40px 8px;
 
   li {
     border-radius: 24px;
