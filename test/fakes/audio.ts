@@ -1,5 +1,10 @@
-import type { AudioServices } from '@/services/audio';
+import type { AudioServices, SoundSource } from '@/services/audio';
 
 export function createFakeAudioServices() {
-  return {} satisfies AudioServices;
+  const playingSounds = new Set<SoundSource>();
+  const playSound: AudioServices['playSound'] = (source) => {
+    playingSounds.add(source);
+    return () => void playingSounds.delete(source);
+  };
+  return { playSound, playingSounds };
 }

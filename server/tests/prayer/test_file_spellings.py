@@ -84,6 +84,12 @@ def test_date_forms(expected_days, format_date):
     assert parse_table([HEADER, *rows]).days == expected_days
 
 
+def test_month_and_day_columns_written_as_decimals(expected_days):
+    rows = [[str(float(day[5:7])), str(float(day[8:])), *times] for day, *times in ROWS]
+
+    assert parse_table([["Month", "Day", *HEADER[1:]], *rows]).days == expected_days
+
+
 def test_month_and_day_columns_with_a_perpetual_leap_day(expected_days):
     rows = [[day[5:7], day[8:], *times] for day, *times in ROWS]
     rows.insert(59, ["02", "29", *rows[58][2:]])

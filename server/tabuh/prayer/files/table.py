@@ -36,7 +36,9 @@ def clean_cell(text: str) -> str:
     if not text.isascii():
         text = unicodedata.normalize("NFKC", text)
         text = "".join(char for char in text if unicodedata.category(char) != "Cf")
-    return text.strip().strip("'\"=").strip()
+    text = text.strip().strip("'\"=").strip()
+    # Data tools write the whole numbers of a column with blank cells as 1.0, 2.0 and so on.
+    return text.removesuffix(".0") if text[:-2].isdecimal() else text
 
 
 def read_csv_rows(content: bytes) -> list[Row]:

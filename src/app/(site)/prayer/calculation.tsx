@@ -1,0 +1,1 @@
+export { CalculationSettingsScreen as default } from '@/components/prayer/CalculationSettingsScreen';

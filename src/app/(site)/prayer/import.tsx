@@ -1,0 +1,1 @@
+export { ImportFileScreen as default } from '@/components/prayer/ImportFileScreen';

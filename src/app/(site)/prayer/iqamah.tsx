@@ -1,0 +1,1 @@
+export { IqamahSettingsScreen as default } from '@/components/prayer/IqamahSettingsScreen';

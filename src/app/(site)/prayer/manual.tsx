@@ -1,0 +1,1 @@
+export { ManualPrayerScreen as default } from '@/components/prayer/ManualPrayerScreen';

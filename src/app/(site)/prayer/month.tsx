@@ -1,0 +1,1 @@
+export { PrayerMonthScreen as default } from '@/components/prayer/PrayerMonthScreen';

@@ -1,0 +1,1 @@
+export { SoundSettingsScreen as default } from '@/components/prayer/SoundSettingsScreen';

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+
+import { getExpiryDayCount } from '@core/prayer/expiry';
+import { getSiteDate } from '@core/time/site-time';
+
+import { Banner } from '@/components/ui/Banner';
+import { useNow } from '@/hooks/useNow';
+import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
+import { usePermission } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export function ExpiryBanner({ hasAction = true }: { hasAction?: boolean }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const canManage = usePermission('managePrayer');
+  const schedule = usePrayerSchedule().data;
+  const dayCount = schedule && getExpiryDayCount(schedule, getSiteDate(now, schedule.timeZone));
+  if (!schedule || dayCount === null || dayCount === undefined) return null;
+
+  const createAction = (label: string, href: '/prayer/location' | '/prayer/imports') =>
+    canManage && hasAction ? { label, onPress: () => router.push(href) } : undefined;
+  if (schedule.settings.zone === null) {
+    return (
+      <Banner
+        icon="location"
+        title={t('prayer.expiry.noLocation')}
+        message={t(canManage ? 'prayer.expiry.chooseLocation' : 'prayer.expiry.tellAdmin')}
+        action={createAction(t('common.choose'), '/prayer/location')}
+      />
+    );
+  }
+
+  const { isInternational, settings, firstMissingDate } = schedule;
+  const awaitsNextYear =
+    !isInternational && settings.autoUpdate && firstMissingDate?.endsWith('01-01');
+  const adminAdvice = awaitsNextYear
+    ? 'prayer.expiry.notPublished'
+    : 'prayer.expiry.updateOrImport';
+  const titleKey = dayCount === 0 ? 'prayer.expiry.lastDay' : 'prayer.expiry.daysLeft';
+  return (
+    <Banner
+      tone={dayCount < 0 ? 'danger' : 'accent'}
+      title={dayCount < 0 ? t('prayer.expiry.noTimes') : t(titleKey, { count: dayCount })}
+      message={t(canManage ? adminAdvice : 'prayer.expiry.tellAdmin')}
+      action={createAction(t('prayer.expiry.update'), '/prayer/imports')}
+    />
+  );
+}

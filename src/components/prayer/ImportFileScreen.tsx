@@ -1,0 +1,120 @@
+import { useState } from 'react';
+
+import { getSiteDate } from '@core/time/site-time';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Field } from '@/components/ui/Field';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { ListSkeleton } from '@/components/ui/Skeleton';
+import { useIsOnline } from '@/hooks/useConnection';
+import { useFilePicker } from '@/hooks/useFilePicker';
+import { useTimeContext } from '@/hooks/useNow';
+import {
+  useImportPrayerFile,
+  usePreviewPrayerFile,
+  useSharePrayerTemplate,
+} from '@/hooks/usePrayerImports';
+import { useTranslation } from '@/hooks/useTranslation';
+import { describeError } from '@/lib/i18n';
+import { navigateBack } from '@/lib/navigation';
+import { showToast } from '@/stores/toasts';
+
+import { FilePreview } from './FilePreview';
+
+// Android reports a CSV received in a messaging app under several of these types.
+const MIME_TYPES = [
+  'text/*',
+  'application/csv',
+  'application/octet-stream',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
+export function ImportFileScreen() {
+  const { t } = useTranslation();
+  const { now, timeZone } = useTimeContext();
+  const currentYear = Number(getSiteDate(now, timeZone).slice(0, 4));
+  const [year, setYear] = useState(currentYear);
+  const isOnline = useIsOnline();
+  const { pickDocument } = useFilePicker();
+  const preview = usePreviewPrayerFile();
+  const importFile = useImportPrayerFile();
+  const shareTemplate = useSharePrayerTemplate();
+  const file = preview.variables?.file;
+  const years = [...new Set([currentYear, currentYear + 1, year])].sort();
+
+  async function pickFile(): Promise<void> {
+    const pickedFile = await pickDocument(MIME_TYPES);
+    if (pickedFile) preview.mutate({ file: pickedFile, year });
+  }
+
+  function changeYear(newYear: number): void {
+    setYear(newYear);
+    if (file) preview.mutate({ file, year: newYear });
+  }
+
+  function finishImport(): void {
+    showToast({ message: t('prayer.file.saved', { year }), tone: 'success' });
+    navigateBack();
+  }
+
+  const footer =
+    file && preview.data?.isValid ? (
+      <Button
+        icon="checkmark"
+        label={t('prayer.file.save')}
+        isDisabled={!isOnline}
+        isLoading={importFile.isPending}
+        onPress={() => importFile.mutate({ file, year }, { onSuccess: finishImport })}
+      />
+    ) : (
+      <Button
+        icon="folder-open"
+        label={t(file ? 'prayer.file.pickAnother' : 'prayer.file.pick')}
+        isDisabled={!isOnline || preview.isPending}
+        onPress={pickFile}
+      />
+    );
+
+  return (
+    <Screen variant="form" title={t('prayer.file.title')} footer={footer}>
+      <Field label={t('prayer.fields.year')}>
+        <ChoiceChips
+          variant="segmented"
+          label={t('prayer.fields.year')}
+          choices={years.map((value) => ({ value, label: String(value) }))}
+          value={year}
+          onChange={changeYear}
+        />
+      </Field>
+      {file && (
+        <Section>
+          <ListRow
+            icon="document-text"
+            title={file.name}
+            isDisabled={!isOnline}
+            onPress={pickFile}
+          />
+        </Section>
+      )}
+      {preview.isPending && <ListSkeleton />}
+      {preview.error && <Banner tone="danger" message={describeError(preview.error)} />}
+      {preview.data && <FilePreview preview={preview.data} onChangeYear={changeYear} />}
+      {!preview.data?.isValid && !preview.isPending && (
+        <Section hint={t('prayer.file.formatHint')}>
+          <ListRow
+            icon="share-social"
+            title={t('prayer.file.shareTemplate')}
+            subtitle={t('prayer.file.templateHint', { year })}
+            isDisabled={!isOnline || shareTemplate.isPending}
+            onPress={() => shareTemplate.mutate(year)}
+          />
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { RecordListScreen } from '@/components/records/RecordListScreen';
+import { Button } from '@/components/ui/Button';
+import { useIsOnline } from '@/hooks/useConnection';
+import { type PrayerImport, usePrayerImports } from '@/hooks/usePrayerImports';
+import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
+import { useTranslation } from '@/hooks/useTranslation';
+
+import { AutoUpdateSection } from './AutoUpdateSection';
+import { ImportNotesSheet } from './ImportNotesSheet';
+import { ImportRow } from './ImportRow';
+
+export function ImportHistoryScreen() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const query = usePrayerImports();
+  const schedule = usePrayerSchedule().data;
+  const [notesItem, setNotesItem] = useState<PrayerImport>();
+  const imports = query.data?.filter(({ zone }) => zone === schedule?.settings.zone) ?? [];
+  const isOnlySource = ({ id, year }: PrayerImport) =>
+    !schedule?.isInternational &&
+    !imports.some((other) => other.id !== id && other.year === year && !other.undone);
+
+  const header = (
+    <>
+      {schedule && !schedule.isInternational && (
+        <AutoUpdateSection isEnabled={schedule.settings.autoUpdate} />
+      )}
+      <Button
+        variant="secondary"
+        icon="cloud-upload-outline"
+        label={t('prayer.file.title')}
+        isDisabled={!isOnline}
+        onPress={() => router.push('/prayer/import')}
+      />
+    </>
+  );
+  return (
+    <>
+      <RecordListScreen
+        title={t('prayer.imports.title')}
+        permission="managePrayer"
+        query={query}
+        header={header}
+        sections={[{ title: t('prayer.imports.history'), items: imports }]}
+        renderRow={(item) => (
+          <ImportRow
+            item={item}
+            isOnlySource={isOnlySource(item)}
+            onShowNotes={() => setNotesItem(item)}
+          />
+        )}
+        empty={{
+          icon: 'document-text',
+          title: t('prayer.imports.emptyTitle'),
+          message: t(
+            schedule?.isInternational
+              ? 'prayer.imports.emptyAbroad'
+              : 'prayer.expiry.updateOrImport',
+          ),
+        }}
+      />
+      {notesItem && <ImportNotesSheet item={notesItem} onClose={() => setNotesItem(undefined)} />}
+    </>
+  );
+}

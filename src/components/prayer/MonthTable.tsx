@@ -1,0 +1,102 @@
+import { StyleSheet } from 'react-native';
+
+import { parseHijriDate } from '@core/prayer/hijri';
+import type { PrayerDay, TimeKey } from '@core/prayer/types';
+import { formatDate } from '@core/time/format';
+import { getWeekday } from '@core/time/site-time';
+
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { sizes, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+import { usePrayerFormat } from '@/hooks/usePrayerSchedule';
+import { useTranslation } from '@/hooks/useTranslation';
+
+const FRIDAY = 5;
+const RAMADAN = 9;
+// Seven columns leave no room to wrap, so large text shrinks to fit its cell.
+const FITTED_TEXT = { numberOfLines: 1, adjustsFontSizeToFit: true, isCentered: true } as const;
+
+/** Imsak takes the place of syuruk in a month with days of Ramadan. */
+export function selectColumns(days: PrayerDay[]): TimeKey[] {
+  const hasFast = days.some(
+    ({ hijriDate }) => hijriDate && parseHijriDate(hijriDate).month === RAMADAN,
+  );
+  const morningKeys: TimeKey[] = hasFast ? ['imsak', 'subuh'] : ['subuh', 'syuruk'];
+  return [...morningKeys, 'zohor', 'asar', 'maghrib', 'isyak'];
+}
+
+export function TableHeader({ columns }: { columns: TimeKey[] }) {
+  const { getName } = usePrayerFormat();
+  return (
+    <Row aria-hidden style={[styles.row, styles.header]}>
+      <Column style={styles.date} />
+      {columns.map((key) => (
+        <Text
+          key={key}
+          variant="caption"
+          color="textSecondary"
+          {...FITTED_TEXT}
+          style={styles.name}
+        >
+          {getName(key)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+interface TableRowProps {
+  day: PrayerDay;
+  columns: TimeKey[];
+  /** The second line of the date cell. */
+  caption: 'shortWeekday' | 'shortMonth';
+  isToday?: boolean;
+}
+
+export function TableRow({ day, columns, caption, isToday }: TableRowProps) {
+  const { language } = useTranslation();
+  const { getName, formatTime, formatSpokenTime } = usePrayerFormat();
+  const colors = useColors();
+  const isFriday = caption === 'shortWeekday' && getWeekday(day.date) === FRIDAY;
+  const idleColor = isFriday ? colors.primaryContainer : undefined;
+  const label = [
+    formatDate(day.date, 'weekdayDayMonth', language),
+    ...columns.map((key) => `${getName(key)} ${formatSpokenTime(day[key])}`),
+  ];
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={label.join(', ')}
+      style={[styles.row, { backgroundColor: isToday ? colors.accentContainer : idleColor }]}
+    >
+      <Column style={styles.date}>
+        <Text variant="numeralSmall" {...FITTED_TEXT}>
+          {Number(day.date.slice(8))}
+        </Text>
+        <Text variant="caption" color="textSecondary" {...FITTED_TEXT}>
+          {formatDate(day.date, caption, language)}
+        </Text>
+      </Column>
+      {columns.map((key) => (
+        <Text
+          key={key}
+          variant={isToday ? 'label' : 'subhead'}
+          {...FITTED_TEXT}
+          style={styles.time}
+        >
+          {formatTime(day[key])}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, gap: 0, padding: spacing.xs },
+  header: { minHeight: 36 },
+  date: { width: 44 },
+  name: { flex: 1, fontSize: 12, letterSpacing: -0.2 },
+  time: { flex: 1, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+
+import { getRemainingTime } from '@core/prayer/countdown';
+import type { PrayerState } from '@core/prayer/state';
+
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { usePrayerFormat } from '@/hooks/usePrayerSchedule';
+import { useTranslation } from '@/hooks/useTranslation';
+
+function Amount({ count, unit }: { count: number; unit: string }) {
+  return (
+    <Row gap="xs" align="baseline">
+      <Text variant="display" color="onHero">
+        {count}
+      </Text>
+      <Text color="onHero">{unit}</Text>
+    </Row>
+  );
+}
+
+function SideTime({ label, time }: { label: string; time: string }) {
+  return (
+    <Column align="flex-end">
+      <Text variant="caption" color="onHeroSecondary">
+        {label}
+      </Text>
+      <Text variant="numeralSmall" color="onHero">
+        {time}
+      </Text>
+    </Column>
+  );
+}
+
+/** Counts down to the iqamah once the azan has passed, and otherwise to the next azan. */
+export function NextPrayer({ state, now }: { state: PrayerState; now: number }) {
+  const { t } = useTranslation();
+  const { getName, formatTime, formatSpokenTime } = usePrayerFormat();
+  const { phase, next, fastBoundary } = state;
+  const current =
+    phase.name === 'azan' || phase.name === 'iqamah_countdown' ? phase.prayer : undefined;
+  const target = current?.iqamah
+    ? { ...current.iqamah, name: t('prayer.iqamahOf', { prayer: getName(current.label) }) }
+    : next && { ...next, name: getName(next.label) };
+  if (!target) return null;
+
+  const { hours, minutes } = getRemainingTime(target.at, now);
+  const iqamah = current?.iqamah ? null : next?.iqamah;
+  return (
+    <Column>
+      <Text variant="headline" color="heroAccent">
+        {`${target.name} · ${formatSpokenTime(target.time)}`}
+      </Text>
+      <Row gap="lg" align="flex-end">
+        <Row grows gap="md" align="baseline" style={styles.countdown}>
+          {hours > 0 && <Amount count={hours} unit={t('prayer.hours', { count: hours })} />}
+          <Amount count={minutes} unit={t('prayer.minutesLeft', { count: minutes })} />
+        </Row>
+        {fastBoundary ? (
+          <SideTime
+            label={fastBoundary.key === 'imsak' ? getName('imsak') : t('prayer.breakFast')}
+            time={formatTime(fastBoundary.time)}
+          />
+        ) : (
+          iqamah && <SideTime label={t('prayer.iqamah')} time={formatTime(iqamah.time)} />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ countdown: { flexWrap: 'wrap', rowGap: 0 } });

@@ -1,0 +1,127 @@
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { getDayEntries } from '@core/prayer/days';
+import { formatHijriDate, getHijriMonthName, parseHijriDate } from '@core/prayer/hijri';
+import type { PrayerDay } from '@core/prayer/types';
+import { shiftMonth } from '@core/schedule/calendar';
+import { formatDate } from '@core/time/format';
+import { getSiteDate } from '@core/time/site-time';
+
+import { Button } from '@/components/ui/Button';
+import { Divider, useCardStyle } from '@/components/ui/Card';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column, Row } from '@/components/ui/Layout';
+import { QueryView } from '@/components/ui/QueryView';
+import { ScreenFrame, useBottomPadding } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { sizes, spacing } from '@/constants/theme';
+import { useTrustedNow } from '@/hooks/useBoxClock';
+import { usePrayerMonth, usePrayerSchedule } from '@/hooks/usePrayerSchedule';
+import { useSession } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+
+import { DayTimetable } from './DayTimetable';
+import { selectColumns, TableHeader, TableRow } from './MonthTable';
+
+function DaySheet({ day, onClose }: { day: PrayerDay; onClose: () => void }) {
+  const { language } = useTranslation();
+  const schedule = usePrayerSchedule().data;
+  const times = schedule && getDayEntries({ ...schedule, days: [day] }, day.date);
+  const hijriDate = day.hijriDate ? formatHijriDate(parseHijriDate(day.hijriDate), language) : '';
+  return (
+    <Sheet title={formatDate(day.date, 'full', language)} onClose={onClose}>
+      {times && <DayTimetable times={times} title={hijriDate} />}
+    </Sheet>
+  );
+}
+
+function MonthDays({ days, today }: { days: PrayerDay[]; today: string }) {
+  const scrollRef = useRef<ScrollView>(null);
+  const [selectedDay, setSelectedDay] = useState<PrayerDay>();
+  const columns = selectColumns(days);
+  const scrollToRow = (y: number) =>
+    scrollRef.current?.scrollTo({ y: Math.max(0, y - sizes.touchTarget), animated: false });
+  return (
+    <View style={[useCardStyle(), styles.table]}>
+      <TableHeader columns={columns} />
+      <ScrollView ref={scrollRef}>
+        {days.map((day) => (
+          <Touchable
+            key={day.date}
+            onPress={() => setSelectedDay(day)}
+            onLayout={({ nativeEvent }) => day.date === today && scrollToRow(nativeEvent.layout.y)}
+          >
+            <Divider />
+            <TableRow
+              day={day}
+              columns={columns}
+              caption="shortWeekday"
+              isToday={day.date === today}
+            />
+          </Touchable>
+        ))}
+      </ScrollView>
+      {selectedDay && <DaySheet day={selectedDay} onClose={() => setSelectedDay(undefined)} />}
+    </View>
+  );
+}
+
+export function PrayerMonthScreen() {
+  const { t, language } = useTranslation();
+  const today = getSiteDate(useTrustedNow(), useSession().box.timeZone);
+  const [yearMonth, setYearMonth] = useState(today.slice(0, 7));
+  const query = usePrayerMonth(yearMonth);
+  const hijriMonths = (query.data ?? []).flatMap(({ hijriDate }) =>
+    hijriDate ? getHijriMonthName(parseHijriDate(hijriDate).month, language) : [],
+  );
+  const renderStepButton = (step: -1 | 1) => (
+    <Button
+      isIconOnly
+      variant="secondary"
+      icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
+      label={t(step < 0 ? 'prayer.month.previous' : 'prayer.month.next')}
+      onPress={() => setYearMonth(shiftMonth(yearMonth, step))}
+    />
+  );
+  return (
+    <ScreenFrame title={t('prayer.month.title')}>
+      <Column grows gap="md" style={[styles.content, { paddingBottom: useBottomPadding() }]}>
+        <ConnectionBanner />
+        <Row>
+          {renderStepButton(-1)}
+          <Column grows aria-live="polite">
+            <Text variant="headline" isCentered>
+              {formatDate(yearMonth, 'monthYear', language)}
+            </Text>
+            <Text variant="subhead" color="textSecondary" isCentered>
+              {[...new Set(hijriMonths)].join(' – ')}
+            </Text>
+          </Column>
+          {renderStepButton(1)}
+        </Row>
+        <QueryView query={query}>
+          {(days) =>
+            days.length > 0 ? (
+              <MonthDays key={yearMonth} days={days} today={today} />
+            ) : (
+              <EmptyState
+                icon="calendar"
+                title={t('prayer.month.emptyTitle')}
+                message={t('prayer.month.emptyMessage')}
+              />
+            )
+          }
+        </QueryView>
+      </Column>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  table: { flexShrink: 1, overflow: 'hidden' },
+});

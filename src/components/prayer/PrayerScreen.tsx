@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+
+import { formatHijriDate } from '@core/prayer/hijri';
+import { getPrayerState } from '@core/prayer/state';
+import type { PrayerSchedule } from '@core/prayer/types';
+import { formatDate } from '@core/time/format';
+import { getSiteDate } from '@core/time/site-time';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useTrustedNow } from '@/hooks/useBoxClock';
+import { useIsOnline } from '@/hooks/useConnection';
+import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
+import { usePermission } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+
+import { DayTimetable } from './DayTimetable';
+import { ManualPrayerSection } from './ManualPrayerSection';
+import { PrayerBanners } from './PrayerBanners';
+import { SettingsLinks } from './SettingsLinks';
+
+function NoLocationState() {
+  const { t } = useTranslation();
+  const canManage = usePermission('managePrayer');
+  const isOnline = useIsOnline();
+  return (
+    <EmptyState
+      icon="location"
+      title={t('prayer.expiry.noLocation')}
+      message={t(canManage ? 'prayer.expiry.chooseLocation' : 'prayer.expiry.tellAdmin')}
+    >
+      {canManage && (
+        <Button
+          label={t('prayer.location.choose')}
+          isDisabled={!isOnline}
+          onPress={() => router.push('/prayer/location')}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+function TodayView({ schedule }: { schedule: PrayerSchedule }) {
+  const { t, language } = useTranslation();
+  const now = useTrustedNow();
+  const canEditContent = usePermission('editContent');
+  const canManage = usePermission('managePrayer');
+  const { times, next, hijriDate } = getPrayerState(schedule, now);
+  const title = [
+    formatDate(getSiteDate(now, schedule.timeZone), 'weekdayDayMonth', language),
+    hijriDate && formatHijriDate(hijriDate, language),
+  ];
+  const { isInternational, settings } = schedule;
+  const source = t(isInternational ? 'prayer.cityTimes' : 'prayer.zoneTimes', {
+    name: settings.locationName,
+    zone: settings.zone,
+  });
+  return (
+    <>
+      <PrayerBanners />
+      {times && (
+        <DayTimetable
+          times={times}
+          nextKey={next?.key}
+          title={title.filter(Boolean).join(' · ')}
+          hint={canManage ? undefined : source}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="calendar"
+        label={t('prayer.month.title')}
+        onPress={() => router.push('/prayer/month')}
+      />
+      {canManage && <SettingsLinks schedule={schedule} />}
+      {canEditContent && <ManualPrayerSection manualPrayers={schedule.manualPrayers} />}
+    </>
+  );
+}
+
+export function PrayerScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('prayer.title')} isRefreshable>
+      <QueryView query={usePrayerSchedule()}>
+        {(schedule) =>
+          schedule.settings.zone === null ? <NoLocationState /> : <TodayView schedule={schedule} />
+        }
+      </QueryView>
+    </Screen>
+  );
+}
