@@ -10,7 +10,7 @@ import { formatCountdown } from './countdown';
 import { getPhase } from './phase';
 import type { PrayerSchedule } from './types';
 
-const { iqamahMin } = buildPrayerSettings();
+const { iqamahMin, iqamahFixedTimes } = buildPrayerSettings();
 
 function getPhaseAt(schedule: PrayerSchedule, time: string) {
   return getPhase(schedule, parseMalaysianTime(time));
@@ -67,13 +67,16 @@ test.each([
   ['13:45', '21:00'],
   ['13:00', '06:00'],
 ])('with a fixed Zohor iqamah at %s, the countdown at 13:24 is %s', (zohor, expected) => {
-  const schedule = buildPrayerSchedule({}, { iqamahFixedTimes: { zohor } });
+  const schedule = buildPrayerSchedule({}, { iqamahFixedTimes: { ...iqamahFixedTimes, zohor } });
 
   expect(getCountdown(schedule, parseMalaysianTime('2027-01-10 13:24'))).toBe(expected);
 });
 
 test('slides resume while a fixed iqamah is over an hour away', () => {
-  const schedule = buildPrayerSchedule({}, { iqamahFixedTimes: { zohor: '15:00' } });
+  const schedule = buildPrayerSchedule(
+    {},
+    { iqamahFixedTimes: { ...iqamahFixedTimes, zohor: '15:00' } },
+  );
 
   expect(getPhaseAt(schedule, '2027-01-10 13:30').name).toBe('normal');
 });

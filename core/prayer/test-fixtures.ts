@@ -12,7 +12,7 @@ export function buildPrayerSettings(fields: Partial<PrayerSettings> = {}): Praye
     asrSchool: 'shafi',
     highLatitudeRule: 'middleOfTheNight',
     iqamahMin: { subuh: 10, zohor: 10, asar: 10, maghrib: 10, isyak: 10 },
-    iqamahFixedTimes: {},
+    iqamahFixedTimes: { subuh: null, zohor: null, asar: null, maghrib: null, isyak: null },
     dhuhaOffsetMin: null,
     isyraqOffsetMin: 16,
     alarms: { syuruk: 'none', isyraq: 'none', dhuha: 'none', azan: 'chime', iqamah: 'beep' },

@@ -12,7 +12,8 @@ export const previewAudioServices: AudioServices = {
     const player = Object.assign(new Audio(), { autoplay: true, onended: onEnd, onerror: onEnd });
     resolveUrl(source).then((url) => (player.src = url), onEnd);
     return () => {
-      Object.assign(player, { autoplay: false, onended: null, onerror: null }).pause();
+      player.autoplay = false;
+      player.pause();
     };
   },
 };

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { type ComponentRef, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getDayEntries } from '@core/prayer/days';
@@ -40,7 +40,7 @@ function DaySheet({ day, onClose }: { day: PrayerDay; onClose: () => void }) {
 }
 
 function MonthDays({ days, today }: { days: PrayerDay[]; today: string }) {
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [selectedDay, setSelectedDay] = useState<PrayerDay>();
   const columns = selectColumns(days);
   const scrollToRow = (y: number) =>
