@@ -7,6 +7,11 @@ export function getWeekStart(date: string): string {
   return addDays(date, -((getWeekday(date) + 6) % DAYS_PER_WEEK));
 }
 
+/** Returns the last of the seven dates that begin on firstDate. */
+export function getWeekEnd(firstDate: string): string {
+  return addDays(firstDate, DAYS_PER_WEEK - 1);
+}
+
 export function listWeekDates(weekStart: string): string[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(weekStart, index));
 }

@@ -13,7 +13,6 @@ from tabuh.calendar.schemas import (
 )
 from tabuh.calendar.service import SORT_KEYS, build_calendar
 from tabuh.records.dates import (
-    DISPLAY_LOOKAHEAD,
     DatePageQuery,
     build_date_filter,
     get_display_range,
@@ -49,6 +48,4 @@ def get_calendar(query: CalendarQuery) -> CalendarResponse:
 
 @declare_route(blueprint, "GET", "/display/calendar", Permission.DISPLAY)
 def get_display_calendar() -> CalendarResponse:
-    """Starts on the first of this month and covers the whole month of the last display date."""
-    today, last_date = get_display_range()
-    return build_calendar(today.replace(day=1), last_date + DISPLAY_LOOKAHEAD, get_box().tv_lang)
+    return build_calendar(*get_display_range(), get_box().tv_lang)

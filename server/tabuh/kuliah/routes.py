@@ -12,6 +12,7 @@ from tabuh.kuliah import series
 from tabuh.kuliah.models import SESSION_SORT_KEYS, KuliahSeries, KuliahSession, KuliahSuspension
 from tabuh.kuliah.schemas import (
     DisplayKuliah,
+    KuliahFollowingQuery,
     KuliahFollowingUpdate,
     KuliahSeriesCreate,
     KuliahSeriesResponse,
@@ -69,8 +70,11 @@ def create_kuliah_series(body: KuliahSeriesCreate) -> KuliahSeriesResponse:
 
 
 @declare_route(blueprint, "PUT", FOLLOWING_RULE, Permission.EDIT_CONTENT)
-def update_following_sessions(id: UUID, body: KuliahFollowingUpdate) -> KuliahSessionResponse:
-    return KuliahSessionResponse.model_validate(series.update_following(id, body))
+def update_following_sessions(
+    id: UUID, body: KuliahFollowingUpdate, query: KuliahFollowingQuery
+) -> KuliahSessionResponse:
+    session = series.update_following(id, body, includes_speaker=query.includes_speaker)
+    return KuliahSessionResponse.model_validate(session)
 
 
 @declare_route(blueprint, "DELETE", FOLLOWING_RULE, Permission.EDIT_CONTENT)

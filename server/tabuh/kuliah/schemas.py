@@ -57,6 +57,11 @@ class KuliahFollowingUpdate(KuliahSessionFields, UpdateRequest):
     """date and status apply to the addressed session only."""
 
 
+class KuliahFollowingQuery(Schema):
+    # Spreads the speaker even if it is unchanged, as when a substitute becomes the regular speaker.
+    includes_speaker: bool = False
+
+
 class KuliahSeriesCreate(KuliahDetailFields, CreateRequest):
     repeat: RepeatRule
     until: CalendarDate | None = None

@@ -14,7 +14,12 @@ from tabuh.database import db
 from tabuh.kuliah.models import KuliahSeries, KuliahSession, RepeatRule
 from tabuh.kuliah.recurrence import is_last_weekday_of_month, list_occurrences
 from tabuh.kuliah.schemas import KuliahFollowingUpdate, KuliahSeriesCreate
-from tabuh.kuliah.service import DETAIL_COLUMN_GROUPS, check_changed_references, list_changed_groups
+from tabuh.kuliah.service import (
+    DETAIL_COLUMN_GROUPS,
+    SPEAKER_GROUP,
+    check_changed_references,
+    list_changed_groups,
+)
 from tabuh.realtime.events import announce_change
 from tabuh.records import service as records
 
@@ -61,13 +66,16 @@ def generate_sessions(series: KuliahSeries) -> None:
         announce_change(KuliahSession, str(series.id))
 
 
-def update_following(session_id: UUID, body: KuliahFollowingUpdate) -> KuliahSession:
+def update_following(
+    session_id: UUID, body: KuliahFollowingUpdate, *, includes_speaker: bool
+) -> KuliahSession:
     """Apply the details that body changes to the session and to the later ones of its series."""
     session, series = lock_session_and_series(session_id)
     later_sessions = build_later_update(session).where(KuliahSession.deleted_at.is_(None))
     records.apply_update(session, body)
     check_changed_references(session)
-    for group in list_changed_groups(session):
+    groups = {*list_changed_groups(session), *([SPEAKER_GROUP] if includes_speaker else [])}
+    for group in groups:
         values = {name: getattr(session, name) for name in group}
         session.overridden_columns = sorted({*session.overridden_columns} - {*group})
         for name, value in values.items():

@@ -11,10 +11,11 @@ from tabuh.media.service import attach_media_file
 from tabuh.records.resource import WriteRules
 from tabuh.records.service import check_reference, select_records
 
+SPEAKER_GROUP = ("speaker_id",)
 # The columns of a group are valid only together, so they are overridden and copied together.
 DETAIL_COLUMN_GROUPS = (
     ("topic",),
-    ("speaker_id",),
+    SPEAKER_GROUP,
     ("kitab_id",),
     ("ignores_suspension",),
     ("after_prayer", "start_time", "end_time"),

@@ -103,6 +103,16 @@ def test_following_edit_keeps_a_substitute_speaker_and_still_moves_the_time(medi
     assert get_values(media, "startTime") == [None, "09:00", "09:00", "09:00"]
 
 
+def test_substitute_can_become_the_regular_speaker(media):
+    sessions = post_series(media)
+    speaker_id = post_speaker(media)["id"]
+    session = put_record(media, "/kuliah-sessions", sessions[1], speakerId=speaker_id)
+
+    media.put(f"{get_following_path(session)}?includesSpeaker=true", json=session)
+
+    assert get_values(media, "speakerId") == [None, speaker_id, speaker_id, speaker_id]
+
+
 def test_following_edit_makes_an_open_form_of_a_later_session_stale(media):
     sessions = post_series(media)
     put_following(media, sessions[0], topic="new")

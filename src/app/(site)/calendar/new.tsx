@@ -1,0 +1,1 @@
+export { CalendarEventForm as default } from '@/components/calendar/CalendarEventForm';

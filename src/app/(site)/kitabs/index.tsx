@@ -1,0 +1,1 @@
+export { KitabListScreen as default } from '@/components/kuliah/KitabListScreen';

@@ -1,0 +1,1 @@
+export { KitabForm as default } from '@/components/kuliah/KitabForm';

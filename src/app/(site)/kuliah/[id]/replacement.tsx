@@ -1,0 +1,1 @@
+export { ReplacementSessionScreen as default } from '@/components/kuliah/SessionScreens';

@@ -1,0 +1,1 @@
+export { KuliahScreen as default } from '@/components/kuliah/KuliahScreen';

@@ -1,0 +1,1 @@
+export { SuspensionListScreen as default } from '@/components/kuliah/SuspensionListScreen';

@@ -1,0 +1,1 @@
+export { SuspensionForm as default } from '@/components/kuliah/SuspensionForm';

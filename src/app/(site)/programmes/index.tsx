@@ -1,0 +1,1 @@
+export { ProgrammeListScreen as default } from '@/components/programmes/ProgrammeListScreen';

@@ -1,0 +1,1 @@
+export { ProgrammeForm as default } from '@/components/programmes/ProgrammeForm';

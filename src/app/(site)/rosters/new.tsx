@@ -1,0 +1,1 @@
+export { RosterSlotForm as default } from '@/components/rosters/RosterSlotForm';

@@ -1,0 +1,1 @@
+export { SpeakerListScreen as default } from '@/components/kuliah/SpeakerListScreen';

@@ -1,0 +1,1 @@
+export { SpeakerForm as default } from '@/components/kuliah/SpeakerForm';

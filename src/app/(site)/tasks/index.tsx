@@ -1,0 +1,1 @@
+export { TaskListScreen as default } from '@/components/tasks/TaskListScreen';

@@ -1,0 +1,77 @@
+import type { PropsWithChildren } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { PRAYER_ANCHORS } from '@core/schedule/types';
+
+import { type BindingProps, useFormField } from '@/components/form/fields';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Field } from '@/components/ui/Field';
+import { DateTimeRow } from '@/components/ui/PickerRow';
+import { Section } from '@/components/ui/Section';
+import { useActivityLabels } from '@/hooks/useActivityLabels';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { ActivityStart } from '@/lib/activities';
+
+const INITIAL_STARTS = {
+  prayer: { afterPrayer: 'maghrib', time: null },
+  clock: { afterPrayer: null, time: '09:00' },
+  allDay: { afterPrayer: null, time: null },
+} as const satisfies Record<string, ActivityStart>;
+
+type StartMode = keyof typeof INITIAL_STARTS;
+
+function getStartMode({ afterPrayer, time }: ActivityStart): StartMode {
+  if (afterPrayer) return 'prayer';
+  return time ? 'clock' : 'allDay';
+}
+
+/** Edits an ActivityStart. children are rows shown below the clock time. */
+export function StartField<Values extends FieldValues, Output>({
+  allowsAllDay,
+  children,
+  ...binding
+}: BindingProps<Values, Output> & PropsWithChildren<{ allowsAllDay?: boolean }>) {
+  const { t } = useTranslation();
+  const { getPrayerName } = useActivityLabels();
+  const { value, onChange, isReadOnly } = useFormField(binding);
+  const start: ActivityStart = value;
+  const mode = getStartMode(start);
+  const modes: StartMode[] = allowsAllDay ? ['prayer', 'clock', 'allDay'] : ['prayer', 'clock'];
+
+  return (
+    <Field label={t('schedule.start.label')}>
+      <ChoiceChips
+        variant="segmented"
+        label={t('schedule.start.label')}
+        choices={modes.map((choice) => ({ value: choice, label: t(`schedule.start.${choice}`) }))}
+        value={mode}
+        isDisabled={isReadOnly}
+        onChange={(newMode) => newMode !== mode && onChange(INITIAL_STARTS[newMode])}
+      />
+      {start.afterPrayer && (
+        <ChoiceChips
+          label={t('schedule.start.prayer')}
+          choices={PRAYER_ANCHORS.map((prayer) => ({
+            value: prayer,
+            label: getPrayerName(prayer),
+          }))}
+          value={start.afterPrayer}
+          isDisabled={isReadOnly}
+          onChange={(afterPrayer) => onChange({ afterPrayer, time: null })}
+        />
+      )}
+      {start.time && (
+        <Section>
+          <DateTimeRow
+            mode="time"
+            title={t('common.schedule.startAtTime')}
+            value={start.time}
+            isDisabled={isReadOnly}
+            onChange={(time) => onChange({ afterPrayer: null, time })}
+          />
+          {children}
+        </Section>
+      )}
+    </Field>
+  );
+}
