@@ -12,6 +12,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'native', testDir: 'test/native', testMatch: '*.spec.ts' },
+    { name: 'faults', testDir: 'test/faults', testMatch: '*.spec.ts', timeout: 3_600_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

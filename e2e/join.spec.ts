@@ -25,6 +25,9 @@ test.describe('an unclaimed box', () => {
     await phone.getByLabel('Your name').fill('Haji Rosli');
     await phone.getByLabel('Name of the mosque or surau').fill('Surau An-Nur');
     await pressButton(phone, 'Continue');
+    await phone.getByLabel('Search for a district or town').fill('Shah Alam');
+    await phone.getByRole('button', { name: /^Petaling/ }).click();
+    await pressButton(phone, 'Use this location');
 
     await expect(phone.getByRole('heading', { name: 'Surau An-Nur' })).toBeVisible();
     await expect(phone.getByRole('button', { name: /^0\s*Announcements$/ })).toBeVisible();

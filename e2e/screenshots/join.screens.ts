@@ -37,7 +37,8 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await phone.getByLabel(t('join.siteName')).fill('Surau Al-Ikhlas');
     await saveStep('07-setup', t('join.setupTitle'));
     await pressButton(phone, t('common.continue'));
-    await phone.getByText(t('join.setupTitle')).waitFor({ state: 'detached' });
+    await saveStep('07-setup-location', t('prayer.location.chooseState'));
+    await pressButton(phone, t('prayer.location.later'));
 
     await phone.goto('/');
     await enterPin(phone, '000000');

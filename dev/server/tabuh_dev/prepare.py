@@ -23,7 +23,6 @@ from tabuh.users import join_codes
 from tabuh.users.service import create_device_token, select_enrolled_devices
 from tabuh_dev import seeds
 from tabuh_dev.logins import enroll_sample_device, get_sample_user
-from tabuh_dev.wsgi import app
 
 
 def import_seed_modules() -> list[ModuleType]:
@@ -76,5 +75,8 @@ def prepare_box(dataset: str, scale: str = "1") -> None:
 
 
 if __name__ == "__main__":
+    # Importing the entry point creates an app from the environment, which tests must not do.
+    from tabuh_dev.wsgi import app
+
     with app.app_context():
         prepare_box(*sys.argv[1:])

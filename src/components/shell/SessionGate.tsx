@@ -1,7 +1,9 @@
 import { Redirect } from 'expo-router';
+import { useState } from 'react';
 
 import { SiteSetupScreen } from '@/components/join/SiteSetupScreen';
 import { PinSetupScreen } from '@/components/lock/PinSetupScreen';
+import { LocationSetupScreen } from '@/components/prayer/LocationSetupScreen';
 import { ConnectionScreen } from '@/components/settings/ConnectionScreen';
 import { QueryPlaceholder } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -15,6 +17,13 @@ import { ScreenStack } from './ScreenStack';
 function SiteScreens() {
   useUrgentNotices();
   return <ScreenStack />;
+}
+
+function SetupGate({ needsSetup }: { needsSetup: boolean }) {
+  const [needsLocation, setNeedsLocation] = useState(needsSetup);
+  if (needsSetup) return <SiteSetupScreen />;
+  if (needsLocation) return <LocationSetupScreen onDone={() => setNeedsLocation(false)} />;
+  return <SiteScreens />;
 }
 
 function EnrolledScreens() {
@@ -32,7 +41,7 @@ function EnrolledScreens() {
   const needsSetup = session.box.name === '' && session.permissions.includes('manageBox');
   return (
     <SessionContext value={session}>
-      {needsSetup ? <SiteSetupScreen /> : <SiteScreens />}
+      <SetupGate needsSetup={needsSetup} />
     </SessionContext>
   );
 }
