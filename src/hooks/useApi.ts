@@ -49,16 +49,34 @@ export function useApiQuery<P extends ApiPath<'get'>>(path: P, options: QueryOpt
   return useQuery({ queryKey, queryFn, ...settings });
 }
 
+interface PagedQuery<Item> {
+  data: Item[] | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+}
+
+type PagedQuerySettings = QuerySettings & { loadsAllPages?: boolean };
+
 /** Follows nextCursor: on demand through loadMore, or to the end when loadsAllPages is set. */
 export function usePagedQuery<P extends ApiPath<'get'>>(
   path: P,
-  { loadsAllPages, ...options }: QueryOptions<P> & { loadsAllPages?: boolean },
-) {
-  const { request, queryKey, settings } = splitOptions(path, options as QuerySettings);
+  options: RequestOptions<'get', P> & PagedQuerySettings,
+): PagedQuery<PageItem<P>> {
+  return usePages<PageItem<P>>(path, options);
+}
+
+// Separate from usePagedQuery, in whose body the union of every route's item type is too large.
+function usePages<Item>(
+  path: string,
+  { loadsAllPages, ...options }: PagedQuerySettings,
+): PagedQuery<Item> {
+  const { request, queryKey, settings } = splitOptions(path, options);
   const query = useInfiniteQuery({
     queryKey: [...queryKey, 'pages'],
     queryFn: ({ pageParam }) =>
-      api.request<Page<PageItem<P>>>('get', path, {
+      api.request<Page<Item>>('get', path, {
         ...request,
         query: { ...request.query, cursor: pageParam },
       }),

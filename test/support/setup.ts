@@ -33,4 +33,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('../fakes/FakeSwipeable'),
 );
+// An icon's glyph would otherwise count as part of its button's name.
+jest.mock('@expo/vector-icons/Ionicons', () => ({
+  __esModule: true,
+  default: Object.assign(() => null, { font: {} }),
+}));
 jest.mock('socket.io-client', () => jest.requireActual('../fakes/socket'));

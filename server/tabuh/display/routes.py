@@ -1,17 +1,11 @@
-import hashlib
-
 from flask import Blueprint, Response, send_from_directory
-from sqlalchemy import func, select
 
 from tabuh.access.permissions import Permission
 from tabuh.api.routing import PUBLIC, declare_route
 from tabuh.box.schemas import BoxResponse
 from tabuh.box.service import get_box
-from tabuh.changes.models import ChangeLog
-from tabuh.clients import get_current_time
-from tabuh.clock.service import is_clock_trusted
-from tabuh.database import db
 from tabuh.display.schemas import DisplayInvitation, DisplayStatus
+from tabuh.display.service import build_display_status
 from tabuh.settings import get_settings
 from tabuh.tvs.service import get_current_tv, update_current_tv_last_seen
 from tabuh.users.join_codes import build_invitation, find_tv_join_code
@@ -37,13 +31,7 @@ def get_tv_asset(name: str) -> Response:
 @declare_route(blueprint, "GET", "/display/status", Permission.DISPLAY)
 def get_display_status() -> DisplayStatus:
     update_current_tv_last_seen()
-    page = (get_settings().tv_directory / "index.html").read_bytes()
-    return DisplayStatus(
-        revision=db.session.scalar(select(func.max(ChangeLog.id))) or 0,
-        server_time=get_current_time(),
-        is_clock_trusted=is_clock_trusted(),
-        page_version=hashlib.sha256(page).hexdigest(),
-    )
+    return build_display_status()
 
 
 @declare_route(blueprint, "GET", "/display/box", Permission.DISPLAY)

@@ -58,7 +58,7 @@ export function InvitationSheet({ user, invitation, onClose }: InvitationSheetPr
   }
 
   return (
-    <Sheet title={`${user.displayName} · ${t(`users.values.${user.role}`)}`} onClose={onClose}>
+    <Sheet title={user.displayName} onClose={onClose}>
       <Card>
         <View role="img" aria-label={t('users.invitation.qrCode')} style={styles.qrCode}>
           <QRCode

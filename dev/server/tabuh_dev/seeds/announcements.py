@@ -11,7 +11,7 @@ BASELINE_PERIOD = timedelta(days=5 * 365)
 
 # Title, body, first day and last day relative to today.
 SAMPLE_ANNOUNCEMENTS = [
-    ("Bekalan air terputus", "Sila berwuduk di rumah sebelum ke surau petang ini.", 0, 1),
+    ("Bekalan air terputus", "Sila berwuduk di rumah sebelum ke surau petang ini.", -1, 1),
     ("Pendaftaran kelas mengaji", "Borang boleh diambil di pejabat selepas Isyak.", -2, 5),
     ("Gotong-royong perdana", "Sabtu ini, 8:00 pagi. Semua dijemput. Sarapan disediakan.", -1, 6),
     ("Mesyuarat agung tahunan", "Semua ahli kariah dijemput hadir selepas Maghrib.", 8, 15),
