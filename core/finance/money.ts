@@ -31,8 +31,3 @@ export function formatMoney(amountSen: number, currency: Currency): string {
   const gap = currency.symbol === currency.code ? NO_BREAK_SPACE : '';
   return `${sign}${currency.symbol}${gap}${formatAmount(Math.abs(amountSen), currency)}`;
 }
-
-/** Keeps a sign and a symbol on the left of the digits inside right-to-left text. */
-export function isolateLeftToRight(text: string): string {
-  return `\u2066${text}\u2069`;
-}

@@ -8,8 +8,6 @@ export interface Documents {
   shareCsv: (fileName: string, text: string) => Promise<void>;
   /** Removes the file that the last share left in the cache. */
   removeSharedFiles: () => void;
-  /** Removes the copy that a picker left in the cache. A file elsewhere is not touched. */
-  removeCachedFile: (uri: string) => void;
 }
 
 export interface DocumentServices {

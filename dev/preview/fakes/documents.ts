@@ -13,8 +13,7 @@ export const previewDocumentServices: DocumentServices = {
     printHtml: (html) => downloadText('print.html', html, 'text/html'),
     sharePdf: (fileName, html) => downloadText(`${fileName}.html`, html, 'text/html'),
     shareCsv: (fileName, text) => downloadText(fileName, text, 'text/csv'),
-    // The browser owns downloads and picked files, so there is no copy to remove.
+    // The browser owns downloads, so there is no copy to remove.
     removeSharedFiles: () => undefined,
-    removeCachedFile: () => undefined,
   },
 };

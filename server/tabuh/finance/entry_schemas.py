@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import ConfigDict, Field, model_validator
 
 from tabuh.api.pagination import PageQuery
 from tabuh.api.schemas import CalendarDate, RecordResponse, Schema
@@ -16,6 +16,9 @@ AmountSen = Annotated[int, Field(strict=True, ge=1, le=MAX_AMOUNT_SEN)]
 
 
 class DenominationCount(Schema):
+    # Stored in camelCase too, because the change log passes the stored keys to clients.
+    model_config = ConfigDict(serialize_by_alias=True)
+
     value_sen: AmountSen
     count: int = Field(strict=True, ge=1, le=99_999)
 

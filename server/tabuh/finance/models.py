@@ -121,7 +121,7 @@ class FinanceEntry(Record):
     note: Mapped[str]
     payment_method: Mapped[PaymentMethod | None]
     voucher_number: Mapped[str]
-    # [{"value_sen": int, "count": int}]
+    # [{"valueSen": int, "count": int}]
     denominations: Mapped[list[dict[str, int]]] = mapped_column(JSONB)
     witnesses: Mapped[list[str]] = mapped_column(JSONB)
     # Not foreign keys: an entry may declare a photo whose upload has not arrived.

@@ -34,15 +34,12 @@ from tabuh.finance.months import (
 from tabuh.finance.periods import find_first_month, find_last_closed_month
 from tabuh.finance.statement_schemas import FinanceOverview, MonthTotals, StatementQuery
 from tabuh.finance.statements import sum_entries
+from tabuh.prayer.settings import get_prayer_settings
 
 OVERVIEW_MONTH_COUNT = 6
 FRIDAY_COLLECTION_MAX_AGE = timedelta(days=14)
 
-IS_FRIDAY_COLLECTION = (
-    IS_ACTIVE_ENTRY
-    & (FinanceEntry.type == EntryType.COLLECTION)
-    & (FinanceEntry.category == EntryCategory.FRIDAY)
-)
+IS_COLLECTION = IS_ACTIVE_ENTRY & (FinanceEntry.type == EntryType.COLLECTION)
 
 
 def list_month_totals(
@@ -81,10 +78,12 @@ def list_funds_with_balances() -> list[FundResponse]:
     return [FundResponse.model_validate(fund) for fund in funds]
 
 
-def find_friday_fund_id() -> UUID | None:
-    latest_first = [key.desc() for key in LEDGER_ORDER]
+def find_latest_fund_id(category: EntryCategory) -> UUID | None:
     return db.session.scalar(
-        select(FinanceEntry.fund_id).where(IS_FRIDAY_COLLECTION).order_by(*latest_first).limit(1)
+        select(FinanceEntry.fund_id)
+        .where(IS_COLLECTION, FinanceEntry.category == category)
+        .order_by(*(key.desc() for key in LEDGER_ORDER))
+        .limit(1)
     )
 
 
@@ -92,6 +91,7 @@ def build_overview() -> FinanceOverview:
     current_month = get_year_month(get_site_date())
     first_month, last_closed_month = find_first_month(), find_last_closed_month()
     funds = list_funds_with_balances()
+    category = EntryCategory.FRIDAY if get_prayer_settings().jumaat_enabled else EntryCategory.DAILY
     return FinanceOverview(
         is_currency_locked=is_currency_locked(first_month, last_closed_month),
         total_sen=sum(fund.balance_sen for fund in funds),
@@ -101,7 +101,8 @@ def build_overview() -> FinanceOverview:
         ),
         first_month=first_month,
         last_closed_month=last_closed_month,
-        friday_fund_id=find_friday_fund_id(),
+        default_category=category,
+        default_fund_id=find_latest_fund_id(category),
     )
 
 
@@ -109,7 +110,8 @@ def find_friday_collection(fund_ids: list[UUID]) -> FridayCollection | None:
     is_recent = FinanceEntry.date >= get_site_date() - FRIDAY_COLLECTION_MAX_AGE
     row = db.session.execute(
         select(FinanceEntry.date, AMOUNT_SUM.label("amount_sen"))
-        .where(IS_FRIDAY_COLLECTION, is_recent, FinanceEntry.fund_id.in_(fund_ids))
+        .where(IS_COLLECTION, FinanceEntry.category == EntryCategory.FRIDAY)
+        .where(is_recent, FinanceEntry.fund_id.in_(fund_ids))
         .group_by(FinanceEntry.date)
         .order_by(FinanceEntry.date.desc())
     ).first()

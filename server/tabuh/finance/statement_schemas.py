@@ -113,8 +113,10 @@ class FinanceOverview(Schema):
     months: list[MonthTotals]
     first_month: str | None
     last_closed_month: str | None
-    # The fund of the latest Friday collection.
-    friday_fund_id: UUID | None
+    # Defaults of a new collection: friday, or daily at a site without Jumaat, and the fund of
+    # the latest collection in that category.
+    default_category: EntryCategory
+    default_fund_id: UUID | None
 
 
 class Reopening(CloseRecord):

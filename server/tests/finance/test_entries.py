@@ -65,6 +65,15 @@ def test_count_and_witnesses_are_stored(treasurer, fund):
     assert (entry["denominations"], entry["witnesses"]) == (denominations, ["Ali", "Abu"])
 
 
+def test_change_log_holds_the_count_with_the_api_field_names(treasurer, fund):
+    denominations = [{"valueSen": 5_000, "count": 2}]
+    entry = post_entry(treasurer, fund, denominations=denominations)
+
+    [create] = treasurer.get(f"/finance-entries/{entry['id']}/history").json["items"]
+
+    assert create["changes"]["denominations"]["after"] == denominations
+
+
 def test_repeated_post_records_one_entry(treasurer, fund):
     entry_id = str(uuid4())
 

@@ -1,3 +1,5 @@
+from tabuh.database import db
+from tabuh.prayer.settings import get_prayer_settings
 from tests.support.client import get_error_code
 from tests.support.finance import close_month, get_report, post_entry, post_fund
 
@@ -74,4 +76,11 @@ def test_overview_names_the_fund_of_the_latest_friday_collection(treasurer, fund
     post_entry(treasurer, friday_fund, category="friday")
     post_entry(treasurer, fund, category="infaq", date="2026-12-20")
 
-    assert treasurer.get("/finance/overview").json["fridayFundId"] == friday_fund["id"]
+    assert treasurer.get("/finance/overview").json["defaultFundId"] == friday_fund["id"]
+
+
+def test_site_without_jumaat_defaults_to_the_daily_collection(treasurer):
+    get_prayer_settings().jumaat_enabled = False
+    db.session.commit()
+
+    assert treasurer.get("/finance/overview").json["defaultCategory"] == "daily"

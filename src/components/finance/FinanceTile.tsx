@@ -1,3 +1,20 @@
+import { Tile } from '@/components/ui/Tile';
+import { useOverview } from '@/hooks/useFinance';
+import { useTranslation } from '@/hooks/useTranslation';
+
+import { useAmountFormatter } from './Amount';
+
 export function FinanceTile() {
-  return null;
+  const { t } = useTranslation();
+  const formatText = useAmountFormatter();
+  const { data } = useOverview();
+  return (
+    <Tile
+      href="/finance"
+      icon="wallet"
+      tone="success"
+      label={t('finance.title')}
+      caption={data?.funds.length ? formatText(data.totalSen) : undefined}
+    />
+  );
 }

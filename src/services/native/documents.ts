@@ -46,11 +46,6 @@ const documents: Documents = {
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
   removeSharedFiles,
-  removeCachedFile(uri) {
-    if (!uri.startsWith(Paths.cache.uri)) return;
-    const file = new File(uri);
-    if (file.exists) file.delete();
-  },
 };
 
 export const nativeDocumentServices: DocumentServices = { documents };

@@ -1,0 +1,1 @@
+export { DeletedEntriesScreen as default } from '@/components/finance/entries/DeletedEntriesScreen';

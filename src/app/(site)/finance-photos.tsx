@@ -1,0 +1,1 @@
+export { PhotoViewerScreen as default } from '@/components/finance/photos/PhotoViewerScreen';

@@ -1,0 +1,1 @@
+export { FundListScreen as default } from '@/components/finance/funds/FundListScreen';

@@ -1,0 +1,1 @@
+export { FundScreen as default } from '@/components/finance/funds/FundScreen';

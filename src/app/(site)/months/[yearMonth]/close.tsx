@@ -1,0 +1,1 @@
+export { CloseMonthScreen as default } from '@/components/finance/months/CloseMonthScreen';

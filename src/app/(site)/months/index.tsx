@@ -1,0 +1,1 @@
+export { MonthListScreen as default } from '@/components/finance/months/MonthListScreen';

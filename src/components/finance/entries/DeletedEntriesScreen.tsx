@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { getEntryLabel } from '@core/finance/labels';
+
+import { RecordListScreen } from '@/components/records/RecordListScreen';
+import { Button } from '@/components/ui/Button';
+import { Hint } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { useIsOnline } from '@/hooks/useConnection';
+import { type Entry, useLedger, useRestoreEntry } from '@/hooks/useFinance';
+import { useTranslation } from '@/hooks/useTranslation';
+import { showToast } from '@/stores/toasts';
+
+import { EntryHistory } from './EntryHistory';
+import { EntryRow } from './EntryRow';
+
+export function DeletedEntriesScreen() {
+  const { t, language } = useTranslation();
+  const { fundId, yearMonth } = useLocalSearchParams<{ fundId?: string; yearMonth?: string }>();
+  const isOnline = useIsOnline();
+  const query = useLedger({ fundId, yearMonth, deleted: true });
+  const { mutate: restoreEntry } = useRestoreEntry();
+  const [selected, setSelected] = useState<Entry>();
+
+  function restoreSelected({ id }: Entry): void {
+    setSelected(undefined);
+    restoreEntry(id, { onSuccess: () => showToast({ message: t('finance.deleted.restored') }) });
+  }
+
+  return (
+    <>
+      <RecordListScreen
+        title={t('finance.deleted.title')}
+        query={query}
+        permission="editFinance"
+        header={Boolean(query.data?.length) && <Hint>{t('finance.deleted.message')}</Hint>}
+        sections={[{ items: query.data ?? [] }]}
+        renderRow={(entry) => (
+          <EntryRow entry={entry} fundId={fundId} showsDate onPress={() => setSelected(entry)} />
+        )}
+        empty={{
+          icon: 'trash',
+          title: t('finance.deleted.emptyTitle'),
+          message: t('finance.deleted.message'),
+        }}
+      />
+      {selected && (
+        <Sheet title={getEntryLabel(selected, language)} onClose={() => setSelected(undefined)}>
+          <EntryHistory entry={selected} />
+          <Button
+            icon="arrow-undo"
+            label={t('finance.deleted.restore')}
+            isDisabled={!isOnline}
+            onPress={() => restoreSelected(selected)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { ENTRY_TYPE_LABELS, getEntryLabel, PAYMENT_METHOD_LABELS } from '@core/finance/labels';
+import { getYearMonth, isMonthClosed } from '@core/finance/months';
+import { formatDate } from '@core/time/format';
+
+import { createEditScreen } from '@/components/records/createEditScreen';
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useConnection';
+import { type Entry, useDeleteEntry, useEntry, useFundName, useOverview } from '@/hooks/useFinance';
+import { useTranslation } from '@/hooks/useTranslation';
+import { navigateBack } from '@/lib/navigation';
+
+import { useAmountFormatter } from '../Amount';
+import { AmountRow } from '../AmountRow';
+import { LargeAmount } from '../LargeAmount';
+import { EntryPhotos } from '../photos/EntryPhotos';
+import { ENTRY_STYLES } from './entry-style';
+import { EntryHistory } from './EntryHistory';
+
+export const EntryScreen = createEditScreen('finance.entry.title', useEntry, (entry) => (
+  <EntryDetails entry={entry} />
+));
+
+function EntryDetails({ entry }: { entry: Entry }) {
+  const { t, language } = useTranslation();
+  const isOnline = useIsOnline();
+  const deleteEntry = useDeleteEntry();
+  const formatText = useAmountFormatter();
+  const lastClosedMonth = useOverview().data?.lastClosedMonth ?? null;
+  const isClosed = isMonthClosed(getYearMonth(entry.date), lastClosedMonth);
+
+  const editButton = !isClosed && (
+    <Button
+      isCompact
+      variant="secondary"
+      icon={isOnline ? 'create-outline' : 'lock-closed'}
+      label={t('finance.entry.editAction')}
+      isDisabled={!isOnline}
+      onPress={() => router.push(`/finance-entries/${entry.id}/edit`)}
+    />
+  );
+  return (
+    <Screen isRefreshable title={getEntryLabel(entry, language)} action={editButton}>
+      {isClosed && (
+        <Banner tone="primary" icon="lock-closed" message={t('finance.errors.month_closed')} />
+      )}
+      <Card style={styles.summary}>
+        <Badge {...ENTRY_STYLES[entry.type]} label={ENTRY_TYPE_LABELS[language][entry.type]} />
+        <LargeAmount amountSen={entry.amountSen} />
+        <Text color="textSecondary">{formatDate(entry.date, 'full', language)}</Text>
+        {entry.note !== '' && <Text isCentered>{entry.note}</Text>}
+      </Card>
+      <EntryFacts entry={entry} />
+      {entry.photoKeys.length > 0 && <EntryPhotos entry={entry} />}
+      {entry.denominations.length > 0 && (
+        <Section title={t('finance.fields.denominations')}>
+          {entry.denominations.map(({ valueSen, count }) => (
+            <AmountRow
+              key={valueSen}
+              title={`${formatText(valueSen)} × ${count}`}
+              amountSen={valueSen * count}
+              format="plain"
+            />
+          ))}
+        </Section>
+      )}
+      <EntryHistory entry={entry} />
+      {!isClosed && (
+        <Button
+          variant="plainDestructive"
+          icon="trash-outline"
+          label={t('common.delete')}
+          isDisabled={!isOnline}
+          onPress={async () => (await deleteEntry(entry)) && navigateBack()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function EntryFacts({ entry }: { entry: Entry }) {
+  const { t, language } = useTranslation();
+  const getFundName = useFundName();
+  const facts = [
+    ['wallet', 'fundId', getFundName(entry.fundId)],
+    ['arrow-forward', 'destinationFundId', getFundName(entry.destinationFundId)],
+    [
+      'cash',
+      'paymentMethod',
+      entry.paymentMethod && PAYMENT_METHOD_LABELS[language][entry.paymentMethod],
+    ],
+    ['receipt', 'voucherNumber', entry.voucherNumber],
+    ['people', 'witnesses', entry.witnesses.join(' · ')],
+  ] as const;
+  return (
+    <Section>
+      {facts.map(([icon, name, value]) =>
+        value ? (
+          <ListRow key={name} icon={icon} title={t(`finance.fields.${name}`)} subtitle={value} />
+        ) : null,
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
+});
