@@ -1,11 +1,12 @@
 """A real sshd on loopback, with deploy/relay/sshd_config.conf and keys in its own directory.
 
-Usage: python -m tabuh_dev.relay DIRECTORY. It prints a link code and runs until stdin closes.
+Usage: python -m tabuh_dev.relay DIRECTORY. It writes DIRECTORY/link-code once it listens.
 """
 
 import getpass
 import os
 import shutil
+import signal
 import socket
 import socketserver
 import subprocess
@@ -14,6 +15,7 @@ import threading
 from contextlib import suppress
 from pathlib import Path
 
+from tabuh.box.files import replace_file
 from tabuh.cloud.link_code import format_link_code, generate_relay_access
 from tabuh.settings import SERVER_DIRECTORY
 
@@ -107,6 +109,5 @@ class LoopbackRelay:
 if __name__ == "__main__":
     loopback_relay = LoopbackRelay(Path(sys.argv[1]))
     loopback_relay.start()
-    print(loopback_relay.link_code, flush=True)
-    sys.stdin.read()
-    loopback_relay.stop()
+    replace_file(loopback_relay.directory / "link-code", loopback_relay.link_code.encode())
+    signal.pause()

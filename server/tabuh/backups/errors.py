@@ -26,6 +26,11 @@ class BackupFailedError(ApiError):
     code = "backup_failed"
 
 
+class BackupLocationFullError(ApiError):
+    status = 507
+    code = "backup_location_full"
+
+
 class UsbDriveAbsentError(ApiError):
     status = 404
     code = "usb_drive_absent"

@@ -9,10 +9,11 @@ from datetime import UTC, datetime
 from pathlib import Path
 from tempfile import NamedTemporaryFile
 
-from tabuh.api.errors import ApiError, DiskFullError
+from tabuh.api.errors import ApiError
 from tabuh.backups.errors import (
     BackupDamagedError,
     BackupFailedError,
+    BackupLocationFullError,
     BackupNotFoundError,
     WrongRecoveryKeyError,
 )
@@ -33,7 +34,7 @@ RETENTION_OPTIONS = (
 ERRORS_BY_OUTPUT: dict[str, type[ApiError]] = {
     "wrong password or no key found": WrongRecoveryKeyError,
     "Is there a repository at the following location": BackupNotFoundError,
-    "no space left on device": DiskFullError,
+    "no space left on device": BackupLocationFullError,
     "ciphertext verification failed": BackupDamagedError,
 }
 SSH_FAILURE_OUTPUT = "unable to start the sftp session"

@@ -9,7 +9,6 @@ import select
 import socket
 import ssl
 import threading
-import time
 from http.client import HTTPException
 from socketserver import BaseRequestHandler, ThreadingTCPServer
 
@@ -57,7 +56,8 @@ class Gateway(ThreadingTCPServer):
                 self._main_box.synchronize()
             except (OSError, HTTPException) as error:
                 logger.warning("Synchronizing with the main box failed: %s", error)
-            time.sleep(SYNCHRONIZATION_INTERVAL_SECONDS)
+            self._main_box.pairing_created.wait(SYNCHRONIZATION_INTERVAL_SECONDS)
+            self._main_box.pairing_created.clear()
 
 
 def forward_streams(client: socket.socket, upstream: ssl.SSLSocket) -> None:

@@ -2,6 +2,7 @@
 
 import logging
 import ssl
+import threading
 from dataclasses import dataclass
 from http import HTTPStatus
 from http.client import HTTPConnection
@@ -65,6 +66,7 @@ class MainBox:
         self._pairing_path = data_directory / "pairing.json"
         # The latest TV page. Chromium caches its assets, and the page stores its own data.
         self.page_path = data_directory / "tv-page.html"
+        self.pairing_created = threading.Event()
         self.pairing: Pairing | None = None
         if self._pairing_path.exists():
             self.pairing = Pairing.model_validate_json(self._pairing_path.read_bytes())
@@ -73,6 +75,7 @@ class MainBox:
         pairing = request_pairing(address, code)
         replace_file(self._pairing_path, pairing.model_dump_json().encode())
         self.pairing = pairing
+        self.pairing_created.set()
 
     def connect(self) -> ssl.SSLSocket:
         """Connect to the first address that presents the pinned certificate."""

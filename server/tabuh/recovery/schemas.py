@@ -9,8 +9,7 @@ class RecoverySheet(Schema):
     admin_name: str
     issued_at: datetime
     recovery_key: str
-    # A tabuh://join link whose code is the recovery key.
+    # A tabuh://join link whose code is the recovery key. Its relay parameter is the link code.
     join_link: str
     address: str
     cert_fingerprint: str
-    relay_link_code: str | None

@@ -2,8 +2,9 @@
 
 import hmac
 from collections.abc import Sequence
+from urllib.parse import urlencode
 
-from tabuh.access.codes import format_code, normalize_code
+from tabuh.access.codes import normalize_code
 from tabuh.access.permissions import Role
 from tabuh.box.identity import get_identity
 from tabuh.box.network import format_join_link, get_local_address
@@ -32,15 +33,17 @@ def issue_recovery_sheet(admin: User) -> RecoverySheet:
     key.sheet_user_id = admin.id
     key.sheet_link_id = link.id if link else None
     fingerprint = get_identity().fingerprint
+    join_link = format_join_link(get_settings(), key.key, fingerprint)
+    if link is not None:
+        join_link += f"&{urlencode({'relay': link.link_code})}"
     return RecoverySheet(
         site_name=get_box().name,
         admin_name=admin.display_name,
         issued_at=key.sheet_issued_at,
-        recovery_key=format_code(key.key),
-        join_link=format_join_link(get_settings(), key.key, fingerprint),
+        recovery_key=key.key,
+        join_link=join_link,
         address=get_local_address(get_settings()),
         cert_fingerprint=fingerprint,
-        relay_link_code=link.link_code if link else None,
     )
 
 

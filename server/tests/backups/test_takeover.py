@@ -30,6 +30,10 @@ def seed_every_domain():
     db.session.commit()
 
 
+def read_parameter(link, name):
+    return parse_qs(urlsplit(link).query)[name][0]
+
+
 def read_images():
     files = read_files(get_settings().data_directory / "media")
     return {name: content for name, content in files.items() if not name.startswith("video/")}
@@ -72,7 +76,10 @@ def test_new_box_takes_over_from_the_relay_with_reviewed_phones_only(
     become_new_box(tmp_path / "new-box")
     select_location(BackupLocation.BOX)
     new_admin = login(Role.ADMIN)
-    source = {"recoveryKey": sheet["recoveryKey"], "linkCode": sheet["relayLinkCode"]}
+    source = {
+        "recoveryKey": sheet["recoveryKey"],
+        "linkCode": read_parameter(sheet["joinLink"], "relay"),
+    }
     restore = stage_latest_snapshot(new_admin, run_jobs, location="relay", **source)
 
     join_link = confirm_restore(new_admin, restore, [media.device_id]).json["joinLink"]
@@ -80,6 +87,6 @@ def test_new_box_takes_over_from_the_relay_with_reviewed_phones_only(
     assert get_identity().fingerprint == sheet["certFingerprint"]
     assert media.get("/session").json["relayAddress"] == relay.access.public_address
     assert get_error_code(admin.get("/session")) == "device_revoked"
-    (code,) = parse_qs(urlsplit(join_link).query)["code"]
+    code = read_parameter(join_link, "code")
     session = anonymous.post("/join", json={"code": code, "deviceName": "A", "platform": "ios"})
     assert session.json["user"]["id"] == admin.user_id
