@@ -1,3 +1,53 @@
+import { router } from 'expo-router';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { useBoxHealth } from '@/hooks/useBoxHealth';
+import { useTimeContext } from '@/hooks/useNow';
+import { usePermission } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+
+import { summarizeHealth } from './health/health-summary';
+
+function BoxRows() {
+  const { t } = useTranslation();
+  const timeContext = useTimeContext();
+  const health = useBoxHealth().data;
+  const summary = health && summarizeHealth(health, t, timeContext);
+  return (
+    <Section title={t('site.section')}>
+      <ListRow
+        icon="pulse"
+        tone={health?.warnings.length ? 'accent' : 'success'}
+        title={t('site.health.title')}
+        subtitle={summary?.overall}
+        onPress={() => router.navigate('/box-health')}
+      />
+      <ListRow
+        icon="tv"
+        tone="success"
+        title={t('site.tvs.title')}
+        subtitle={summary?.tvs}
+        onPress={() => router.navigate('/tvs')}
+      />
+      <ListRow
+        icon="archive"
+        tone="success"
+        title={t('site.backups.title')}
+        subtitle={summary?.backup}
+        onPress={() => router.navigate('/backups')}
+      />
+      <ListRow
+        icon="cloud"
+        tone="success"
+        title={t('connection.cloudLink')}
+        subtitle={summary?.cloud}
+        onPress={() => router.navigate('/cloud')}
+      />
+    </Section>
+  );
+}
+
 export function SiteSettingsSection() {
-  return null;
+  return usePermission('manageBox') ? <BoxRows /> : null;
 }

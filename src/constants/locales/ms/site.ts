@@ -1,1 +1,148 @@
-export const site = {};
+import { siteBackups } from './site-backups';
+
+export const site = {
+  ...siteBackups,
+  section: 'Kotak TV',
+  cloud: {
+    status: {
+      connecting: 'Menyambung…',
+      connected: 'Bersambung ke awan',
+      failed: 'Pautan terputus',
+    },
+    since: 'Sejak %{moment}',
+    relay: 'Pelayan geganti',
+    emptyTitle: 'Urus dari mana-mana',
+    emptyMessage:
+      'Pautkan kotak TV supaya jawatankuasa boleh bekerja dari rumah, dan sandaran disimpan di luar.',
+    linkCode: 'Kod pautan',
+    linkCodeHint: 'Minta kod ini daripada juruteknik anda.',
+    paste: 'Tampal',
+    link: 'Pautkan',
+    anywhere: 'Dari mana-mana',
+    anywhereList: 'Pengumuman, poster, kuliah, kewangan dan pratonton TV',
+    localOnly: 'Hanya di masjid atau surau',
+    localOnlyList: 'Menyertai, muat naik video, bersiaran dan memulihkan data',
+    privacy:
+      'Data disulitkan dari telefon hingga ke kotak TV. Pelayan geganti tidak boleh membacanya.',
+    unlink: 'Putuskan pautan awan',
+    unlinkTitle: 'Putuskan pautan?',
+    unlinkMessage:
+      'Telefon di luar masjid atau surau akan terputus, dan sandaran ke awan berhenti. Kod pautan diperlukan untuk memautkannya semula.',
+    unlinkConfirm: 'Putuskan',
+  },
+  tvs: {
+    title: 'Skrin TV',
+    main: 'TV utama',
+    mainBox: 'Kotak utama',
+    follower: 'TV pengikut',
+    followers: 'TV pengikut',
+    online: 'Sedang memaparkan',
+    offline: 'Belum bersambung',
+    unpaired: 'Menunggu kod dimasukkan',
+    hint: 'TV pengikut memaparkan kandungan, waktu solat dan siaran yang sama di ruang lain.',
+    emptyTitle: 'Belum ada TV pengikut',
+    addFirst: 'Tambah TV pengikut',
+    new: 'TV pengikut baharu',
+    requirement:
+      'TV itu memerlukan kotak pengikutnya sendiri pada rangkaian yang sama, dan papan kekunci USB untuk menaip kod.',
+    name: 'Nama TV',
+    namePlaceholder: 'Contoh: Ruang muslimat',
+    getCode: 'Dapatkan kod',
+    pairTitle: 'Pasangkan TV',
+    pairSteps: 'Taip kod dan alamat ini pada TV pengikut, kemudian tekan Enter.',
+    code: 'Kod pasangan',
+    codeValidity: 'Kod ini untuk sekali guna. Sah hingga %{expiry}.',
+    paired: 'TV sudah dipasangkan',
+    soundHint: 'Nada azan, penggera dan video',
+    liveSoundHint: 'Suara penceramah semasa bersiaran',
+    feedbackHint:
+      'Matikan bunyi siaran pada TV yang seruang dengan mikrofon, supaya tidak berdengung.',
+    revokeMessage:
+      'TV itu berhenti memaparkan kandungan. Kod baharu diperlukan untuk memasangkannya semula.',
+  },
+  health: {
+    title: 'Keadaan kotak',
+    allWell: 'Semuanya baik',
+    warningCount: {
+      other: '%{count} perkara perlu perhatian',
+    },
+    needsAttention: 'Perlu perhatian',
+    fine: 'Baik',
+    disk: 'Ruang simpanan',
+    diskFree: '%{free} kosong daripada %{total}',
+    clock: 'Jam',
+    clockTrusted: '%{moment} · sudah disahkan',
+    clockUntrusted: '%{moment} · mungkin salah. Sahkan di halaman Utama.',
+    tvsOnline: '%{online} daripada %{total} sedang memaparkan',
+    prayer: 'Waktu solat',
+    prayerCalculated: 'Dikira oleh kotak TV',
+    prayerAbsent: 'Tiada data untuk hari ini',
+    prayerUntil: 'Data hingga %{date}',
+    prayerUpdated: 'Dikemas kini %{moment}',
+    offBox: 'Salinan di luar kotak',
+    offBoxMissing: 'Tiada dalam 7 hari ini',
+    offBoxRecent: 'Ada dalam 7 hari ini',
+    about: 'Untuk juruteknik',
+  },
+  mail: {
+    title: 'E-mel amaran',
+    subtitle: 'Terima e-mel apabila ada masalah',
+    explanation:
+      'Kotak TV menghantar e-mel apabila ruang, jam, waktu solat, sandaran atau pautan awan perlukan perhatian. Paling kerap sekali sehari.',
+    notConfigured:
+      'Tiada e-mel dihantar sehingga juruteknik menetapkan pelayan e-mel (SMTP) pada kotak TV.',
+    hint: 'Kosongkan untuk mematikan e-mel amaran.',
+    invalid: 'Alamat ini tidak lengkap. Contoh: nama@contoh.my',
+    test: 'Hantar e-mel percubaan',
+    testSent: 'Dihantar kepada %{recipient}',
+  },
+  entities: {
+    Backup: 'sandaran',
+    CloudLink: 'pautan awan',
+    MailPreference: 'e-mel amaran',
+    RecoveryKey: 'kunci pemulihan',
+    Tv: 'TV',
+  },
+  fields: {
+    address: 'Alamat',
+    soundEnabled: 'Bunyi',
+    liveSoundEnabled: 'Bunyi siaran',
+    pairedAt: 'Dipasangkan',
+    retiredAt: 'Diganti',
+    lastUsedAt: 'Digunakan untuk menyertai',
+    sheetIssuedAt: 'Helaian dipaparkan',
+    snapshotCreatedAt: 'Tarikh sandaran',
+    recipient: 'Alamat e-mel',
+    language: 'Bahasa',
+  },
+  values: {
+    nightly: 'Malam',
+    manual: 'Manual',
+    preRestore: 'Sebelum pemulihan',
+  },
+  errors: {
+    link_code_invalid: 'Kod pautan ini tidak lengkap. Salin keseluruhan kod dan tampal semula.',
+    relay_unreachable:
+      'Pelayan geganti tidak dapat dihubungi. Semak internet di masjid atau surau.',
+    relay_host_key_changed:
+      'Identiti pelayan geganti telah berubah. Minta kod pautan baharu daripada juruteknik.',
+    relay_access_denied:
+      'Pelayan geganti menolak kod ini. Minta kod pautan baharu daripada juruteknik.',
+    relay_port_unavailable:
+      'Telefon tidak dapat masuk melalui pelayan geganti. Minta juruteknik menyemak portnya.',
+    backup_not_found: 'Tiada sandaran ditemui di sini. Semak tempat simpanan dan kunci pemulihan.',
+    recovery_key_wrong:
+      'Kunci pemulihan ini tidak membuka sandaran itu. Gunakan helaian yang terbaharu.',
+    backup_damaged: 'Sandaran ini rosak.',
+    backup_too_new:
+      'Sandaran ini daripada versi Tabuh yang lebih baharu. Minta juruteknik menaik taraf kotak TV.',
+    backup_failed: 'Sandaran tidak dapat diproses. Cuba lagi, atau hubungi juruteknik.',
+    backup_location_full: 'Tempat simpanan ini sudah penuh.',
+    usb_drive_absent: 'Tiada pemacu USB bernama TABUH pada kotak TV.',
+    restore_not_ready: 'Pemulihan ini sudah tamat tempoh. Batalkannya dan pilih sandaran semula.',
+    box_busy: 'Kotak TV sedang sibuk. Cuba lagi dalam beberapa minit.',
+    mail_failed: 'E-mel tidak dapat dihantar. Minta juruteknik menyemak pelayan e-mel.',
+    main_tv: 'TV utama tidak boleh dibuang.',
+    tv_already_paired: 'TV ini sudah dipasangkan.',
+  },
+};

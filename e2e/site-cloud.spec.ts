@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+
+import { createBoxApi } from '../dev/box/api';
+import type { RunningBox } from '../dev/box/box';
+import { postAnnouncement } from './support/announcements';
+import { expect } from './support/fixtures';
+import { pressButton } from './support/phone';
+import { test } from './support/site-fixtures';
+
+/** Makes the box's local address unreachable, and reopens the app. */
+async function leaveSite(phone: Page, box: RunningBox): Promise<void> {
+  await phone.route(
+    (url) => url.searchParams.get('address') === box.address,
+    (route) => route.abort(),
+  );
+  await phone.goto('/');
+}
+
+test('a phone works through the relay away from the site, and prefers local on its return', async ({
+  box,
+  adminApi,
+  openPhone,
+  startRelay,
+}) => {
+  const [linkCode, phone] = await Promise.all([
+    startRelay(),
+    openPhone({ role: 'Admin', path: '/cloud' }),
+  ]);
+
+  await test.step('link the relay', async () => {
+    await phone.getByLabel('Link code').fill(linkCode);
+    await pressButton(phone, 'Link');
+    await expect(phone.getByText('Connected to the cloud')).toBeVisible({ timeout: 60_000 });
+  });
+
+  await test.step('edit content from elsewhere', async () => {
+    await leaveSite(phone, box);
+    await expect(phone.getByText('Via cloud').first()).toBeVisible();
+    await pressButton(phone, 'New announcement');
+    await phone.getByLabel('Title').fill('Dari Makkah');
+    await pressButton(phone, 'Show on the TV');
+    await expect
+      .poll(() => adminApi.get('/announcements'))
+      .toMatchObject({ items: [{ title: 'Dari Makkah' }] });
+  });
+
+  await test.step('receive an event from the site', async () => {
+    await postAnnouncement(createBoxApi(box, 'Media'), { title: 'Air terputus', urgent: true });
+    await expect(phone.getByText(/Air terputus/).first()).toBeVisible();
+  });
+
+  await test.step('return to the site', async () => {
+    await phone.unrouteAll();
+    await phone.goto('/');
+    await expect(phone.getByText('Connected', { exact: true }).first()).toBeVisible();
+  });
+});

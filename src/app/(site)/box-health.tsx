@@ -1,0 +1,1 @@
+export { BoxHealthScreen as default } from '@/components/site/health/BoxHealthScreen';

@@ -1,0 +1,1 @@
+export { RecoverySheetScreen as default } from '@/components/site/backups/RecoverySheetScreen';

@@ -1,0 +1,1 @@
+export { EditTvScreen as default } from '@/components/site/tvs/EditTvScreen';

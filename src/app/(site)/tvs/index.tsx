@@ -1,0 +1,1 @@
+export { TvListScreen as default } from '@/components/site/tvs/TvListScreen';

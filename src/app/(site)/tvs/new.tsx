@@ -1,0 +1,1 @@
+export { NewTvScreen as default } from '@/components/site/tvs/NewTvScreen';

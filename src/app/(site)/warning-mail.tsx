@@ -1,0 +1,1 @@
+export { WarningMailScreen as default } from '@/components/site/health/WarningMailScreen';

@@ -1,0 +1,60 @@
+import { getStringAsync as readClipboard } from 'expo-clipboard';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { fieldLimits } from '@core/api/generated/limits';
+
+import { FormTextField } from '@/components/form/fields';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { useLinkRelay } from '@/hooks/useCloudLink';
+import { useIsOnline } from '@/hooks/useConnection';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useZodForm } from '@/hooks/useZodForm';
+import { describeError } from '@/lib/i18n';
+import { createTextSchema } from '@/lib/validation';
+
+const schema = z.object({ linkCode: createTextSchema(fieldLimits.CloudLinkRequest.linkCode) });
+
+export function LinkCodeForm() {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setValue } = useZodForm(schema, { linkCode: '' });
+  const linkRelay = useLinkRelay();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="linkCode"
+        label={t('site.cloud.linkCode')}
+        hint={t('site.cloud.linkCodeHint')}
+        placeholder="tabuh-relay:…"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {linkRelay.error && <Banner tone="danger" message={describeError(linkRelay.error)} />}
+      <Row align="stretch">
+        <Button
+          variant="secondary"
+          icon="clipboard-outline"
+          label={t('site.cloud.paste')}
+          onPress={async () =>
+            setValue('linkCode', await readClipboard(), { shouldValidate: true })
+          }
+          style={styles.half}
+        />
+        <Button
+          icon="link"
+          label={t('site.cloud.link')}
+          isDisabled={!isOnline}
+          isLoading={linkRelay.isPending}
+          onPress={handleSubmit((values) => linkRelay.mutate(values))}
+          style={styles.half}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -1,0 +1,126 @@
+import type { siteBackups as source } from '../ms/site-backups';
+import type { Translation } from '../types';
+
+export const siteBackups: Translation<typeof source> = {
+  backups: {
+    title: 'Backups',
+    backUpNow: 'Back up now',
+    never: 'No backup yet',
+    neverMessage: 'The TV box backs itself up every night.',
+    runningMessage: 'You can leave this screen.',
+    state: {
+      running: 'Backing up…',
+      succeeded: 'Backed up',
+      partial: 'Backup incomplete',
+      failed: 'Backup failed',
+    },
+    result: {
+      running: 'running',
+      succeeded: 'complete',
+      partial: 'incomplete',
+      failed: 'failed',
+    },
+    last: 'Last: %{moment}',
+    noCopy: 'No copy yet',
+    locations: 'Where copies are kept',
+    location: {
+      box: 'This TV box',
+      usb: 'USB drive',
+      relay: 'Cloud',
+    },
+    unavailable: {
+      usb: 'Plug an exFAT drive named TABUH into the TV box',
+      relay: 'Not linked',
+    },
+    contents:
+      'Every copy is encrypted and checked. It holds all records and pictures, but not videos or recordings.',
+    noOffBoxWarning:
+      'If the TV box breaks or is stolen, your data is lost. Keep a copy on a USB drive or in the cloud.',
+    noOffBoxBanner: 'No recent backup outside the TV box',
+    recovery: 'Recovery',
+    history: 'Recent backups',
+  },
+  recovery: {
+    title: 'Recovery sheet',
+    current: 'Issued and up to date',
+    outdated: 'Needs printing',
+    banner: 'Backups open only with the recovery sheet',
+    introTitle: 'Your spare key',
+    introMessage:
+      'Print one page and lock it away, apart from the TV box. Without it, a new box cannot open your backups.',
+    lostPhone: "If the Administrator's phone is lost",
+    lostPhoneSummary: 'Scan the sheet with a new phone to get back in.',
+    brokenBox: 'If the TV box breaks',
+    brokenBoxSummary: 'The sheet brings your data back on a new box.',
+    show: 'Show the sheet',
+    print: 'Print',
+    key: 'Recovery key',
+    qrCode: 'Recovery QR code',
+    warning:
+      'Anyone with this key can become an Administrator and read the backups. Lock it away, and do not share a photo of it.',
+    rotate: 'Change the key',
+    rotateHint: 'When the committee changes or the sheet is lost',
+    rotateTitle: 'Change the recovery key?',
+    rotateMessage:
+      'The old sheet will stop working. Plug in the backup USB drive first, so that it moves to the new key too.',
+    rotateConfirm: 'Yes, change it',
+    rotated: 'Key changed. Print this new sheet.',
+    sheet: {
+      lostPhoneSteps:
+        "Install Tabuh on a new phone, connect to the site's Wi-Fi and scan the QR code above. Then remove the old phone in More › Phones.",
+      steps: {
+        install:
+          'Have a technician set up a new box. Switch the old one off. Plug in the backup USB drive, if you have one.',
+        join: 'In Tabuh, open More › Connection › Join again and scan the QR code on the TV. Enter any name.',
+        restore: 'Open More › Backups › Restore, choose Old box, and scan this sheet.',
+        review: 'Review the list of phones and confirm. The phones you keep continue to work.',
+      },
+    },
+  },
+  restore: {
+    title: 'Restore',
+    subtitle: 'From a backup of this box or an old one',
+    origin: 'Backup of',
+    thisBox: 'This box',
+    otherBox: 'Old box',
+    thisBoxHint: "Return this box's data to an earlier date.",
+    otherBoxHint: 'This box replaces a broken one. Have its recovery sheet ready.',
+    scan: 'Scan the recovery sheet',
+    scanHint: 'Point the camera at the QR code on the recovery sheet.',
+    cameraUnavailable: 'The camera is not available. Please type the recovery key.',
+    keyIncomplete: 'The recovery key has 24 letters and digits.',
+    linkCodeHint: 'Scanning the sheet fills this in. Your technician can also give you one.',
+    location: 'Where is the backup?',
+    find: 'Find backups',
+    choose: 'Choose a backup',
+    chooseHint: 'The backup is checked first. Nothing changes until you confirm.',
+    changeLocation: 'Look somewhere else',
+    preparingTitle: 'Checking the backup…',
+    preparingMessage: 'This may take a few minutes. The TV keeps running as usual.',
+    failedTitle: 'This backup cannot be used',
+    nothingChanged: 'Your data has not changed.',
+    chooseAnother: 'Choose another backup',
+    readyTitle: 'Ready to restore',
+    reviewDevices:
+      'Switch off any phone that is lost or whose owner has left. The others keep working.',
+    devices: 'Who keeps access',
+    effects: 'What will happen',
+    replaced: 'Content and finance are replaced',
+    replacedDetail:
+      'Everything added after this backup is removed. Removed videos and recordings cannot be brought back.',
+    kept: 'Users stay as they are',
+    keptDetail: 'Roles, phones, TVs and the change log are kept as they are now.',
+    takeover: 'This box takes over',
+    takeoverDetail:
+      "The old box's users return. This phone joins again by itself and asks for a new PIN.",
+    undoable: 'You can go back',
+    undoableDetail: "Today's data is backed up first.",
+    apply: 'Restore now',
+    applying: 'Restoring…',
+    cancel: 'Cancel the restore',
+    confirmTitle: 'Replace the current data?',
+    confirmMessage: 'Content and finance go back to %{moment}.',
+    confirm: 'Yes, restore',
+    done: 'Your data is restored',
+  },
+};
