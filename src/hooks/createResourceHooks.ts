@@ -1,4 +1,4 @@
-import { type InfiniteData, useQuery } from '@tanstack/react-query';
+import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, useState } from 'react';
@@ -73,22 +73,27 @@ export function createDeletionHooks<Item>(
 
 /** Returns the read, save and delete hooks of a collection with the standard routes. */
 export function createResourceHooks<P extends ResourcePath>(path: P, options: ResourceOptions) {
-  const { entities, writePathSuffix = '' } = options;
-  type Item = ResponseBody<'post', P>;
-  type Fields = Omit<RequestBody<'post', P>, 'id'>;
+  type Item = Extract<ResponseBody<'post', P>, RecordIdentity>;
+  return createHooks<Item, Omit<RequestBody<'post', P>, 'id'>>(path, options);
+}
 
+function createHooks<Item extends RecordIdentity, Fields extends object>(
+  path: string,
+  options: ResourceOptions,
+) {
+  const { entities, writePathSuffix = '' } = options;
   const getItemPath = (id: string) => `${path}/${encodeURIComponent(id)}`;
   const getWritePath = (id: string) => getItemPath(id) + writePathSuffix;
-  const fetchRecord = <T = Item>(id: string) => api.request<T>('get', getItemPath(id));
+  const fetchRecord = (id: string) => api.request<Item>('get', getItemPath(id));
   const putRecord = ({ id, version }: RecordIdentity, fields: Fields) =>
     api.request<Item>('put', getWritePath(id), { body: { ...fields, version } });
 
   function findListedRecord(id: string): Item | undefined {
     return queryClient
-      .getQueriesData<Partial<InfiniteData<Page<RecordIdentity>>>>({ queryKey: [path] })
+      .getQueriesData<Partial<InfiniteData<Page<Item>>>>({ queryKey: [path] })
       .flatMap(([, data]) => data?.pages?.flatMap((page) => page.items) ?? [])
       .filter((item) => item.id === id)
-      .sort((first, second) => second.version - first.version)[0] as Item | undefined;
+      .sort((first, second) => second.version - first.version)[0];
   }
 
   async function createRecord(id: string, fields: Fields): Promise<Item> {
@@ -97,12 +102,12 @@ export function createResourceHooks<P extends ResourcePath>(path: P, options: Re
     } catch (error) {
       if (!hasErrorCode(error, 'id_conflict')) throw error;
       // An earlier attempt was stored but its reply was lost, and the user has edited since.
-      return putRecord(await fetchRecord<RecordIdentity>(id), fields);
+      return putRecord(await fetchRecord(id), fields);
     }
   }
 
   /** Starts from the list's copy, so a record opens at once and also offline. */
-  function useRecord(id: string) {
+  function useRecord(id: string): UseQueryResult<Item> {
     return useQuery({
       queryKey: [getItemPath(id)],
       queryFn: () => fetchRecord(id),
@@ -121,12 +126,12 @@ export function createResourceHooks<P extends ResourcePath>(path: P, options: Re
       if (!record || baseVersion.current === undefined) return createRecord(newId, fields);
       try {
         const saved = await putRecord({ id: record.id, version: baseVersion.current }, fields);
-        baseVersion.current = (saved as RecordIdentity).version;
+        baseVersion.current = saved.version;
         return saved;
       } catch (error) {
         // The error's text tells the user that saving again replaces the other person's change.
         if (hasErrorCode(error, 'version_conflict')) {
-          baseVersion.current = (await fetchRecord<RecordIdentity>(record.id)).version;
+          baseVersion.current = (await fetchRecord(record.id)).version;
         }
         throw error;
       }

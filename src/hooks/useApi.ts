@@ -117,7 +117,7 @@ export function useApiMutation<Input = void, Result = unknown>({
   entities,
   handlesErrors,
 }: MutationOptions<Input, Result>) {
-  return useMutation({
+  return useMutation<Result, Error, Input>({
     mutationFn,
     onError: handlesErrors ? undefined : showErrorToast,
     onSettled: () => void invalidateEntities(queryClient, entities),
