@@ -29,7 +29,7 @@ export function useSessionQuery() {
     queryKey: SESSION_QUERY_KEY,
     queryFn: fetchSession,
     gcTime: Infinity,
-    meta: { entities: ['Box', 'User'] },
+    meta: { entities: ['Box', 'User', 'CloudLink'] },
   });
 }
 

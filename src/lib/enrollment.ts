@@ -58,9 +58,10 @@ export async function updateAddresses(
 
 /** Removes the token, the PIN and all cached site data from this phone. */
 export async function eraseEnrollment({ wasRevoked = false } = {}): Promise<void> {
-  const { secureStorage, cacheStorage } = getServices();
+  const { secureStorage, cacheStorage, documents } = getServices();
   useSessionStore.setState({ enrollment: null, wasRevoked });
   queryClient.clear();
+  documents.removeSharedFiles();
   await Promise.all([
     secureStorage.remove(STORAGE_KEY),
     removeAppLock(),

@@ -1,6 +1,6 @@
 export const DEFAULT_BOX_ADDRESS = 'tabuh.local:8443';
 const JOIN_CODE_LENGTH = 8;
-const RECOVERY_KEY_LENGTH = 24;
+export const RECOVERY_KEY_LENGTH = 24;
 const DEFAULT_PORT = 8443;
 
 export interface JoinTarget {

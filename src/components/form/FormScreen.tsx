@@ -42,7 +42,8 @@ export function FormScreen<Input extends FieldValues, Output>(
   const isOnline = useIsOnline();
   const [errorText, setErrorText] = useState<string>();
   const [outcome, setOutcome] = useState<'saved' | 'deleted' | 'discarded'>();
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const bannerText = Object.keys(errors).length > 0 ? t('common.checkFields') : errorText;
 
   usePreventRemove(isDirty && !outcome, async () => {
     const isConfirmed = await requestConfirmation({
@@ -74,13 +75,13 @@ export function FormScreen<Input extends FieldValues, Output>(
 
   const footer = (
     <>
-      {errorText && <Banner tone="danger" message={errorText} />}
+      {bannerText && <Banner tone="danger" message={bannerText} />}
       <Button
         label={props.submitLabel ?? t('common.save')}
         icon={isOnline ? (props.submitIcon ?? 'checkmark') : 'lock-closed'}
         isDisabled={!isOnline}
         isLoading={isSubmitting || outcome === 'saved'}
-        onPress={form.handleSubmit(saveValues, () => setErrorText(t('common.checkFields')))}
+        onPress={form.handleSubmit(saveValues)}
       />
     </>
   );

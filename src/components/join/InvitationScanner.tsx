@@ -17,12 +17,18 @@ import { getServices } from '@/services';
 
 interface InvitationScannerProps {
   /** Called once, with the first QR code that is an invitation. */
-  onScan: (target: JoinTarget) => void;
+  onScan: (target: JoinTarget, content: string) => void;
+  hint?: string;
   onUnavailable: () => void;
   onClose: () => void;
 }
 
-export function InvitationScanner({ onScan, onUnavailable, onClose }: InvitationScannerProps) {
+export function InvitationScanner({
+  onScan,
+  hint,
+  onUnavailable,
+  onClose,
+}: InvitationScannerProps) {
   const { t } = useTranslation();
   const { View: CameraView } = getServices().scanner;
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
@@ -36,7 +42,7 @@ export function InvitationScanner({ onScan, onUnavailable, onClose }: Invitation
     if (hasScanned.current) return;
     hasScanned.current = true;
     void selectionAsync();
-    onScan(target);
+    onScan(target, text);
   }
 
   return (
@@ -48,7 +54,7 @@ export function InvitationScanner({ onScan, onUnavailable, onClose }: Invitation
             <View style={styles.viewfinder} />
           </View>
           <Text isCentered aria-live="polite" color={hasSeenOtherCode ? 'accentText' : 'text'}>
-            {t(hasSeenOtherCode ? 'join.otherCode' : 'join.scanHint')}
+            {hasSeenOtherCode ? t('join.otherCode') : (hint ?? t('join.scanHint'))}
           </Text>
           <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
         </Column>
