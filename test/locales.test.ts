@@ -36,6 +36,17 @@ test('every error code of the server has a text', () => {
   expect(codes.filter((code) => !findTranslation('errors', code, 'ms'))).toEqual([]);
 });
 
+test('every entity and field of the change log has a name', () => {
+  const unnamed = Object.entries(openApi['x-logged-fields']).flatMap(([entity, fields]) => [
+    ...(findTranslation('entities', entity, 'ms') ? [] : [entity]),
+    ...fields
+      .filter((field) => !findTranslation('fields', field, 'ms'))
+      .map((field) => `${entity}.${field}`),
+  ]);
+
+  expect(unnamed).toEqual([]);
+});
+
 test.each([
   [1, 'بعد دقيقة'],
   [5, 'بعد 5 دقائق'],

@@ -11,7 +11,7 @@ from pydantic.json_schema import JsonSchemaMode, models_json_schema
 
 from tabuh.api.errors import ApiError
 from tabuh.api.routing import RouteSpec, find_route_spec
-from tabuh.changes.recording import list_entity_names
+from tabuh.changes.recording import list_entity_names, list_logged_fields
 from tabuh.realtime.events import SERVER_EVENTS
 
 Json = dict[str, Any]
@@ -43,6 +43,7 @@ def build_openapi_document() -> Json:
         "openapi": "3.1.0",
         "info": {"title": "Tabuh box API", "version": version("tabuh")},
         "paths": paths,
+        "x-logged-fields": list_logged_fields(),
         "components": {
             "schemas": definitions | build_shared_schemas(references),
             "securitySchemes": {"bearer": {"type": "http", "scheme": "bearer"}},

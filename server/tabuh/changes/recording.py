@@ -29,6 +29,15 @@ def list_entity_names() -> list[str]:
     return sorted(mapper.class_.__name__ for mapper in Model.registry.mappers)
 
 
+def list_logged_fields() -> dict[str, list[str]]:
+    """Map each logged entity to the field names that its change log rows can hold."""
+    return {
+        model.__name__: sorted(map(to_camel, list_logged_columns(model)))
+        for model in (mapper.class_ for mapper in Model.registry.mappers)
+        if model.is_logged
+    }
+
+
 def set_change_action(row: Model, action: ChangeAction) -> None:
     """Log the next flush of row as action instead of create, update or delete."""
     inspect(row).info[ACTION_OVERRIDE_KEY] = action
@@ -65,23 +74,23 @@ def find_deletion_action(row: Model) -> ChangeAction | None:
     return ChangeAction.RESTORE if row.deleted_at is None else ChangeAction.DELETE
 
 
-def list_logged_columns(row: Model) -> list[str]:
-    excluded_names = BOOKKEEPING_COLUMNS | row.unlogged_columns
-    return [column.key for column in row.__table__.columns if column.key not in excluded_names]
+def list_logged_columns(model: type[Model]) -> list[str]:
+    excluded_names = BOOKKEEPING_COLUMNS | model.unlogged_columns
+    return [column.key for column in model.__table__.columns if column.key not in excluded_names]
 
 
 def collect_initial_values(row: Model) -> FieldChanges:
     values = inspect(row).dict
     return {
         to_camel(name): {"before": None, "after": values[name]}
-        for name in list_logged_columns(row)
+        for name in list_logged_columns(type(row))
         if values.get(name) is not None
     }
 
 
 def collect_field_changes(row: Model) -> FieldChanges:
     changes: FieldChanges = {}
-    for name in list_logged_columns(row):
+    for name in list_logged_columns(type(row)):
         history = inspect(row).attrs[name].history
         before, after = next(iter(history.deleted), None), next(iter(history.added), None)
         if before != after:
