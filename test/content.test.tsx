@@ -127,6 +127,16 @@ test('scrolling text that is switched off moves to the hidden section', async ()
 });
 
 describe('cards', () => {
+  test('the list says when its slide is turned off', async () => {
+    const box = createBox();
+    box.addRoute('get', '/display-settings', () => ({
+      slides: [{ kind: 'cards', enabled: false }],
+    }));
+    await renderApp(box, '/cards');
+
+    expect(await screen.findByText(/This slide is turned off/)).toBeOnTheScreen();
+  });
+
   test('Arabic text alone is saved exactly as entered', async () => {
     const arabicText = '\u0628\u0651\u064e';
     const box = createBox();

@@ -6,6 +6,7 @@ import { FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormImageField } from '@/components/media/FormImageField';
 import { RecordLoader } from '@/components/records/RecordLoader';
+import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { Hint } from '@/components/ui/Section';
 import { type Branding, useBranding, useSaveBranding } from '@/hooks/useBranding';
 import { useSession } from '@/hooks/useSession';
@@ -82,6 +83,7 @@ function BrandingForm({
         label={t('content.fields.donationText')}
         hint={t('content.branding.textHint')}
       />
+      <SlideOffBanner kind="donation" />
       <Hint>{t('content.branding.noPayments')}</Hint>
     </FormScreen>
   );

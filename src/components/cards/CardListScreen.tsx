@@ -1,4 +1,5 @@
 import { RecordListScreen } from '@/components/records/RecordListScreen';
+import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { useVisibilitySections } from '@/components/records/useVisibilitySections';
 import { useCards, useDeleteCard } from '@/hooks/useCards';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -14,6 +15,7 @@ export function CardListScreen() {
       query={cards}
       sections={useVisibilitySections(cards.data)}
       renderRow={(card) => <CardRow card={card} />}
+      header={<SlideOffBanner kind="cards" />}
       permission="editContent"
       addHref="/cards/new"
       onDelete={useDeleteCard()}

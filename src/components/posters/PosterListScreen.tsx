@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { MediaThumbnail } from '@/components/media/MediaThumbnail';
 import { RecordListScreen } from '@/components/records/RecordListScreen';
 import { ScheduleRow } from '@/components/records/ScheduleRow';
+import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { useScheduleSections } from '@/components/records/useScheduleSections';
 import { useDeletePoster, usePosters } from '@/hooks/usePosters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -24,6 +25,7 @@ export function PosterListScreen() {
           onPress={() => router.push(`/posters/${poster.id}`)}
         />
       )}
+      header={<SlideOffBanner kind="posters" />}
       permission="editContent"
       addHref="/posters/new"
       onDelete={useDeletePoster()}

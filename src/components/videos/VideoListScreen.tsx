@@ -1,4 +1,5 @@
 import { type ListSection, RecordListScreen } from '@/components/records/RecordListScreen';
+import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { useVisibilitySections } from '@/components/records/useVisibilitySections';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -36,7 +37,12 @@ export function VideoListScreen() {
         isStored(video) ? <VideoRow video={video} /> : <QueuedVideoRow video={video} />
       }
       permission="editContent"
-      header={canEdit && <AddVideoButtons />}
+      header={
+        <>
+          <SlideOffBanner kind="videos" />
+          {canEdit && <AddVideoButtons />}
+        </>
+      }
       onDelete={(video) => (isStored(video) ? deleteVideo(video) : confirmCancellation(video))}
       empty={{
         icon: 'play',

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
+import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDeleteWorldClock, useWorldClocks } from '@/hooks/useWorldClocks';
 
@@ -24,6 +25,7 @@ export function WorldClockListScreen() {
       renderRow={({ id, label, tz }) => (
         <WorldClockRow label={label} tz={tz} onPress={() => router.push(`/world-clocks/${id}`)} />
       )}
+      header={<SlideOffBanner kind="worldTime" />}
       permission="editContent"
       addHref="/world-clocks/new"
       onDelete={useDeleteWorldClock()}
