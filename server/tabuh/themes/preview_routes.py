@@ -11,8 +11,9 @@ from tabuh.api.schemas import Schema
 from tabuh.box.schemas import BoxResponse
 from tabuh.branding.routes import get_display_branding
 from tabuh.branding.schemas import BrandingResponse
-from tabuh.display.routes import get_display_box, get_display_status
+from tabuh.display.routes import get_display_box
 from tabuh.display.schemas import DisplayStatus
+from tabuh.display.service import build_display_status
 from tabuh.kuliah.routes import get_display_kuliah
 from tabuh.kuliah.schemas import DisplayKuliah
 from tabuh.prayer.routes import get_display_prayer
@@ -53,6 +54,6 @@ def get_theme_preview() -> ThemePreview:
         kuliah=get_display_kuliah(),
         prayer=get_display_prayer(),
         settings=build_display_settings(),
-        status=get_display_status(),
+        status=build_display_status(),
         tickers=list_display_tickers(),
     )
