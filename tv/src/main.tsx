@@ -10,9 +10,17 @@ import { pollStatus, startSynchronization } from './api/synchronization';
 import { getThemeDraft, loadThemePreview } from './preview/ThemePreview';
 import { preloadFonts } from './styles/preload-fonts';
 
+const RELOAD_DELAY_MS = 15_000;
+
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no element with id "root".');
-const root = createRoot(container);
+// React unmounts the page after an uncaught error, and nobody is at the TV to reload it.
+const root = createRoot(container, {
+  onUncaughtError(error) {
+    console.error(error);
+    setTimeout(() => location.reload(), RELOAD_DELAY_MS);
+  },
+});
 
 if (getThemeDraft()) {
   // The phone's own sketch shows through until the board is drawn.

@@ -1,5 +1,7 @@
 /* A transform, unlike zoom, gives the same line breaks on a 4K TV and in the phone's preview. */
 .stage {
+  --fit-scale: 1;
+
   position: fixed;
   top: 50%;
   left: 50%;

@@ -8,6 +8,7 @@ import { useSite } from '../site';
 import { useSlides } from '../slides/useSlides';
 import { useWelcomeSlide } from '../slides/kinds/welcome';
 import { ThemeLayout } from '../themes/ThemeLayout';
+import { SlideBoundary } from './SlideBoundary';
 import styles from './Slideshow.module.css';
 import { TurnContext } from './turn';
 import { useRotation } from './useRotation';
@@ -32,7 +33,9 @@ export function Slideshow() {
 
   const content = (
     <div key={slide.key} className={slide.isUrgent ? styles.slide : styles.enteringSlide}>
-      <TurnContext value={turn}>{slide.content}</TurnContext>
+      <SlideBoundary onError={turn.fail}>
+        <TurnContext value={turn}>{slide.content}</TurnContext>
+      </SlideBoundary>
     </div>
   );
   const notice = hasStrip ? <UrgentStrip /> : isPreAzan && <StatusChip />;

@@ -25,7 +25,7 @@ svg {
 }
 
 [dir]:dir(rtl) {
-  --leading: 1.45;
+  --leading: 1.56;
 }
 
 time {

@@ -7,8 +7,9 @@
 .city {
   display: inline-grid;
   justify-items: center;
-  width: max(248px, 400px * var(--fit-scale));
-  padding: 10px 6px;
+  min-width: max(248px, 400px * var(--fit-scale));
+  max-width: 410px;
+  padding: 8px 14px;
   text-align: center;
   vertical-align: top;
   overflow-wrap: anywhere;

@@ -1,10 +1,10 @@
 .box {
   --page-gap: 200px;
   --page-direction: -1;
+  --page-number-height: 38px;
 
   position: relative;
   height: 100%;
-  align-content: safe center;
   text-align: var(--slide-align, start);
 
   &:dir(rtl) {
@@ -12,33 +12,49 @@
   }
 }
 
-.frame {
+.box[data-paging='none'] {
+  align-content: safe center;
+}
+
+/* A flex container includes its children's margins in its height. */
+.box[data-paging='none'] .frame {
   display: flex;
   flex-direction: column;
 }
 
-.box[data-paged='true'] {
-  .frame {
-    height: 100%;
-    padding-bottom: 36px;
-  }
+.box[data-paging='body'] .frame {
+  display: flex;
+  flex-direction: column;
+  height: calc(100% - var(--page-number-height));
+}
 
-  .viewport {
-    flex: 1;
-    min-height: 0;
-    overflow: clip;
-    overflow-clip-margin: 24px;
-  }
+.box[data-paging='body'] .viewport {
+  flex: 1;
+  min-height: 0;
+}
 
-  .body {
-    height: 100%;
-    column-count: 1;
-    column-fill: auto;
-    column-gap: var(--page-gap);
-    orphans: 1;
-    widows: 1;
-    translate: calc(var(--page-direction) * var(--page-index) * (100% + var(--page-gap)));
-  }
+.box[data-paging='body'] .body {
+  height: 100%;
+}
+
+.box[data-paging='whole'] .frame {
+  height: calc(100% - var(--page-number-height));
+}
+
+.box[data-paging='body'] .viewport,
+.box[data-paging='whole'] {
+  overflow: clip;
+  overflow-clip-margin: 24px;
+}
+
+.box[data-paging='body'] .body,
+.box[data-paging='whole'] .frame {
+  column-count: 1;
+  column-fill: auto;
+  column-gap: var(--page-gap);
+  orphans: 1;
+  widows: 1;
+  translate: calc(var(--page-direction) * var(--page-index) * (100% + var(--page-gap)));
 }
 
 .pageNumber {

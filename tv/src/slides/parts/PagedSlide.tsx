@@ -6,41 +6,20 @@ import {
   useState,
 } from 'react';
 
-import { SCALES, shrinkToFit, useMeasurement } from '../../components/fitting';
+import { useMeasurement } from '../../components/fitting';
 import { useTimeout, useTurn } from '../../rotation/turn';
 import styles from './PagedSlide.module.css';
+import { paginate } from './pagination';
 
 const READING_MS_PER_CHARACTER = 55;
-// A line's box can be taller than the line, without any ink outside it.
-const MAX_OVERHANG_PX = 12;
 
 interface PagedSlideProps extends PropsWithChildren {
-  /** Repeated on every page. */
+  /** Repeated on every page, if that leaves room for the rest. */
   header: ReactNode;
   /** Changes when the text changes while the slide is showing. */
   contentKey?: string;
   /** Keeps a page on screen until its text can be read, even past the slide's duration. */
   isProse?: boolean;
-}
-
-/** Returns the page count. The pages are CSS columns, each as large as the space under the header. */
-function paginate(box: HTMLElement, body: HTMLElement): number {
-  box.dataset.paged = 'false';
-  if (shrinkToFit(box)) return 1;
-  box.dataset.paged = 'true';
-  const gap = parseFloat(getComputedStyle(body).columnGap);
-  const countPages = (scale: number) => {
-    box.style.setProperty('--fit-scale', String(scale));
-    return Math.round((body.scrollWidth + gap) / (body.clientWidth + gap));
-  };
-  // The largest text that needs no more pages than the smallest does, which also evens them out.
-  const smallestScale = SCALES.at(-1)!;
-  const pageCount = countPages(smallestScale);
-  const hasRoom = () =>
-    body.clientHeight >= box.clientHeight / 2 &&
-    body.scrollHeight <= body.clientHeight + MAX_OVERHANG_PX;
-  const scale = SCALES.find((candidate) => countPages(candidate) <= pageCount && hasRoom());
-  return countPages(scale ?? smallestScale);
 }
 
 /** Shrinks its content to fit, splits it into pages if that is not enough, and times the pages. */
@@ -68,15 +47,15 @@ export function PagedSlide({ header, contentKey = '', isProse, children }: Paged
   useTimeout(showNextPage, Math.max(turn.durationMs, readingMs), `${turn.index} ${pageIndex}`);
 
   return (
-    <article ref={boxRef} className={styles.box}>
+    <article
+      ref={boxRef}
+      className={styles.box}
+      style={{ '--page-index': pageIndex } as CSSProperties}
+    >
       <div className={styles.frame}>
         <header>{header}</header>
         <div className={styles.viewport}>
-          <div
-            ref={bodyRef}
-            className={styles.body}
-            style={{ '--page-index': pageIndex } as CSSProperties}
-          >
+          <div ref={bodyRef} className={styles.body}>
             {children}
           </div>
         </div>

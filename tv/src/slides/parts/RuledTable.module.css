@@ -41,6 +41,10 @@
     line-height: calc(var(--leading) + 0.04);
   }
 
+  small:dir(rtl) {
+    padding-top: 6px;
+  }
+
   small {
     display: block;
     color: var(--color-text-muted);

@@ -39,6 +39,7 @@
 }
 
 .arabic {
+  padding-bottom: 0.14em;
   font-family: 'Scheherazade New', var(--font-body);
   font-size: max(60px, var(--arabic-size, 140px) * var(--fit-scale));
   font-weight: 700;

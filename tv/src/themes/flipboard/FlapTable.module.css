@@ -53,6 +53,6 @@
 .joinedText {
   display: block;
   padding-inline: 14px;
-  font-size: 38px;
+  font-size: 35px;
   text-align: start;
 }

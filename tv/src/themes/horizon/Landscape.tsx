@@ -52,11 +52,13 @@ export const Landscape = memo(function Landscape({ mosqueX, palmXs }: LandscapeP
   return (
     <svg className={styles.landscape} viewBox="0 -220 1920 220" aria-hidden>
       <path
-        opacity={0.22}
+        className={styles.hills}
+        opacity={0.28}
         d="M0,0V-70C120,-130 220,-60 380,-54S620,-20 740,-56S1100,-60 1300,-30S1600,0 1720,-46S1860,-76 1920,-64V0Z"
       />
       <path
-        opacity={0.55}
+        className={styles.hills}
+        opacity={0.85}
         d="M0,0V-30C160,-56 300,-14 520,-14S900,-34 1200,-18S1560,0 1720,-18S1880,-32 1920,-28V0Z"
       />
       <Mosque x={mosqueX} />

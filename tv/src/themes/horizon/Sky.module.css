@@ -67,3 +67,7 @@
 .window {
   fill: var(--color-ornament);
 }
+
+.hills {
+  fill: color-mix(in srgb, var(--color-surface) 70%, var(--color-background));
+}

@@ -16,7 +16,7 @@
 
 .header {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) auto;
+  grid-template-columns: minmax(0, 1fr) 460px;
   align-items: center;
   gap: 32px;
   margin-inline: 72px 52px;
