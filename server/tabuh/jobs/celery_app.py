@@ -39,7 +39,10 @@ def init_celery(app: Flask, settings: Settings) -> None:
     celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
         broker_url=settings.redis_url,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_prefix}:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_prefix}:",
+            "max_retries": 0,
+        },
         broker_connection_max_retries=None,
         task_default_queue="default",
         task_ignore_result=True,

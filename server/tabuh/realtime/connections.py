@@ -73,6 +73,9 @@ def accept_connection(auth: object = None) -> None:
         check_connection_allowed(connection)
     except ApiError as error:
         raise SocketRefusedError(error.code) from error
+    except OperationalError as error:
+        # An unhandled error sends no reply, and the client would wait for one forever.
+        raise SocketRefusedError(ServiceUnavailableError.code) from error
     connections[get_socket_id()] = connection
     for permission in connection.permissions:
         join_room(permission.value)
