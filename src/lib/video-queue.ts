@@ -139,10 +139,11 @@ export function startVideoQueue(): () => void {
       if (!isOnWifi) failedAttemptCount = 0;
       advanceQueue();
     }),
-    // A video that was queued for one site must not reach the next site that this phone joins.
+    // No file that was pending for one site may stay on the phone or reach the next site.
     useSessionStore.subscribe(({ enrollment }) => {
-      if (!enrollment)
-        useVideoQueue.getState().videos.forEach(({ id }) => void removeQueuedVideo(id));
+      if (enrollment) return;
+      useVideoQueue.setState({ videos: [] });
+      void getServices().pendingFiles.removeAll();
     }),
   ];
   void useVideoQueue.persist.rehydrate();

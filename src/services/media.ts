@@ -38,6 +38,7 @@ export interface PendingFileStore {
   save: (id: string, file: LocalFile) => Promise<void>;
   find: (id: string) => Promise<LocalFile | null>;
   remove: (id: string) => Promise<void>;
+  removeAll: () => Promise<void>;
 }
 
 export interface BoxSource {

@@ -47,6 +47,7 @@ export function createFakeMediaServices() {
       save: async (id: string, file: LocalFile) => void pendingFiles.set(id, file),
       find: async (id: string) => pendingFiles.get(id) ?? null,
       remove: async (id: string) => void pendingFiles.delete(id),
+      removeAll: async () => pendingFiles.clear(),
     },
     VideoPlayer: (props) => createElement(View, { testID: 'video-player', ...props }),
     WebFrame: (props) => createElement(View, { testID: 'web-frame', ...props }),

@@ -64,6 +64,9 @@ export const previewMediaServices: MediaServices = {
     async remove(id) {
       await (await caches.open(PENDING_FILE_CACHE_NAME)).delete(`/${id}`);
     },
+    async removeAll() {
+      await caches.delete(PENDING_FILE_CACHE_NAME);
+    },
   },
   VideoPlayer: PreviewVideoPlayer,
   WebFrame: PreviewWebFrame,

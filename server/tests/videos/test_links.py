@@ -1,5 +1,10 @@
+import re
+from contextlib import suppress
+
 import httpx
 import pytest
+from hypothesis import given
+from hypothesis import strategies as st
 
 from tabuh.clients import get_clients
 from tabuh.videos.links import InvalidVideoLinkError, parse_youtube_id
@@ -48,6 +53,12 @@ def test_link_form_is_recognized(template):
 def test_text_that_names_no_youtube_video_is_refused(template):
     with pytest.raises(InvalidVideoLinkError):
         parse_youtube_id(template.format(YOUTUBE_ID))
+
+
+@given(st.sampled_from(["", "youtu.be/", "https://youtube.com/watch?v="]), st.text())
+def test_any_text_gives_a_valid_id_or_a_refusal(prefix, text):
+    with suppress(InvalidVideoLinkError):
+        assert re.fullmatch(r"[A-Za-z0-9_-]{11}", parse_youtube_id(prefix + text))
 
 
 def test_saved_link_reaches_the_tv_without_tracking_parameters(media, display):

@@ -48,4 +48,9 @@ export const pendingFiles: PendingFileStore = {
     const file = new File(getPendingDirectory(), id);
     if (file.exists) file.delete();
   },
+
+  async removeAll() {
+    const directory = getPendingDirectory();
+    if (directory.exists) directory.delete();
+  },
 };
