@@ -8,5 +8,7 @@ export default defineConfig({
   base: '/tv/',
   plugins: [react()],
   resolve: { alias: { '@core': path.resolve(import.meta.dirname, '../core') } },
+  // For older targets, :dir() is rewritten as :lang(), which ignores the direction of each text.
+  build: { cssTarget: ['chrome120', 'safari17'] },
   logLevel: 'warn',
 });
