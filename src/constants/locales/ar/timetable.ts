@@ -82,13 +82,17 @@ export const timetable: Translation<typeof source> = {
   row: {
     untitled: 'بلا اسم',
     printed: 'المكتوب: %{text}',
-    newSpeaker: 'محاضر جديد',
-    newKitab: 'كتاب جديد',
+    match: {
+      known: 'موجود في القائمة',
+      newBoth: 'محاضر وكتاب جديدان',
+      newSpeaker: 'محاضر جديد',
+      newKitab: 'كتاب جديد',
+    },
     replaces: 'سيحل محل: %{sessions}',
     fix: 'تصحيح',
     confirm: 'نعم، صحيح',
     pickTime: 'اختر الوقت الصحيح',
-    replace: 'استبدل القديم',
+    replace: 'استبدال',
     keepBoth: 'احتفظ بالاثنين',
     include: 'إعادة الإدراج',
     status: {

@@ -83,13 +83,17 @@ export const timetable: Translation<typeof source> = {
   row: {
     untitled: 'No name',
     printed: 'Printed: %{text}',
-    newSpeaker: 'New speaker',
-    newKitab: 'New kitab',
+    match: {
+      known: 'Already in your list',
+      newBoth: 'New speaker and kitab',
+      newSpeaker: 'New speaker',
+      newKitab: 'New kitab',
+    },
     replaces: 'Will replace: %{sessions}',
     fix: 'Fix',
     confirm: 'Yes, correct',
     pickTime: 'Choose the right time',
-    replace: 'Replace it',
+    replace: 'Replace',
     keepBoth: 'Keep both',
     include: 'Include again',
     status: {

@@ -79,13 +79,17 @@ export const timetable = {
   row: {
     untitled: 'Tiada nama',
     printed: 'Tertulis: %{text}',
-    newSpeaker: 'Penceramah baharu',
-    newKitab: 'Kitab baharu',
+    match: {
+      known: 'Ada dalam senarai',
+      newBoth: 'Penceramah dan kitab baharu',
+      newSpeaker: 'Penceramah baharu',
+      newKitab: 'Kitab baharu',
+    },
     replaces: 'Akan menggantikan: %{sessions}',
     fix: 'Betulkan',
     confirm: 'Ya, betul',
     pickTime: 'Pilih masa yang betul',
-    replace: 'Ganti yang lama',
+    replace: 'Ganti',
     keepBoth: 'Simpan kedua-dua',
     include: 'Masukkan semula',
     status: {

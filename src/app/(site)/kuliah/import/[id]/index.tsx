@@ -1,0 +1,1 @@
+export { TimetableImportScreen as default } from '@/components/timetables/TimetableImportScreen';

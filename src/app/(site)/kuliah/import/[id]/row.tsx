@@ -1,0 +1,1 @@
+export { RowFormScreen as default } from '@/components/timetables/RowFormScreen';

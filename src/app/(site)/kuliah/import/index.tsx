@@ -1,0 +1,1 @@
+export { PickTimetableScreen as default } from '@/components/timetables/PickTimetableScreen';
