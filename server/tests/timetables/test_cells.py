@@ -2,7 +2,8 @@ import pytest
 
 from tabuh.timetables.entries import Entry
 from tabuh.timetables.reader.cell_text import parse_cell
-from tabuh.timetables.reader.geometry import Box
+from tabuh.timetables.reader.consensus import correct_words
+from tabuh.timetables.reader.geometry import Box, Word
 from tabuh.timetables.reader.sessions import Layout, LocatedSession, create_entries
 from tests.support.timetables import create_words
 
@@ -31,6 +32,25 @@ def test_kitab_follows_a_wrapped_name():
     assert read_fields("Kuliah Subuh\nUstaz Ahmad bin\nFulan\nFiqh\nSolat") == [
         ("Kuliah Subuh", "Ustaz Ahmad bin Fulan", "Fiqh Solat", "")
     ]
+
+
+@pytest.mark.parametrize(
+    "text", ["Ust Ahmad Noh (Minhajul\nAbidin)", "Ust Ahmad Noh - Minhajul Abidin"]
+)
+def test_kitab_may_share_the_speakers_line(text):
+    assert read_fields(text) == [("", "Ust Ahmad Noh", "Minhajul Abidin", "")]
+
+
+def test_blurred_word_takes_the_spelling_of_a_clear_one():
+    words = [Word("RAMU", CELL, 85), Word("RAMLI", CELL, 96)]
+
+    assert [word.text for word in correct_words(words)] == ["RAMLI", "RAMLI"]
+
+
+def test_clear_word_keeps_its_spelling():
+    words = [Word("Arif", CELL, 95), Word("Ariff", CELL, 96)]
+
+    assert correct_words(words) == words
 
 
 def test_kitab_may_precede_the_speaker():

@@ -63,6 +63,14 @@ def select_text_lines(words: list[Word]) -> list[Line]:
     return lines
 
 
+def split_fields(line: Line) -> list[Line]:
+    """Split a line such as "Ust Ahmad (Fiqh)" or "Ust Ahmad - Fiqh" before the kitab."""
+    for index, word in enumerate(line.words[1:], 1):
+        if word.text.startswith("(") or word.text.casefold() in ("-", "–", "kitab:", "tajuk:"):
+            return [Line(line.words[:index]), Line(line.words[index:])]
+    return [line]
+
+
 def is_label_word(word: Word) -> bool:
     return all(
         token in PERIODS or match_token(token, LABEL_FILLERS) or find_prayer(token)
@@ -138,5 +146,5 @@ def parse_cell(words: list[Word]) -> list[SessionText]:
                 sessions.append(session)
             session.subject_lines += session.main_lines
             session.main_lines, session.has_heading = [], True
-        session.main_lines.append(line)
+        session.main_lines += split_fields(line)
     return [session for session in sessions if session.main_lines or session.start_text]

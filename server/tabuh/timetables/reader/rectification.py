@@ -78,7 +78,7 @@ def fit_slopes(segments: Matrix) -> tuple[float, float] | None:
     return float(offset), float(gradient)
 
 
-def estimate_corners(gray: Pixels) -> Matrix:
+def estimate_corners(gray: Pixels, size_fraction: float = 0.5) -> Matrix:
     """Return the corners, clockwise from top left, of a centered rectangle on the paper."""
     scale = ANALYSIS_SIZE / max(gray.shape)
     small = np.asarray(
@@ -89,10 +89,22 @@ def estimate_corners(gray: Pixels) -> Matrix:
     horizontal = fit_slopes(segments) or (0, 0)
     vertical = fit_slopes(segments[:, [1, 0, 3, 2]]) or (-horizontal[0], 0)
     corners = []
-    for x, y in np.array([[-1, -1], [1, -1], [1, 1], [-1, 1]]) * center / 2:
+    for x, y in np.array([[-1, -1], [1, -1], [1, 1], [-1, 1]]) * center * size_fraction:
         row_slope, column_slope = horizontal[0] + horizontal[1] * y, vertical[0] + vertical[1] * x
         corners.append(np.linalg.solve([[-row_slope, 1], [1, -column_slope]], [y, x]))
     return np.asarray((np.array(corners) + center) / scale, np.float64)
+
+
+def refine_corners(gray: Pixels, corners: Matrix) -> Matrix:
+    """Align corners that a finger placed with the lines that they enclose."""
+    homography, size = create_transform(corners, gray.shape[1], gray.shape[0])
+    points = cv2.perspectiveTransform(corners[None], homography)[0]
+    (left, top), (right, bottom) = points[[0, 2]].round().astype(int).clip(0)
+    marked = warp_image(gray, homography, size, 1)[top:bottom, left:right]
+    aligned = estimate_corners(marked, size_fraction=1) + np.array([left, top])
+    return np.asarray(
+        cv2.perspectiveTransform(aligned[None], np.linalg.inv(homography))[0], np.float64
+    )
 
 
 def create_transform(corners: Matrix, width: int, height: int) -> tuple[Matrix, tuple[int, int]]:

@@ -201,6 +201,16 @@ def date_week_cell(entry: Entry, column: TableColumn, row: Box) -> Entry:
     return Entry(weekday=entry.weekday, weekday_ordinal=ordinal)
 
 
+def flag_unordered_dates(entries: list[Entry]) -> None:
+    """A misread digit breaks the order of a table that is otherwise sorted by date."""
+    keys = [(entry.month or 0, entry.day or 0) for entry in entries]
+    descents = [index for index in range(1, len(keys)) if keys[index] < keys[index - 1]]
+    if len(descents) <= len(keys) / 8:
+        for index in descents:
+            for entry in entries[index - 1 : index + 1]:
+                entry.is_uncertain |= entry.weekday is None and bool(keys[index][1])
+
+
 def read_row_table(page: PageContent) -> Layout | None:
     if (found := find_body(page)) is None:
         return None
@@ -226,4 +236,5 @@ def read_row_table(page: PageContent) -> Layout | None:
                 sessions.append(LocatedSession(date_week_cell(entry, column, row), text, box))
     if not any(session.entry.day or session.entry.weekday_ordinal for session in sessions):
         return None
+    flag_unordered_dates([session.entry for session in sessions])
     return Layout(header.box.top if header else body.top, sessions)

@@ -11,6 +11,8 @@ from tabuh.timetables.text import names
 from tabuh.timetables.text.vocabulary import split_tokens
 
 MIN_CONFIDENCE = 80
+# Tesseract is less sure of Arabic loanwords even when it reads them correctly.
+MIN_KITAB_CONFIDENCE = 50
 # A page lists kitab below speakers if this fraction of its sessions clearly does.
 MIN_SUBJECT_FRACTION = 0.1
 MAX_NAME_TOKEN_COUNT = 5
@@ -53,6 +55,13 @@ def list_name_ends(lines: list[Line]) -> list[int]:
     return [index for index in range(1, len(lines)) if not is_name_incomplete(lines, index)]
 
 
+def prefer_full_names(lines: list[Line], indices: list[int]) -> list[int]:
+    """Most names have two words or more, so an index that leaves one word is the last choice."""
+    return [
+        index for index in indices if len(names.strip_titles(join_lines(lines[:index]))) > 1
+    ] or indices
+
+
 def is_upper_case(line: Line) -> bool:
     return sum(map(str.isupper, line.text)) > 2 * sum(map(str.islower, line.text))
 
@@ -60,22 +69,15 @@ def is_upper_case(line: Line) -> bool:
 def starts_subject(previous: Line, line: Line) -> bool:
     has_new_case = is_upper_case(previous) and not is_upper_case(line) and len(line.text) > 5
     has_new_style = line.words[0].style != previous.words[-1].style
-    return has_new_case or has_new_style or names.is_subject(line.text) or line.text[0] in '("“'
+    return has_new_case or has_new_style or names.is_subject(line.text) or line.text[0] in '("“-–'
 
 
 def find_marked_subject(lines: list[Line]) -> int | None:
-    """Return the index of the line whose wording or style marks it as the kitab.
-
-    Most names have two words or more, so an index that leaves a single word is the last choice.
-    """
+    """Return the index of the line whose wording or style marks it as the kitab."""
     indices = [
         index for index in list_name_ends(lines) if starts_subject(lines[index - 1], lines[index])
     ]
-    return min(
-        indices,
-        key=lambda index: len(names.strip_titles(join_lines(lines[:index]))) < 2,
-        default=None,
-    )
+    return next(iter(prefer_full_names(lines, indices)), None)
 
 
 class SubjectFinder:
@@ -113,7 +115,7 @@ class SubjectFinder:
         lines = session.text.main_lines
         if (index := find_marked_subject(lines)) is not None:
             return index, False
-        candidates = list_name_ends(lines)
+        candidates = prefer_full_names(lines, list_name_ends(lines))
         if not self.has_subjects or session.text.subject_lines or not candidates:
             return len(lines), False
         if len(candidates) == 1:
@@ -128,11 +130,18 @@ class SubjectFinder:
         return candidates[-1], True
 
 
-def has_low_confidence(lines: list[Line]) -> bool:
+def has_low_confidence(lines: list[Line], min_confidence: float) -> bool:
     return any(
-        word.confidence < MIN_CONFIDENCE and not names.TITLES.issuperset(split_tokens(word.text))
+        word.confidence < min_confidence and not names.TITLES.issuperset(split_tokens(word.text))
         for line in lines
         for word in line.words
+    )
+
+
+def is_stray_mark(line: Line) -> bool:
+    """Return whether line is a short misreading of a portrait."""
+    return (
+        len(line.text) <= 5 and line.text.islower() and has_low_confidence([line], MIN_CONFIDENCE)
     )
 
 
@@ -165,15 +174,17 @@ def create_entry(session: LocatedSession, finder: SubjectFinder, expects_title: 
         index, is_guess = finder.find_subject(session)
         name_lines, subject_lines = text.main_lines[:index], subject_lines + text.main_lines[index:]
         entry.speaker_name = names.format_speaker_name(join_lines(name_lines))
-        entry.is_name_uncertain = has_low_confidence(name_lines) or not is_plausible_name(
-            entry.speaker_name, expects_title
-        )
+        entry.is_name_uncertain = has_low_confidence(
+            name_lines, MIN_CONFIDENCE
+        ) or not is_plausible_name(entry.speaker_name, expects_title)
         entry.is_uncertain |= is_guess
+    subject_lines = [line for line in subject_lines if not is_stray_mark(line)]
     subject = names.clean_text(join_lines(subject_lines))
     if names.is_activity(subject) and not entry.topic:
         entry.topic = subject
     elif len(subject) >= MIN_TEXT_LENGTH:
         entry.kitab_title = subject
+        entry.is_uncertain |= has_low_confidence(subject_lines, MIN_KITAB_CONFIDENCE)
     return entry
 
 

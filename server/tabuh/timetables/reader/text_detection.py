@@ -95,7 +95,9 @@ def chain_glyphs(glyphs: Glyphs) -> list[Glyphs]:
     for index, end in enumerate(ends):
         after = slice(index + 1, end)
         overlaps = np.minimum(bottoms[after], bottoms[index]) - np.maximum(tops[after], tops[index])
-        is_neighbor = overlaps > 0.48 * np.maximum(heights[after], heights[index])
+        taller = np.maximum(heights[after], heights[index])
+        # Merged letters such as "Og" are nearly three times as tall as an "o".
+        is_neighbor = overlaps > np.where(taller < 1.6 * GLYPH_HEIGHT, 0.37, 0.48) * taller
         for label in set(labels[after][is_neighbor].tolist()):
             labels[labels == label] = labels[index]
     return [glyphs[labels == label] for label in np.unique(labels)]

@@ -17,11 +17,15 @@ logging.getLogger("pdfminer").setLevel(logging.ERROR)
 
 # A font's box is about this much taller than its capital letters, on each side.
 FONT_BOX_MARGIN = 0.1
+# The widest gap inside a word, in font sizes. Without space characters, only gaps divide words.
+MAX_LETTER_SPACING, MAX_KERNING = 0.45, 0.18
 
 
 def describe_style(character: dict[str, Any]) -> str:
     font_name = character["fontname"].rpartition("+")[2]
-    return f"{font_name} {character['size']:.0f} {character['non_stroking_color']}"
+    # A font without an italic face is slanted by the text matrix.
+    is_slanted = character["matrix"][2] != 0
+    return f"{font_name} {character['size']:.0f} {character['non_stroking_color']} {is_slanted}"
 
 
 def extract_words(path: Path, page_index: int, image_width: int) -> list[Word]:
@@ -33,8 +37,10 @@ def extract_words(path: Path, page_index: int, image_width: int) -> list[Word]:
             upright = page.filter(lambda item: item.get("upright", False)).dedupe_chars(
                 tolerance=0.7
             )
+            has_spaces = any(character["text"] == " " for character in upright.chars)
+            max_gap = MAX_LETTER_SPACING if has_spaces else MAX_KERNING
             items = upright.extract_words(
-                x_tolerance_ratio=0.18, use_text_flow=True, return_chars=True
+                x_tolerance_ratio=max_gap, use_text_flow=True, return_chars=True
             )
     except (PdfminerException, MalformedPDFException):
         logger.warning("The text layer of page %d is malformed", page_index, exc_info=True)

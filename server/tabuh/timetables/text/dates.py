@@ -57,6 +57,8 @@ def parse_day_number(text: str) -> int | None:
 
 def parse_date(text: str) -> PartialDate | None:
     """Parse a date with a day. A numeric date is day first, unless it starts with the year."""
+    # OCR reads "1 Ogos" as "10gos".
+    text = re.sub(r"0(?=gos|kt|ct)", " O", text, flags=re.IGNORECASE)
     if match := ISO_DATE.search(text):
         return PartialDate(int(match[3]), int(match[2]), int(match[1]))
     if match := NUMERIC_DATE.search(text):

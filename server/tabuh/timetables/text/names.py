@@ -47,9 +47,11 @@ FIELD_LABEL = re.compile(r"^(penceramah|speaker|oleh|bersama|kitab|tajuk|topik|t
 SPEAKER_PREFIX = re.compile(r"^(oleh|bersama|al[- ]?fadh?il(ah)?)\s+", re.IGNORECASE)
 # OCR drops the period of "UST.AHMAD", and confuses the thin letters of "Hj." and "Imam".
 OCR_TITLE_REPAIRS = (
+    (re.compile(r"^us[l1](?=[a-z]{2})", re.IGNORECASE), "Ust. "),
+    (re.compile(r"\b[OD][rt]\b[.,]? ?(?=H[Jj])|(?<=^Ust\.) ?Or\."), "Dr. "),
     (re.compile(r"^(ust)(?!a[zd]|z[ah]?h?\b)(?=[a-z]{2})", re.IGNORECASE), r"\1. "),
     (re.compile(r"^(ustaz)(?!ah)(?=[a-z]{3})", re.IGNORECASE), r"\1 "),
-    (re.compile(r"\bH(?![Jj]?[.,])[Jjil\d\])}/|]{1,2}[.,]"), "Hj."),
+    (re.compile(r"\bH(?![Jj]?[.,])[Jjil\d\])}/|]{1,2}([.,]|(?= ))"), "Hj."),
     (re.compile(r"^[l1|](?=mam\b)", re.IGNORECASE), "I"),
 )
 
