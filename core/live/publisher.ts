@@ -7,6 +7,9 @@ const ANSWER_PARAMETERS = {
   opus: 'maxaveragebitrate=96000',
 };
 
+// Statistics arrive twice a second.
+const STALLED_REPORT_COUNT = 8;
+
 export type ConnectionQuality = 'good' | 'fair' | 'poor' | 'disconnected';
 
 export interface PublisherOptions extends Pick<ConnectionOptions, 'exchangeSdp'> {
@@ -14,6 +17,8 @@ export interface PublisherOptions extends Pick<ConnectionOptions, 'exchangeSdp'>
   videoCodecs: RTCRtpCodec[];
   stream: MediaStream;
   onQuality: (quality: ConnectionQuality) => void;
+  /** Called repeatedly while the camera delivers no frames. */
+  onCameraStall?: () => void;
 }
 
 interface ReceiverReport {
@@ -52,6 +57,17 @@ async function addVideo(peer: RTCPeerConnection, track: MediaStreamTrack, codecs
 export function startPublishing(options: PublisherOptions): () => void {
   const [videoTrack] = options.stream.getVideoTracks();
   const [audioTrack] = options.stream.getAudioTracks();
+  let capturedFrameCount: number | undefined;
+  let stalledReportCount = 0;
+
+  function checkCamera(report: RTCStatsReport): void {
+    const frameCount = findStats<{ frames?: number }>(report, 'media-source', 'video')?.frames;
+    const isStalled = frameCount !== undefined && frameCount === capturedFrameCount;
+    stalledReportCount = isStalled ? stalledReportCount + 1 : 0;
+    capturedFrameCount = frameCount;
+    if (stalledReportCount >= STALLED_REPORT_COUNT) options.onCameraStall?.();
+  }
+
   return maintainConnection({
     async createPeer() {
       const peer = options.createPeer();
@@ -64,6 +80,7 @@ export function startPublishing(options: PublisherOptions): () => void {
       const kind = videoTrack ? 'video' : 'audio';
       const receiverReport = findStats<ReceiverReport>(report, 'remote-inbound-rtp', kind);
       options.onQuality(rateQuality(receiverReport ?? {}));
+      checkCamera(report);
     },
     onDisconnect: () => options.onQuality('disconnected'),
   });

@@ -14,7 +14,7 @@ class Channel(VersionedModel):
     audience = (Permission.BROADCAST, Permission.MANAGE_CHANNEL)
     unlogged_columns = frozenset(
         {"client_secret", "refresh_token", "device_code", "user_code", "verification_url"}
-        | {"code_expires_at", "next_poll_at", "poll_interval_seconds"}
+        | {"code_expires_at", "next_poll_at", "poll_interval_seconds", "failure"}
     )
 
     client_id: Mapped[str] = mapped_column(default="")

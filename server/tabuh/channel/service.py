@@ -11,6 +11,7 @@ from tabuh.channel.schemas import ChannelAuthorizationCreate
 from tabuh.channel.youtube import YouTubeClient
 from tabuh.clients import get_current_time
 from tabuh.database import db
+from tabuh.realtime.events import announce_change
 from tabuh.records.service import get_singleton
 
 logger = logging.getLogger(__name__)
@@ -28,8 +29,14 @@ def get_oauth_client(channel: Channel) -> oauth.OAuthClient:
     return oauth.OAuthClient(channel.client_id, channel.client_secret)
 
 
+def announce_channel(channel: Channel) -> None:
+    """A pending code and a failure are not logged, so no event announces them by itself."""
+    announce_change(Channel, str(channel.id))
+
+
 def reset_channel(channel: Channel, failure: PlatformFailure | None = None) -> None:
     """Forget the connection and any pending code. The Google client stays."""
+    announce_channel(channel)
     channel.failure = failure
     channel.title = channel.refresh_token = None
     channel.device_code = channel.user_code = channel.verification_url = None
@@ -45,6 +52,7 @@ def start_authorization(channel: Channel, body: ChannelAuthorizationCreate) -> N
     channel.client_id = body.client_id
     channel.client_secret = body.client_secret or channel.client_secret
     code = oauth.request_device_code(get_oauth_client(channel))
+    announce_channel(channel)
     channel.failure = None
     channel.device_code, channel.user_code = code.device_code, code.user_code
     channel.verification_url = code.verification_url

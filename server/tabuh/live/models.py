@@ -114,7 +114,9 @@ class LiveSession(Model):
     audience = (Permission.BROADCAST, Permission.DISPLAY)
     unlogged_columns = frozenset(
         {"has_signal", "has_extra_audio", "source_failure", "screen_state", "platform_state"}
-        | {"record_state", "platform_failure", "platform_ingest_url"}
+        | {"record_state", "platform_failure", "platform_ingest_url", "platform_broadcast_id"}
+        # Each of these changes together with status.
+        | {"started_at", "ended_at"}
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

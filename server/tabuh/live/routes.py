@@ -83,6 +83,13 @@ def extend_live_session(id: UUID) -> LiveSessionResponse:
     return LiveSessionResponse.model_validate(session)
 
 
+@declare_route(blueprint, "POST", f"{SESSION_RULE}/retry-platform", ACCESS)
+def retry_live_platform(id: UUID) -> LiveSessionResponse:
+    session = service.get_running_session(id, lock=True)
+    service.request_platform_broadcast(session)
+    return LiveSessionResponse.model_validate(session)
+
+
 @declare_route(blueprint, "POST", f"{SESSION_RULE}/take-over", ACCESS, local_only=True)
 def take_over_live_session(id: UUID) -> LiveSessionResponse:
     session = service.get_running_session(id, lock=True)

@@ -76,7 +76,7 @@ def start_session(body: LiveSessionCreate) -> LiveSession:
     db.session.add(session)
     db.session.flush()
     if Destination.PLATFORM in session.destinations:
-        PREPARE_PLATFORM_BROADCAST.enqueue(session.id)
+        request_platform_broadcast(session)
     announce_status(session)
     return session
 
@@ -96,9 +96,13 @@ def update_session(session: LiveSession, body: LiveSessionUpdate) -> None:
         session.extra_audio_volume = body.extra_audio_volume
     if body.destinations is not None:
         if Destination.PLATFORM in set(body.destinations) - set(session.destinations):
-            session.platform_failure = None
-            PREPARE_PLATFORM_BROADCAST.enqueue(session.id)
+            request_platform_broadcast(session)
         session.destinations = body.destinations
+
+
+def request_platform_broadcast(session: LiveSession) -> None:
+    session.platform_failure = None
+    PREPARE_PLATFORM_BROADCAST.enqueue(session.id)
 
 
 def extend_session(session: LiveSession) -> None:

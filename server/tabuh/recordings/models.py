@@ -37,7 +37,16 @@ class Recording(Record):
     __tablename__ = "recording"
     __table_args__ = (Index("ix_recording_order", "created_at", "id"),)
     audience = (Permission.LIST_RECORDINGS,)
-    unlogged_columns = frozenset({"upload_url", "uploaded_bytes"})
+    unlogged_columns = frozenset(
+        {
+            "session_id",
+            "duration_sec",
+            "size_bytes",
+            "upload_url",
+            "uploaded_bytes",
+            "upload_failure",
+        }
+    )
     # Just longer than the phone's undo window, because users delete recordings to free space.
     retention = timedelta(seconds=30)
 

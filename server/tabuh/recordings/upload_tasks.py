@@ -56,6 +56,9 @@ def upload_recording(argument: str) -> None:
     except UploadExpiredError:
         db.session.refresh(recording, with_for_update=True)
         recording.upload_url, recording.uploaded_bytes = None, 0
+        db.session.commit()
+        # Counting this as a failed attempt bounds the restarts, each of which costs quota.
+        raise
     except PlatformError as error:
         if error.is_transient:
             raise

@@ -114,6 +114,16 @@ def test_retry_after_an_outage_keeps_the_same_link(operator, start_platform_broa
     assert "boundStreamId" in get_only_broadcast()["contentDetails"]
 
 
+def test_user_can_retry_after_a_refusal(operator, start_platform_broadcast, run_jobs):
+    inject_failure("liveStreams", status=403, reason="liveStreamingNotEnabled", remaining_count=1)
+    session_path = start_platform_broadcast()
+
+    operator.post(f"{session_path}/retry-platform")
+    run_jobs()
+
+    assert "boundStreamId" in get_only_broadcast()["contentDetails"]
+
+
 def test_stop_completes_the_youtube_broadcast(start_platform_broadcast, stop_broadcast):
     stop_broadcast(start_platform_broadcast())
 

@@ -90,6 +90,7 @@ def test_expired_upload_starts_again(upload, retry_jobs):
     upload()
     with edit_youtube() as state:
         state.uploads = {}
+    retry_jobs()
 
     retry_jobs()
 

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+
+import { createBoxApi } from '../dev/box/api';
+import { expect, test } from './support/fixtures';
+import { expectFramesToAdvance, listRecordedCodecs, waitForMediaServer } from './support/live';
+import { pressButton } from './support/phone';
+
+test.use({ services: ['live', 'videoWorker'] });
+test.beforeEach(({ box }) => waitForMediaServer(box));
+
+const getChip = (phone: Page, name: string) => phone.getByRole('switch', { name });
+
+async function stopBroadcast(phone: Page): Promise<void> {
+  await pressButton(phone, 'Stop');
+  await pressButton(phone, 'Yes, stop');
+}
+
+test('acceptance 9: without a channel, the TV shows the feed and it is recorded', async ({
+  box,
+  adminApi,
+  openPhone,
+  openTv,
+}) => {
+  const tv = await openTv({ width: 960, height: 540 });
+  const phone = await openPhone({ role: 'Live', path: '/live' });
+
+  await pressButton(phone, 'Start broadcast');
+
+  await expectFramesToAdvance(tv);
+  await expect(getChip(phone, 'Screen: Showing')).toBeChecked();
+  await expect(getChip(phone, 'Recording: Saving')).toBeChecked();
+  await expect(getChip(phone, 'YouTube: Not connected')).toBeVisible();
+
+  await stopBroadcast(phone);
+
+  await expect(tv.locator('video')).toHaveCount(0);
+  expect(await listRecordedCodecs(box, adminApi)).toEqual(['h264', 'aac']);
+});
+
+test('a phone that was cut off resumes the same broadcast and recording', async ({
+  box,
+  adminApi,
+  openPhone,
+  openTv,
+}) => {
+  const tv = await openTv({ width: 960, height: 540 });
+  const phone = await openPhone({ role: 'Live', path: '/live' });
+  await pressButton(phone, 'Start broadcast');
+  await expectFramesToAdvance(tv);
+
+  await phone.goto('about:blank');
+  await expect(tv.getByText('Siaran akan disambung')).toBeVisible();
+  await phone.goto('/live');
+
+  await expectFramesToAdvance(tv);
+  await stopBroadcast(phone);
+  expect(await listRecordedCodecs(box, adminApi)).toEqual(['h264', 'aac']);
+});
+
+test('revoking the broadcasting phone cuts its stream', async ({ box, adminApi, openPhone }) => {
+  const phone = await openPhone({ role: 'Live', path: '/live' });
+  const getSession = async () => (await adminApi.get('/live/overview')).session;
+  await pressButton(phone, 'Start broadcast');
+  await expect.poll(getSession).toMatchObject({ hasSignal: true });
+  // Cut off from the API, the phone cannot learn of the revocation and stop by itself.
+  await phone.context().route('**/*', () => undefined);
+
+  const { deviceId } = await createBoxApi(box, 'Live').get('/session');
+  await adminApi.delete('/devices/{id}', { path: { id: deviceId } });
+
+  await expect.poll(getSession).toMatchObject({ hasSignal: false });
+});

@@ -1,0 +1,1 @@
+export { LiveNowScreen as default } from '@/components/live/LiveNowScreen';

@@ -1,0 +1,1 @@
+export { RecordingListScreen as default } from '@/components/recordings/RecordingListScreen';

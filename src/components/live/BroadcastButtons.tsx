@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { type BroadcastDetails, useBroadcastAction, useStartBroadcast } from '@/hooks/useLive';
+import type { Studio } from '@/hooks/useStudio';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { LiveSession } from '@/lib/live';
+import { requestConfirmation } from '@/stores/confirmation';
+
+import { ShareSheet } from './ShareSheet';
+
+interface BroadcastButtonsProps {
+  studio: Studio;
+  details: BroadcastDetails;
+  onStart: () => void;
+}
+
+function SessionButtons({ session, isOnline }: { session: LiveSession; isOnline: boolean }) {
+  const { t } = useTranslation();
+  const stop = useBroadcastAction('stop');
+  const [isSharing, setIsSharing] = useState(false);
+
+  async function confirmStop(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('live.stop.title'),
+      message: t('live.stop.message'),
+      confirmLabel: t('live.stop.confirm'),
+      cancelLabel: t('live.stop.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) stop.mutate(session.id);
+  }
+
+  return (
+    <Row align="stretch">
+      <Button
+        variant="secondary"
+        icon="share-social"
+        label={t('live.share.action')}
+        isDisabled={session.status !== 'live'}
+        onPress={() => setIsSharing(true)}
+        style={styles.share}
+      />
+      <Button
+        variant="destructive"
+        icon="stop"
+        label={t('live.stop.action')}
+        isDisabled={!isOnline}
+        isLoading={stop.isPending || session.status === 'stopping'}
+        onPress={confirmStop}
+        style={styles.stop}
+      />
+      {isSharing && <ShareSheet session={session} onClose={() => setIsSharing(false)} />}
+    </Row>
+  );
+}
+
+export function BroadcastButtons({ studio, details, onStart }: BroadcastButtonsProps) {
+  const { t } = useTranslation();
+  const start = useStartBroadcast();
+  const { session, setup, overview, capture } = studio;
+  if (session) return <SessionButtons session={session} isOnline={studio.isOnline} />;
+
+  const isSourceReady = !studio.isSending || capture.status === 'open';
+  const canStart = studio.isLocal && overview && isSourceReady && setup.destinations.length > 0;
+  return (
+    <Button
+      variant="destructive"
+      icon="radio-outline"
+      label={t('live.start')}
+      isDisabled={!canStart}
+      isLoading={start.isPending}
+      onPress={() => start.mutate({ ...setup, ...details }, { onSuccess: onStart })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  share: { flex: 4 },
+  stop: { flex: 5 },
+});

@@ -1,0 +1,170 @@
+import { Image } from 'expo-image';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { fieldLimits } from '@core/api/generated/limits';
+import type { Schemas } from '@core/api/types';
+import { isolateLeftToRight } from '@core/text/direction';
+
+import { FormChoiceChips, FormTextField } from '@/components/form/fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { radius } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useConnection';
+import { useDeleteLiveSource, useSaveLiveSource, useTestLiveSource } from '@/hooks/useLiveSources';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useZodForm } from '@/hooks/useZodForm';
+import { describeLiveError, type LiveSource, SOURCE_KINDS } from '@/lib/live';
+import { createTextSchema, withMessage } from '@/lib/validation';
+import { useLiveSetup } from '@/stores/live-setup';
+
+import { SOURCE_ICONS } from './SourceSheets';
+
+const limits = fieldLimits.LiveSourceCreate;
+const EXAMPLE_URLS = {
+  camera: 'rtsp://192.168.1.64:554/stream1',
+  audio: 'http://192.168.1.50:8000/live.mp3',
+};
+const CODEC_NAMES: Record<string, string> = { h264: 'H.264', hevc: 'H.265' };
+const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+/** A saved source keeps its address while the address, user name and password are all empty. */
+function createSchema(isSaved: boolean) {
+  return z
+    .object({
+      kind: z.enum(SOURCE_KINDS),
+      name: createTextSchema(limits.name),
+      url: createTextSchema(limits.url),
+      username: createTextSchema(limits.username),
+      password: createTextSchema(limits.password),
+    })
+    .refine(({ url, username, password }) => url || (isSaved && !username && !password), {
+      path: ['url'],
+      ...withMessage('common.required'),
+    });
+}
+
+function TestResult({ result }: { result: Schemas['LiveSourceTestResult'] }) {
+  const { t } = useTranslation();
+  const { videoCodec, width, height, image } = result;
+  const facts = [
+    videoCodec && (CODEC_NAMES[videoCodec] ?? videoCodec),
+    videoCodec && isolateLeftToRight(`${width}×${height}`),
+    t(result.hasAudio ? 'live.sources.withSound' : 'live.sources.withoutSound'),
+  ];
+  return (
+    <>
+      <Banner
+        tone="success"
+        title={t('live.sources.testPassed')}
+        message={facts.filter(Boolean).join(' · ')}
+      />
+      {image && (
+        <Image
+          source={{ uri: image }}
+          accessibilityLabel={t('live.sources.testPicture')}
+          style={styles.picture}
+        />
+      )}
+      {result.needsTranscoding && <Banner tone="primary" message={t('live.sources.transcoded')} />}
+    </>
+  );
+}
+
+interface SourceFormProps {
+  source?: LiveSource;
+  /** Set when the Live tab asked for this source, which is then selected once it is saved. */
+  requestedKind?: Schemas['SourceKind'];
+}
+
+export function SourceForm({ source, requestedKind }: SourceFormProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const saveSource = useSaveLiveSource(source);
+  const deleteSource = useDeleteLiveSource();
+  const test = useTestLiveSource();
+  const form = useZodForm(createSchema(Boolean(source)), {
+    kind: source?.kind ?? requestedKind ?? 'camera',
+    name: source?.name ?? '',
+    url: '',
+    username: '',
+    password: '',
+  });
+  const { control } = form;
+  const kind = useWatch({ control, name: 'kind' });
+
+  async function saveValues(values: Schemas['LiveSourceCreate']): Promise<void> {
+    const { id } = await saveSource(values);
+    if (!requestedKind) return;
+    useLiveSetup.setState(
+      kind === 'camera' ? { cameraId: id } : { extraAudio: 'stream', audioSourceId: id },
+    );
+  }
+
+  async function testSource(): Promise<void> {
+    if (await form.trigger('url')) test.mutate({ ...form.getValues(), id: source?.id });
+  }
+
+  return (
+    <FormScreen
+      title={t(source ? `live.sources.kinds.${kind}` : `live.sources.add.${kind}`)}
+      form={form}
+      permission="broadcast"
+      onSubmit={saveValues}
+      onDelete={source && (() => deleteSource(source))}
+    >
+      {!source && !requestedKind && (
+        <FormChoiceChips
+          control={control}
+          name="kind"
+          variant="segmented"
+          label={t('live.sources.kind')}
+          choices={SOURCE_KINDS.map((value) => ({
+            value,
+            label: t(`live.sources.kinds.${value}`),
+            icon: SOURCE_ICONS[value],
+          }))}
+        />
+      )}
+      <FormTextField control={control} name="name" label={t('common.fields.name')} />
+      <FormTextField
+        {...VERBATIM_INPUT}
+        control={control}
+        name="url"
+        inputMode="url"
+        label={t('live.fields.origin')}
+        placeholder={source?.origin ?? EXAMPLE_URLS[kind]}
+        hint={t(source ? 'live.sources.savedAddressHint' : 'live.sources.addressHint')}
+      />
+      <FormTextField
+        {...VERBATIM_INPUT}
+        control={control}
+        name="username"
+        label={t('live.sources.username')}
+      />
+      <FormTextField
+        {...VERBATIM_INPUT}
+        control={control}
+        name="password"
+        secureTextEntry
+        label={t('live.sources.password')}
+      />
+      <Button
+        variant="secondary"
+        icon="pulse"
+        label={t('live.sources.test')}
+        isDisabled={!isOnline}
+        isLoading={test.isPending}
+        onPress={testSource}
+      />
+      {test.isError && <Banner tone="danger" message={describeLiveError(test.error)} />}
+      {test.data && <TestResult result={test.data} />}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 16 / 9, borderRadius: radius.md },
+});

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { formatDate, formatTimeOfDay } from '@core/time/format';
+import { getSiteDate, getSiteTime } from '@core/time/site-time';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useConnection';
+import { type Recording, useDeleteRecording, useRetryRecording } from '@/hooks/useRecordings';
+import { usePermission, useSession } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatDuration, formatFileSize } from '@/lib/media-format';
+import { navigateBack } from '@/lib/navigation';
+
+import { RecordingPlayer } from './RecordingPlayer';
+import { UploadSection } from './UploadSection';
+
+function RecordingFacts({ recording }: { recording: Recording }) {
+  const { language } = useTranslation();
+  const { timeZone } = useSession().box;
+  const { createdAt, durationSec, sizeBytes } = recording;
+  const date = formatDate(getSiteDate(createdAt, timeZone), 'full', language);
+  const lines = [
+    recording.speakerName,
+    `${date} · ${formatTimeOfDay(getSiteTime(createdAt, timeZone), language)}`,
+    durationSec > 0 && `${formatDuration(durationSec)} · ${formatFileSize(sizeBytes)}`,
+  ];
+  return (
+    <Column gap="xs" style={styles.facts}>
+      <Text variant="title">{recording.title}</Text>
+      <Text color="textSecondary">{lines.filter(Boolean).join('\n')}</Text>
+    </Column>
+  );
+}
+
+export function RecordingScreen({ recording }: { recording: Recording }) {
+  const { t } = useTranslation();
+  const canManage = usePermission('broadcast');
+  const canCutClip = usePermission('editContent');
+  const isOnline = useIsOnline();
+  const deleteRecording = useDeleteRecording();
+  const { id, status } = recording;
+  const { mutate: retry } = useRetryRecording(id);
+  const isBusy = status === 'recording' || status === 'processing';
+  const retryAction = { label: t('common.retry'), onPress: retry };
+
+  return (
+    <Screen title={t('live.recordings.item')}>
+      <RecordingPlayer recording={recording} />
+      <RecordingFacts recording={recording} />
+      {status !== 'ready' && (
+        <Banner
+          tone={isBusy ? 'primary' : 'accent'}
+          message={t(`live.recordings.statusHint.${status}`)}
+          action={status === 'failed' && canManage ? retryAction : undefined}
+        />
+      )}
+      <UploadSection recording={recording} />
+      {status === 'ready' && canCutClip && (
+        <Section>
+          <ListRow
+            icon="cut"
+            title={t('live.clips.title')}
+            subtitle={t('live.clips.hint')}
+            onPress={() => router.push(`/recordings/${id}/clip`)}
+          />
+        </Section>
+      )}
+      {canManage && !isBusy && (
+        <Button
+          variant="plainDestructive"
+          icon="trash-outline"
+          label={t('common.delete')}
+          isDisabled={!isOnline}
+          onPress={async () => (await deleteRecording(recording)) && navigateBack()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+
+import { ProgressBar } from '@/components/media/ProgressBar';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { spacing } from '@/constants/theme';
+import { showErrorToast } from '@/hooks/useApi';
+import { useIsOnline } from '@/hooks/useConnection';
+import { type Recording, useCancelUpload } from '@/hooks/useRecordings';
+import { usePermission } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+import { appendLink } from '@/lib/live';
+import { describeRecordingState } from '@/lib/recordings';
+import { getServices } from '@/services';
+
+import { UploadSheet } from './UploadSheet';
+
+function UploadedVideo({ title, url }: { title: string; url: string }) {
+  const { t } = useTranslation();
+  const shareLink = () => getServices().messageSharing.shareMessage(appendLink(title, url));
+  return (
+    <Section>
+      <ListRow
+        icon="logo-youtube"
+        tone="success"
+        title={t('live.watchOnYoutube')}
+        subtitle={url}
+        onPress={() => Linking.openURL(url).catch(showErrorToast)}
+      />
+      <ListRow
+        icon="share-social"
+        title={t('live.share.link')}
+        onPress={() => shareLink().catch(showErrorToast)}
+      />
+    </Section>
+  );
+}
+
+function PendingUpload({ recording }: { recording: Recording }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const cancel = useCancelUpload(recording.id);
+  const state = describeRecordingState(recording, t);
+  return (
+    <Section>
+      <Column>
+        <ListRow
+          icon={recording.isWaitingForWifi ? 'wifi' : 'cloud-upload'}
+          title={state}
+          subtitle={t(
+            recording.isWaitingForWifi ? 'live.uploads.wifiHint' : 'live.uploads.boxHint',
+          )}
+        />
+        <Column gap="xs" style={styles.progress}>
+          <ProgressBar fraction={recording.uploadedBytes / recording.sizeBytes} label={state} />
+          <Button
+            isCompact
+            variant="plain"
+            label={t('live.uploads.cancel')}
+            isDisabled={!isOnline}
+            isLoading={cancel.isPending}
+            onPress={cancel.mutate}
+          />
+        </Column>
+      </Column>
+    </Section>
+  );
+}
+
+export function UploadSection({ recording }: { recording: Recording }) {
+  const { t } = useTranslation();
+  const canUpload = usePermission('broadcast');
+  const isOnline = useIsOnline();
+  const [isAsking, setIsAsking] = useState(false);
+  const { platformUrl, uploadStatus, uploadFailure } = recording;
+
+  if (platformUrl) return <UploadedVideo title={recording.uploadTitle} url={platformUrl} />;
+  if (!canUpload || recording.status !== 'ready') return null;
+  if (uploadStatus === 'queued' || uploadStatus === 'uploading') {
+    return <PendingUpload recording={recording} />;
+  }
+  return (
+    <>
+      <Section>
+        <ListRow
+          icon={uploadFailure ? 'alert-circle' : 'logo-youtube'}
+          tone="danger"
+          title={t(uploadFailure ? 'live.uploads.retry' : 'live.uploads.title')}
+          subtitle={uploadFailure ? t(`live.channel.failures.${uploadFailure}`) : undefined}
+          isDisabled={!isOnline}
+          onPress={() => setIsAsking(true)}
+        />
+      </Section>
+      {isAsking && <UploadSheet recording={recording} onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: spacing.md },
+});
