@@ -49,7 +49,7 @@ test('an upload is unlisted unless the user chooses otherwise', async () => {
   const box = createBox('Live');
   await renderApp(box, '/recordings/first');
 
-  await pressButton(/Upload to YouTube/);
+  await pressButton('Upload to YouTube');
   await pressButton('Upload');
 
   await waitFor(() =>

@@ -59,7 +59,10 @@ for (const { name, options, t } of PHONE_VARIANTS) {
         await save('landscape');
 
         const otherPhone = await openPhone({ ...options, role: 'Admin' });
-        await otherPhone.getByRole('timer').last().scrollIntoViewIfNeeded();
+        await otherPhone
+          .getByRole('timer')
+          .last()
+          .evaluate((timer) => timer.scrollIntoView({ block: 'center' }));
         await save('home-tile', otherPhone);
         await openScreen(otherPhone, '/live-now');
         await otherPhone.getByText(t('live.watchOnYoutube')).waitFor();
@@ -95,11 +98,14 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       await phone.getByRole('radio', { name: SAMPLE_CAMERA.name }).click();
       await phone.getByRole('button', { name: t('live.fields.extraAudio') }).click();
       await phone.getByRole('radio', { name: t('live.sound.extra.phone') }).click();
-      await phone.getByRole('slider').scrollIntoViewIfNeeded();
+      await phone.getByLabel(t('live.fields.extraAudioVolume')).scrollIntoViewIfNeeded();
       await saveScreenshot(phone, `live/ip-camera-${name}`);
 
       await box.stopService('api', 'SIGKILL');
-      await phone.getByText(t('connection.offlineBanner')).scrollIntoViewIfNeeded();
+      await phone
+        .getByRole('alert')
+        .getByText(t('connection.offlineBanner'))
+        .scrollIntoViewIfNeeded();
       await saveScreenshot(phone, `live/offline-${name}`);
     });
 
@@ -136,7 +142,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       }
       await phone.getByText(t('live.recordings.emptyTitle')).waitFor();
       await box.stopService('api', 'SIGKILL');
-      await phone.getByText(t('connection.offlineBanner')).waitFor();
+      await phone.getByRole('alert').getByText(t('connection.offlineBanner')).waitFor();
       await saveScreenshot(phone, `live/recordings-empty-offline-${name}`);
     });
   });

@@ -88,7 +88,7 @@ export function LiveScreen() {
 }
 
 const styles = StyleSheet.create({
-  portraitPreview: { aspectRatio: 16 / 10 },
+  portraitPreview: { aspectRatio: 3 / 2 },
   landscape: { padding: spacing.sm },
   landscapePreview: { flex: 1 },
   panel: { flexGrow: 0, width: SIDE_PANEL_WIDTH, maxWidth: '50%' },

@@ -6,7 +6,7 @@ import { isolateLeftToRight } from '@core/text/direction';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { Hint } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -37,7 +37,7 @@ export function ShareSheet({ session, onClose }: { session: LiveSession; onClose
 
   return (
     <Sheet title={t('live.share.title')} onClose={onClose}>
-      <Row gap="md">
+      <Column gap="sm" align="center">
         <View style={[styles.still, { backgroundColor: colors.surfaceMuted }]}>
           {image && (
             <Image
@@ -53,11 +53,11 @@ export function ShareSheet({ session, onClose }: { session: LiveSession; onClose
           selectable
           variant="subhead"
           color={platformUrl ? 'primary' : 'textSecondary'}
-          style={styles.link}
+          isCentered
         >
           {platformUrl ? isolateLeftToRight(platformUrl) : t('live.share.noLink')}
         </Text>
-      </Row>
+      </Column>
       <TextField multiline label={t('live.share.message')} value={text} onChangeText={setText} />
       {session.cameraId === null && <Hint>{t('live.share.returnHint')}</Hint>}
       <Button
@@ -72,12 +72,11 @@ export function ShareSheet({ session, onClose }: { session: LiveSession; onClose
 
 const styles = StyleSheet.create({
   still: {
-    width: 144,
+    width: 208,
     aspectRatio: 16 / 9,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.sm,
     overflow: 'hidden',
   },
-  link: { flex: 1 },
 });
