@@ -2,6 +2,15 @@ import { execFileSync } from 'node:child_process';
 
 import type { LaunchOptions } from '@playwright/test';
 
+const DISABLED_FEATURES = [
+  // These send multicast.
+  'MediaRouter',
+  'WebRtcHideLocalIpsWithMdns',
+  // These load the address bar's own pages for every window, which costs about 2 s of CPU.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+];
+
 export function getLaunchOptions(): LaunchOptions {
   const executable = process.env.TABUH_CHROMIUM_EXECUTABLE ?? 'chromium';
   return {
@@ -12,7 +21,7 @@ export function getLaunchOptions(): LaunchOptions {
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
       '--allow-loopback-in-peer-connection',
-      '--disable-features=MediaRouter,WebRtcHideLocalIpsWithMdns',
+      `--disable-features=${DISABLED_FEATURES}`,
     ],
   };
 }
