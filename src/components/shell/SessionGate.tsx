@@ -8,6 +8,8 @@ import { ConnectionScreen } from '@/components/settings/ConnectionScreen';
 import { QueryPlaceholder } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useConnectionStatus } from '@/hooks/useConnection';
+import { useLiveNotices } from '@/hooks/useLiveNotices';
+import { useUploadRelease } from '@/hooks/useRecordings';
 import { SessionContext, useSessionQuery } from '@/hooks/useSession';
 import { useUrgentNotices } from '@/hooks/useUrgentNotices';
 import { useSessionStore } from '@/stores/session';
@@ -16,6 +18,8 @@ import { ScreenStack } from './ScreenStack';
 
 function SiteScreens() {
   useUrgentNotices();
+  useLiveNotices();
+  useUploadRelease();
   return <ScreenStack />;
 }
 
