@@ -41,6 +41,11 @@ class RestoreNotReadyError(ApiError):
     code = "restore_not_ready"
 
 
+class RestoreDuringBroadcastError(ApiError):
+    status = 409
+    code = "restore_during_broadcast"
+
+
 class BoxBusyError(ApiError):
     status = 409
     code = "box_busy"

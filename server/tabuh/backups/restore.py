@@ -10,7 +10,7 @@ from sqlalchemy import delete, select
 
 from tabuh.backups.archive import MEDIA_DIRECTORY_NAME, list_files, remove_directory
 from tabuh.backups.dump import drop_staging_schema, is_staging_schema_current
-from tabuh.backups.errors import RestoreNotReadyError
+from tabuh.backups.errors import RestoreDuringBroadcastError, RestoreNotReadyError
 from tabuh.backups.models import Backup, BackupState, Restore, RestoreState
 from tabuh.backups.service import BACKUP_JOB, take_pre_restore_backup
 from tabuh.backups.staging import claim_backup_lock, get_staging_directory, list_source_keys
@@ -27,6 +27,7 @@ from tabuh.cloud.link_code import parse_link_code
 from tabuh.cloud.service import find_relay_access, save_link
 from tabuh.database import Model, db, run_after_commit
 from tabuh.jobs.service import JobType
+from tabuh.live.status import find_open_session
 from tabuh.media.storage import get_media_directory, sync_to_disk
 from tabuh.realtime.events import announce_change
 from tabuh.recovery.keys import set_current_key
@@ -41,10 +42,12 @@ logger = logging.getLogger(__name__)
 def apply_restore(restore_id: UUID, kept_device_ids: Collection[UUID]) -> str | None:
     """Return the join link for the caller's phone after a takeover, else None."""
     claim_backup_lock()
+    lock_all_tables()
+    if find_open_session() is not None:
+        raise RestoreDuringBroadcastError("A restore would end the running broadcast.")
     restore = db.session.get(Restore, restore_id)
     if restore is None or not is_staged(restore):
         raise RestoreNotReadyError(f"Restore {restore_id} is not staged.")
-    lock_all_tables()
     # After a takeover the snapshot's key is in force, so it must also open the pre-restore backup.
     keys = list_source_keys(restore.recovery_key if restore.is_takeover else None)
     take_pre_restore_backup(keys)

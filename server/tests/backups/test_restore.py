@@ -1,4 +1,7 @@
+from uuid import uuid4
+
 from tabuh.backups.models import BackupLocation
+from tabuh.live.models import LiveStatus
 from tabuh.settings import get_settings
 from tests.support.announcements import list_titles, post_announcement
 from tests.support.backups import (
@@ -9,6 +12,7 @@ from tests.support.backups import (
     stage_latest_snapshot,
 )
 from tests.support.client import get_error_code
+from tests.support.live import insert_session
 
 
 def test_restore_can_be_undone_from_its_pre_restore_snapshot(admin, run_jobs):
@@ -57,6 +61,12 @@ def test_damaged_backup_changes_nothing(admin, run_jobs, usb_directory, select_l
     assert get_error_code(confirm_restore(admin, restore)) == "restore_not_ready"
     assert read_all_rows() | {"restore": []} == expected_rows
     assert read_files(get_settings().data_directory) == expected_files
+
+
+def test_restore_is_refused_during_a_broadcast(admin):
+    insert_session(status=LiveStatus.LIVE, ended_at=None)
+
+    assert get_error_code(confirm_restore(admin, {"id": uuid4()})) == "restore_during_broadcast"
 
 
 def test_absent_usb_drive_is_named(admin):

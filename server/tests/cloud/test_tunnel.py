@@ -2,14 +2,19 @@ import ssl
 
 import httpx
 import pytest
+import socketio
 
 from tabuh.box.identity import get_identity
 from tabuh.cloud.tunnel import TunnelSupervisor
+from tabuh.database import db
+from tabuh.live.models import LiveStatus
+from tabuh.live.status import announce_status
 from tabuh.settings import get_settings
 from tabuh_dev.relay import find_free_port
 from tests.support.announcements import build_announcement, list_titles
 from tests.support.gunicorn import is_box_listening, run_cloud_process
-from tests.support.waiting import wait_until
+from tests.support.live import insert_session
+from tests.support.polling import wait_until
 
 LOCAL_CLIENT_HEADERS = {
     "Host": "tabuh.local:8443",
@@ -49,7 +54,10 @@ def remote_admin(cloud_process, app, admin, relay):
 
 
 def wait_for_status(admin, expected_status):
-    wait_until(lambda: admin.get("/cloud-link").json["link"]["status"] == expected_status)
+    def has_status():
+        return admin.get("/cloud-link").json["link"]["status"] == expected_status
+
+    wait_until(has_status, f"the status {expected_status}")
 
 
 def test_content_edit_succeeds_through_the_relay(admin, remote_admin):
@@ -70,6 +78,19 @@ def test_video_upload_and_join_are_refused_whatever_the_headers(admin, remote_ad
     assert [response.json()["code"] for response in responses] == ["local_only", "local_only"]
 
 
+def test_live_notice_reaches_a_phone_through_the_relay(remote_admin, media):
+    with socketio.SimpleClient(ssl_verify=False, reconnection=False, handle_sigint=False) as phone:
+        phone.connect(
+            str(remote_admin.base_url), auth={"token": media.token}, transports=["websocket"]
+        )
+
+        announce_status(insert_session(status=LiveStatus.LIVE, ended_at=None))
+        db.session.commit()
+
+        events = iter(lambda: phone.receive(timeout=60), None)
+        assert next(data for name, data in events if name == "live:status")["status"] == "live"
+
+
 def test_link_recovers_after_the_relay_restarts(admin, remote_admin, relay):
     relay.stop()
     wait_for_status(admin, "failed")
@@ -83,4 +104,4 @@ def test_link_recovers_after_the_relay_restarts(admin, remote_admin, relay):
 def test_unlink_closes_the_public_port(admin, remote_admin, relay):
     admin.delete("/cloud-link")
 
-    assert wait_until(lambda: not is_box_listening(relay.access.public_address))
+    assert wait_until(lambda: not is_box_listening(relay.access.public_address), "a closed port")

@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from tabuh.box.identity import get_identity
 from tabuh.box.pinning import connect_pinned
 from tabuh.settings import SERVER_DIRECTORY, get_settings
-from tests.support.waiting import wait_until
+from tests.support.polling import wait_until
 
 
 def is_box_listening(address):
@@ -35,7 +35,9 @@ def run_cloud_process():
         [sys.executable, "-m", "gunicorn", *arguments], env=environment
     ) as server:
         try:
-            wait_until(lambda: is_box_listening(f"127.0.0.1:{settings.cloud_port}"))
+            wait_until(
+                lambda: is_box_listening(f"127.0.0.1:{settings.cloud_port}"), "the cloud process"
+            )
             yield
         finally:
             server.terminate()

@@ -133,6 +133,7 @@ export const site: Translation<typeof source> = {
     backup_location_full: 'مكان الحفظ هذا ممتلئ.',
     usb_drive_absent: 'لا توجد ذاكرة USB اسمها TABUH موصولة بالجهاز.',
     restore_not_ready: 'انتهت صلاحية هذه الاستعادة. ألغها واختر النسخة من جديد.',
+    restore_during_broadcast: 'هناك بث جارٍ. أجرِ الاستعادة بعد انتهائه.',
     box_busy: 'جهاز الشاشة مشغول. حاول بعد دقائق.',
     mail_failed: 'تعذر إرسال الرسالة. اطلب من الفني فحص خادم البريد.',
     main_tv: 'لا يمكن إزالة الشاشة الرئيسية.',

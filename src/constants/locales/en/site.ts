@@ -137,6 +137,7 @@ export const site: Translation<typeof source> = {
     backup_location_full: 'This location is full.',
     usb_drive_absent: 'No USB drive named TABUH is plugged into the TV box.',
     restore_not_ready: 'This restore has expired. Cancel it and choose the backup again.',
+    restore_during_broadcast: 'A broadcast is running. Restore after it ends.',
     box_busy: 'The TV box is busy. Try again in a few minutes.',
     mail_failed: 'The email could not be sent. Ask your technician to check the mail server.',
     main_tv: 'The main TV cannot be removed.',

@@ -140,6 +140,7 @@ export const site = {
     backup_location_full: 'Tempat simpanan ini sudah penuh.',
     usb_drive_absent: 'Tiada pemacu USB bernama TABUH pada kotak TV.',
     restore_not_ready: 'Pemulihan ini sudah tamat tempoh. Batalkannya dan pilih sandaran semula.',
+    restore_during_broadcast: 'Siaran sedang berlangsung. Pulihkan selepas ia tamat.',
     box_busy: 'Kotak TV sedang sibuk. Cuba lagi dalam beberapa minit.',
     mail_failed: 'E-mel tidak dapat dihantar. Minta juruteknik menyemak pelayan e-mel.',
     main_tv: 'TV utama tidak boleh dibuang.',
