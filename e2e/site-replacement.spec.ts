@@ -39,6 +39,7 @@ test('a replacement box takes over, and an enrolled phone needs no new join', as
     await phone.getByLabel('Your name').fill('Rosli');
     await phone.getByLabel('Name of the mosque or surau').fill('Sementara');
     await pressButton(phone, 'Continue');
+    await pressButton(phone, 'Later');
   });
 
   await test.step('restore from the USB drive with the sheet', async () => {

@@ -49,13 +49,15 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       await openScreen(phone, '/warning-mail');
       await saveWithText(phone, t('site.mail.hint'), 'mail');
 
-      await phone.route('**/backups', (route) =>
-        route.request().isNavigationRequest() ? route.continue() : route.abort(),
-      );
+      const isRestoreRequest = (url: URL) =>
+        url.pathname === '/restore' && url.origin !== new URL(phone.url()).origin;
+      await phone.route(isRestoreRequest, () => undefined);
+      await openScreen(phone, '/restore');
+      await saveScreenshot(phone, `site/restore-loading-${name}`, { isLoading: true });
+      await phone.route(isRestoreRequest, (route) => route.abort());
+      await openScreen(phone, '/restore');
+      await saveWithText(phone, t('common.loadFailed'), 'restore-error');
       await openScreen(phone, '/backups');
-      await saveWithText(phone, t('common.loadFailed'), 'backups-error');
-      await phone.unrouteAll();
-      await pressButton(phone, t('common.retry'));
       await saveWithText(phone, t('site.backups.never'), 'backups-empty');
       await phone.route('**/gateway/**', (route) => route.abort());
       await box.stopService('api', 'SIGKILL');

@@ -25,21 +25,18 @@ function BoxRows() {
       />
       <ListRow
         icon="tv"
-        tone="success"
         title={t('site.tvs.title')}
         subtitle={summary?.tvs}
         onPress={() => router.navigate('/tvs')}
       />
       <ListRow
         icon="archive"
-        tone="success"
         title={t('site.backups.title')}
         subtitle={summary?.backup}
         onPress={() => router.navigate('/backups')}
       />
       <ListRow
         icon="cloud"
-        tone="success"
         title={t('connection.cloudLink')}
         subtitle={summary?.cloud}
         onPress={() => router.navigate('/cloud')}

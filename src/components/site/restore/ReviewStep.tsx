@@ -22,10 +22,11 @@ import { formatSnapshotTime } from './snapshot-time';
 
 /** A takeover replaces the box's identity, so this phone joins again with the recovery key. */
 async function finishRestore(joinLink: string | null): Promise<void> {
-  router.dismissTo('/');
   showToast({ message: translate('site.restore.done') });
   const target = joinLink && parseInvitation(joinLink);
   if (target) await joinBox(target).catch(showErrorToast);
+  // Replacing the enrollment opens the Join screen, so this comes last.
+  router.dismissTo('/');
 }
 
 export function ReviewStep({ restore }: { restore: Restore }) {
