@@ -12,7 +12,11 @@ export interface TestFile {
 }
 
 /** Presses a button that opens a picker, which in the preview is the browser's file chooser. */
-export async function chooseFile(page: Page, buttonName: string, file: TestFile): Promise<void> {
+export async function chooseFile(
+  page: Page,
+  buttonName: string | RegExp,
+  file: TestFile,
+): Promise<void> {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressButton(page, buttonName),
