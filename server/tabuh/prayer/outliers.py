@@ -3,31 +3,13 @@
 from collections.abc import Mapping
 from datetime import date
 
-from tabuh.prayer.times import TimeField
-
 Series = Mapping[date, int]
 
 # No time in Malaysia changes by more than 2 minutes from one day to the next.
 MALAYSIA_MAX_STEP_MINUTES = 4
-# The earliest and latest hour of each time, over all of Malaysia's zones and seasons.
-MALAYSIA_HOUR_RANGES: dict[TimeField, tuple[float, float]] = {
-    "imsak": (4, 7),
-    "subuh": (4, 7),
-    "syuruk": (5, 8),
-    "dhuha": (5.25, 9),
-    "zohor": (11.5, 14),
-    "asar": (14.5, 17.25),
-    "maghrib": (17.25, 20),
-    "isyak": (18.5, 21.25),
-}
 # A mufti's revision shifts a column by a few minutes for the rest of the year.
 MAX_REVISION_MINUTES = 10
 MIN_REVISION_DAY_COUNT = 28
-
-
-def is_plausible_in_malaysia(field: TimeField, minutes: int) -> bool:
-    earliest_hour, latest_hour = MALAYSIA_HOUR_RANGES[field]
-    return earliest_hour * 60 <= minutes <= latest_hour * 60
 
 
 def split_into_runs(series: Series, max_step: int) -> list[list[date]]:

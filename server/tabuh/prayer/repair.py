@@ -5,11 +5,7 @@ from datetime import date, timedelta
 
 from tabuh.prayer.esolat import PublishedDay
 from tabuh.prayer.import_schemas import PrayerRepair
-from tabuh.prayer.outliers import (
-    MALAYSIA_MAX_STEP_MINUTES,
-    find_outliers,
-    is_plausible_in_malaysia,
-)
+from tabuh.prayer.outliers import MALAYSIA_MAX_STEP_MINUTES, find_outliers
 from tabuh.prayer.times import (
     DERIVATIONS,
     HALF_DAY_MINUTES,
@@ -22,6 +18,17 @@ from tabuh.prayer.times import (
     format_time,
 )
 
+# The earliest and latest hour of each time, over all of Malaysia's zones and seasons.
+MALAYSIA_HOUR_RANGES: dict[TimeField, tuple[float, float]] = {
+    "imsak": (4, 7),
+    "subuh": (4, 7),
+    "syuruk": (5, 8),
+    "dhuha": (5.25, 9),
+    "zohor": (11.5, 14),
+    "asar": (14.5, 17.25),
+    "maghrib": (17.25, 20),
+    "isyak": (18.5, 21.25),
+}
 MAX_NEIGHBOUR_DIFFERENCE_MINUTES = 2
 # These end a period, so the earlier of two candidates is safe. The others begin one.
 DEADLINE_FIELDS = ("imsak", "syuruk")
@@ -84,6 +91,11 @@ def correct_half_day_slip(name: TimeField, minutes: int | None) -> int | None:
         return None
     candidates = (minutes, (minutes + HALF_DAY_MINUTES) % MINUTES_PER_DAY)
     return next((value for value in candidates if is_plausible_in_malaysia(name, value)), None)
+
+
+def is_plausible_in_malaysia(field: TimeField, minutes: int) -> bool:
+    earliest_hour, latest_hour = MALAYSIA_HOUR_RANGES[field]
+    return earliest_hour * 60 <= minutes <= latest_hour * 60
 
 
 def interpolate(name: TimeField, column: dict[date, int], day: date) -> int | None:

@@ -90,6 +90,21 @@ def test_month_and_day_columns_written_as_decimals(expected_days):
     assert parse_table([["Month", "Day", *HEADER[1:]], *rows]).days == expected_days
 
 
+def test_day_numbers_without_a_month_count_from_january(expected_days):
+    rows = [[day[8:], *times] for day, *times in ROWS]
+
+    assert parse_table([HEADER, *rows]).days == expected_days
+
+
+def test_month_named_only_on_its_first_row(expected_days):
+    rows = [
+        [MALAY_MONTHS[int(day[5:7]) - 1] if day.endswith("-01") else "", day[8:], *times]
+        for day, *times in ROWS
+    ]
+
+    assert parse_table([["Bulan", *HEADER], *rows]).days == expected_days
+
+
 def test_month_and_day_columns_with_a_perpetual_leap_day(expected_days):
     rows = [[day[5:7], day[8:], *times] for day, *times in ROWS]
     rows.insert(59, ["02", "29", *rows[58][2:]])

@@ -102,7 +102,7 @@ export function ImportFileScreen() {
         </Section>
       )}
       {preview.isPending && <ListSkeleton />}
-      {preview.error && <Banner tone="danger" message={describeError(preview.error)} />}
+      {preview.isError && <Banner tone="danger" message={describeError(preview.error)} />}
       {preview.data && <FilePreview preview={preview.data} onChangeYear={changeYear} />}
       {!preview.data?.isValid && !preview.isPending && (
         <Section hint={t('prayer.file.formatHint')}>

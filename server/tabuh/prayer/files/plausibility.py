@@ -5,12 +5,7 @@ from datetime import date, datetime, time, timedelta
 from itertools import pairwise
 from zoneinfo import ZoneInfo
 
-from tabuh.prayer.outliers import (
-    MALAYSIA_MAX_STEP_MINUTES,
-    find_outliers,
-    find_spikes,
-    is_plausible_in_malaysia,
-)
+from tabuh.prayer.outliers import MALAYSIA_MAX_STEP_MINUTES, find_outliers, find_spikes
 from tabuh.prayer.times import TIME_FIELDS, DayTimes, TimeField
 
 # Sunrise, noon and sunset change smoothly everywhere. Twilight rules make the others jump.
@@ -50,16 +45,11 @@ def find_clock_change_mismatches(days: list[DayTimes], utc_columns: Columns) -> 
 
 
 def find_implausible_times(
-    days: list[DayTimes], fields: list[TimeField], utc_columns: Columns, *, is_malaysian: bool
+    fields: list[TimeField], utc_columns: Columns, *, is_malaysian: bool
 ) -> Iterator[tuple[date, TimeField]]:
+    spike_minutes = MALAYSIA_MAX_STEP_MINUTES if is_malaysian else MAX_STEP_MINUTES
     for field in fields:
-        series = utc_columns[field]
-        if is_malaysian:
-            dates = find_outliers(series, MALAYSIA_MAX_STEP_MINUTES) | {
-                day.date for day in days if not is_plausible_in_malaysia(field, day.times[field])
-            }
-        elif field in SMOOTH_FIELDS:
-            dates = find_outliers(series, MAX_STEP_MINUTES)
-        else:
-            dates = find_spikes(series, MAX_STEP_MINUTES)
+        dates = find_spikes(utc_columns[field], spike_minutes)
+        if is_malaysian or field in SMOOTH_FIELDS:
+            dates |= find_outliers(utc_columns[field], MAX_STEP_MINUTES)
         yield from ((day, field) for day in dates)

@@ -38,6 +38,7 @@ def select_records(rows: list[Row]) -> list[FileRecord]:
             records.append(FileRecord(row.number, values))
     if columns is None:
         raise HeaderError([PrayerFileIssue(code=PrayerFileIssueCode.MISSING_HEADER)])
+    complete_dates([record.values for record in records])
     return records
 
 
@@ -57,7 +58,7 @@ def check_header(columns: dict[str, list[int]], row: Row) -> None:
         for field in TIME_FIELDS
         if field not in columns and field not in DERIVATIONS
     ]
-    if "date" not in columns and not {"month", "day"} <= columns.keys():
+    if "date" not in columns and "day" not in columns:
         issues.append(PrayerFileIssue(code=PrayerFileIssueCode.MISSING_COLUMN, row=row.number))
     issues += [
         PrayerFileIssue(code=PrayerFileIssueCode.DUPLICATE_COLUMN, row=row.number, field=field)
@@ -71,14 +72,29 @@ def check_header(columns: dict[str, list[int]], row: Row) -> None:
 def read_values(row: Row, columns: dict[str, list[int]]) -> dict[str, str]:
     cells = dict(enumerate(row.cells))
     values = {name: cells.get(indexes[0], "") for name, indexes in columns.items()}
-    if "month" in values:
-        # "Day" can name the weekday as well as the day of the month.
-        candidates = [
-            cells.get(index, "") for name in ("date", "day") for index in columns.get(name, ())
-        ]
-        if day := next((text for text in candidates if text.isdecimal() and len(text) <= 2), None):
-            values["date"] = f"{day}/{values['month']}/{values.get('year', '')}".rstrip("/")
+    # "Date" can hold just the day of the month, and "Day" can hold that or the weekday.
+    if "month" in values or "date" not in values:
+        indexes = [*columns.get("date", ()), *columns.get("day", ())]
+        texts = [cells.get(index, "") for index in indexes]
+        values["date"] = next(filter(is_day_number, texts), texts[0])
     return values
+
+
+def is_day_number(text: str) -> bool:
+    return text.isdecimal() and len(text) <= 2
+
+
+def complete_dates(rows: list[dict[str, str]]) -> None:
+    """Add the month to each day number: the last one named, or else counted from January."""
+    named_month, counted_month, previous_day = "", 1, 0
+    for values in rows:
+        if is_day_number(values["date"]):
+            day = int(values["date"])
+            named_month = values.get("month") or named_month
+            counted_month += day < previous_day
+            previous_day = day
+            parts = (str(day), named_month or str(counted_month), values.get("year"))
+            values["date"] = "/".join(filter(None, parts))
 
 
 def is_data_row(values: dict[str, str]) -> bool:

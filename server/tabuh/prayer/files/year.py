@@ -61,9 +61,7 @@ def parse_year_file(
     else:
         issues += [
             build_issue(Code.IMPLAUSIBLE_TIME, records_by_date[day], name)
-            for day, name in find_implausible_times(
-                days, fields, utc_columns, is_malaysian=is_malaysian
-            )
+            for day, name in find_implausible_times(fields, utc_columns, is_malaysian=is_malaysian)
         ]
     missing_dates = [day for day in list_year_dates(year) if day not in records_by_date]
     report = build_report(year, issues, missing_dates, len(records), detected_year)
