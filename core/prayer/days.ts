@@ -28,6 +28,10 @@ export function cacheByDate<T>(
   };
 }
 
+export function isFriday(date: string): boolean {
+  return getWeekday(date) === FRIDAY;
+}
+
 export function findDay(schedule: PrayerSchedule, date: string): PrayerDay | undefined {
   return schedule.days.find((day) => day.date === date);
 }
@@ -60,7 +64,7 @@ function getIqamahInstant({ settings, timeZone }: PrayerSchedule, azan: TimeEntr
 
 function buildPrayerEntry(schedule: PrayerSchedule, day: PrayerDay, key: Prayer): PrayerEntry {
   const azan = buildTimeEntry(schedule, day, key);
-  if (key === 'zohor' && schedule.settings.jumaatEnabled && getWeekday(day.date) === FRIDAY) {
+  if (key === 'zohor' && schedule.settings.jumaatEnabled && isFriday(day.date)) {
     return { ...azan, label: 'jumaat', iqamah: null };
   }
   const at = getIqamahInstant(schedule, azan);

@@ -3,7 +3,7 @@ import { addDays, getSiteDate } from '../time/site-time';
 import { findDay, getDayEntries } from './days';
 import type { HijriDate, PrayerSchedule } from './types';
 
-const RAMADAN = 9;
+export const RAMADAN = 9;
 
 // prettier-ignore
 const MONTH_NAMES: Record<Language, readonly string[]> = {

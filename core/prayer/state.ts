@@ -56,3 +56,9 @@ export function getPrayerState(schedule: PrayerSchedule, now: number): PrayerSta
     fastBoundary: times && getFastBoundary(schedule, today, now),
   };
 }
+
+/** Returns the prayer whose iqamah is awaited, or else the next prayer. */
+export function getAwaitedPrayer({ phase, next }: PrayerState): PrayerEntry | null {
+  const isAfterAzan = phase.name === 'azan' || phase.name === 'iqamah_countdown';
+  return isAfterAzan && phase.prayer.iqamah ? phase.prayer : next;
+}

@@ -58,7 +58,9 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       await save(phone, 'location-states');
       await pressButton(phone, 'Selangor');
       await save(phone, 'location-districts');
+      await pressButton(phone, t('common.close'));
       await phone.getByLabel(t('prayer.location.search')).fill('shah');
+      await save(phone, 'location-search');
       await phone.getByRole('button', { name: /Petaling/ }).click();
       await save(phone, 'location-confirm');
 
@@ -66,7 +68,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       await openScreen(phone, '/prayer/calculation');
       await save(phone, 'calculation');
       await openScreen(phone, '/prayer');
-      await phone.getByText('London').waitFor();
+      await phone.getByText('London', { exact: true }).waitFor();
       await box.stopService('api', 'SIGKILL');
       await phone.getByRole('alert').getByText(t('connection.offlineBanner')).waitFor();
       await save(phone, 'offline');

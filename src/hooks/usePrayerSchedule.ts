@@ -1,10 +1,14 @@
+import { buildMonthSheetHtml } from '@core/prayer/month-sheet';
 import { getPrayerName } from '@core/prayer/names';
-import { PRAYER_SCHEDULE_ENTITIES, type TimeLabel } from '@core/prayer/types';
+import { PRAYER_SCHEDULE_ENTITIES, type PrayerDay, type TimeLabel } from '@core/prayer/types';
 import { getMonthRange } from '@core/schedule/calendar';
-import { formatClockTime, formatTimeOfDay } from '@core/time/format';
+import { formatClockTime, formatDate, formatTimeOfDay } from '@core/time/format';
+
+import { getServices } from '@/services';
 
 import { createResourceHooks } from './createResourceHooks';
-import { useApiQuery } from './useApi';
+import { useApiMutation, useApiQuery } from './useApi';
+import { useSession } from './useSession';
 import { useTranslation } from './useTranslation';
 
 export function usePrayerSchedule() {
@@ -21,6 +25,22 @@ export function usePrayerMonth(yearMonth: string) {
     entities: PRAYER_SCHEDULE_ENTITIES,
   });
   return { data: data?.items ?? (scheduleDays?.length ? scheduleDays : undefined), error, refetch };
+}
+
+export function useSharePrayerMonth() {
+  const { t, language } = useTranslation();
+  const siteName = useSession().box.name;
+  const schedule = usePrayerSchedule().data;
+
+  async function shareMonth({ yearMonth, days }: { yearMonth: string; days: PrayerDay[] }) {
+    if (!schedule) return;
+    const month = formatDate(yearMonth, 'monthYear', language);
+    const subtitle = [t('prayer.title'), month, schedule.settings.locationName].join(' · ');
+    const html = buildMonthSheetHtml({ siteName, subtitle, language, schedule, days });
+    await getServices().documents.sharePdf(`waktu-solat-${yearMonth}.pdf`, html);
+  }
+
+  return useApiMutation({ mutationFn: shareMonth, entities: [] });
 }
 
 /** Formatters that follow the phone's language and the site's settings. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Hint, Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type District, type DistrictMatch, searchDistricts } from '@/lib/district-search';
@@ -26,7 +26,10 @@ export function DistrictPicker({ districts, onSelect }: DistrictPickerProps) {
       title={district.name}
       subtitle={towns.join(', ') || (search ? district.state : undefined)}
       value={district.zone}
-      onPress={() => onSelect(district)}
+      onPress={() => {
+        setSelectedState(undefined);
+        onSelect(district);
+      }}
     />
   );
 
@@ -46,26 +49,19 @@ export function DistrictPicker({ districts, onSelect }: DistrictPickerProps) {
     );
   }
 
-  function renderDistricts(state: string) {
-    const changeButton = (
-      <Button
-        isCompact
-        variant="plain"
-        label={t('prayer.location.changeState')}
-        onPress={() => setSelectedState(undefined)}
-      />
-    );
+  function renderDistrictSheet(state: string) {
     return (
-      <Section title={state} trailing={changeButton}>
-        {districts
-          .filter((district) => district.state === state)
-          .sort((first, second) => (first.name < second.name ? -1 : 1))
-          .map((district) => renderMatch({ district, towns: district.towns }))}
-      </Section>
+      <Sheet title={state} onClose={() => setSelectedState(undefined)}>
+        <Section>
+          {districts
+            .filter((district) => district.state === state)
+            .sort((first, second) => (first.name < second.name ? -1 : 1))
+            .map((district) => renderMatch({ district, towns: district.towns }))}
+        </Section>
+      </Sheet>
     );
   }
 
-  const renderBrowser = () => (selectedState ? renderDistricts(selectedState) : renderStates());
   return (
     <>
       <TextField
@@ -77,7 +73,8 @@ export function DistrictPicker({ districts, onSelect }: DistrictPickerProps) {
         value={search}
         onChangeText={setSearch}
       />
-      {search.trim() ? renderResults() : renderBrowser()}
+      {search.trim() ? renderResults() : renderStates()}
+      {selectedState && renderDistrictSheet(selectedState)}
     </>
   );
 }

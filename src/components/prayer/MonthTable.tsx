@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { parseHijriDate } from '@core/prayer/hijri';
+import { isFriday } from '@core/prayer/days';
+import { parseHijriDate, RAMADAN } from '@core/prayer/hijri';
 import type { PrayerDay, TimeKey } from '@core/prayer/types';
 import { formatDate } from '@core/time/format';
-import { getWeekday } from '@core/time/site-time';
 
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -12,8 +12,6 @@ import { useColors } from '@/hooks/useColors';
 import { usePrayerFormat } from '@/hooks/usePrayerSchedule';
 import { useTranslation } from '@/hooks/useTranslation';
 
-const FRIDAY = 5;
-const RAMADAN = 9;
 // Seven columns leave no room to wrap, so large text shrinks to fit its cell.
 const FITTED_TEXT = { numberOfLines: 1, adjustsFontSizeToFit: true, isCentered: true } as const;
 
@@ -58,8 +56,8 @@ export function TableRow({ day, columns, caption, isToday }: TableRowProps) {
   const { language } = useTranslation();
   const { getName, formatTime, formatSpokenTime } = usePrayerFormat();
   const colors = useColors();
-  const isFriday = caption === 'shortWeekday' && getWeekday(day.date) === FRIDAY;
-  const idleColor = isFriday ? colors.primaryContainer : undefined;
+  const marksFriday = caption === 'shortWeekday' && isFriday(day.date);
+  const idleColor = marksFriday ? colors.primaryContainer : undefined;
   const label = [
     formatDate(day.date, 'weekdayDayMonth', language),
     ...columns.map((key) => `${getName(key)} ${formatSpokenTime(day[key])}`),

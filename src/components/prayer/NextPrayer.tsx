@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { getRemainingTime } from '@core/prayer/countdown';
-import type { PrayerState } from '@core/prayer/state';
+import { getAwaitedPrayer, type PrayerState } from '@core/prayer/state';
 
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -36,16 +36,18 @@ function SideTime({ label, time }: { label: string; time: string }) {
 export function NextPrayer({ state, now }: { state: PrayerState; now: number }) {
   const { t } = useTranslation();
   const { getName, formatTime, formatSpokenTime } = usePrayerFormat();
-  const { phase, next, fastBoundary } = state;
-  const current =
-    phase.name === 'azan' || phase.name === 'iqamah_countdown' ? phase.prayer : undefined;
-  const target = current?.iqamah
-    ? { ...current.iqamah, name: t('prayer.iqamahOf', { prayer: getName(current.label) }) }
-    : next && { ...next, name: getName(next.label) };
-  if (!target) return null;
+  const { fastBoundary } = state;
+  const prayer = getAwaitedPrayer(state);
+  if (!prayer) return null;
 
+  const name = getName(prayer.label);
+  const hasAzanPassed = prayer.at <= now;
+  const target =
+    hasAzanPassed && prayer.iqamah
+      ? { ...prayer.iqamah, name: t('prayer.iqamahOf', { prayer: name }) }
+      : { ...prayer, name };
   const { hours, minutes } = getRemainingTime(target.at, now);
-  const iqamah = current?.iqamah ? null : next?.iqamah;
+  const iqamah = hasAzanPassed ? null : prayer.iqamah;
   return (
     <Column>
       <Text variant="headline" color="heroAccent">

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 
 import { formatHijriDate } from '@core/prayer/hijri';
-import { getPrayerState } from '@core/prayer/state';
+import { getAwaitedPrayer, getPrayerState } from '@core/prayer/state';
 import { formatDate } from '@core/time/format';
 import { getSiteDate } from '@core/time/site-time';
 
@@ -43,7 +43,7 @@ export function PrayerHero({ children }: PropsWithChildren) {
         <Touchable accessibilityHint={t('prayer.title')} onPress={() => router.navigate('/prayer')}>
           <Column gap="md">
             <NextPrayer state={state} now={now} />
-            <PrayerStrip times={times} nextKey={state.next?.key} />
+            <PrayerStrip times={times} nextKey={getAwaitedPrayer(state)?.key} />
           </Column>
         </Touchable>
       )}

@@ -8,19 +8,19 @@ import { shiftMonth } from '@core/schedule/calendar';
 import { formatDate } from '@core/time/format';
 import { getSiteDate } from '@core/time/site-time';
 
+import { PeriodStepper } from '@/components/schedule/PeriodStepper';
 import { Button } from '@/components/ui/Button';
 import { Divider, useCardStyle } from '@/components/ui/Card';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScreenFrame, useBottomPadding } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
 import { useTrustedNow } from '@/hooks/useBoxClock';
-import { usePrayerMonth, usePrayerSchedule } from '@/hooks/usePrayerSchedule';
+import { usePrayerMonth, usePrayerSchedule, useSharePrayerMonth } from '@/hooks/usePrayerSchedule';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -73,36 +73,35 @@ function MonthDays({ days, today }: { days: PrayerDay[]; today: string }) {
 export function PrayerMonthScreen() {
   const { t, language } = useTranslation();
   const today = getSiteDate(useTrustedNow(), useSession().box.timeZone);
-  const [yearMonth, setYearMonth] = useState(today.slice(0, 7));
+  const [monthOffset, setMonthOffset] = useState(0);
+  const yearMonth = shiftMonth(today.slice(0, 7), monthOffset);
   const query = usePrayerMonth(yearMonth);
   const hijriMonths = (query.data ?? []).flatMap(({ hijriDate }) =>
     hijriDate ? getHijriMonthName(parseHijriDate(hijriDate).month, language) : [],
   );
-  const renderStepButton = (step: -1 | 1) => (
+  const shareMonth = useSharePrayerMonth();
+  const shareButton = (
     <Button
-      isIconOnly
+      isCompact
       variant="secondary"
-      icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
-      label={t(step < 0 ? 'prayer.month.previous' : 'prayer.month.next')}
-      onPress={() => setYearMonth(shiftMonth(yearMonth, step))}
+      icon="share-social"
+      label={t('prayer.month.share')}
+      isDisabled={!query.data?.length}
+      isLoading={shareMonth.isPending}
+      onPress={() => shareMonth.mutate({ yearMonth, days: query.data ?? [] })}
     />
   );
   return (
-    <ScreenFrame title={t('prayer.month.title')}>
+    <ScreenFrame title={t('prayer.month.title')} action={shareButton}>
       <Column grows gap="md" style={[styles.content, { paddingBottom: useBottomPadding() }]}>
         <ConnectionBanner />
-        <Row>
-          {renderStepButton(-1)}
-          <Column grows aria-live="polite">
-            <Text variant="headline" isCentered>
-              {formatDate(yearMonth, 'monthYear', language)}
-            </Text>
-            <Text variant="subhead" color="textSecondary" isCentered>
-              {[...new Set(hijriMonths)].join(' – ')}
-            </Text>
-          </Column>
-          {renderStepButton(1)}
-        </Row>
+        <PeriodStepper
+          unit="month"
+          title={formatDate(yearMonth, 'monthYear', language)}
+          subtitle={[...new Set(hijriMonths)].join(' – ')}
+          offset={monthOffset}
+          onChange={setMonthOffset}
+        />
         <QueryView query={query}>
           {(days) =>
             days.length > 0 ? (

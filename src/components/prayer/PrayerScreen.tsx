@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { formatHijriDate } from '@core/prayer/hijri';
-import { getPrayerState } from '@core/prayer/state';
+import { getAwaitedPrayer, getPrayerState } from '@core/prayer/state';
 import type { PrayerSchedule } from '@core/prayer/types';
 import { formatDate } from '@core/time/format';
 import { getSiteDate } from '@core/time/site-time';
@@ -47,7 +47,8 @@ function TodayView({ schedule }: { schedule: PrayerSchedule }) {
   const now = useTrustedNow();
   const canEditContent = usePermission('editContent');
   const canManage = usePermission('managePrayer');
-  const { times, next, hijriDate } = getPrayerState(schedule, now);
+  const state = getPrayerState(schedule, now);
+  const { times, hijriDate } = state;
   const title = [
     formatDate(getSiteDate(now, schedule.timeZone), 'weekdayDayMonth', language),
     hijriDate && formatHijriDate(hijriDate, language),
@@ -63,7 +64,7 @@ function TodayView({ schedule }: { schedule: PrayerSchedule }) {
       {times && (
         <DayTimetable
           times={times}
-          nextKey={next?.key}
+          nextKey={getAwaitedPrayer(state)?.key}
           title={title.filter(Boolean).join(' · ')}
           hint={canManage ? undefined : source}
         />

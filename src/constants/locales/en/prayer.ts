@@ -42,7 +42,7 @@ export const prayer: Translation<typeof source> = {
     untrusted: "The TV box's clock needs confirming",
     differs: "The TV box's clock differs from this phone",
     boxTime: 'It shows %{time}.',
-    paused: 'Countdowns and adhan sounds are paused.',
+    paused: 'Adhan screens are paused.',
     set: 'Set clock',
     confirmTitle: "Use this phone's clock?",
     confirmMessage: 'The TV box will be set to %{time}. Make sure that this is right.',
@@ -51,8 +51,7 @@ export const prayer: Translation<typeof source> = {
   },
   month: {
     title: 'Monthly timetable',
-    previous: 'Previous month',
-    next: 'Next month',
+    share: 'Share PDF',
     emptyTitle: 'No times for this month',
     emptyMessage: 'They appear once they are published or the Administrator imports them.',
   },
@@ -66,7 +65,6 @@ export const prayer: Translation<typeof source> = {
     searchExample: 'For example: Shah Alam',
     noMatch: "Nothing matches. Try the district's name, or clear the search and choose a state.",
     chooseState: 'Or choose a state',
-    changeState: 'Change state',
     confirmTitle: 'Use the times for %{name}?',
     confirmDistrict: "The TV will follow JAKIM's times for zone %{zone}, %{state}.",
     confirmCity:
