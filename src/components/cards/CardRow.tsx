@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { getTextDirection } from '@core/text/direction';
+
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
@@ -31,7 +33,11 @@ export function CardRow({ card }: { card: Card }) {
         </ArabicText>
       )}
       {card.text !== '' && (
-        <Text isCentered numberOfLines={2}>
+        <Text
+          isCentered
+          numberOfLines={2}
+          style={{ writingDirection: getTextDirection(card.text) }}
+        >
           {card.text}
         </Text>
       )}

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { getTextDirection } from '@core/text/direction';
+
 import { TvMockup } from '@/components/display/TvMockup';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +20,12 @@ export function WorldClockPreview({ label, tz }: { label: string; tz: string }) 
         <Text {...TEXT_PROPS} variant="title" color="heroAccent">
           {label}
         </Text>
-        <Text {...TEXT_PROPS} variant="titleLarge" color="onHero">
+        <Text
+          {...TEXT_PROPS}
+          variant="titleLarge"
+          color="onHero"
+          style={{ writingDirection: getTextDirection(time) }}
+        >
           {time}
         </Text>
         <Text {...TEXT_PROPS} variant="subhead" color="onHeroSecondary">
