@@ -46,8 +46,8 @@ async function openSessionSheet(...options: Parameters<typeof createBox>) {
 }
 
 test.each([
-  [/Postpone/, 'Postponed'],
-  [/Cancel lecture/, 'Cancelled'],
+  ['Postpone', 'Postponed'],
+  ['Cancel lecture', 'Cancelled'],
 ])('%s takes two taps and marks the row', async (action, badge) => {
   await openSessionSheet();
 
@@ -58,7 +58,7 @@ test.each([
 
 test('undo schedules a postponed session again', async () => {
   const { sessions } = await openSessionSheet();
-  await pressButton(/Postpone/);
+  await pressButton('Postpone');
 
   await pressButton('Undo');
 
@@ -68,8 +68,8 @@ test('undo schedules a postponed session again', async () => {
 test('a new speaker applies to that date only by default', async () => {
   const { sessions } = await openSessionSheet();
 
-  await pressButton(/Change speaker/);
-  await chooseOption(/Ustaz Zaidi/);
+  await pressButton('Change speaker');
+  await chooseOption('Ustaz Zaidi');
 
   await waitFor(() => expect(sessions[0]?.speakerId).toBe('zaidi'));
 });
@@ -77,9 +77,9 @@ test('a new speaker applies to that date only by default', async () => {
 test('a new speaker applies to later dates on request', async () => {
   const { box } = await openSessionSheet();
 
-  await pressButton(/Change speaker/);
+  await pressButton('Change speaker');
   await chooseOption('This and later');
-  await chooseOption(/Ustaz Zaidi/);
+  await chooseOption('Ustaz Zaidi');
 
   await screen.findByText('Speaker changed');
   expect(box.findRequests('put', '/kuliah-sessions/session/following')).toMatchObject([
@@ -89,7 +89,7 @@ test('a new speaker applies to later dates on request', async () => {
 
 test('a speaker who is not listed is added from the search text', async () => {
   const { sessions, speakers } = await openSessionSheet();
-  await pressButton(/Change speaker/);
+  await pressButton('Change speaker');
 
   await fillField('Search, or type a new name', ' Ustaz Nazri ');
   await pressButton('Add “Ustaz Nazri”');
@@ -101,7 +101,7 @@ test('a speaker who is not listed is added from the search text', async () => {
 test('a suspended session can be held anyway', async () => {
   const { sessions } = await openSessionSheet({ isSuspended: true });
 
-  await pressButton(/Hold as scheduled/);
+  await pressButton('Hold as scheduled');
 
   await waitFor(() => expect(sessions[0]?.ignoresSuspension).toBe(true));
 });
@@ -109,7 +109,7 @@ test('a suspended session can be held anyway', async () => {
 test('a replacement copies a postponed session to another date', async () => {
   const { sessions } = await openSessionSheet({ status: 'postponed' });
 
-  await pressButton(/Set a replacement date/);
+  await pressButton('Set a replacement date');
   await pickDateTime(/Date/, '2027-01-20');
   await pressButton('Save');
 
@@ -128,7 +128,7 @@ test('the third Monday of each month is saved as a series', async () => {
   const { box } = createBox();
   await renderApp(box, '/kuliah/new?date=2027-01-18');
 
-  await chooseOption(/The third Monday of each month/);
+  await chooseOption('The third Monday of each month');
   await pressButton('Save');
 
   await screen.findByText('Lecture saved');
@@ -139,7 +139,7 @@ test('the third Monday of each month is saved as a series', async () => {
 
 test('a repeat that no longer fits the date must be chosen again', async () => {
   await renderApp(createBox().box, '/kuliah/new?date=2027-01-25');
-  await chooseOption(/The last Monday of each month/);
+  await chooseOption('The last Monday of each month');
 
   await pickDateTime(/Date/, '2027-01-18');
   await pressButton('Save');

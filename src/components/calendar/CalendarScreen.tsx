@@ -8,6 +8,7 @@ import type { CalendarEntry } from '@core/schedule/types';
 import { formatDate } from '@core/time/format';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
+import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { DateBadge } from '@/components/schedule/DateBadge';
 import { PeriodStepper } from '@/components/schedule/PeriodStepper';
 import { ListRow } from '@/components/ui/ListRow';
@@ -57,6 +58,7 @@ export function CalendarScreen() {
 
   const header = (
     <>
+      <SlideOffBanner kind="calendar" />
       <PeriodStepper
         unit="month"
         title={formatDate(yearMonth, 'monthYear', language)}

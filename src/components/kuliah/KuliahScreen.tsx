@@ -6,6 +6,7 @@ import type { KuliahSession } from '@core/schedule/types';
 import { formatDate } from '@core/time/format';
 
 import { type ListSection, RecordListScreen } from '@/components/records/RecordListScreen';
+import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { PeriodStepper } from '@/components/schedule/PeriodStepper';
 import { Banner } from '@/components/ui/Banner';
 import { useDeleteKuliahSession, useKuliahSessions, useSuspensions } from '@/hooks/useKuliah';
@@ -25,10 +26,11 @@ function buildSections(
 ): ListSection<KuliahSession>[] {
   const lastTvDate = getWeekEnd(today);
   const thisWeek = sessions.filter(({ date }) => date >= today && date <= lastTvDate);
+  const shownCount = thisWeek.filter(({ isSuspended }) => !isSuspended).length;
   const later = sessions.filter(({ date }) => date > lastTvDate);
   return [
     {
-      title: t('common.schedule.section.showing', { total: thisWeek.length }),
+      title: t('common.schedule.section.showing', { total: shownCount }),
       color: 'success',
       items: thisWeek,
     },
@@ -57,6 +59,7 @@ export function KuliahScreen() {
 
   const header = (
     <>
+      <SlideOffBanner kind="kuliahWeek" />
       <KuliahShortcuts />
       <PeriodStepper
         unit="month"

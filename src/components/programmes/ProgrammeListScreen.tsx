@@ -6,6 +6,7 @@ import { formatDate } from '@core/time/format';
 import { countDaysBetween } from '@core/time/site-time';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
+import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { ActivityRow } from '@/components/schedule/ActivityRow';
 import { DateBadge } from '@/components/schedule/DateBadge';
 import { Badge } from '@/components/ui/Badge';
@@ -70,6 +71,7 @@ export function ProgrammeListScreen() {
       permission="editContent"
       addHref="/programmes/new"
       onDelete={useDeleteProgramme()}
+      header={<SlideOffBanner kind="programmes" />}
       empty={{
         icon: 'sparkles',
         title: t('schedule.programmes.emptyTitle'),

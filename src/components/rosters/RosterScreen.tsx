@@ -8,6 +8,7 @@ import { formatDate } from '@core/time/format';
 import { addDays } from '@core/time/site-time';
 
 import { type ListSection, RecordListScreen } from '@/components/records/RecordListScreen';
+import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { PeriodStepper } from '@/components/schedule/PeriodStepper';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -54,6 +55,7 @@ export function RosterScreen() {
 
   const header = (
     <>
+      <SlideOffBanner kind="rosters" />
       <PeriodStepper
         unit="week"
         title={formatDateRange(weekStart, getWeekEnd(weekStart), language)}

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
 import { Banner } from '@/components/ui/Banner';
-import { useApiQuery } from '@/hooks/useApi';
 import { usePermission } from '@/hooks/useSession';
 import { useDeleteTask, useTasks } from '@/hooks/useTasks';
+import { useDisplaySettings } from '@/hooks/useThemes';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { mergeById } from '@/lib/activities';
@@ -14,9 +14,7 @@ import { TaskRow } from './TaskRow';
 function TaskSlideBanner() {
   const { t } = useTranslation();
   const canEdit = usePermission('editContent');
-  const slide = useApiQuery('/display-settings', {
-    entities: ['DisplaySettings'],
-  }).data?.slides.find(({ kind }) => kind === 'tasks');
+  const slide = useDisplaySettings().data?.slides.find(({ kind }) => kind === 'tasks');
   if (!slide) return null;
   const action = { label: t('schedule.tasks.changeSlide'), onPress: () => router.push('/slides') };
   return (
