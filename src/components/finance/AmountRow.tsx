@@ -35,7 +35,7 @@ export function AmountRow(props: AmountRowProps) {
         {icon && <IconBox name={icon} tone={tone} />}
         <Column grows align="flex-start">
           <Row style={styles.title}>
-            <Text variant="headline" style={styles.titleText}>
+            <Text variant="headline" style={[styles.titleText, !icon && styles.alignedTitle]}>
               {title}
             </Text>
             {badge}
@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   title: { flexWrap: 'wrap', rowGap: spacing.xs, maxWidth: '100%' },
-  // The minimum width aligns the badges that follow short titles, such as months.
-  titleText: { flexShrink: 1, minWidth: 82 },
+  titleText: { flexShrink: 1 },
+  // Aligns the badges that follow short titles, such as months.
+  alignedTitle: { minWidth: 82 },
   amount: { maxWidth: '55%' },
 });

@@ -49,7 +49,7 @@ export function EntryHistory({ entry }: { entry: Entry }) {
               <Text key={description}>{description}</Text>
             ))}
           <Text variant="subhead" color="textSecondary">
-            {[formatInstant(at), deviceName].filter(Boolean).join(' · ')}
+            {[formatInstant(at), deviceName].filter(Boolean).join('\n')}
           </Text>
         </Column>
       ))}

@@ -42,7 +42,7 @@ export function EntryRow({ entry, fundId, showsDate = false, onPress }: EntryRow
         entry.updatedByName && t('finance.entry.changedBy', { name: entry.updatedByName }),
       ]
         .filter(Boolean)
-        .join(' · ')}
+        .join('\n')}
       badge={
         entry.pendingPhotoKeys.length > 0 ? (
           <Badge tone="accent" icon="cloud-upload" label={t('finance.photos.pending')} />

@@ -115,7 +115,7 @@ function StatusBanner({ close, hasEnded }: { close: Statement['close']; hasEnded
   const { t } = useTranslation();
   const formatInstant = useInstantFormatter();
   if (close) {
-    const message = `${close.closedByName} · ${formatInstant(close.closedAt)}`;
+    const message = `${close.closedByName}\n${formatInstant(close.closedAt)}`;
     return (
       <Banner
         tone="primary"

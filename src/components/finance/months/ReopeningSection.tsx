@@ -18,7 +18,7 @@ export function ReopeningSection({ yearMonth }: { yearMonth: string }) {
           icon="lock-open"
           tone="accent"
           title={reopenReason}
-          subtitle={`${reopenedByName} · ${formatInstant(reopenedAt)}`}
+          subtitle={`${reopenedByName}\n${formatInstant(reopenedAt)}`}
         />
       ))}
     </Section>
