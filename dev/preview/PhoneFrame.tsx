@@ -3,14 +3,20 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/hooks/useTranslation';
 
-// Inter stands in for the phone's system font where it is installed.
+// Inter stands in for the phone's system font where it is installed, and switches take a phone's size.
 const STYLE_SHEET = `
   @font-face { font-family: Roboto; font-weight: 400; src: local('Inter Regular'), local('Inter'); }
   @font-face { font-family: Roboto; font-weight: 500; src: local('Inter Medium'); }
   @font-face { font-family: Roboto; font-weight: 600 700; src: local('Inter SemiBold'); }
   body { background: #2a2f3a; }
   #root { max-width: 480px; margin: 0 auto; overflow: hidden; }
-  div:has(> input[role='switch']) > div:nth-child(2) { background: white !important; }
+  div:has(> input[role='switch']) {
+    width: 52px !important; height: 30px !important;
+    > div:nth-child(1) { height: 100%; border-radius: 15px !important; }
+    > div:nth-child(2) { width: 30px !important; height: 30px !important; scale: 0.85; background: white !important; }
+    &:has(> input:checked) > div:nth-child(2) { margin-inline: -30px 0 !important; }
+  }
+  div[dir='auto']:not([aria-hidden]), h1 { zoom: ${localStorage.getItem('preview.fontScale') ?? 1}; }
   input, textarea { outline: none; }
 `;
 

@@ -9,6 +9,9 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// Beside a longer message, an action would squeeze the text into a narrow column.
+const MAX_INLINE_MESSAGE_LENGTH = 70;
+
 const DEFAULT_ICONS = {
   primary: 'information-circle',
   accent: 'warning',
@@ -29,32 +32,42 @@ export function Banner({ message, title, tone = 'accent', icon, action }: Banner
   const { foreground, background } = tones[tone];
   const isInverse = tone === 'inverse';
   const textColor = isInverse ? foreground : 'text';
+  const isActionBelow = message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const actionButton = action && (
+    <Touchable
+      onPress={action.onPress}
+      style={isActionBelow ? styles.actionBelow : styles.inlineAction}
+    >
+      <Text variant="label" color={isInverse ? 'inverseAction' : foreground} isCentered>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
-    <Row gap="md" style={[styles.banner, { backgroundColor: useColors()[background] }]}>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
-      <Column grows role="alert" aria-live="polite" style={styles.text}>
-        {title && (
-          <Text variant="label" color={textColor}>
-            {title}
+    <Column style={[styles.banner, { backgroundColor: useColors()[background] }]}>
+      <Row gap="md" style={styles.row}>
+        <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+        <Column grows role="alert" aria-live="polite" style={styles.text}>
+          {title && (
+            <Text variant="label" color={textColor}>
+              {title}
+            </Text>
+          )}
+          <Text variant="subhead" color={textColor}>
+            {message}
           </Text>
-        )}
-        <Text variant="subhead" color={textColor}>
-          {message}
-        </Text>
-      </Column>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={isInverse ? 'inverseAction' : foreground} isCentered>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </Row>
+        </Column>
+        {!isActionBelow && actionButton}
+      </Row>
+      {isActionBelow && actionButton}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: sizes.row, paddingHorizontal: spacing.lg, borderRadius: radius.md },
+  banner: { paddingHorizontal: spacing.lg, borderRadius: radius.md },
+  row: { minHeight: sizes.row },
   text: { paddingVertical: spacing.md },
-  action: { maxWidth: '35%' },
+  inlineAction: { maxWidth: '35%' },
+  actionBelow: { alignSelf: 'flex-end', marginTop: -spacing.md },
 });
