@@ -34,6 +34,7 @@ test('acceptance 9: without a channel, the TV shows the feed and it is recorded'
   await stopBroadcast(phone);
 
   await expect(tv.locator('video')).toHaveCount(0);
+  await Promise.all([tv.close(), phone.close()]);
   expect(await listRecordedCodecs(box, adminApi)).toEqual(['h264', 'aac']);
 });
 
@@ -52,7 +53,9 @@ test('a phone that was cut off resumes the same broadcast and recording', async 
   await expect(tv.getByText('Siaran akan disambung')).toBeVisible();
   await phone.goto('/live');
 
+  await expect(tv.getByText('Siaran akan disambung')).toBeHidden();
   await expectFramesToAdvance(tv);
+  await tv.close();
   await stopBroadcast(phone);
   expect(await listRecordedCodecs(box, adminApi)).toEqual(['h264', 'aac']);
 });

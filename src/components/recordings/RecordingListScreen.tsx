@@ -64,7 +64,8 @@ function RecordingRow({ recording, onPress }: { recording: Recording; onPress: (
   const date = getSiteDate(recording.createdAt, useSession().box.timeZone);
   const facts = [
     formatDate(date, 'dayMonthYear', language),
-    recording.durationSec > 0 && formatDuration(recording.durationSec),
+    recording.durationSec > 0 &&
+      t('live.recordings.length', { time: formatDuration(recording.durationSec) }),
   ];
   const lines = [facts.filter(Boolean).join(' · '), describeRecordingState(recording, t)];
   return (

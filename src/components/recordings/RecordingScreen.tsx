@@ -23,14 +23,15 @@ import { RecordingPlayer } from './RecordingPlayer';
 import { UploadSection } from './UploadSection';
 
 function RecordingFacts({ recording }: { recording: Recording }) {
-  const { language } = useTranslation();
+  const { t, language } = useTranslation();
   const { timeZone } = useSession().box;
   const { createdAt, durationSec, sizeBytes } = recording;
   const date = formatDate(getSiteDate(createdAt, timeZone), 'full', language);
   const lines = [
     recording.speakerName,
     `${date} · ${formatTimeOfDay(getSiteTime(createdAt, timeZone), language)}`,
-    durationSec > 0 && `${formatDuration(durationSec)} · ${formatFileSize(sizeBytes)}`,
+    durationSec > 0 &&
+      `${t('live.recordings.length', { time: formatDuration(durationSec) })} · ${formatFileSize(sizeBytes)}`,
   ];
   return (
     <Column gap="xs" style={styles.facts}>

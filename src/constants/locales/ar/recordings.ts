@@ -6,6 +6,7 @@ export const recordings: Translation<typeof source.recordings> = {
   item: 'التسجيل',
   emptyTitle: 'لا توجد تسجيلات بعد',
   emptyMessage: 'يبقى كل بث مسجَّل هنا حتى تحذفه.',
+  length: 'المدة %{time}',
   deleted: 'حُذف التسجيل',
   usage: 'المستخدم %{used} · المتاح %{free}',
   status: {

@@ -6,6 +6,7 @@ export const recordings: Translation<typeof source.recordings> = {
   item: 'Recording',
   emptyTitle: 'No recordings yet',
   emptyMessage: 'Each recorded broadcast stays here until you delete it.',
+  length: 'Length %{time}',
   deleted: 'Recording deleted',
   usage: '%{used} used · %{free} free',
   status: {

@@ -3,6 +3,7 @@ export const recordings = {
   item: 'Rakaman',
   emptyTitle: 'Belum ada rakaman',
   emptyMessage: 'Setiap siaran yang dirakam disimpan di sini sehingga anda memadamnya.',
+  length: 'Tempoh %{time}',
   deleted: 'Rakaman dipadam',
   usage: '%{used} digunakan · %{free} kosong',
   status: {
