@@ -55,7 +55,7 @@ export function SlideSettingRow(props: SlideSettingRowProps) {
   const { slide, isReadOnly, onChange } = props;
   const { kind, enabled, durationSec } = slide;
   const { t } = useTranslation();
-  const name = t(`themes.slides.kinds.${kind}`);
+  const name = t(`themes.values.${kind}`);
   const hasOwnDuration = kind === 'posters' || kind === 'videos';
   const duration = hasOwnDuration
     ? t(`themes.slides.ownDuration.${kind}`)

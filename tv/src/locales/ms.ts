@@ -31,7 +31,7 @@ export const ms = {
   speaker: 'Penceramah',
   topic: 'Tajuk',
   programme: 'Program khas',
-  calendar: 'Takwim',
+  calendar: 'Kalendar',
   event: 'Acara',
   publicHoliday: 'Cuti umum',
   tasks: 'Senarai tugasan',
