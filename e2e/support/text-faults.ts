@@ -44,7 +44,7 @@ export function findTextFaults(): string[] {
     const containers = ['[data-theme]', 'main', 'aside', 'footer', 'li'].flatMap(
       (selector) => element.closest(selector)?.getBoundingClientRect() ?? [],
     );
-    const viewport = element.closest('[data-paged=true] header + div')?.getBoundingClientRect();
+    const viewport = element.closest('[data-paging=body] header + div')?.getBoundingClientRect();
     const slide = viewport ?? element.closest('article')?.getBoundingClientRect();
     if (!slide) return containers;
     // A slide's area has padding around it, into which a vowel mark may reach.
@@ -64,7 +64,9 @@ export function findTextFaults(): string[] {
     if (parseFloat(style.fontSize) < minSize) faults.add(`${name} is ${style.fontSize}`);
 
     const marquee = element.closest('[role=marquee]')?.getBoundingClientRect();
-    const page = element.closest('[data-paged=true]')?.getBoundingClientRect();
+    const page = element
+      .closest('[data-paging=body], [data-paging=whole]')
+      ?.getBoundingClientRect();
     for (let box of listInkBoxes(node, style)) {
       // A ticker scrolls past its ends, and the text of other pages lies wholly beside the slide.
       if (marquee) box = { ...box, left: marquee.left, right: marquee.right };

@@ -3,39 +3,24 @@ import type { Page } from '@playwright/test';
 
 import type { ApiClient } from '@core/api/client';
 import type { Language, Schemas } from '@core/api/types';
-import type { ThemeBase } from '@core/theme/definitions';
+import { BASE_COLOURS, type ThemeBase } from '@core/theme/definitions';
 
+import { installRotationControl } from './rotation-control';
+
+export const THEMES = Object.keys(BASE_COLOURS) as ThemeBase[];
+export const LANGUAGES: Language[] = ['ms', 'en', 'ar'];
 export const LANDSCAPE = { width: 1920, height: 1080 };
 export const PORTRAIT = { width: 1080, height: 1920 };
+/** The page has the same layout in any window, and a small one is painted sooner without a GPU. */
+export const SMALL_WINDOW = { width: 480, height: 270 };
 
 /** No other timer of the page has this duration, so it marks the timer of a slide. */
 export const HELD_DURATION_SEC = 119;
+// The welcome and Ramadan slides have no setting.
+const DEFAULT_DURATION_MS = 12_000;
 
-// Replaces each slide timer by a function that the test calls. 12 s is the default duration.
-const SLIDE_TIMER_SCRIPT = `{
-  const { setTimeout: setNativeTimeout, clearTimeout: clearNativeTimeout } = window;
-  let heldId;
-  window.setTimeout = (callback, delayMs, ...rest) => {
-    if (![12000, ${HELD_DURATION_SEC}000].includes(delayMs)) {
-      return setNativeTimeout(callback, delayMs, ...rest);
-    }
-    window.fireSlideTimer = callback;
-    return (heldId = setNativeTimeout(() => {}, 0));
-  };
-  window.clearTimeout = (id) => {
-    if (id === heldId) window.fireSlideTimer = undefined;
-    clearNativeTimeout(id);
-  };
-}`;
-
-declare global {
-  interface Window {
-    fireSlideTimer?: () => void;
-  }
-}
-
-/** Turns on kinds, or every kind, and stops the rotation of tv between calls to showNextPage. */
-export async function holdRotation(api: ApiClient, tv: Page, kinds?: Schemas['SlideKind'][]) {
+/** Turns on kinds, or every kind, with the held duration. */
+export async function showOnlyKinds(api: ApiClient, kinds?: Schemas['SlideKind'][]) {
   const settings = await api.get('/display-settings');
   const slides = settings.slides.map(({ kind }) => ({
     kind,
@@ -43,11 +28,16 @@ export async function holdRotation(api: ApiClient, tv: Page, kinds?: Schemas['Sl
     durationSec: HELD_DURATION_SEC,
   }));
   await api.put('/display-settings', { body: { version: settings.version, slides } });
+}
+
+/** Turns on kinds, or every kind, and stops the rotation of tv between calls to showNextPage. */
+export async function holdRotation(api: ApiClient, tv: Page, kinds?: Schemas['SlideKind'][]) {
+  await showOnlyKinds(api, kinds);
   for (const poster of (await api.get('/posters')).items) {
     const body = { ...poster, durationSec: HELD_DURATION_SEC };
     await api.put('/posters/{id}', { path: { id: poster.id }, body });
   }
-  await tv.addInitScript(SLIDE_TIMER_SCRIPT);
+  await tv.addInitScript(installRotationControl, [DEFAULT_DURATION_MS, HELD_DURATION_SEC * 1000]);
   await reloadTv(tv);
 }
 
@@ -58,34 +48,27 @@ export async function reloadTv(tv: Page): Promise<void> {
   await tv.evaluate('document.fonts.ready');
 }
 
-/** Ends the current page or video, and waits until the next one has started its timer. */
-export async function showNextPage(tv: Page): Promise<void> {
-  await tv.evaluate(async () => {
-    const video = document.querySelector('video');
-    const timer = window.fireSlideTimer;
-    if (video) video.dispatchEvent(new Event('ended'));
-    else timer!();
-    while (window.fireSlideTimer === timer && document.querySelector('video') === video) {
-      await new Promise((resolve) => setTimeout(resolve));
-    }
-  });
+export function showNextPage(tv: Page): Promise<void> {
+  return tv.evaluate(() => window.endCurrentPage());
 }
 
 /** Calls visit on each page until the first one returns. */
 export async function visitEveryPage(tv: Page, visit: (name: string) => Promise<void>) {
-  const getPageName = () =>
-    tv.evaluate(() => {
-      const pageNumber = document.querySelector('article > p')?.textContent ?? '';
-      const text = document.querySelector('article header')?.textContent ?? '';
-      return [document.title, text, pageNumber].join('|');
-    });
-  const firstName = await getPageName();
+  const readPageName = () => tv.evaluate(() => window.getPageName());
+  const firstName = await readPageName();
   let name = firstName;
   do {
     await visit(name);
     await showNextPage(tv);
-    name = await getPageName();
+    name = await readPageName();
   } while (name !== firstName);
+}
+
+/** Sets the box's clock, and waits until the TV has fetched it. */
+export async function setTvTime(api: ApiClient, tv: Page, time: string | number): Promise<void> {
+  const statusResponse = tv.waitForResponse('**/display/status');
+  await api.put('/clock', { body: { time: new Date(time).toISOString() } });
+  await statusResponse;
 }
 
 export async function applyTheme(

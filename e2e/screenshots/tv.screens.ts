@@ -1,0 +1,101 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { getDayEntries } from '@core/prayer/days';
+import { MINUTE_MS } from '@core/time/site-time';
+
+import { ROOT_DIRECTORY } from '../../dev/box/paths';
+import { setBoxTimeToMorning } from '../../dev/box/temporary-box';
+import { test } from '../support/fixtures';
+import { createImageUploader, moveSiteToLondon, SCHEDULE, TODAY } from '../support/tv-content';
+import {
+  applyTheme,
+  holdRotation,
+  LANDSCAPE,
+  PORTRAIT,
+  reloadTv,
+  setTvTime,
+  showNextPage,
+  THEMES,
+  updateBox,
+  visitEveryPage,
+} from '../support/tv-control';
+
+/** A TV never stands still, so one capture is taken, with finite animations at their end. */
+async function saveTvScreenshot(tv: Page, name: string): Promise<void> {
+  const filePath = path.join(ROOT_DIRECTORY, 'screenshots/tv', `${name}.png`);
+  await tv.screenshot({ path: filePath, animations: 'disabled' });
+}
+
+test.describe('with sample data', () => {
+  test.use({ dataset: 'sample' });
+
+  for (const theme of THEMES) {
+    test(`every slide in ${theme}`, async ({ box, adminApi, openTv }) => {
+      setBoxTimeToMorning(box);
+      await applyTheme(adminApi, theme);
+      const tv = await openTv();
+      await holdRotation(adminApi, tv);
+      let pageNumber = 0;
+      await visitEveryPage(tv, () => saveTvScreenshot(tv, `${theme}/slide-${++pageNumber}`));
+
+      for (const [tvLang, viewport, name] of [
+        ['ar', LANDSCAPE, 'arabic'],
+        ['en', PORTRAIT, 'portrait'],
+      ] as const) {
+        await updateBox(adminApi, { tvLang });
+        await tv.setViewportSize(viewport);
+        await reloadTv(tv);
+        await showNextPage(tv);
+        await saveTvScreenshot(tv, `${theme}/${name}`);
+      }
+    });
+  }
+});
+
+test('states of every theme', async ({ box, adminApi: api, openTv }) => {
+  const tv = await openTv();
+  await holdRotation(api, tv);
+  async function saveEveryTheme(name: string, text: string | RegExp, fields = {}): Promise<void> {
+    for (const theme of THEMES) {
+      await applyTheme(api, theme, { colours: {}, font: null, backgroundKey: null, ...fields });
+      await tv.locator(`[data-theme=${theme}]`).getByText(text).first().waitFor();
+      await tv.waitForLoadState('networkidle');
+      await saveTvScreenshot(tv, `${theme}/${name}`);
+    }
+  }
+
+  await saveEveryTheme('empty', 'Selamat datang');
+  await moveSiteToLondon(api);
+  await saveEveryTheme('ramadan', 'Berbuka dalam');
+  const backgroundKey = await createImageUploader(box)('themeBackground');
+  await saveEveryTheme('photo', 'Berbuka dalam', { backgroundKey });
+  const colours = { background: '#E6F5EC', text: '#FFFFFF', accent: '#12734B' };
+  await saveEveryTheme('customised', 'Berbuka dalam', { colours, font: 'sourceSerif' });
+
+  const title = 'Haji Ahmad bin Fulan';
+  const body = 'Telah kembali ke rahmatullah pagi ini.\nSolat jenazah selepas Asar.';
+  await api.post('/announcements', {
+    body: { ...SCHEDULE, title, body, kind: 'death', urgent: true },
+  });
+  await saveEveryTheme('death-notice', title);
+  const { at } = getDayEntries(await api.get('/prayer/schedule'), TODAY)!.asar;
+  await setTvTime(api, tv, at);
+  await saveEveryTheme('azan', /^Telah masuk waktu/);
+  await setTvTime(api, tv, at + 4 * MINUTE_MS);
+  await saveEveryTheme('iqamah', /^Iqamah/);
+});
+
+test.describe('an unclaimed box', () => {
+  test.use({ dataset: 'empty' });
+
+  test('set-up', async ({ openTv }) => {
+    for (const [name, viewport] of Object.entries({ landscape: LANDSCAPE, portrait: PORTRAIT })) {
+      const tv = await openTv(viewport);
+      await tv.getByRole('heading').waitFor();
+      await tv.evaluate('document.fonts.ready');
+      await saveTvScreenshot(tv, `setup-${name}`);
+    }
+  });
+});
