@@ -25,7 +25,9 @@ CHROMIUM_FLAGS = (
     "--disable-component-update",
     "--disable-sync",
     "--disable-quic",
-    "--disable-features=Translate,MediaRouter,WebRtcHideLocalIpsWithMdns",
+    # Each omnibox feature starts a renderer process.
+    "--disable-features=Translate,MediaRouter,WebRtcHideLocalIpsWithMdns,"
+    "WebUIOmniboxPopup,WebUIOmniboxAimPopup",
     "--password-store=basic",
 )
 

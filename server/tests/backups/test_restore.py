@@ -63,6 +63,19 @@ def test_damaged_backup_changes_nothing(admin, run_jobs, usb_directory, select_l
     assert read_files(get_settings().data_directory) == expected_files
 
 
+def test_wrong_key_changes_nothing(admin, run_jobs):
+    key = admin.post("/recovery-sheet").json["recoveryKey"]
+    run_backup(admin, run_jobs)
+    expected_rows = read_all_rows()
+    body = {"location": "box", "snapshotId": "0" * 64, "recoveryKey": key[:4] + "A" * 20}
+
+    admin.post("/restore", json=body)
+    run_jobs()
+
+    assert admin.get("/restore").json["restore"]["errorCode"] == "recovery_key_wrong"
+    assert read_all_rows() | {"restore": []} == expected_rows
+
+
 def test_restore_is_refused_during_a_broadcast(admin):
     insert_session(status=LiveStatus.LIVE, ended_at=None)
 

@@ -103,6 +103,11 @@ function HealthReport({ health }: { health: BoxHealth }) {
   const { t } = useTranslation();
   const { overall, checks } = useChecks(health);
   const failedChecks = checks.filter(({ warning }) => health.warnings.includes(warning));
+  // Before the first backup that check has nothing to report, and noOffBoxBackup applies.
+  const passedChecks = checks.filter(
+    (check) =>
+      !failedChecks.includes(check) && (check.warning !== 'backupFailed' || health.lastBackupAt),
+  );
   const isHealthy = failedChecks.length === 0;
   return (
     <>
@@ -112,11 +117,7 @@ function HealthReport({ health }: { health: BoxHealth }) {
         title={overall}
       />
       <CheckSection title={t('site.health.needsAttention')} tone="accent" checks={failedChecks} />
-      <CheckSection
-        title={t('site.health.fine')}
-        tone="success"
-        checks={checks.filter((check) => !failedChecks.includes(check))}
-      />
+      <CheckSection title={t('site.health.fine')} tone="success" checks={passedChecks} />
       <Section>
         <ListRow
           icon="mail"
