@@ -1,4 +1,5 @@
 import re
+import textwrap
 
 from tabuh.access.permissions import Role
 from tests.support.client import get_error_code
@@ -23,7 +24,7 @@ def test_key_enrols_a_phone_for_the_administrator_on_the_sheet(admin, anonymous)
 
 
 def test_key_ignores_case_and_spacing(admin, anonymous):
-    typed_key = " ".join(issue_key(admin).lower())
+    typed_key = " ".join(textwrap.wrap(issue_key(admin).lower(), 4))
 
     assert join_with_code(anonymous, typed_key).status_code == 200
 
