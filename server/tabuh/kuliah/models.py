@@ -120,7 +120,7 @@ class KuliahSession(KuliahDetails):
         CheckConstraint("(after_prayer IS NULL) <> (start_time IS NULL)", name="one_start"),
         Index("ix_kuliah_session_date", "date"),
     )
-    unlogged_columns = frozenset({"overridden_columns"})
+    unlogged_columns = frozenset({"series_id", "overridden_columns"})
 
     status: Mapped[SessionStatus] = mapped_column(default=SessionStatus.SCHEDULED)
     series_id: Mapped[UUID | None] = mapped_column(ForeignKey("kuliah_series.id"), index=True)
