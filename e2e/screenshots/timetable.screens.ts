@@ -47,7 +47,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await capture('06-row-form');
     await pressButton(phone, t('common.cancel'));
 
-    await pressButton(phone, t('timetable.review.save', { count: 3 }));
+    await phone.getByRole('button', { name: /\b3\b/ }).last().click();
     await pressButton(phone, t('timetable.review.saveAnyway'));
     await waitForText(t('timetable.result.message'));
     await capture('07-result');

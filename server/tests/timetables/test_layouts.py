@@ -161,6 +161,15 @@ def test_layout_is_read(layout_pages, name):
     assert list_read_sessions(layout_pages / name) == list_expected_sessions(LAYOUTS[name][1])
 
 
+def test_topic_column_is_not_a_kitab(tmp_path):
+    rows = [["Tarikh", "Penceramah", "Kitab", "Tajuk"], ["3/8", "Ust Noh", "Fiqh Solat", "Wuduk"]]
+    print_pdf(render_table(rows), "Liberation Sans", tmp_path / "table.pdf")
+
+    [entry] = read_timetable(tmp_path / "table.pdf", 1).entries
+
+    assert (entry.kitab_title, entry.topic) == ("Fiqh Solat", "Wuduk")
+
+
 @pytest.mark.parametrize("name", ["designed-poster-pdf", "row-table-pdf", "ruled-grid-photo"])
 def test_generated_form_is_read(tmp_path, name):
     timetable = generate_timetable(FORMS[name], TUNING, 0, tmp_path)

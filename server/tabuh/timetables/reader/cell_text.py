@@ -32,6 +32,8 @@ class SessionText:
     main_lines: list[Line] = field(default_factory=list)
     # Text above the speaker, or from a table's own column.
     subject_lines: list[Line] = field(default_factory=list)
+    # From a table's own column.
+    topic: str = ""
     has_heading: bool = False
 
     @property

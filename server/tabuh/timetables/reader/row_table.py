@@ -6,6 +6,7 @@ import numpy as np
 
 from tabuh.timetables.entries import Entry
 from tabuh.timetables.reader.cell_text import SessionText, parse_cell, select_text_lines
+from tabuh.timetables.reader.date_order import RowDate, check_date_order
 from tabuh.timetables.reader.geometry import (
     Box,
     Line,
@@ -128,7 +129,7 @@ def read_date_lines(page: PageContent, column: TableColumn, row: Box) -> list[Li
 
 def read_date(
     page: PageContent, columns: list[TableColumn], row: Box, previous: Entry | None
-) -> Entry:
+) -> RowDate:
     date_lines, weekday_lines = (
         [
             line
@@ -141,12 +142,12 @@ def read_date(
     text = join_lines(date_lines + weekday_lines)
     if not text and previous:
         # A blank date repeats the one above.
-        return previous.model_copy(update={"is_uncertain": True})
+        return RowDate(previous.model_copy(update={"is_uncertain": True}), text, is_from_ocr=False)
     ordinal = parse_weekday_ordinal(text)
     parts = (None if ordinal else parse_date(join_lines(date_lines) or text)) or PartialDate()
     weekday = find_term(text, WEEKDAYS)
     confidence = min((word.confidence for line in date_lines for word in line.words), default=100)
-    return Entry(
+    entry = Entry(
         day=parts.day,
         month=parts.month,
         year=parts.year,
@@ -155,6 +156,7 @@ def read_date(
         # A printed weekday exposes a misread date by itself.
         is_uncertain=weekday is None and confidence < MIN_DATE_CONFIDENCE,
     )
+    return RowDate(entry, text, is_from_ocr=confidence < 100)
 
 
 def read_sessions(columns: list[TableColumn], row: Box) -> list[tuple[TableColumn, SessionText]]:
@@ -170,12 +172,17 @@ def read_sessions(columns: list[TableColumn], row: Box) -> list[tuple[TableColum
 
     start_text = join_lines(collect_lines(Role.START))
     subject_lines = [line for line in collect_lines(Role.SUBJECT) if names.clean_text(line.text)]
+    topic = names.clean_text(join_lines(collect_lines(Role.TOPIC)))
     speaker_columns = [column for column in columns if column.role is Role.SPEAKER]
     sessions = []
     for column in [column for column in speaker_columns if column.is_slot] or speaker_columns[:1]:
         words = [word for line in select_lines(column, row.top, row.bottom) for word in line.words]
-        if subject_lines and not column.is_slot:
-            texts = [SessionText(main_lines=select_text_lines(words), subject_lines=subject_lines)]
+        if (subject_lines or topic) and not column.is_slot:
+            texts = [
+                SessionText(
+                    main_lines=select_text_lines(words), subject_lines=subject_lines, topic=topic
+                )
+            ]
         else:
             texts = parse_cell(words)
         header_start = column.header_text if find_prayer(column.header_text) else ""
@@ -201,16 +208,6 @@ def date_week_cell(entry: Entry, column: TableColumn, row: Box) -> Entry:
     return Entry(weekday=entry.weekday, weekday_ordinal=ordinal)
 
 
-def flag_unordered_dates(entries: list[Entry]) -> None:
-    """A misread digit breaks the order of a table that is otherwise sorted by date."""
-    keys = [(entry.month or 0, entry.day or 0) for entry in entries]
-    descents = [index for index in range(1, len(keys)) if keys[index] < keys[index - 1]]
-    if len(descents) <= len(keys) / 8:
-        for index in descents:
-            for entry in entries[index - 1 : index + 1]:
-                entry.is_uncertain |= entry.weekday is None and bool(keys[index][1])
-
-
 def read_row_table(page: PageContent) -> Layout | None:
     if (found := find_body(page)) is None:
         return None
@@ -223,18 +220,26 @@ def read_row_table(page: PageContent) -> Layout | None:
         return None
     edges = find_row_edges(page, body, find_anchors(columns), speaker_column.box.center_x)
     sessions: list[LocatedSession] = []
+    dates: list[RowDate] = []
     for top, bottom in pairwise(edges):
         row = Box(body.left - page.text_height, top, body.right + page.text_height, bottom)
         if texts := read_sessions(columns, row):
-            entry = read_date(page, columns, row, sessions[-1].entry if sessions else None)
+            dates.append(read_date(page, columns, row, sessions[-1].entry if sessions else None))
+            entry = dates[-1].entry
             has_date = entry.day and not entry.is_uncertain
             for column, text in texts:
                 # A note below the table has no date, title or start.
-                if not (has_date or column.is_slot or text.is_labeled or text.subject_lines):
+                if not (
+                    has_date
+                    or column.is_slot
+                    or text.is_labeled
+                    or text.subject_lines
+                    or text.topic
+                ):
                     continue
                 box = Box(column.box.left, top, column.box.right, bottom) if column.is_slot else row
                 sessions.append(LocatedSession(date_week_cell(entry, column, row), text, box))
     if not any(session.entry.day or session.entry.weekday_ordinal for session in sessions):
         return None
-    flag_unordered_dates([session.entry for session in sessions])
+    check_date_order(dates)
     return Layout(header.box.top if header else body.top, sessions)

@@ -185,6 +185,7 @@ def create_entry(session: LocatedSession, finder: SubjectFinder, expects_title: 
     elif len(subject) >= MIN_TEXT_LENGTH:
         entry.kitab_title = subject
         entry.is_uncertain |= has_low_confidence(subject_lines, MIN_KITAB_CONFIDENCE)
+    entry.topic = ": ".join(filter(None, (entry.topic, text.topic)))
     return entry
 
 
@@ -208,9 +209,13 @@ def create_entries(layout: Layout, page_box: Box, page_index: int) -> list[Entry
     expects_title = title_count > MIN_TITLE_FRACTION * len(layout.sessions)
     entries = []
     for session in layout.sessions:
-        text = join_lines(session.text.main_lines + session.text.subject_lines)
+        text = (
+            session.text.topic
+            + " "
+            + join_lines(session.text.main_lines + session.text.subject_lines)
+        )
         if not names.NO_SESSION.search(text) and (
-            session.text.start_text or len(text) >= MIN_TEXT_LENGTH
+            session.text.start_text or len(text.strip()) >= MIN_TEXT_LENGTH
         ):
             entries.append(create_entry(session, finder, expects_title))
             entries[-1].region = create_region(session.box, page_box, page_index)

@@ -21,6 +21,7 @@ class Role(Enum):
     START = auto()
     SPEAKER = auto()
     SUBJECT = auto()
+    TOPIC = auto()
     IGNORED = auto()
 
 
@@ -30,7 +31,8 @@ HEADERS = index_spellings(
         Role.WEEKDAY: "hari day",
         Role.START: "waktu masa jam time slot sesi",
         Role.SPEAKER: "penceramah pengajar penyampai guru nama speaker lecturer teacher name",
-        Role.SUBJECT: "kitab tajuk topik subjek bidang pengajian topic title book subject",
+        Role.SUBJECT: "kitab subjek bidang pengajian book subject",
+        Role.TOPIC: "tajuk topik topic title",
         Role.IGNORED: "bil no tempat lokasi catatan telefon tel hijri hijrah"
         " venue location notes remarks phone",
     }
@@ -108,7 +110,15 @@ def infer_role(header_text: str, lines: list[Line]) -> Role | None:
     if parse_weekday_ordinal(header_text):
         return Role.SPEAKER
     header_roles = [find_term(token, HEADERS) for token in split_tokens(header_text)]
-    for role in (Role.IGNORED, Role.DATE, Role.SPEAKER, Role.SUBJECT, Role.START, Role.WEEKDAY):
+    for role in (
+        Role.IGNORED,
+        Role.DATE,
+        Role.SPEAKER,
+        Role.SUBJECT,
+        Role.TOPIC,
+        Role.START,
+        Role.WEEKDAY,
+    ):
         if role in header_roles:
             return role
     if find_prayer(header_text) or measure_fraction(names.get_leading_title) > 0.25:

@@ -1,6 +1,7 @@
 """Reads the words of a PDF page's text layer."""
 
 import logging
+import re
 from collections import defaultdict
 from itertools import chain
 from pathlib import Path
@@ -17,6 +18,8 @@ logging.getLogger("pdfminer").setLevel(logging.ERROR)
 
 # A font's box is about this much taller than its capital letters, on each side.
 FONT_BOX_MARGIN = 0.1
+# pdfminer's output for a glyph, often a ligature, that the font maps to no character.
+UNMAPPED_GLYPH = re.compile(r"\(cid:\d+\)|[\x00-\x1f\ud800-\uf8ff\ufffd]")
 # The widest gap inside a word, in font sizes. Without space characters, only gaps divide words.
 MAX_LETTER_SPACING, MAX_KERNING = 0.45, 0.18
 
@@ -56,7 +59,10 @@ def extract_words(path: Path, page_index: int, image_width: int) -> list[Word]:
             item["bottom"] - margin - top,
         )
         box = Box(*(edge * scale for edge in edges))
-        words.append(Word(item["text"], box, style=describe_style(item["chars"][0])))
+        text, unmapped_count = UNMAPPED_GLYPH.subn("?", item["text"])
+        words.append(
+            Word(text, box, 0 if unmapped_count else 100, describe_style(item["chars"][0]))
+        )
     return remove_copies(words)
 
 

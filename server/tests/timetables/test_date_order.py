@@ -1,0 +1,35 @@
+from tabuh.timetables.entries import Entry
+from tabuh.timetables.reader.date_order import RowDate, check_date_order
+
+
+def check_middle_row(entry, text, is_from_ocr=True):
+    """The neighbors are Sunday 7 and Friday 12 March."""
+    previous, following = Entry(day=7, month=3, weekday=6), Entry(day=12, month=3, weekday=4)
+    check_date_order(
+        [
+            RowDate(previous, "", True),
+            RowDate(entry, text, is_from_ocr),
+            RowDate(following, "", True),
+        ]
+    )
+    return entry.day, entry.is_uncertain
+
+
+def test_printed_weekday_repairs_a_misread_day():
+    assert check_middle_row(Entry(day=1, month=3, weekday=3), "1 Mac") == (11, True)
+
+
+def test_repeated_digit_is_repaired():
+    assert check_middle_row(Entry(), "8B Mac") == (8, True)
+
+
+def test_unsupported_day_is_flagged_and_not_guessed():
+    assert check_middle_row(Entry(day=1, month=3), "1 Mac") == (1, True)
+
+
+def test_day_in_order_keeps_a_contradicting_weekday():
+    assert check_middle_row(Entry(day=9, month=3, weekday=3), "9 Mac") == (9, False)
+
+
+def test_date_of_a_text_layer_is_never_changed():
+    assert check_middle_row(Entry(day=1, month=3, weekday=3), "1 Mac", is_from_ocr=False)[0] == 1
