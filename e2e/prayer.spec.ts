@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/phone';
@@ -23,6 +23,14 @@ async function recordSounds(tv: Page): Promise<string[]> {
     };
   }`);
   return urls;
+}
+
+/** The list recycles its rows, so their order in the DOM is not their order on screen. */
+async function clickTopmost(locator: Locator): Promise<void> {
+  const tops = await locator.evaluateAll((elements) =>
+    elements.map((element) => element.getBoundingClientRect().top),
+  );
+  await locator.nth(tops.indexOf(Math.min(...tops))).click();
 }
 
 test.beforeEach(async ({ box, adminApi }) => {
@@ -56,7 +64,7 @@ test('acceptance 6: undoing an import restores the previous times and marks it u
   const undoButtons = phone.getByRole('button', { name: 'Undo', exact: true });
   await expect(undoButtons).toHaveCount(2);
 
-  await undoButtons.first().click();
+  await clickTopmost(undoButtons);
   await pressButton(phone, 'Undo the import');
 
   await expect(phone.getByText('Undone', { exact: true })).toBeVisible();

@@ -19,9 +19,18 @@ export function ImportHistoryScreen() {
   const schedule = usePrayerSchedule().data;
   const [notesItem, setNotesItem] = useState<PrayerImport>();
   const imports = query.data?.filter(({ zone }) => zone === schedule?.settings.zone) ?? [];
-  const isOnlySource = ({ id, year }: PrayerImport) =>
-    !schedule?.isInternational &&
-    !imports.some((other) => other.id !== id && other.year === year && !other.undone);
+
+  function renderRow(item: PrayerImport) {
+    const activeImports = imports.filter(({ year, undone }) => year === item.year && !undone);
+    return (
+      <ImportRow
+        item={item}
+        isInForce={activeImports[0] === item}
+        isOnlySource={activeImports.length === 1 && !schedule?.isInternational}
+        onShowNotes={() => setNotesItem(item)}
+      />
+    );
+  }
 
   const header = (
     <>
@@ -45,13 +54,7 @@ export function ImportHistoryScreen() {
         query={query}
         header={header}
         sections={[{ title: t('prayer.imports.history'), items: imports }]}
-        renderRow={(item) => (
-          <ImportRow
-            item={item}
-            isOnlySource={isOnlySource(item)}
-            onShowNotes={() => setNotesItem(item)}
-          />
-        )}
+        renderRow={renderRow}
         empty={{
           icon: 'document-text',
           title: t('prayer.imports.emptyTitle'),

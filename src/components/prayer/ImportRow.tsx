@@ -1,6 +1,3 @@
-import { formatDate } from '@core/time/format';
-import { getSiteDate } from '@core/time/site-time';
-
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,18 +5,21 @@ import { useIsOnline } from '@/hooks/useConnection';
 import { useTimeContext } from '@/hooks/useNow';
 import { type PrayerImport, useUndoPrayerImport } from '@/hooks/usePrayerImports';
 import { useTranslation } from '@/hooks/useTranslation';
+import { formatMoment } from '@/lib/schedule';
 import { requestConfirmation } from '@/stores/confirmation';
 
 interface ImportRowProps {
   item: PrayerImport;
+  /** True for the newest import of its year that is not undone. */
+  isInForce: boolean;
   /** True if undoing item leaves its year without times. */
   isOnlySource: boolean;
   onShowNotes: () => void;
 }
 
-export function ImportRow({ item, isOnlySource, onShowNotes }: ImportRowProps) {
+export function ImportRow({ item, isInForce, isOnlySource, onShowNotes }: ImportRowProps) {
   const { t } = useTranslation();
-  const { timeZone, language } = useTimeContext();
+  const context = useTimeContext();
   const isOnline = useIsOnline();
   const undo = useUndoPrayerImport();
   const { id, year, source, rows, undone, repairs, skippedDates, derivedFields } = item;
@@ -37,15 +37,15 @@ export function ImportRow({ item, isOnlySource, onShowNotes }: ImportRowProps) {
 
   const lines = [
     `${t(`prayer.values.${source}`)} · ${t('prayer.imports.days', { count: rows })}`,
-    formatDate(getSiteDate(item.createdAt, timeZone), 'dayMonthYear', language),
+    formatMoment(item.createdAt, context),
     faultCount > 0 && t('prayer.imports.faults', { count: faultCount }),
   ];
   const activeTone = faultCount > 0 ? 'accent' : 'success';
   return (
     <ListRow
       icon={source === 'auto' ? 'cloud-download' : 'document-text'}
-      tone={undone ? 'neutral' : activeTone}
-      title={t('prayer.imports.year', { year })}
+      tone={isInForce ? activeTone : 'neutral'}
+      title={t(isInForce ? 'prayer.imports.yearInForce' : 'prayer.imports.year', { year })}
       subtitle={lines.filter(Boolean).join('\n')}
       onPress={faultCount + derivedFields.length > 0 ? onShowNotes : undefined}
       trailing={

@@ -142,6 +142,7 @@ export const prayer: Translation<typeof source> = {
     coveredUntil: 'البيانات حتى %{date}',
     history: 'سجل الاستيراد',
     year: 'سنة %{year}',
+    yearInForce: '%{year} · معتمد',
     days: {
       one: 'يوم واحد',
       few: '%{count} أيام',

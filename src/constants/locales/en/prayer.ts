@@ -142,6 +142,7 @@ export const prayer: Translation<typeof source> = {
     coveredUntil: 'Times until %{date}',
     history: 'Import history',
     year: 'Year %{year}',
+    yearInForce: '%{year} · In use',
     days: {
       one: '1 day',
       other: '%{count} days',

@@ -135,6 +135,7 @@ export const prayer = {
     coveredUntil: 'Data hingga %{date}',
     history: 'Sejarah import',
     year: 'Tahun %{year}',
+    yearInForce: '%{year} · Digunakan',
     days: {
       other: '%{count} hari',
     },
