@@ -5,6 +5,10 @@ import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../box/paths';
 
+interface IndexedSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const PLATFORMS = ['android', 'ios'];
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
 const TOOLING_SOURCE = /^\/?(dev|test|e2e|benchmarks)\//;
@@ -33,7 +37,8 @@ function checkBundles(): void {
   );
   for (const platform of PLATFORMS) {
     const [bundlePath = ''] = globSync(`${OUTPUT_DIRECTORY}/**/${platform}/*.js`);
-    const sources: string[] = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
+    const sourceMap: IndexedSourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+    const sources = sourceMap.sections.flatMap((section) => section.map.sources);
     const toolingSources = sources.filter((source) => TOOLING_SOURCE.test(source));
     if (!sources.includes('/src/AppRoot.tsx') || toolingSources.length > 0) {
       throw new Error(`The ${platform} bundle lacks /src/AppRoot.tsx or holds: ${toolingSources}`);
