@@ -1,6 +1,6 @@
 /** A month's timetable as one printable A4 page. */
 import type { Language } from '../api/types';
-import { escapeHtml } from '../finance/report/markup';
+import { escapeHtml } from '../text/html';
 import { getLanguageDirection } from '../text/direction';
 import { formatClockTime, formatDate } from '../time/format';
 import { isFriday } from './days';

@@ -2,7 +2,7 @@
 import { toString as renderQrCode } from 'qrcode';
 
 import type { Language, Schemas } from '@core/api/types';
-import { renderUserText } from '@core/finance/report/markup';
+import { renderUserText } from '@core/text/html';
 import { formatCode, formatFingerprint } from '@core/text/codes';
 import { getLanguageDirection } from '@core/text/direction';
 import { formatDate } from '@core/time/format';

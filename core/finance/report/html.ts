@@ -1,4 +1,5 @@
 /** The A4 financial statement as a self-contained HTML document. */
+import { renderUserText } from '../../text/html';
 import type { Language } from '../../api/types';
 import { getLanguageDirection } from '../../text/direction';
 import { getCurrency } from '../currencies';
@@ -6,7 +7,7 @@ import { formatMonthRange } from '../months';
 import { STATEMENT_LABELS } from '../statement-labels';
 import { buildLedgerSection } from './ledger-section';
 import type { FinanceReport } from './lines';
-import { renderUserText, type ReportContext } from './markup';
+import { type ReportContext } from './markup';
 import { paginateSections } from './pagination';
 import { PAGE_HEIGHT_MM, REPORT_STYLES } from './styles';
 import {

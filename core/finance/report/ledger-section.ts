@@ -1,4 +1,5 @@
 /** The report's cash book: every entry with a running balance. */
+import { renderUserText } from '../../text/html';
 import { getEntryLabel } from '../labels';
 import { formatAmount } from '../money';
 import { type FinanceReport, type LedgerLine, listLedgerLines } from './lines';
@@ -7,7 +8,6 @@ import {
   buildRow,
   buildTableHead,
   renderAmountCell,
-  renderUserText,
   type ReportContext,
 } from './markup';
 import { estimateLineCount, type Row, type Section } from './pagination';

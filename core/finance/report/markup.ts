@@ -1,4 +1,5 @@
 import type { Language } from '../../api/types';
+import { renderUserText } from '../../text/html';
 import type { Currency } from '../currencies';
 import { formatAmount } from '../money';
 import type { StatementLabels } from '../statement-labels';
@@ -11,15 +12,6 @@ export interface ReportContext {
   language: Language;
   labels: StatementLabels;
   currency: Currency;
-}
-
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
-/** Renders what a user typed: escaped, and isolated so that it keeps its own direction. */
-export function renderUserText(text: string): string {
-  return `<bdi>${escapeHtml(text)}</bdi>`;
 }
 
 export function renderAmountCell(amountSen: number | undefined, currency: Currency): string {

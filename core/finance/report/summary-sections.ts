@@ -1,4 +1,5 @@
 /** The report's front part: title, statement, funds and signatures. */
+import { renderUserText } from '../../text/html';
 import type { Schemas } from '../../api/types';
 import { formatDate } from '../../time/format';
 import { getSiteDate } from '../../time/site-time';
@@ -9,7 +10,6 @@ import {
   buildRow,
   buildTableHead,
   renderAmountCell,
-  renderUserText,
   type ReportContext,
 } from './markup';
 import { estimateLineCount, type Section } from './pagination';
