@@ -1,7 +1,7 @@
+import * as Linking from 'expo-linking';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { Linking } from 'react-native';
 
 import { invalidateEntities } from '@core/api/invalidation';
 

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import * as Linking from 'expo-linking';
 import { z } from 'zod';
 
 import { fieldLimits } from '@core/api/generated/limits';

@@ -1,5 +1,6 @@
+import * as Linking from 'expo-linking';
 import { setStringAsync } from 'expo-clipboard';
-import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { RecordLoader } from '@/components/records/RecordLoader';
 import { Badge } from '@/components/ui/Badge';

@@ -1,8 +1,8 @@
+import * as Linking from 'expo-linking';
 import { useMutation } from '@tanstack/react-query';
 import { getStringAsync as readClipboard } from 'expo-clipboard';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';

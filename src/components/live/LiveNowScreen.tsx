@@ -1,5 +1,6 @@
+import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@core/api/types';
 

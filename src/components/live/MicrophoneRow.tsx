@@ -1,4 +1,5 @@
-import { Linking, StyleSheet, View } from 'react-native';
+import * as Linking from 'expo-linking';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';

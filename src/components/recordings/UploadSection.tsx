@@ -1,5 +1,6 @@
+import * as Linking from 'expo-linking';
 import { useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ProgressBar } from '@/components/media/ProgressBar';
 import { Button } from '@/components/ui/Button';
