@@ -5,6 +5,9 @@ import { expect, type Page } from '@playwright/test';
 import { createTranslator, type Translate } from '../support/translation';
 import { ROOT_DIRECTORY } from '../../dev/box/paths';
 import type { PhoneOptions } from '../support/phone-fixtures';
+import { findAccessibilityFaults } from './accessibility';
+
+const MAX_PHONE_WIDTH = 480;
 
 export interface PhoneVariant {
   name: string;
@@ -21,6 +24,11 @@ function createVariant(
 }
 
 export const PHONE_VARIANTS = [
+  createVariant('large-text', {
+    language: 'ms',
+    viewport: { width: 360, height: 780 },
+    storage: { 'preview.fontScale': '1.3' },
+  }),
   createVariant('light', { language: 'ms', colorScheme: 'light' }),
   createVariant('dark', {
     language: 'en',
@@ -52,9 +60,11 @@ export async function saveScreenshot(
   // A running countdown never settles, so the number of captures is bounded.
   for (let captureCount = 0; captureCount < 8; captureCount++) {
     const current = await page.screenshot(options);
-    if (current.equals(previous)) return;
+    if (current.equals(previous)) break;
     previous = current;
   }
+  const isPhone = (page.viewportSize()?.width ?? Infinity) <= MAX_PHONE_WIDTH;
+  if (isPhone) expect.soft(await page.evaluate(findAccessibilityFaults), name).toEqual([]);
 }
 
 /** Opens path with a full page load and waits for its first heading. */
