@@ -23,14 +23,14 @@ export function installRotationControl(heldDelaysMs: number[]): void {
       clearNativeTimeout(id);
     },
     async endCurrentPage() {
-      const findCurrent = () => document.querySelector('video') ?? heldTimer;
+      const findCurrent = () => document.querySelector('video, iframe') ?? heldTimer;
       const waitForOther = async (previous: unknown) => {
         while (!findCurrent() || findCurrent() === previous)
           await new Promise<void>((resolve) => setNativeTimeout(resolve));
         return findCurrent()!;
       };
       const current = await waitForOther(undefined);
-      if (current instanceof HTMLVideoElement) current.dispatchEvent(new Event('ended'));
+      if (current instanceof Element) current.dispatchEvent(new Event('ended'));
       else current.callback();
       await waitForOther(current);
     },
