@@ -11,6 +11,8 @@
   line-height: calc(var(--flap-height) * 0.95);
   text-align: center;
   white-space: pre;
+  /* Size containment keeps a page from breaking through a flap. */
+  contain: size;
   perspective: calc(var(--flap-height) * 6);
 }
 
