@@ -126,7 +126,7 @@ test('no text is clipped or overlaps in a prayer phase', async ({ adminApi: api,
 
   for (const [time, text] of [
     [maghribAt - 4 * MINUTE_MS, 'Segera'],
-    [maghribAt, 'Telah masuk waktu Maghrib'],
+    [maghribAt, 'Selamat berbuka puasa'],
     [maghribAt + 3 * MINUTE_MS, 'Iqamah Maghrib dalam'],
     [jumaatAt + 5 * MINUTE_MS, 'Khutbah sedang disampaikan'],
   ] as const) {
