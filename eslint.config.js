@@ -16,7 +16,7 @@ module.exports = defineConfig([
   { ignores: ['build', '**/dist', 'server', 'android', 'ios', 'dev/.data', '**/generated'] },
   expoConfig,
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

@@ -3,12 +3,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useTranslation } from '@/hooks/useTranslation';
-import {
-  useCreateInvitation,
-  useDeleteUser,
-  type User,
-  useSaveUser,
-} from '@/hooks/useUsers';
+import { useCreateInvitation, useDeleteUser, type User, useSaveUser } from '@/hooks/useUsers';
 import { useZodForm } from '@/hooks/useZodForm';
 import { requestConfirmation } from '@/stores/confirmation';
 
