@@ -1,7 +1,7 @@
 import { createBoxApi } from '../dev/box/api';
 import { postAnnouncement } from './support/announcements';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/phone';
+import { pressButton, swipeLeft } from './support/phone';
 
 test.describe('with the kiosk running', () => {
   test.use({ services: ['kiosk'] });
@@ -48,12 +48,8 @@ test('an announcement is deleted by swiping and restored by undo', async ({
   await postAnnouncement(adminApi, { title: 'Gotong-royong' });
   const phone = await openPhone({ role: 'Media', path: '/announcements' });
   const row = phone.getByRole('button', { name: /Gotong-royong/ });
-  await row.hover();
-  const { y, height } = (await row.boundingBox())!;
 
-  await phone.mouse.down();
-  await phone.mouse.move(20, y + height / 2, { steps: 20 });
-  await phone.mouse.up();
+  await swipeLeft(row);
   await phone.getByTestId('swipe-delete').click();
   await expect(row).toHaveCount(0);
   await pressButton(phone, 'Undo');

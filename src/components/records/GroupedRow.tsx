@@ -1,4 +1,3 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -23,8 +22,6 @@ interface GroupedRowProps extends PropsWithChildren {
 export function GroupedRow({ itemKey, isFirst, isLast, onDelete, children }: GroupedRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  // A tap on a row that is swiped open closes it instead of opening the item.
-  const [isSwiped, setIsSwiped] = useRecyclingState(false, [itemKey]);
   const surface = { backgroundColor: colors.surface };
 
   // Screen reader users delete from the item's form instead.
@@ -57,14 +54,8 @@ export function GroupedRow({ itemKey, isFirst, isLast, onDelete, children }: Gro
     >
       {!isFirst && <Divider />}
       {onDelete ? (
-        <Swipeable
-          key={itemKey}
-          overshootRight={false}
-          renderRightActions={renderDeleteAction}
-          onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-          onSwipeableWillClose={() => setIsSwiped(false)}
-        >
-          <View style={[surface, isSwiped && styles.inert]}>{children}</View>
+        <Swipeable key={itemKey} overshootRight={false} renderRightActions={renderDeleteAction}>
+          <View style={surface}>{children}</View>
         </Swipeable>
       ) : (
         children
@@ -82,6 +73,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.md,
     marginBottom: spacing.lg,
   },
-  inert: { pointerEvents: 'none' },
   deleteAction: { width: 96, alignItems: 'center' },
 });
