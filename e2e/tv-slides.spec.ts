@@ -169,7 +169,12 @@ test('vowelled Arabic is drawn with bundled fonts in every theme', async ({ admi
 test('a flap of the Flipboard clock turns about its hinge', async ({ adminApi, openTv }) => {
   await applyTheme(adminApi, 'flipboard');
   const tv = await openTv(SMALL_WINDOW);
+  await tv.getByRole('timer').first().waitFor();
 
+  await tv.evaluate(() => {
+    const getRealTime = Date.now;
+    setTimeout(() => (Date.now = () => getRealTime() + 60_000), 1_000);
+  });
   const keyframes = await tv.waitForFunction(() => {
     const [animation] = document.querySelector('header')?.getAnimations({ subtree: true }) ?? [];
     return animation && (animation.effect as KeyframeEffect).getKeyframes();

@@ -64,3 +64,11 @@ def test_scheduled_or_ordinary_announcement_sends_no_urgent_notice(media, connec
 
     listener.wait_for_event("urgent:notice", title="now")
     assert len(listener.events["urgent:notice"]) == 1
+
+
+def test_urgent_announcement_is_sent_whole_to_the_tv(media, display, connect_socket):
+    listener = connect_socket(display)
+
+    created = post_announcement(media, urgent=True)
+
+    assert listener.wait_for_event("urgent:announcement") == created

@@ -47,6 +47,13 @@ export async function pollStatus(): Promise<void> {
   }
 }
 
+/** The content:changed event that follows refetches the list in the server's order. */
+function addAnnouncement(announcement: Schemas['AnnouncementResponse']): void {
+  queryClient.setQueryData<Schemas['DisplayAnnouncements']>(['/display/announcements'], (data) => ({
+    items: [announcement, ...(data?.items ?? []).filter(({ id }) => id !== announcement.id)],
+  }));
+}
+
 export function startSynchronization(): BoxSocket {
   const socket = createBoxSocket(location.origin, displayToken, true);
   socket.on('connect', () => {
@@ -55,6 +62,7 @@ export function startSynchronization(): BoxSocket {
     void pollStatus();
   });
   socket.on('disconnect', () => setConnected(false));
+  socket.on('urgent:announcement', addAnnouncement);
   socket.on('content:changed', ({ entity }) => {
     void invalidateEntities(queryClient, [entity]);
     if (entity === 'ClockConfirmation') void pollStatus();

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import type { Language } from '@core/api/types';
 
-import { useDisplayData } from '../hooks/useDisplayData';
+import { useTv } from '../hooks/display-queries';
 import { useSite } from '../site';
 import styles from './LiveFeed.module.css';
 import type { Feed } from './useLiveFeed';
@@ -16,7 +16,7 @@ const TEXT: Record<Language, { live: string; interrupted: string }> = {
 /** Fills its parent with the whole picture, uncropped. */
 export function LiveFeed({ feed }: { feed: Feed }) {
   const text = TEXT[useSite().language];
-  const isSoundEnabled = useDisplayData('/display/tv', ['Tv'])?.liveSoundEnabled;
+  const isSoundEnabled = useTv()?.liveSoundEnabled;
   const videoRef = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {

@@ -4,6 +4,7 @@ import type { Schemas } from '@core/api/types';
 import { startViewing } from '@core/live/viewer';
 
 import { displayToken } from '../api/client';
+import { useTv } from '../hooks/display-queries';
 import { useDisplayData } from '../hooks/useDisplayData';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -34,6 +35,7 @@ async function exchangeSdp(sessionId: string, sdp: string): Promise<string> {
 export function useLiveFeed(isEnabled = true): Feed | undefined {
   const broadcast = useDisplayData('/display/live', ['LiveSession'])?.broadcast;
   const sessionId = isEnabled ? broadcast?.id : undefined;
+  const isSoundEnabled = useTv()?.liveSoundEnabled ?? false;
   const [stream, setStream] = useState<MediaStream>();
   const [signal, setSignal] = useState<Signal>('none');
 
@@ -43,7 +45,8 @@ export function useLiveFeed(isEnabled = true): Feed | undefined {
     let timers: number[] = [];
     const stopViewing = startViewing({
       createPeer: () => new RTCPeerConnection(),
-      kinds: ['video', 'audio'],
+      // The browser delays video to match audio, which a muted TV need not wait for.
+      kinds: isSoundEnabled ? ['video', 'audio'] : ['video'],
       exchangeSdp: (sdp) => exchangeSdp(sessionId, sdp),
       onStream: (receivedStream) => (newestStream = receivedStream),
       onFrames() {
@@ -61,7 +64,7 @@ export function useLiveFeed(isEnabled = true): Feed | undefined {
       timers.forEach(clearTimeout);
       setSignal('none');
     };
-  }, [sessionId]);
+  }, [sessionId, isSoundEnabled]);
 
   if (!sessionId || !broadcast || !stream || signal === 'none') return undefined;
   return { ...broadcast, stream, isInterrupted: signal === 'interrupted' };

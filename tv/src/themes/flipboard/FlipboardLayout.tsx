@@ -13,7 +13,7 @@ function Seconds() {
   const seconds = Math.floor(useBoardState().now / SECOND_MS) % 60;
   return (
     <p className={styles.seconds}>
-      <TimeText value={String(seconds).padStart(2, '0')} />
+      <TimeText isStatic value={String(seconds).padStart(2, '0')} />
     </p>
   );
 }
