@@ -61,7 +61,10 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       await pressButton(phone, t('common.close'));
       await phone.getByLabel(t('prayer.location.search')).fill('shah');
       await save(phone, 'location-search');
-      await phone.getByRole('button', { name: /Petaling/ }).click();
+      await phone
+        .getByRole('button', { name: /Petaling/ })
+        .first()
+        .click();
       await save(phone, 'location-confirm');
 
       await adminApi.put('/prayer/city', { body: { cityId: LONDON_CITY_ID }, timeoutMs: 60_000 });

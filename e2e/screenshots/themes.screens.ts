@@ -13,7 +13,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await saveScreenshot(phone, `themes/slides-${name}`);
 
     await openScreen(phone, '/themes');
-    await phone.getByText(t('themes.active')).waitFor();
+    await phone.getByRole('button', { name: t('themes.active') }).waitFor();
     await saveScreenshot(phone, `themes/list-${name}`);
 
     await pressButton(phone, new RegExp(t('themes.values.mihrab')));

@@ -32,7 +32,7 @@ export function Banner({ message, title, tone = 'accent', icon, action }: Banner
   const { foreground, background } = tones[tone];
   const isInverse = tone === 'inverse';
   const textColor = isInverse ? foreground : 'text';
-  const isActionBelow = message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const isActionBelow = (title ?? '').length + message.length > MAX_INLINE_MESSAGE_LENGTH;
   const actionButton = action && (
     <Touchable
       onPress={action.onPress}

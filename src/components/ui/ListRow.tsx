@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/theme';
@@ -33,29 +33,32 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <Row gap="md" style={styles.content}>
       {leading ?? (icon && <IconBox name={icon} tone={isDestructive ? 'danger' : tone} />)}
-      <Column grows>
-        <Text
-          variant="headline"
-          color={props.isDisabled ? 'textSecondary' : enabledColor}
-          numberOfLines={3}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
+      {/* With large text, the value moves below the title instead of breaking its words. */}
+      <View style={styles.texts}>
+        <Column style={[styles.titles, Boolean(subtitle) && styles.wrapping]}>
           <Text
-            variant="subhead"
-            color="textSecondary"
-            numberOfLines={props.isUnabridged ? undefined : 4}
+            variant="headline"
+            color={props.isDisabled ? 'textSecondary' : enabledColor}
+            numberOfLines={3}
           >
-            {subtitle}
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              variant="subhead"
+              color="textSecondary"
+              numberOfLines={props.isUnabridged ? undefined : 4}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {value ? (
+          <Text color="textSecondary" style={styles.value}>
+            {value}
           </Text>
         ) : null}
-      </Column>
-      {value ? (
-        <Text color="textSecondary" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      </View>
       {onPress && !trailing && !isDestructive && (
         <Icon name="chevron-forward" color="textSecondary" />
       )}
@@ -116,6 +119,17 @@ const styles = StyleSheet.create({
   main: { flex: 1 },
   content: { minHeight: sizes.row, paddingHorizontal: spacing.md, paddingVertical: 10 },
   withTrailing: { paddingEnd: spacing.md },
-  value: { maxWidth: '45%' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  // A subtitle wraps, so its full length must not push the value down.
+  wrapping: { flexBasis: '50%' },
+  value: { flexShrink: 1 },
   inert: { pointerEvents: 'none' },
 });

@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { createContext, type PropsWithChildren, use, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/constants/theme';
@@ -24,6 +24,11 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** Must unmount the sheet. */
   onClose: () => void;
+}
+
+/** Decorative. The library's handle announces an English label, and Close does its job. */
+function Handle() {
+  return <View aria-hidden style={[styles.handle, { backgroundColor: useColors().border }]} />;
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -64,7 +69,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.background, borderRadius: radius.xl }}
-      handleIndicatorStyle={{ backgroundColor: colors.border }}
+      handleComponent={Handle}
       onDismiss={() => isMounted.current && onClose()}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -76,7 +81,10 @@ export function Sheet({ title, onClose, children }: SheetProps) {
                 role="dialog"
                 aria-modal
                 aria-label={title}
-                style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+                style={[
+                  styles.content,
+                  { paddingBottom: insets.bottom + spacing.lg, backgroundColor: colors.background },
+                ]}
               >
                 <Row>
                   <Text role="heading" variant="title" style={styles.title}>
@@ -101,6 +109,13 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
+  handle: {
+    alignSelf: 'center',
+    width: 32,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.full,
+  },
   content: { paddingHorizontal: spacing.lg },
   title: { flex: 1, paddingHorizontal: spacing.xs },
 });

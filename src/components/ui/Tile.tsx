@@ -1,6 +1,6 @@
 import { type Href, router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
@@ -10,6 +10,9 @@ import { IconBox, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Below this width, counted in units of the text size, a label would break inside a word.
+const MIN_TWO_COLUMN_WIDTH = 320;
 
 /** Lays tiles out two to a row. */
 export function TileGrid({ children }: PropsWithChildren) {
@@ -28,8 +31,13 @@ interface TileProps {
 }
 
 export function Tile({ label, icon, href, tone, value, caption, badge }: TileProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isFullWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH;
   return (
-    <Touchable onPress={() => router.navigate(href)} style={[useCardStyle(), styles.tile]}>
+    <Touchable
+      onPress={() => router.navigate(href)}
+      style={[useCardStyle(), styles.tile, isFullWidth && styles.fullWidth]}
+    >
       <Row style={styles.header}>
         <IconBox name={icon} tone={tone} />
         {value !== undefined && (
@@ -58,5 +66,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
+  fullWidth: { flexBasis: '100%' },
   header: { flexWrap: 'wrap' },
 });
