@@ -33,3 +33,28 @@ def test_day_in_order_keeps_a_contradicting_weekday():
 
 def test_date_of_a_text_layer_is_never_changed():
     assert check_middle_row(Entry(day=1, month=3, weekday=3), "1 Mac", is_from_ocr=False)[0] == 1
+
+
+def test_letter_that_resembles_a_digit_is_repaired():
+    assert check_middle_row(Entry(), "B Mac") == (8, True)
+
+
+def test_misread_month_is_taken_from_the_neighbors():
+    entry = Entry(day=9, month=8)
+    check_middle_row(entry, "9/8")
+    assert (entry.day, entry.month, entry.is_uncertain) == (9, 3, True)
+
+
+def check_first_row(entry, text):
+    """The next row is Tuesday 2 March."""
+    following = Entry(day=2, month=3, weekday=1)
+    check_date_order([RowDate(entry, text, True), RowDate(following, "", True)])
+    return entry.day, entry.month, entry.is_uncertain
+
+
+def test_printed_weekday_repairs_an_illegible_first_date():
+    assert check_first_row(Entry(weekday=0), "IN/2027 Isnin") == (1, 3, True)
+
+
+def test_first_row_keeps_a_date_in_the_previous_month():
+    assert check_first_row(Entry(day=28, month=2, weekday=6), "28/2 Ahad") == (28, 2, False)

@@ -112,6 +112,8 @@ def test_weekday_ordinal_is_parsed(text):
         ("UST.AHMAD FULAN", "Ust. Ahmad Fulan"),
         ("USTAHMAD BIN FULAN", "Ust. Ahmad bin Fulan"),
         ("UST.DR.H). AHMAD", "Ust. Dr. Hj. Ahmad"),
+        ("UST.DOR.HJ. AHMAD", "Ust. Dr. Hj. Ahmad"),
+        ("UST.DR.4J. AHMAD", "Ust. Dr. Hj. Ahmad"),
         ("USTAZAH NUR'AIN", "Ustazah Nur'ain"),
         ("Penceramah: Dato’ Ahmad", "Dato' Ahmad"),
     ],

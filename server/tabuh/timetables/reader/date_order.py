@@ -3,10 +3,13 @@
 import re
 from dataclasses import dataclass
 from itertools import pairwise
+from statistics import mode
 
 from tabuh.timetables.entries import Entry
 
 MAX_DESCENT_FRACTION = 1 / 8
+# The characters that OCR reads in place of blurred digits.
+SIMILAR_DIGITS = str.maketrans("OoIl|!ZASGbTB&g", "001111245667889")
 
 
 @dataclass(frozen=True)
@@ -16,19 +19,46 @@ class RowDate:
     is_from_ocr: bool
 
 
-def list_possible_days(row: RowDate, previous: Entry, following: Entry) -> list[int]:
-    """Return the days between two rows that the printed weekday or the read digits support."""
-    if not previous.day or not following.day or previous.month != following.month:
+def repair_misread_months(rows: list[RowDate]) -> None:
+    """A row takes the month and year of the rows around it, if its day lies between theirs."""
+    dated_rows = [row for row in rows if row.entry.day and row.entry.month]
+    months = [(row.entry.month, row.entry.year) for row in dated_rows]
+    if not months:
+        return
+    main_month = mode(months)
+    main_indices = [index for index, month in enumerate(months) if month == main_month]
+    for start, end in pairwise(main_indices):
+        days = range(dated_rows[start].entry.day or 0, (dated_rows[end].entry.day or 0) + 1)
+        for row in dated_rows[start + 1 : end]:
+            if row.is_from_ocr and row.entry.day in days:
+                row.entry.month, row.entry.year = main_month
+                row.entry.is_uncertain = True
+
+
+def list_possible_days(row: RowDate, previous: Entry | None, following: Entry | None) -> list[int]:
+    """Return the days between two rows that the printed weekday or the read digits support.
+
+    previous is None for the first row of the table, and following for the last.
+    """
+    neighbor = previous or following
+    if neighbor is None or not neighbor.day:
         return []
-    days = range(previous.day, min(following.day, 31) + 1)
+    if previous and following and previous.month != following.month:
+        return []
+    if row.entry.day and not (previous and following):
+        # One neighbor does not disprove a legible day.
+        return []
+    first_day = previous.day if previous and previous.day else max(1, neighbor.day - 6)
+    last_day = following.day if following and following.day else neighbor.day + 6
+    days = range(first_day, min(last_day, 31) + 1)
     if row.entry.day in days:
         return []
-    if row.entry.weekday is not None and previous.weekday is not None:
-        weekday_offset = row.entry.weekday - previous.weekday
-        return [day for day in days if (day - previous.day - weekday_offset) % 7 == 0]
-    # OCR repeats a digit as a similar character: "8" reads as "8B" or "68".
-    first_token = re.split(r"[\s/.-]", row.text)[0]
-    return [day for day in days if day < 10 and len(first_token) == 2 and str(day) in first_token]
+    if row.entry.weekday is not None and neighbor.weekday is not None:
+        weekday_offset = row.entry.weekday - neighbor.weekday
+        return [day for day in days if (day - neighbor.day - weekday_offset) % 7 == 0]
+    # OCR replaces or repeats a digit: "8" reads as "B", "8B" or "68".
+    digits = re.split(r"[\s/.-]", row.text)[0].translate(SIMILAR_DIGITS)
+    return [day for day in days if len(digits) <= 2 and str(day) in digits]
 
 
 def repair_misread_days(rows: list[RowDate]) -> None:
@@ -38,12 +68,9 @@ def repair_misread_days(rows: list[RowDate]) -> None:
             continue
         previous = next((other.entry for other in reversed(rows[:index]) if other.entry.day), None)
         following = next((other.entry for other in rows[index + 1 :] if other.entry.day), None)
-        if (
-            previous
-            and following
-            and len(days := list_possible_days(row, previous, following)) == 1
-        ):
-            row.entry.day, row.entry.month, row.entry.year = days[0], previous.month, previous.year
+        neighbor = previous or following
+        if neighbor and len(days := list_possible_days(row, previous, following)) == 1:
+            row.entry.day, row.entry.month, row.entry.year = days[0], neighbor.month, neighbor.year
             row.entry.is_uncertain = True
 
 
@@ -60,6 +87,7 @@ def check_date_order(rows: list[RowDate]) -> None:
 
     if len(list_descents()) > max(1, MAX_DESCENT_FRACTION * len(rows)):
         return
+    repair_misread_months(rows)
     repair_misread_days(rows)
     for pair in list_descents():
         for entry in pair:

@@ -9,7 +9,6 @@ from collections import defaultdict
 
 import cv2
 import numpy as np
-from PIL import Image
 
 from tabuh.timetables.reader.geometry import Box, Pixels, Word
 from tabuh.timetables.reader.text_detection import GLYPH_HEIGHT, TextRegion
@@ -19,8 +18,11 @@ LANGUAGE = "msa"
 # Page segmentation modes. The first is more accurate, but skips some short lines.
 LINE_MODE, RAW_LINE_MODE = "7", "13"
 TIMEOUT_SECONDS = 180
-LINE_HEIGHT = 30
+LINE_HEIGHT = 24
 MARGIN = 10
+# An unsharp mask separates the thin strokes that blur merges. The sigma is in line image pixels.
+SHARPENING_SIGMA = 2
+SHARPENING_AMOUNT = 1.5
 MAX_REGION_COUNT = 900
 # The only meaningful texts of one or two characters.
 SHORT_TEXT = re.compile(r"\d+|dr|hj|bt|pg|am|pm|no|al|hb", re.IGNORECASE)
@@ -44,17 +46,18 @@ def run_tesseract(image_bytes: bytes, *options: str) -> list[dict[str, str]]:
 
 
 def pad_region(region: TextRegion) -> Box:
-    """Include the punctuation and the dots that glyph detection omits."""
-    box, padding = region.box, round(0.15 * region.box.height)
+    """Include the punctuation, dots and thin outer letters that glyph detection omits."""
+    box = region.box
+    horizontal_padding, vertical_padding = round(0.45 * box.height), round(0.15 * box.height)
     return Box(
-        max(0, box.left - padding),
-        max(0, box.top - padding),
-        box.right + 2 * padding,
-        box.bottom + padding,
+        max(0, box.left - horizontal_padding),
+        max(0, box.top - vertical_padding),
+        box.right + horizontal_padding,
+        box.bottom + vertical_padding,
     )
 
 
-def create_line_image(gray: Pixels, region: TextRegion) -> Image.Image:
+def create_line_image(gray: Pixels, region: TextRegion) -> Pixels:
     """Return the region as black text of LINE_HEIGHT pixels on an evenly white background."""
     box = pad_region(region)
     crop = gray[int(box.top) : int(box.bottom), int(box.left) : int(box.right)]
@@ -65,12 +68,11 @@ def create_line_image(gray: Pixels, region: TextRegion) -> Image.Image:
         fx=scale,
         fy=scale,
         interpolation=cv2.INTER_CUBIC,
-    )
-    paper_level, ink_level = np.percentile(line, (75, 2))
-    stretched = (line - ink_level) * (255 / max(paper_level - ink_level, 1))
-    return Image.fromarray(
-        np.pad(stretched.clip(0, 255).astype(np.uint8), MARGIN, constant_values=255)
-    )
+    ).astype(np.float32)
+    sharpened = line + SHARPENING_AMOUNT * (line - cv2.GaussianBlur(line, (0, 0), SHARPENING_SIGMA))
+    paper_level, ink_level = np.percentile(sharpened, (60, 2))
+    stretched = (sharpened - ink_level) * (255 / max(paper_level - ink_level, 1))
+    return np.pad(stretched.clip(0, 255).astype(np.uint8), MARGIN, constant_values=255)
 
 
 def convert_word(row: dict[str, str], region: TextRegion) -> Word:
@@ -94,11 +96,14 @@ def recognize_regions(
     """Return the words of each region in which Tesseract read text."""
     if not regions:
         return {}
-    first_image, *other_images = (create_line_image(gray, region) for region in regions)
-    tiff = io.BytesIO()
-    first_image.save(tiff, "TIFF", save_all=True, append_images=other_images, dpi=(300, 300))
+    _, tiff = cv2.imencodemulti(
+        ".tiff",
+        [create_line_image(gray, region) for region in regions],
+        [cv2.IMWRITE_TIFF_COMPRESSION, cv2.IMWRITE_TIFF_COMPRESSION_NONE],
+    )
+    options = ("--psm", mode, "--dpi", "300", "-c", "tessedit_do_invert=0")
     words_by_region = defaultdict(list)
-    for row in run_tesseract(tiff.getvalue(), "--psm", mode, "-c", "tessedit_do_invert=0"):
+    for row in run_tesseract(tiff.tobytes(), *options):
         region = regions[int(row["page_num"]) - 1]
         words_by_region[region].append(convert_word(row, region))
     return {region: words for region, words in words_by_region.items() if not is_noise(words)}

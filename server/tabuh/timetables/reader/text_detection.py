@@ -44,9 +44,9 @@ def find_components(gray: Pixels, window: int) -> tuple[Glyphs, Glyphs]:
 def label_strokes(is_ink: NDArray[np.bool_], is_flat: NDArray[np.bool_], window: int) -> Glyphs:
     mask = (is_ink | is_flat).view(np.uint8)
     count, labels, stats, _ = cv2.connectedComponentsWithStats(mask, connectivity=4)
-    flat_fractions = np.bincount(labels[is_flat], minlength=count) / stats[
-        :, cv2.CC_STAT_AREA
-    ].clip(1)
+    # Most pixels are flat, so counting the others is faster.
+    edge_areas = np.bincount(labels[is_ink & ~is_flat], minlength=count)
+    flat_fractions = 1 - edge_areas / stats[:, cv2.CC_STAT_AREA].clip(1)
     # Only the strokes of a large title are wide enough to have a flat interior.
     is_stroke = flat_fractions < np.where(stats[:, cv2.CC_STAT_HEIGHT] > 4 * window, 0.5, 0.05)
     return np.asarray(stats[1:, :4][is_stroke[1:]], np.int32)

@@ -48,10 +48,11 @@ SPEAKER_PREFIX = re.compile(r"^(oleh|bersama|al[- ]?fadh?il(ah)?)\s+", re.IGNORE
 # OCR drops the period of "UST.AHMAD", and confuses the thin letters of "Hj." and "Imam".
 OCR_TITLE_REPAIRS = (
     (re.compile(r"^us[l1](?=[a-z]{2})", re.IGNORECASE), "Ust. "),
-    (re.compile(r"\b[OD][rt]\b[.,]? ?(?=H[Jj])|(?<=^Ust\.) ?[OD][rtz]\b[.,]?"), "Dr. "),
+    (re.compile(r"(?i:\b[OD]\w?[rt])[.,]? ?(?=H[Jj]\b)|(?<=^Ust\.) ?[OD][rtz]\b[.,]?"), "Dr. "),
     (re.compile(r"^(ust)(?!a[zd]|z[ah]?h?\b)(?=[a-z]{2})", re.IGNORECASE), r"\1. "),
     (re.compile(r"^(ustaz)(?!ah)(?=[a-z]{3})", re.IGNORECASE), r"\1 "),
     (re.compile(r"\bH(?![Jj]?[.,])[Jjil\d\])}/|]{1,2}([.,]|(?= ))"), "Hj."),
+    (re.compile(r"(?<=D[Rr]\. )\w[Jj][.,]"), "Hj."),
     (re.compile(r"^[l1|](?=mam\b)", re.IGNORECASE), "I"),
 )
 
