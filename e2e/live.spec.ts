@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createBoxApi } from '../dev/box/api';
 import { expect, test } from './support/fixtures';
 import { expectFramesToAdvance, listRecordedCodecs, waitForMediaServer } from './support/live';
+import { FUNERAL_PRAYER_TEXT, startFuneralPrayer } from './support/manual-prayer';
 import { pressButton } from './support/phone';
 
 test.use({ services: ['live', 'videoWorker'] });
@@ -36,6 +37,23 @@ test('acceptance 9: without a channel, the TV shows the feed and it is recorded'
   await expect(tv.locator('video')).toHaveCount(0);
   await Promise.all([tv.close(), phone.close()]);
   expect(await listRecordedCodecs(box, adminApi)).toEqual(['h264', 'aac']);
+});
+
+test('the feed yields to a prayer phase and returns afterwards', async ({
+  adminApi,
+  openPhone,
+  openTv,
+}) => {
+  const tv = await openTv({ width: 960, height: 540 });
+  await pressButton(await openPhone({ role: 'Live', path: '/live' }), 'Start broadcast');
+  await expectFramesToAdvance(tv);
+
+  const id = await startFuneralPrayer(adminApi);
+  await expect(tv.getByText(FUNERAL_PRAYER_TEXT)).toBeVisible();
+  await expect(tv.locator('video')).toBeHidden();
+  await adminApi.delete('/manual-prayers/{id}', { path: { id } });
+
+  await expectFramesToAdvance(tv);
 });
 
 test('a phone that was cut off resumes the same broadcast and recording', async ({

@@ -49,6 +49,24 @@ test('a phone works through the relay away from the site, and prefers local on i
     await expect(phone.getByText(/Air terputus/).first()).toBeVisible();
   });
 
+  await test.step('see the TV preview', async () => {
+    await box.startService('kiosk');
+    await expect(phone.getByAltText(/^TV picture/)).toBeVisible({ timeout: 60_000 });
+    await box.stopService('kiosk');
+  });
+
+  await test.step('record a collection', async () => {
+    await adminApi.post('/funds', { body: { name: 'Tabung Am' } });
+    await phone.getByRole('tab', { name: /Finance/ }).click();
+    await pressButton(phone, 'New entry');
+    await phone.getByRole('textbox').first().fill('120');
+    await pressButton(phone, /^Save/);
+    await expect
+      .poll(() => adminApi.get('/funds'))
+      .toMatchObject({ items: [{ balanceSen: 12_000 }] });
+    await expect(phone).toHaveURL(/\/finance$/);
+  });
+
   await test.step('return to the site', async () => {
     await phone.unrouteAll();
     await phone.goto('/');

@@ -12,7 +12,7 @@ import { DAY_MS } from '@core/time/site-time';
 import type { RunningBox } from '../../dev/box/box';
 import type { ServiceName } from '../../dev/box/box-services';
 import { executeSql } from '../../dev/box/database';
-import { setBoxTime, startTemporaryBox } from '../../dev/box/temporary-box';
+import { setBoxTime, setBoxTimeToMorning, startTemporaryBox } from '../../dev/box/temporary-box';
 import { startPrivateServices } from './private-services';
 import { startWorkload } from './workload';
 
@@ -48,6 +48,7 @@ const test = base.extend<{ site: Site; usesSmallDisk: boolean }>({
     const services = await startPrivateServices(directory, logDirectory);
     process.env.TMPDIR = directory;
     const box = await startTemporaryBox('sample', { services: ['worker', 'videoWorker', 'live'] });
+    setBoxTimeToMorning(box);
     await tv.goto(box.tvUrl);
     await tv.getByRole('timer').first().waitFor();
     await tv.evaluate(
