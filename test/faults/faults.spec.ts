@@ -30,8 +30,8 @@ interface Site extends Awaited<ReturnType<typeof startPrivateServices>> {
 const test = base.extend<{ site: Site; usesSmallDisk: boolean }>({
   usesSmallDisk: [false, { option: true }],
   site: async ({ page: tv, usesSmallDisk }, provide, testInfo) => {
-    const originalEnvironment = { ...process.env };
-    const directory = mkdtempSync(path.join(tmpdir(), 'tabuh-faults-'));
+    const temporaryDirectory = tmpdir();
+    const directory = mkdtempSync(path.join(temporaryDirectory, 'tabuh-faults-'));
     if (usesSmallDisk) {
       const { status } = spawnSync('mount', [
         '-t',
@@ -64,7 +64,7 @@ const test = base.extend<{ site: Site; usesSmallDisk: boolean }>({
     await Promise.all([services.postgres.stop(), services.redis.stop()]);
     if (usesSmallDisk) execFileSync('umount', ['--lazy', directory]);
     rmSync(directory, { recursive: true, force: true });
-    process.env = originalEnvironment;
+    process.env.TMPDIR = temporaryDirectory;
   },
 });
 
