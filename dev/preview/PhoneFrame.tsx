@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { FontScaleOverride } from '@/hooks/useFontScale';
 import { useTranslation } from '@/hooks/useTranslation';
 
 // Inter stands in for the phone's system font where it is installed, and switches take a phone's size.
@@ -16,17 +17,18 @@ const STYLE_SHEET = `
     > div:nth-child(2) { width: 30px !important; height: 30px !important; scale: 0.85; background: white !important; }
     &:has(> input:checked) > div:nth-child(2) { margin-inline: -30px 0 !important; }
   }
-  div[dir='auto']:not([aria-hidden]), h1 { zoom: ${localStorage.getItem('preview.fontScale') ?? 1}; }
   input, textarea { outline: none; }
 `;
 
-/** Gives the app a phone's width and react-native-web its layout direction. */
+const FONT_SCALE = Number(localStorage.getItem('preview.fontScale') ?? 1);
+
+/** Gives the app a phone's width and font scale, and react-native-web its layout direction. */
 export function PhoneFrame({ children }: PropsWithChildren) {
   const webProps = { dir: useTranslation().direction };
   return (
     <View {...webProps} style={{ flex: 1 }}>
       <style>{STYLE_SHEET}</style>
-      {children}
+      <FontScaleOverride value={FONT_SCALE}>{children}</FontScaleOverride>
     </View>
   );
 }

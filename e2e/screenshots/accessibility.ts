@@ -1,15 +1,24 @@
 /**
  * Runs in the app preview, so it uses nothing from outside its body. Lists unnamed or small
- * controls, text with a contrast under 4.5 on a plain background, and text that leaves the screen.
+ * controls, text with a contrast under 4.5 on a plain background, and text that is clipped,
+ * truncated or broken inside a word.
  */
 export function findAccessibilityFaults(): string[] {
   const MIN_TARGET_SIZE = 44;
   const MIN_CONTRAST = 4.5;
+  const TOLERANCE_PX = 3;
+  // A list may show only the start of a long text, and a link may not fit on any line.
+  const MIN_EXCERPT_LENGTH = 80;
+  const MAX_WORD_LENGTH = 24;
   const CONTROLS =
     '[role=button], [role=tab], [role=radio], [role=switch], [role=checkbox], [role=slider], input, textarea';
 
+  const isVisible = (element: Element) => element.checkVisibility({ opacityProperty: true });
   const isExposed = (element: Element) =>
-    element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden=true]');
+    isVisible(element) && !element.closest('[aria-hidden=true]');
+  // A switch row hides its text from screen readers only, because the switch carries the label.
+  const isReadable = (text: Element) =>
+    isExposed(text) || (isVisible(text) && !text.ariaHidden && text.closest('[role=switch]'));
   const parseColor = (color: string) => (color.match(/[\d.]+/g) ?? []).map(Number);
 
   function getLuminance(color: number[]): number {
@@ -29,12 +38,37 @@ export function findAccessibilityFaults(): string[] {
     return color.length === 3 ? color : null;
   }
 
-  function isInHorizontalScroller(element: Element | null): boolean {
-    return (
-      element !== null &&
-      (getComputedStyle(element).overflowX === 'auto' ||
-        isInHorizontalScroller(element.parentElement))
-    );
+  /** True if box leaves an ancestor that hides its overflow, up to the nearest scroll view. */
+  function isClipped(box: DOMRect, ancestor: Element | null): boolean {
+    if (!ancestor) return false;
+    const { overflowX, overflowY } = getComputedStyle(ancestor);
+    const { left, right, top, bottom } = ancestor.getBoundingClientRect();
+    const excessX = overflowX === 'hidden' ? Math.max(left - box.left, box.right - right) : 0;
+    const excessY = overflowY === 'hidden' ? Math.max(top - box.top, box.bottom - bottom) : 0;
+    if (Math.max(excessX, excessY) > TOLERANCE_PX) return true;
+    return overflowX !== 'auto' && overflowY !== 'auto' && isClipped(box, ancestor.parentElement);
+  }
+
+  function isTruncated(text: Element): boolean {
+    const { textOverflow, lineHeight } = getComputedStyle(text);
+    const hasHiddenLine = text.scrollHeight - text.clientHeight > parseFloat(lineHeight) / 2;
+    return textOverflow === 'ellipsis' && (text.scrollWidth > text.clientWidth || hasHiddenLine);
+  }
+
+  function listBrokenWords(text: Element): string[] {
+    const brokenWords: string[] = [];
+    const walker = document.createTreeWalker(text, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      for (const { 0: word, index } of node.textContent!.matchAll(/[\p{L}\p{M}\d.,:]+/gu)) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const tops = [...range.getClientRects()].filter(({ width }) => width).map(({ top }) => top);
+        const lineDistance = Math.max(...tops) - Math.min(...tops);
+        if (lineDistance > TOLERANCE_PX && word.length <= MAX_WORD_LENGTH) brokenWords.push(word);
+      }
+    }
+    return brokenWords;
   }
 
   const faults: string[] = [];
@@ -51,11 +85,13 @@ export function findAccessibilityFaults(): string[] {
     if (Math.round(Math.min(width, height)) < MIN_TARGET_SIZE)
       faults.push(`${Math.round(width)} x ${Math.round(height)} target "${name}"`);
   }
-  for (const text of [...document.querySelectorAll('div[dir=auto], h1')].filter(isExposed)) {
+  for (const text of [...document.querySelectorAll('div[dir=auto], h1')].filter(isReadable)) {
     if (!text.textContent?.trim()) continue;
-    const { left, right } = text.getBoundingClientRect();
-    if ((left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(text))
-      faults.push(`off-screen text "${text.textContent}"`);
+    if (isClipped(text.getBoundingClientRect(), text.parentElement))
+      faults.push(`clipped text "${text.textContent}"`);
+    if (isTruncated(text) && text.textContent.length < MIN_EXCERPT_LENGTH)
+      faults.push(`truncated text "${text.textContent}"`);
+    faults.push(...listBrokenWords(text).map((word) => `broken word "${word}"`));
     const background = findBackground(text);
     if (!background || text.closest('[aria-disabled=true]')) continue;
     const luminances = [

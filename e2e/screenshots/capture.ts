@@ -8,6 +8,7 @@ import type { PhoneOptions } from '../support/phone-fixtures';
 import { findAccessibilityFaults } from './accessibility';
 
 const MAX_PHONE_WIDTH = 480;
+const MAX_FULL_PAGE_HEIGHT = 2400;
 
 export interface PhoneVariant {
   name: string;
@@ -42,16 +43,32 @@ export const PHONE_VARIANTS = [
   }),
 ];
 
-/** Writes screenshots/<name>.png once the page has loaded and two captures in a row are equal. */
+/** Runs in the page. Returns the height that its tallest scroll view hides. */
+function measureHiddenHeight(): number {
+  const scrollViews = [...document.querySelectorAll('div')].filter(
+    (view) => getComputedStyle(view).overflowY === 'auto' && !view.closest('[aria-hidden=true]'),
+  );
+  return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
+}
+
+/**
+ * Writes screenshots/<name>.png once the page has loaded and two captures in a row are equal.
+ * isFullPage makes the phone tall enough to show a screen that scrolls.
+ */
 export async function saveScreenshot(
   page: Page,
   name: string,
-  { isLoading = false } = {},
+  { isLoading = false, isFullPage = false } = {},
 ): Promise<void> {
   if (!isLoading)
     await expect(page.getByRole('progressbar', { name: /Loading|dimuatkan|التحميل/ })).toHaveCount(
       0,
     );
+  const viewport = page.viewportSize()!;
+  if (isFullPage) {
+    const height = viewport.height + (await page.evaluate(measureHiddenHeight));
+    await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_FULL_PAGE_HEIGHT) });
+  }
   const options = {
     path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`),
     animations: 'disabled',
@@ -63,8 +80,9 @@ export async function saveScreenshot(
     if (current.equals(previous)) break;
     previous = current;
   }
-  const isPhone = (page.viewportSize()?.width ?? Infinity) <= MAX_PHONE_WIDTH;
-  if (isPhone) expect.soft(await page.evaluate(findAccessibilityFaults), name).toEqual([]);
+  if (viewport.width <= MAX_PHONE_WIDTH)
+    expect.soft(await page.evaluate(findAccessibilityFaults), name).toEqual([]);
+  if (isFullPage) await page.setViewportSize(viewport);
 }
 
 /** Opens path with a full page load and waits for its first heading. */

@@ -12,6 +12,8 @@ export const sizes = {
   iconBox: 36,
   icon: 20,
   tabBar: 60,
+  /** Lifts a toast above both the tab bar and a form's footer button. */
+  toastOffset: 92,
 } as const;
 
 export const shadows = {

@@ -22,19 +22,14 @@ export function AnnouncementPreview({ title, body, urgent, kind, lang }: Announc
   const { t } = useTranslation();
   const variant = kind === 'general' && urgent ? 'urgent' : kind;
   const backgroundColor = useColors()[BACKGROUNDS[variant]];
-  const textProps = { isCentered: true, maxFontSizeMultiplier: 1 };
   return (
     <TvMockup>
       <View style={[styles.slide, { backgroundColor }]}>
-        <Text
-          {...textProps}
-          variant="eyebrow"
-          color={variant === 'urgent' ? 'onHero' : 'heroAccent'}
-        >
+        <Text isCentered variant="eyebrow" color={variant === 'urgent' ? 'onHero' : 'heroAccent'}>
           {ANNOUNCEMENT_LABELS[lang][variant]}
         </Text>
         <Text
-          {...textProps}
+          isCentered
           variant="title"
           color="onHero"
           numberOfLines={3}
@@ -44,7 +39,7 @@ export function AnnouncementPreview({ title, body, urgent, kind, lang }: Announc
         </Text>
         {body !== '' && (
           <Text
-            {...textProps}
+            isCentered
             variant="caption"
             color="onHero"
             numberOfLines={5}

@@ -12,7 +12,7 @@ import { createTranslator } from '@/lib/i18n';
 
 import { ArabicText } from './ArabicText';
 
-const TEXT_PROPS = { isCentered: true, maxFontSizeMultiplier: 1, color: 'onHero' } as const;
+const TEXT_PROPS = { isCentered: true, color: 'onHero' } as const;
 
 export function CardPreview({
   kind,

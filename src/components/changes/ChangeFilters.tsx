@@ -1,11 +1,8 @@
-import { getSiteDate } from '@core/time/site-time';
-
 import { Button } from '@/components/ui/Button';
 import { DateTimeRow, PickerRow } from '@/components/ui/PickerRow';
 import { Section } from '@/components/ui/Section';
 import type { ChangeLogFilters } from '@/hooks/useChangeLog';
 import { useDevices } from '@/hooks/useDevices';
-import { useTimeContext } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUsers } from '@/hooks/useUsers';
 
@@ -16,7 +13,6 @@ interface ChangeFiltersProps {
 
 export function ChangeFilters({ filters, onChange }: ChangeFiltersProps) {
   const { t } = useTranslation();
-  const { now, timeZone } = useTimeContext();
   const users = [...(useUsers().data ?? []), ...(useUsers({ deleted: true }).data ?? [])];
   const devices = useDevices({ includeRevoked: true }).data ?? [];
   const allChoice = { value: undefined, label: t('changes.all') };
@@ -51,7 +47,6 @@ export function ChangeFilters({ filters, onChange }: ChangeFiltersProps) {
           mode="date"
           title={t('changes.date')}
           value={filters.date ?? null}
-          initialValue={getSiteDate(now, timeZone)}
           onChange={(date) => onChange({ ...filters, date })}
         />
       </Section>

@@ -78,7 +78,6 @@ export function ChangeLogScreen() {
               <ListRow
                 key={name}
                 title={label}
-                isUnabridged
                 subtitle={
                   before === null
                     ? after

@@ -10,11 +10,12 @@ import { SectionTitle } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { gradients } from '@/constants/colors';
 import { radius, spacing } from '@/constants/theme';
+import { FontScaleOverride } from '@/hooks/useFontScale';
 import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** A sketch of the TV around a form's unsaved content. */
+/** A sketch of the TV around a form's unsaved content. Its text has a fixed size. */
 export function TvMockup({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const { box } = useSession();
@@ -22,21 +23,17 @@ export function TvMockup({ children }: PropsWithChildren) {
     <Column gap="sm">
       <SectionTitle title={t('home.tvMockup')} />
       <LinearGradient aria-hidden colors={gradients.brand} style={styles.screen}>
-        <Row>
-          <Text
-            variant="label"
-            color="onHero"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1}
-            style={styles.siteName}
-          >
-            {box.name}
-          </Text>
-          <Text variant="numeral" color="heroAccent" maxFontSizeMultiplier={1}>
-            {formatClockTime(getSiteTime(useNow(), box.timeZone))}
-          </Text>
-        </Row>
-        {children}
+        <FontScaleOverride value={1}>
+          <Row>
+            <Text variant="label" color="onHero" numberOfLines={1} style={styles.siteName}>
+              {box.name}
+            </Text>
+            <Text variant="numeral" color="heroAccent">
+              {formatClockTime(getSiteTime(useNow(), box.timeZone))}
+            </Text>
+          </Row>
+          {children}
+        </FontScaleOverride>
       </LinearGradient>
     </Column>
   );

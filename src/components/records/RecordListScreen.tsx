@@ -13,7 +13,7 @@ import { QueryPlaceholder, type QueryState } from '@/components/ui/QueryView';
 import { ActiveQueryRefreshControl, ScreenFrame, useBottomPadding } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/Section';
 import type { ColorName } from '@/constants/colors';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useConnection';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -21,7 +21,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { GroupedRow } from './GroupedRow';
 
 // Leaves the last row reachable above an undo toast.
-const TOAST_CLEARANCE = 72;
+const TOAST_CLEARANCE = sizes.toastOffset + sizes.row;
 
 export interface ListSection<Item> {
   title?: string;
@@ -75,6 +75,8 @@ export function RecordListScreen<Item extends { id: string | number }>(
   const canEdit = usePermission(props.permission);
   const isOnline = useIsOnline();
   const paddingBottom = useBottomPadding() + TOAST_CLEARANCE;
+  // The message of a list that users add to asks them to add something.
+  const isEmptyForReader = !canEdit && addHref !== undefined;
 
   const renderAddButton = (label: string, isCompact: boolean) =>
     canEdit &&
@@ -134,7 +136,11 @@ export function RecordListScreen<Item extends { id: string | number }>(
             {query.data === undefined ? (
               <QueryPlaceholder query={query} />
             ) : (
-              <EmptyState icon={empty.icon} title={empty.title} message={empty.message}>
+              <EmptyState
+                icon={empty.icon}
+                title={empty.title}
+                message={isEmptyForReader ? t('common.emptyForReader') : empty.message}
+              >
                 {empty.actionLabel && renderAddButton(empty.actionLabel, false)}
               </EmptyState>
             )}

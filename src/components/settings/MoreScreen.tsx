@@ -35,6 +35,7 @@ export function MoreScreen() {
       </Section>
       <Section title={t('settings.thisPhone')}>
         <PickerRow
+          isSetting
           icon="language"
           title={t('settings.language')}
           choices={LANGUAGE_CHOICES}
@@ -42,6 +43,7 @@ export function MoreScreen() {
           onChange={changeLanguage}
         />
         <PickerRow
+          isSetting
           icon="contrast"
           title={t('settings.appearance')}
           choices={COLOR_SCHEMES.map((value) => ({

@@ -49,13 +49,7 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} />
             </View>
-            <Text
-              variant="caption"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
-            >
+            <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
               {t(`home.tabs.${name}`)}
             </Text>
           </Touchable>
@@ -93,7 +87,9 @@ export function TabLayout() {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: {
-    flex: 1,
+    // Tabs are equal until large text makes a label wider than this.
+    minWidth: '18%',
+    flexGrow: 1,
     minHeight: sizes.tabBar,
     alignItems: 'center',
     paddingVertical: spacing.xs,

@@ -75,8 +75,7 @@ export function ToastHost({ edge }: { edge: 'top' | 'bottom' }) {
   const position =
     edge === 'top'
       ? { top: insets.top + spacing.sm }
-      : // Clears both the tab bar and a form's footer button.
-        { bottom: insets.bottom + sizes.tabBar + spacing.xxl };
+      : { bottom: insets.bottom + sizes.toastOffset };
   return (
     <View style={[styles.host, position]}>
       {toasts

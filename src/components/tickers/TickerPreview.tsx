@@ -67,7 +67,6 @@ export function TickerPreview({ text }: { text: string }) {
           <Text
             variant="headline"
             color="heroAccent"
-            maxFontSizeMultiplier={1}
             onLayout={({ nativeEvent }) => setTextWidth(nativeEvent.layout.width)}
             style={[styles.text, { writingDirection: direction }]}
           >

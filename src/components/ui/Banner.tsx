@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { tones } from '@/constants/colors';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -32,7 +33,8 @@ export function Banner({ message, title, tone = 'accent', icon, action }: Banner
   const { foreground, background } = tones[tone];
   const isInverse = tone === 'inverse';
   const textColor = isInverse ? foreground : 'text';
-  const isActionBelow = (title ?? '').length + message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const isLong = (title ?? '').length + message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const isActionBelow = useIsSingleColumn() || isLong;
   const actionButton = action && (
     <Touchable
       onPress={action.onPress}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -27,6 +28,7 @@ export interface ChoiceChipsProps<Value> {
 export function ChoiceChips<Value>(props: ChoiceChipsProps<Value>) {
   const colors = useColors();
   const isSegmented = props.variant === 'segmented';
+  const segmentStyle = [styles.segment, !useIsSingleColumn() && styles.equalSegment];
   const barStyle = [styles.bar, { backgroundColor: colors.surfaceMuted }];
   const outlineStyle = [
     styles.outline,
@@ -47,7 +49,7 @@ export function ChoiceChips<Value>(props: ChoiceChipsProps<Value>) {
             onPress={() => props.onChange(value)}
             style={[
               styles.chip,
-              isSegmented ? styles.segment : outlineStyle,
+              isSegmented ? segmentStyle : outlineStyle,
               isSelected && { backgroundColor: colors.primary, borderColor: colors.primary },
             ]}
           >
@@ -64,9 +66,16 @@ export function ChoiceChips<Value>(props: ChoiceChipsProps<Value>) {
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  bar: { flexDirection: 'row', padding: spacing.xs, borderRadius: radius.lg },
-  chip: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, borderRadius: radius.md },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs, borderRadius: radius.lg },
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.md,
+  },
   outline: { flexGrow: 1, paddingHorizontal: 10, borderWidth: 1 },
-  segment: { flex: 1, paddingHorizontal: spacing.xs },
+  segment: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  equalSegment: { flexBasis: 0 },
   label: { flexShrink: 1 },
 });

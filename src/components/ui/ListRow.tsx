@@ -4,11 +4,14 @@ import { StyleSheet, Switch, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 
 import { Icon, IconBox, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const DETAIL_STYLE = { variant: 'subhead', color: 'textSecondary' } as const;
 
 export interface ListRowProps {
   title: string;
@@ -20,9 +23,9 @@ export interface ListRowProps {
   value?: string;
   /** Replaces the chevron. It is outside the row's touch target, so it may be a control. */
   trailing?: ReactNode;
+  /** Shows title as a small label above subtitle, as for a field and its value. */
+  isField?: boolean;
   isDestructive?: boolean;
-  /** Shows the whole subtitle instead of its first four lines. */
-  isUnabridged?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
 }
@@ -30,28 +33,22 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, tone, leading, value, trailing, isDestructive, onPress } = props;
   const enabledColor = isDestructive ? 'danger' : 'text';
+  const mainStyle = {
+    variant: 'headline',
+    color: props.isDisabled && !props.isField ? 'textSecondary' : enabledColor,
+  } as const;
+  const [titleStyle, subtitleStyle] = props.isField
+    ? [DETAIL_STYLE, mainStyle]
+    : [mainStyle, DETAIL_STYLE];
+  const wrappingStyle = useIsSingleColumn() ? styles.fullWidth : styles.halfWidth;
   const content = (
     <Row gap="md" style={styles.content}>
       {leading ?? (icon && <IconBox name={icon} tone={isDestructive ? 'danger' : tone} />)}
       {/* With large text, the value moves below the title instead of breaking its words. */}
       <View style={styles.texts}>
-        <Column style={[styles.titles, Boolean(subtitle) && styles.wrapping]}>
-          <Text
-            variant="headline"
-            color={props.isDisabled ? 'textSecondary' : enabledColor}
-            numberOfLines={3}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text
-              variant="subhead"
-              color="textSecondary"
-              numberOfLines={props.isUnabridged ? undefined : 4}
-            >
-              {subtitle}
-            </Text>
-          ) : null}
+        <Column style={[styles.titles, Boolean(subtitle) && wrappingStyle]}>
+          <Text {...titleStyle}>{title}</Text>
+          {subtitle ? <Text {...subtitleStyle}>{subtitle}</Text> : null}
         </Column>
         {value ? (
           <Text color="textSecondary" style={styles.value}>
@@ -59,7 +56,7 @@ export function ListRow(props: ListRowProps) {
           </Text>
         ) : null}
       </View>
-      {onPress && !trailing && !isDestructive && (
+      {onPress && !trailing && !isDestructive && !props.isDisabled && (
         <Icon name="chevron-forward" color="textSecondary" />
       )}
     </Row>
@@ -129,7 +126,8 @@ const styles = StyleSheet.create({
   },
   titles: { flexGrow: 1, flexShrink: 1 },
   // A subtitle wraps, so its full length must not push the value down.
-  wrapping: { flexBasis: '50%' },
+  halfWidth: { flexBasis: '50%' },
+  fullWidth: { flexBasis: '100%' },
   value: { flexShrink: 1 },
   inert: { pointerEvents: 'none' },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { formatDate, formatTimeOfDay } from '@core/time/format';
 
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getServices } from '@/services';
 
@@ -28,19 +29,26 @@ export function PickerSheet<Value>({
   );
 }
 
+interface PickerRowProps<Value> extends RowProps, ChoiceListProps<Value> {
+  /** Shows the choice beside the title, to match the rows of a settings list. */
+  isSetting?: boolean;
+}
+
 /** A row that shows the selected choice and opens a sheet to change it. */
 export function PickerRow<Value>({
   choices,
   value,
   onChange,
+  isSetting,
   ...row
-}: RowProps & ChoiceListProps<Value>) {
+}: PickerRowProps<Value>) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = choices.find((choice) => choice.value === value)?.label ?? t('common.choose');
+  const selection = isSetting ? { value: label } : { subtitle: label, isField: true };
   return (
     <>
-      <ListRow {...row} value={label} onPress={() => setIsOpen(true)} />
+      <ListRow {...row} {...selection} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <PickerSheet
           title={row.title}
@@ -70,12 +78,13 @@ export function DateTimeRow({ mode, value, initialValue, onChange, ...row }: Dat
   const { DateTimePicker } = getServices();
   const formatValue = (text: string) =>
     mode === 'date' ? formatDate(text, 'full', language) : formatTimeOfDay(text, language);
-  const getDefaultValue = () => (mode === 'date' ? new Date().toISOString().slice(0, 10) : '12:00');
+  const today = useToday();
   return (
     <>
       <ListRow
         icon={mode === 'date' ? 'calendar' : 'time'}
         {...row}
+        isField
         subtitle={value ? formatValue(value) : t('common.choose')}
         onPress={() => setIsOpen(true)}
       />
@@ -83,7 +92,7 @@ export function DateTimeRow({ mode, value, initialValue, onChange, ...row }: Dat
         <DateTimePicker
           mode={mode}
           title={row.title}
-          value={value ?? initialValue ?? getDefaultValue()}
+          value={value ?? initialValue ?? (mode === 'date' ? today : '12:00')}
           onCancel={() => setIsOpen(false)}
           onConfirm={(selection) => {
             setIsOpen(false);

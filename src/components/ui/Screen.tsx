@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { gradients } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useColors, useColorSchemeName } from '@/hooks/useColors';
 import { useIsOnline } from '@/hooks/useConnection';
 import { queryClient } from '@/lib/query-client';
@@ -42,6 +43,11 @@ export function ActiveQueryRefreshControl(props: Partial<RefreshControlProps>) {
   );
 }
 
+function BackButtonHandler({ onBack }: { onBack: () => void }) {
+  useBackButton(onBack);
+  return null;
+}
+
 interface ScreenFrameProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
   hasHero?: boolean;
 }
@@ -56,6 +62,7 @@ export function ScreenFrame({ title, hasHero, children, ...header }: ScreenFrame
       style={{ backgroundColor: useColors().background, paddingTop: hasHero ? 0 : top }}
     >
       {useIsFocused() && <StatusBar style={hasHero || isDark ? 'light' : 'dark'} />}
+      {header.onBack && <BackButtonHandler onBack={header.onBack} />}
       {title !== undefined && <ScreenHeader title={title} {...header} />}
       {children}
       {hasHero && <View style={[styles.statusBarScrim, { height: top }]} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { useTranslation } from '@/hooks/useTranslation';
 import { navigateBack } from '@/lib/navigation';
 
@@ -14,10 +15,14 @@ export interface ScreenHeaderProps {
   /** root has no way back, list has a back button above a large title, and form has Cancel. */
   variant?: 'root' | 'list' | 'form';
   action?: ReactNode;
+  /** Replaces leaving the screen, for a step that has a previous step. */
+  onBack?: () => void;
 }
 
-export function ScreenHeader({ title, variant = 'list', action }: ScreenHeaderProps) {
+export function ScreenHeader(props: ScreenHeaderProps) {
+  const { title, variant = 'list', action, onBack = navigateBack } = props;
   const { t } = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
   const largeTitle = (
     <Text role="heading" variant="titleLarge" style={styles.largeTitle}>
       {title}
@@ -35,12 +40,12 @@ export function ScreenHeader({ title, variant = 'list', action }: ScreenHeaderPr
     return (
       <Row style={styles.header}>
         <Row style={styles.side}>
-          <Button isCompact variant="plain" label={t('common.cancel')} onPress={navigateBack} />
+          <Button isCompact variant="plain" label={t('common.cancel')} onPress={onBack} />
         </Row>
         <Text role="heading" variant="headline" isCentered style={styles.formTitle}>
           {title}
         </Text>
-        <Row style={[styles.side, styles.end]}>{action}</Row>
+        <Row style={[!isSingleColumn && styles.side, styles.end]}>{action}</Row>
       </Row>
     );
   }
@@ -52,7 +57,7 @@ export function ScreenHeader({ title, variant = 'list', action }: ScreenHeaderPr
           variant="plain"
           icon="chevron-back"
           label={t('common.back')}
-          onPress={navigateBack}
+          onPress={onBack}
           style={styles.back}
         />
         {action}

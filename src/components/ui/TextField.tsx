@@ -10,6 +10,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 import { Field } from './Field';
 import { IsInsideSheet } from './Sheet';
+import { useFontScaling } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -33,6 +34,17 @@ export function TextField({ label, hint, error, isLabelHidden, style, ...props }
   const Input = use(IsInsideSheet) ? SheetTextInput : TextInput;
   const idleBorderColor = isFocused ? colors.primary : colors.border;
   const textDirection = props.value ? getTextDirection(props.value) : direction;
+  const scaling = useFontScaling([
+    styles.input,
+    props.multiline && styles.multiline,
+    {
+      color: colors.text,
+      backgroundColor: props.readOnly ? colors.surfaceMuted : colors.surface,
+      borderColor: error ? colors.danger : idleBorderColor,
+      textAlign: textDirection === 'rtl' ? 'right' : 'left',
+    },
+    style,
+  ]);
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <Input
@@ -47,17 +59,7 @@ export function TextField({ label, hint, error, isLabelHidden, style, ...props }
           setIsFocused(false);
           props.onBlur?.(event);
         }}
-        style={[
-          styles.input,
-          props.multiline && styles.multiline,
-          {
-            color: colors.text,
-            backgroundColor: props.readOnly ? colors.surfaceMuted : colors.surface,
-            borderColor: error ? colors.danger : idleBorderColor,
-            textAlign: textDirection === 'rtl' ? 'right' : 'left',
-          },
-          style,
-        ]}
+        {...scaling}
       />
     </Field>
   );

@@ -1,9 +1,10 @@
 import { type Href, router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 
 import { useCardStyle } from './Card';
 import { IconBox, type IconName } from './Icon';
@@ -11,10 +12,9 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Below this width, counted in units of the text size, a label would break inside a word.
-const MIN_TWO_COLUMN_WIDTH = 320;
+const MAX_SHORT_VALUE_LENGTH = 6;
 
-/** Lays tiles out two to a row. */
+/** Lays tiles out two to a row, or one with large text. */
 export function TileGrid({ children }: PropsWithChildren) {
   return <View style={styles.grid}>{children}</View>;
 }
@@ -31,28 +31,46 @@ interface TileProps {
 }
 
 export function Tile({ label, icon, href, tone, value, caption, badge }: TileProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isFullWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isFullWidth = useIsSingleColumn();
+  const valueText = value !== undefined && (
+    <Text variant={String(value).length > MAX_SHORT_VALUE_LENGTH ? 'numeralSmall' : 'numeral'}>
+      {value}
+    </Text>
+  );
+  const labels = (
+    <Column style={styles.labels}>
+      <Text variant="headline">{label}</Text>
+      {caption ? (
+        <Text variant="subhead" color="textSecondary">
+          {caption}
+        </Text>
+      ) : null}
+    </Column>
+  );
   return (
     <Touchable
       onPress={() => router.navigate(href)}
       style={[useCardStyle(), styles.tile, isFullWidth && styles.fullWidth]}
     >
-      <Row style={styles.header}>
-        <IconBox name={icon} tone={tone} />
-        {value !== undefined && (
-          <Text variant={String(value).length > 6 ? 'numeralSmall' : 'numeral'}>{value}</Text>
-        )}
-        {badge}
-      </Row>
-      <Column>
-        <Text variant="headline">{label}</Text>
-        {caption ? (
-          <Text variant="subhead" color="textSecondary" numberOfLines={2}>
-            {caption}
-          </Text>
-        ) : null}
-      </Column>
+      {isFullWidth ? (
+        <Row gap="md">
+          <IconBox name={icon} tone={tone} />
+          <Row grows style={[styles.wrapping, styles.spread]}>
+            {labels}
+            {valueText}
+            {badge}
+          </Row>
+        </Row>
+      ) : (
+        <>
+          <Row style={styles.wrapping}>
+            <IconBox name={icon} tone={tone} />
+            {valueText}
+            {badge}
+          </Row>
+          {labels}
+        </>
+      )}
     </Touchable>
   );
 }
@@ -67,5 +85,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   fullWidth: { flexBasis: '100%' },
-  header: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between', rowGap: spacing.xs },
+  labels: { flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import { useTimeContext } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { describeWorldTime } from '@/lib/world-time';
 
-const TEXT_PROPS = { isCentered: true, maxFontSizeMultiplier: 1, numberOfLines: 1 };
+const TEXT_PROPS = { isCentered: true, numberOfLines: 1 };
 
 export function WorldClockPreview({ label, tz }: { label: string; tz: string }) {
   const context = { ...useTimeContext(), language: useSession().box.tvLang };

@@ -21,6 +21,7 @@ export const common: Translation<typeof source> = {
   invalid: 'يرجى مراجعة هذا الحقل.',
   checkFields: 'يرجى تصحيح الحقول المحددة بالأحمر.',
   readOnly: 'دورك يسمح بالاطلاع فقط.',
+  emptyForReader: 'يملأ هذه القائمة عضو اللجنة المسؤول عنها.',
   discardTitle: 'تجاهل التغييرات؟',
   discardMessage: 'لم يُحفظ ما أدخلته بعد.',
   discard: 'تجاهل',

@@ -21,6 +21,7 @@ export const common: Translation<typeof source> = {
   invalid: 'Please check this field.',
   checkFields: 'Please correct the fields marked in red.',
   readOnly: 'Your role can view this but not change it.',
+  emptyForReader: 'This list is filled in by the committee member who manages it.',
   discardTitle: 'Discard changes?',
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',

@@ -18,6 +18,7 @@ export const common = {
   invalid: 'Sila semak ruangan ini.',
   checkFields: 'Sila betulkan ruangan yang bertanda merah.',
   readOnly: 'Peranan anda hanya boleh melihat.',
+  emptyForReader: 'Senarai ini diisi oleh ahli jawatankuasa yang menguruskannya.',
   discardTitle: 'Buang perubahan?',
   discardMessage: 'Apa yang anda isi belum disimpan.',
   discard: 'Buang',
