@@ -27,7 +27,7 @@ def create_app(settings: Settings, clients: ExternalClients) -> Flask:
     for module in [*import_domain_modules("routes"), *import_domain_modules("commands")]:
         app.register_blueprint(module.blueprint)
 
-    init_database(app, settings.database_url)
+    init_database(app, settings)
     init_celery(app, settings)
     init_sockets(app, settings)
     limiter.init_app(app)

@@ -2,22 +2,27 @@
 
 import enum
 import logging
+import selectors
 from collections.abc import Callable
 from datetime import datetime
 from typing import Any, ClassVar
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import Connection as DriverConnection
 from pydantic_core import to_json
-from sqlalchemy import DateTime, Enum, MetaData, Text, event, func, make_url, select
+from sqlalchemy import DateTime, Enum, MetaData, Text, event, make_url, text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction
 
 from tabuh.access.permissions import Permission
+from tabuh.settings import Settings
 
 logger = logging.getLogger(__name__)
 
 COMMIT_CALLBACKS_KEY = "commit_callbacks"
+ACQUIRE_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:lock_name, 0))")
 
 
 class Model(DeclarativeBase):
@@ -59,23 +64,46 @@ class Model(DeclarativeBase):
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
 
 
-def init_database(app: Flask, database_url: str) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = make_url(database_url).set(
+def list_models() -> list[type[Model]]:
+    return [mapper.class_ for mapper in Model.registry.mappers]
+
+
+def init_database(app: Flask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = make_url(settings.database_url).set(
         drivername="postgresql+psycopg"
     )
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        "pool_pre_ping": True,
+        # The most recently used connection has the warmest caches and prepared statements.
+        "pool_use_lifo": True,
         "pool_size": 5,
         "max_overflow": 15,
         "json_serializer": to_json,
-        "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
+        "connect_args": {
+            "options": f"-c timezone=UTC -c lock_timeout={settings.lock_timeout_ms}",
+            "connect_timeout": 5,
+            # Closes an idle TCP connection to a host that restarted without closing it.
+            "keepalives_idle": 5,
+        },
     }
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "checkout", check_connection_open)
+
+
+def check_connection_open(connection: DriverConnection, *_pool_arguments: object) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, without a ping's round trip.
+
+    An idle connection is readable only if the server sent its final error or closed the socket.
+    """
+    with selectors.PollSelector() as selector:
+        selector.register(connection, selectors.EVENT_READ)
+        if selector.select(timeout=0):
+            raise DisconnectionError("PostgreSQL closed the connection.")
 
 
 def acquire_transaction_lock(lock_name: str) -> None:
     """Block until no other transaction holds lock_name. Commit or rollback releases it."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+    db.session.execute(ACQUIRE_LOCK, {"lock_name": lock_name})
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -25,6 +25,8 @@ keepalive = 75
 # Open sockets never finish, so a long graceful shutdown only delays a restart.
 graceful_timeout = 2
 control_socket_disable = True
+# Below the phone's 10 s timeout, so that a blocked write is refused, not applied after it gave up.
+raw_env = ["TABUH_LOCK_TIMEOUT_MS=8000"]
 
 
 def post_worker_init(worker: Any) -> None:  # noqa: ANN401 - gunicorn has no type annotations

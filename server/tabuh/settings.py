@@ -19,6 +19,8 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_prefix="TABUH_", populate_by_name=True)
 
     database_url: str = Field(validation_alias="DATABASE_URL")
+    # How long a statement waits for a PostgreSQL lock. 0 waits indefinitely, as a job must.
+    lock_timeout_ms: int = 0
     redis_url: str = Field("redis://127.0.0.1:6379/0", validation_alias="REDIS_URL")
     redis_prefix: str = "tabuh"
     data_directory: Path = Path("/var/lib/tabuh")

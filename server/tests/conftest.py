@@ -41,6 +41,8 @@ def session_app(tmp_path_factory):
     with create_temporary_database() as database_url:
         settings = Settings(
             database_url=database_url,
+            # A test that blocks a request with an uncommitted write fails instead of hanging.
+            lock_timeout_ms=30_000,
             redis_prefix=f"tabuh-test-{uuid4().hex}",
             data_directory=tmp_path_factory.mktemp("data"),
             tv_directory=tv_directory,

@@ -1,9 +1,11 @@
 """Device and display tokens. They carry no expiry, so they do not depend on the clock."""
 
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
 import jwt
+from sqlalchemy import bindparam, select
 
 from tabuh.access.permissions import Permission
 from tabuh.access.principal import MAIN_DISPLAY_ID, Principal, create_device_principal
@@ -13,6 +15,8 @@ from tabuh.tvs.models import Tv
 from tabuh.users.models import Device
 
 TOKEN_ALGORITHM = "HS256"
+# Built once because every request runs it.
+SELECT_DEVICE = select(Device).where(Device.id == bindparam("device_id"))
 
 
 class UnauthenticatedError(ApiError):
@@ -33,14 +37,21 @@ def create_token(signing_key: bytes, kind: Literal["device", "display"], subject
     return jwt.encode({"kind": kind, "sub": subject}, load_key(signing_key), TOKEN_ALGORITHM)
 
 
-def authenticate_token(signing_key: bytes, token: str) -> Principal:
+@lru_cache(maxsize=256)
+def decode_token(signing_key: bytes, token: str) -> tuple[str, str]:
+    """Return the kind and subject of a correctly signed token, whether or not it is revoked."""
     try:
         claims = jwt.decode(token, load_key(signing_key), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("The bearer token is missing or invalid.") from error
-    if claims["kind"] == "display":
-        return authenticate_display(claims["sub"])
-    return authenticate_device(UUID(claims["sub"]))
+    return claims["kind"], claims["sub"]
+
+
+def authenticate_token(signing_key: bytes, token: str) -> Principal:
+    kind, subject = decode_token(signing_key, token)
+    if kind == "display":
+        return authenticate_display(subject)
+    return authenticate_device(UUID(subject))
 
 
 def authenticate_display(display_id: str) -> Principal:
@@ -50,7 +61,7 @@ def authenticate_display(display_id: str) -> Principal:
 
 
 def authenticate_device(device_id: UUID) -> Principal:
-    device = db.session.get(Device, device_id)
+    device = db.session.scalar(SELECT_DEVICE, {"device_id": device_id})
     if device is None or device.revoked:
         raise DeviceRevokedError(f"Device {device_id} is revoked.")
     return create_device_principal(device)

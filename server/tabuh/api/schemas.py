@@ -1,6 +1,6 @@
 """Base classes and field types for request and response schemas."""
 
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from enum import StrEnum
 from typing import Annotated, TypeVar
 from uuid import UUID
@@ -22,7 +22,12 @@ def validate_year(value: DateT) -> DateT:
     return value
 
 
-Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year)]
+def convert_to_utc(value: datetime) -> datetime:
+    """PostgreSQL returns UTC, so a write's response and a later read spell the time alike."""
+    return validate_year(validate_year(value).astimezone(UTC))
+
+
+Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 CalendarDate = Annotated[date, AfterValidator(validate_year)]
 UploadedFile = Annotated[
     InstanceOf[FileStorage], WithJsonSchema({"type": "string", "format": "binary"})

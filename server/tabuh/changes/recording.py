@@ -1,5 +1,6 @@
 """Session listeners that write a ChangeLog row for every write, in the same transaction."""
 
+from functools import cache
 from typing import Any
 
 from pydantic.alias_generators import to_camel
@@ -9,12 +10,14 @@ from sqlalchemy.orm import ORMExecuteState, Session, UOWTransaction
 from tabuh.access.principal import find_principal
 from tabuh.changes.models import ChangeAction, ChangeLog
 from tabuh.clients import get_current_time
-from tabuh.database import Model, db
+from tabuh.database import Model, db, list_models
 from tabuh.realtime.events import announce_change
 from tabuh.records.models import Record
 
 BOOKKEEPING_COLUMNS = frozenset({"id", "version", "created_at", "deleted_at", "request_hash"})
 ACTION_OVERRIDE_KEY = "change_action"
+# Built once because every write runs it. inline omits RETURNING, since the id is not used.
+INSERT_CHANGE = insert(ChangeLog).inline()
 
 FieldChanges = dict[str, dict[str, Any]]
 
@@ -26,14 +29,14 @@ def register_change_recording() -> None:
 
 
 def list_entity_names() -> list[str]:
-    return sorted(mapper.class_.__name__ for mapper in Model.registry.mappers)
+    return sorted(model.__name__ for model in list_models())
 
 
 def list_logged_fields() -> dict[str, list[str]]:
     """Map each logged entity to the field names that its change log rows can hold."""
     return {
-        model.__name__: sorted(map(to_camel, list_logged_columns(model)))
-        for model in (mapper.class_ for mapper in Model.registry.mappers)
+        model.__name__: sorted(get_field_names(model).values())
+        for model in list_models()
         if model.is_logged
     }
 
@@ -74,27 +77,30 @@ def find_deletion_action(row: Model) -> ChangeAction | None:
     return ChangeAction.RESTORE if row.deleted_at is None else ChangeAction.DELETE
 
 
-def list_logged_columns(model: type[Model]) -> list[str]:
+@cache
+def get_field_names(model: type[Model]) -> dict[str, str]:
+    """Map each logged column of model to its field name in the API."""
     excluded_names = BOOKKEEPING_COLUMNS | model.unlogged_columns
-    return [column.key for column in model.__table__.columns if column.key not in excluded_names]
+    column_names = model.__table__.columns.keys()
+    return {name: to_camel(name) for name in column_names if name not in excluded_names}
 
 
 def collect_initial_values(row: Model) -> FieldChanges:
     values = inspect(row).dict
     return {
-        to_camel(name): {"before": None, "after": values[name]}
-        for name in list_logged_columns(type(row))
+        field_name: {"before": None, "after": values[name]}
+        for name, field_name in get_field_names(type(row)).items()
         if values.get(name) is not None
     }
 
 
 def collect_field_changes(row: Model) -> FieldChanges:
     changes: FieldChanges = {}
-    for name in list_logged_columns(type(row)):
+    for name, field_name in get_field_names(type(row)).items():
         history = inspect(row).attrs[name].history
         before, after = next(iter(history.deleted), None), next(iter(history.added), None)
         if before != after:
-            changes[to_camel(name)] = {"before": before, "after": after}
+            changes[field_name] = {"before": before, "after": after}
     return changes
 
 
@@ -103,17 +109,15 @@ def record_change(row: Model, action: ChangeAction, changes: FieldChanges) -> No
         return
     state = inspect(row)
     entity_id = ":".join(map(str, state.mapper.primary_key_from_instance(row)))
-    db.session.connection().execute(
-        insert(ChangeLog).values(
-            at=get_current_time(),
-            entity=type(row).__name__,
-            entity_id=entity_id,
-            action=state.info.pop(ACTION_OVERRIDE_KEY, action),
-            summary=row.get_summary(),
-            changes=changes,
-            **get_actor_columns(),
-        )
-    )
+    values = {
+        "at": get_current_time(),
+        "entity": type(row).__name__,
+        "entity_id": entity_id,
+        "action": state.info.pop(ACTION_OVERRIDE_KEY, action),
+        "summary": row.get_summary(),
+        "changes": changes,
+    }
+    db.session.connection().execute(INSERT_CHANGE, values | get_actor_columns())
     announce_change(type(row), entity_id)
 
 

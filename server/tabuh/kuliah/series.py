@@ -82,8 +82,7 @@ def update_following(
             setattr(series, name, value)
         is_overridden = KuliahSession.overridden_columns.overlap(group)
         db.session.execute(later_sessions.where(~is_overridden).values(values))
-    db.session.flush()
-    db.session.refresh(session)
+    records.flush_record(session)
     return session
 
 

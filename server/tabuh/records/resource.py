@@ -54,8 +54,7 @@ def declare_resource_routes(blueprint: Blueprint, resource: Resource[RecordT]) -
         db.session.add(record)
         db.session.flush()
         rules.after_write(record)
-        db.session.flush()
-        db.session.refresh(record)
+        service.flush_record(record)
         return response_schema.model_validate(record)
 
     @declare_route(

@@ -4,7 +4,7 @@ import hashlib
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, inspect, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tabuh.api.errors import ApiError, InvalidRequestError, NotFoundError, VersionConflictError
@@ -83,6 +83,13 @@ def apply_update(row: VersionedModel, body: UpdateRequest) -> None:
         )
     for name, value in dump_fields(body).items():
         setattr(row, name, value)
+
+
+def flush_record(record: Record) -> None:
+    """Flush, and reload on next access the relationships, which a foreign key edit leaves stale."""
+    db.session.flush()
+    if relationship_names := inspect(record).mapper.relationships.keys():
+        db.session.expire(record, relationship_names)
 
 
 def mark_deleted(record: Record) -> None:

@@ -8,7 +8,7 @@ from sqlalchemy.exc import IntegrityError
 
 from tabuh.clients import get_current_time
 from tabuh.clock.service import is_clock_trusted
-from tabuh.database import Model, db
+from tabuh.database import db, list_models
 from tabuh.jobs.celery_app import periodic_task
 from tabuh.records.models import Record
 
@@ -19,8 +19,7 @@ logger = logging.getLogger(__name__)
 def purge_deleted_records() -> None:
     if not is_clock_trusted():
         return
-    for mapper in Model.registry.mappers:
-        model = mapper.class_
+    for model in list_models():
         if issubclass(model, Record) and model.retention is not None:
             cutoff = get_current_time() - model.retention
             for record in db.session.scalars(select(model).where(model.deleted_at < cutoff)).all():

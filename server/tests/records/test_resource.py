@@ -33,6 +33,12 @@ def test_reused_id_with_a_different_body_conflicts(media):
     assert (response.status_code, get_error_code(response)) == (409, "id_conflict")
 
 
+def test_create_response_equals_a_later_read(media):
+    created = post_announcement(media, startAt="2026-01-01T08:00:00+08:00")
+
+    assert media.get(f"/announcements/{created['id']}").json == created
+
+
 def test_update_increments_the_version(media):
     created = post_announcement(media)
 

@@ -1,0 +1,42 @@
+import pytest
+from sqlalchemy import event, text
+
+from tabuh.box.service import get_box
+from tabuh.database import db
+from tests.support.announcements import build_announcement, post_announcement
+from tests.support.client import get_error_code
+
+TERMINATE_OTHER_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid, 20000) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+)
+
+
+@pytest.fixture
+def short_lock_timeout(app):
+    def set_lock_timeout(connection):
+        connection.exec_driver_sql("SET LOCAL lock_timeout = 50")
+
+    event.listen(db.engine, "begin", set_lock_timeout)
+    yield
+    event.remove(db.engine, "begin", set_lock_timeout)
+
+
+def test_first_write_succeeds_after_postgresql_closed_the_pooled_connections(media):
+    db.session.connection()
+    post_announcement(media)
+    db.session.execute(TERMINATE_OTHER_CONNECTIONS)
+
+    assert media.post("/announcements", json=build_announcement()).status_code == 201
+
+
+def test_connections_have_the_configured_lock_timeout(app):
+    assert db.session.scalar(text("SHOW lock_timeout")) == "30s"
+
+
+def test_request_that_exceeds_the_lock_timeout_is_refused(media, short_lock_timeout):
+    get_box(lock=True)
+
+    response = media.put("/box", json={"name": "Surau", "tvLang": "ms", "version": 1})
+
+    assert (response.status_code, get_error_code(response)) == (503, "service_unavailable")
