@@ -1,7 +1,7 @@
 """Drives one broadcast towards the state in its row, and writes back what it observes."""
 
 import time
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from tabuh.access.principal import Principal
 from tabuh.access.tokens import authenticate_token
@@ -68,10 +68,12 @@ class BroadcastRunner:
         self._clock_origin = get_current_time() - timedelta(seconds=time.monotonic())
 
     def enforce_limits(self, session: LiveSession) -> None:
-        self._compensate_clock_step(session)
+        # One reading serves both, so that a step cannot fall between compensation and comparison.
+        now = get_current_time()
+        self._compensate_clock_step(session, now)
         settings = get_live_settings()
         silent_seconds = time.monotonic() - self._signal_seen_at
-        if get_current_time() >= session.ends_at:
+        if now >= session.ends_at:
             service.request_stop(session, EndReason.TIME_LIMIT)
         elif session.started_at is None and silent_seconds > settings.start_timeout_seconds:
             service.request_stop(session, EndReason.NO_SIGNAL)
@@ -101,9 +103,9 @@ class BroadcastRunner:
         mediamtx.set_recording_directory(None)
         return True
 
-    def _compensate_clock_step(self, session: LiveSession) -> None:
+    def _compensate_clock_step(self, session: LiveSession, now: datetime) -> None:
         """A box without a clock battery can step by months when the internet returns."""
-        origin = get_current_time() - timedelta(seconds=time.monotonic())
+        origin = now - timedelta(seconds=time.monotonic())
         step, self._clock_origin = origin - self._clock_origin, origin
         if abs(step) > CLOCK_STEP_THRESHOLD:
             session.ends_at += step

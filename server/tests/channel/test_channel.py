@@ -13,6 +13,14 @@ from tests.support.youtube import (
 )
 
 
+@pytest.fixture
+def frozen_clock(clock, monkeypatch):
+    """Time passes only through advance_clock, however long a request takes."""
+    times = [clock.get_time()]
+    monkeypatch.setattr(clock, "get_time", lambda: times[-1])
+    monkeypatch.setattr(clock, "set_time", times.append)
+
+
 def test_authorization_shows_the_code_and_its_page(admin):
     channel = start_authorization(admin).json
 
@@ -27,12 +35,14 @@ def test_channel_connects_once_the_user_consents(admin):
     assert poll_channel(admin)["title"] == "Surau Al-Ikhlas TV"
 
 
+@pytest.mark.usefixtures("frozen_clock")
 def test_google_is_not_polled_before_its_interval(admin):
     start_authorization(admin)
 
     assert not poll_channel(admin, after_seconds=0)["isConnected"]
 
 
+@pytest.mark.usefixtures("frozen_clock")
 def test_slow_down_lengthens_the_interval(admin):
     start_authorization(admin, ["slow_down"])
     poll_channel(admin)

@@ -5,7 +5,7 @@ import pytest
 
 from tabuh.cloud.link_code import format_link_code, parse_link_code
 from tabuh.cloud.ssh import prepare_sftp_command
-from tabuh_dev.relay import find_free_port
+from tabuh_dev.fakes.ports import reserve_port
 from tests.support.client import get_error_code
 
 
@@ -73,7 +73,7 @@ def test_change_log_omits_the_link_code(admin, relay):
 
 
 def test_relay_permits_only_the_site_port(relay):
-    forwarding = f"{find_free_port()}:127.0.0.1:{find_free_port()}"
+    forwarding = f"{reserve_port()}:127.0.0.1:{reserve_port()}"
 
     with prepare_sftp_command(relay.access, "-R", forwarding) as command:
         result = subprocess.run(command, input="", capture_output=True, text=True)

@@ -9,7 +9,7 @@ from werkzeug.serving import make_server
 from tabuh.box.identity import get_identity, load_identity
 from tabuh.follower.gateway import Gateway
 from tabuh.follower.main_box import MainBox
-from tabuh_dev.relay import find_free_port
+from tabuh_dev.fakes.ports import reserve_port
 from tests.support.tvs import create_pairing_code
 
 
@@ -63,7 +63,7 @@ def tv_id(admin, address, main_box, browser):
 
 
 def disconnect_main_box(main_box):
-    main_box.pairing.addresses = [f"127.0.0.1:{find_free_port()}"]
+    main_box.pairing.addresses = [f"127.0.0.1:{reserve_port()}"]
 
 
 def test_paired_follower_reaches_the_main_box(browser, tv_id):

@@ -1,4 +1,3 @@
-import socket
 import threading
 from contextlib import suppress
 from uuid import uuid4
@@ -9,7 +8,8 @@ from tabuh.access.permissions import Role
 from tabuh.live import mediamtx
 from tabuh.live import supervisor as supervisor_module
 from tabuh.live.settings import get_live_settings
-from tabuh_dev.fakes.stream_host import StreamHost, find_free_port
+from tabuh_dev.fakes.ports import reserve_port
+from tabuh_dev.fakes.stream_host import StreamHost
 from tests.support.polling import wait_until
 from tests.support.streams import list_published_paths, start_publisher
 from tests.support.youtube import connect_channel, edit_youtube
@@ -24,9 +24,8 @@ def operator(login):
 def live_settings(app, monkeypatch):
     monkeypatch.setattr(app.extensions["settings"], "bind_host", "127.0.0.1")
     settings = get_live_settings()
-    for name in ("rtsp_port", "signaling_port", "api_port"):
-        monkeypatch.setattr(settings, name, find_free_port())
-    monkeypatch.setattr(settings, "media_port", find_free_port(socket.SOCK_DGRAM))
+    for name in ("rtsp_port", "signaling_port", "api_port", "media_port"):
+        monkeypatch.setattr(settings, name, reserve_port())
     return settings
 
 

@@ -23,8 +23,8 @@ pytestmark = pytest.mark.usefixtures("supervisor")
 
 
 def wait_for_segments(operator, segment_count=1):
-    """Wait until the newest of segment_count segments holds media."""
-    session_id = UUID(get_session(operator)["id"])
+    """Wait until the supervisor has seen the signal and the newest segment holds media."""
+    session_id = UUID(wait_for_session(operator, recordState="active")["id"])
     wait_until(lambda: len(storage.list_segments(session_id)) >= segment_count, "segments")
 
 

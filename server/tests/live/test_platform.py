@@ -2,7 +2,7 @@
 
 import pytest
 
-from tabuh_dev.fakes.stream_host import find_free_port
+from tabuh_dev.fakes.ports import reserve_port
 from tests.support.client import get_error_code
 from tests.support.live import get_session, start_broadcast, wait_for_session
 from tests.support.polling import wait_until
@@ -55,7 +55,7 @@ def test_unreachable_ingest_leaves_screen_and_recording_running(
     operator, display, start_platform_broadcast, publish_phone, caplog
 ):
     with edit_youtube() as state:
-        state.ingestion_address = f"rtmp://127.0.0.1:{find_free_port()}/live2"
+        state.ingestion_address = f"rtmp://127.0.0.1:{reserve_port()}/live2"
     start_platform_broadcast()
     publish_phone()
 

@@ -12,7 +12,7 @@ class SocketListener:
     def __init__(self, server_url, token):
         self.events = defaultdict(list)
         self._condition = threading.Condition()
-        self.client = socketio.Client(reconnection=False, handle_sigint=False)
+        self.client = socketio.Client(reconnection=False, handle_sigint=False, ssl_verify=False)
         self.client.on("*", self._record_event)
         self.client.on("disconnect", lambda reason: self._record_event("disconnect", reason))
         self.client.connect(

@@ -13,6 +13,8 @@ H264_WITH_B_FRAMES = ["-c:v", "libx264", "-preset", "superfast", "-bf", "2", "-g
 H265 = ["-c:v", "libx265", "-preset", "ultrafast", "-x265-params", "log-level=none:keyint=5"]
 OPUS = ["-c:a", "libopus", "-ac", "2"]
 G711 = ["-c:a", "pcm_alaw", "-ar", "8000"]
+# 25 ms, which is a whole number of the test tone's periods.
+WINDOW_SAMPLE_COUNT = 1200
 
 
 def build_signal_arguments(video=H264, audio=OPUS, size="320x180", is_paced=False):
@@ -59,13 +61,21 @@ def list_codecs(source):
     return [stream["codec_name"] for stream in probe(source)["streams"]]
 
 
-def measure_volume_db(url):
-    """Return the median RMS level of 10 ms windows in half a second of audio, in dBFS."""
+def record_window_levels_db(url):
+    """Return the RMS level of each window in the stream's next 0.6 s of audio, in dBFS."""
     source = [*get_transport_arguments(url), "-allowed_media_types", "audio", "-probesize", "32"]
     output = ["-t", "0.6", "-ac", "1", "-ar", "48000", "-f", "f32le", "-"]
     result = subprocess.run([*FFMPEG, *source, "-i", url, *output], capture_output=True, check=True)
-    windows = np.frombuffer(result.stdout, np.float32)[:24_000].reshape(-1, 480)
-    return 10 * np.log10(np.median(np.mean(windows**2, axis=1)) + 1e-12)
+    samples = np.frombuffer(result.stdout, np.float32)
+    windows = samples[: len(samples) - len(samples) % WINDOW_SAMPLE_COUNT]
+    return 10 * np.log10(np.mean(windows.reshape(-1, WINDOW_SAMPLE_COUNT) ** 2, axis=1) + 1e-12)
+
+
+def find_steady_level_db(url):
+    """Return the level that most windows share, or None if they span a change or a dropout."""
+    levels_db = record_window_levels_db(url)
+    median_db = float(np.median(levels_db))
+    return median_db if np.mean(abs(levels_db - median_db) < 0.5) >= 0.75 else None
 
 
 def get_decoding_errors(path):

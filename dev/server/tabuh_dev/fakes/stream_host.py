@@ -1,26 +1,19 @@
 """A second MediaMTX on loopback that stands in for IP cameras and YouTube's RTMP ingest."""
 
-import socket
 from pathlib import Path
 
 from tabuh.live.supervisor import MediaServer
+from tabuh_dev.fakes.ports import reserve_port
 
 CAMERA_USERNAME = "admin"
 CAMERA_PASSWORD = "p@ss#word"
-
-
-def find_free_port(kind: socket.SocketKind = socket.SOCK_STREAM) -> int:
-    with socket.socket(type=kind) as probe:
-        probe.bind(("127.0.0.1", 0))
-        port: int = probe.getsockname()[1]
-        return port
 
 
 class StreamHost(MediaServer):
     """Any path accepts a publisher. Reading a path under secure/ needs the camera password."""
 
     def __init__(self, state_directory: Path) -> None:
-        self.rtsp_port, rtmp_port, api_port = (find_free_port() for _ in range(3))
+        self.rtsp_port, rtmp_port, api_port = (reserve_port() for _ in range(3))
         self.rtsp_url = f"rtsp://127.0.0.1:{self.rtsp_port}"
         self.ingestion_address = f"rtmp://127.0.0.1:{rtmp_port}/live2"
         self.api_url = f"http://127.0.0.1:{api_port}/v3"
