@@ -23,15 +23,20 @@ TRANSCODE_ARGUMENTS = (
 )
 
 
+def build_transport_arguments(url: str) -> list[str]:
+    scheme = urlsplit(url).scheme
+    if scheme.startswith("rtsp"):
+        return ["-rtsp_transport", "tcp", "-timeout", IO_TIMEOUT_MICROSECONDS]
+    # A redirect would bypass check_source_url. The RTSP demuxer has no such option.
+    redirect_arguments = ["-max_redirects", "0"] if scheme.startswith("http") else []
+    return ["-rw_timeout", IO_TIMEOUT_MICROSECONDS, *redirect_arguments]
+
+
 def build_input_arguments(url: str) -> list[str]:
-    if urlsplit(url).scheme.startswith("rtsp"):
-        transport = ["-rtsp_transport", "tcp", "-timeout", IO_TIMEOUT_MICROSECONDS]
-    else:
-        transport = ["-rw_timeout", IO_TIMEOUT_MICROSECONDS]
     return [
         *("-protocol_whitelist", ALLOWED_PROTOCOLS, "-format_whitelist", ALLOWED_FORMATS),
         # Measuring the frame rate would delay every start by about a second.
-        *("-fpsprobesize", "0", *transport, "-i", url),
+        *("-fpsprobesize", "0", *build_transport_arguments(url), "-i", url),
     ]
 
 

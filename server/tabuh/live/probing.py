@@ -1,13 +1,13 @@
 """Short ffprobe and ffmpeg runs that inspect a stream."""
 
 import base64
-import json
 import subprocess
 from dataclasses import dataclass
 
 from tabuh.live.addresses import SourceError
 from tabuh.live.ffmpeg import FFMPEG, build_input_arguments
 from tabuh.live.models import SourceFailure, SourceKind
+from tabuh.media.ffmpeg import ProbeResult
 
 # Below the phone's request timeout of 10 s.
 PROBE_TIMEOUT_SECONDS = 8
@@ -36,7 +36,7 @@ class StreamFormat:
 
 def probe_stream(url: str, kind: SourceKind) -> StreamFormat:
     """Raise SourceError unless url delivers the track that kind needs."""
-    command = ["ffprobe", "-loglevel", "error", "-of", "json", "-show_streams"]
+    command = ["ffprobe", "-loglevel", "error", "-of", "json", "-show_streams", "-show_format"]
     try:
         result = subprocess.run(
             [*command, *build_input_arguments(url)],
@@ -65,20 +65,18 @@ def classify_probe_log(log: str) -> SourceFailure:
 
 
 def parse_probe_output(output: str) -> StreamFormat:
-    streams = json.loads(output)["streams"]
-    has_audio = any(stream["codec_type"] == "audio" for stream in streams)
-    video = next((stream for stream in streams if stream["codec_type"] == "video"), None)
+    probe = ProbeResult.model_validate_json(output)
+    video, has_audio = probe.find_stream("video"), probe.find_stream("audio") is not None
     if video is None:
         return StreamFormat(None, has_audio)
-    codec, width, height = video.get("codec_name", "unknown"), video["width"], video["height"]
     # WebRTC carries only 8-bit 4:2:0 H.264 without B-frames.
     is_copyable = (
-        codec == "h264"
-        and video["has_b_frames"] == 0
-        and video.get("pix_fmt") in ("yuv420p", "yuvj420p")
-        and width * height <= MAX_COPIED_PIXELS
+        video.is_h264_420
+        and video.has_b_frames == 0
+        and video.width * video.height <= MAX_COPIED_PIXELS
     )
-    return StreamFormat(VideoFormat(codec, width, height, not is_copyable), has_audio)
+    video_format = VideoFormat(video.codec_name, video.width, video.height, not is_copyable)
+    return StreamFormat(video_format, has_audio)
 
 
 def capture_still(url: str) -> str | None:

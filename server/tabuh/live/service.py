@@ -123,7 +123,7 @@ def finish_session(session: LiveSession) -> None:
     session.has_signal = session.has_extra_audio = False
     session.screen_state = session.platform_state = session.record_state = DestinationState.OFF
     release_platform_broadcast(session)
-    finish_recording(session.id)
+    finish_recording(session.id, session.title, session.speaker_name)
     announce_status(session)
 
 

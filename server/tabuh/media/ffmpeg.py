@@ -25,10 +25,16 @@ class ProbedStream(BaseModel):
     width: int = 0
     height: int = 0
     pix_fmt: str = ""
+    has_b_frames: int = 0
     color_transfer: str = ""
     field_order: str = "progressive"
     disposition: dict[str, int] = {}
     side_data_list: list[dict[str, object]] = []
+
+    @property
+    def is_h264_420(self) -> bool:
+        """True for 8-bit 4:2:0 H.264, which every browser and phone decodes."""
+        return self.codec_name == "h264" and self.pix_fmt in ("yuv420p", "yuvj420p")
 
     def get_display_size(self) -> tuple[int, int]:
         """Return width and height after the rotation that the container specifies."""

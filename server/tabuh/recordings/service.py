@@ -42,9 +42,11 @@ def ensure_recording(session_id: UUID, title: str, speaker_name: str) -> None:
         )
 
 
-def finish_recording(session_id: UUID) -> None:
-    recording = db.session.get(Recording, session_id)
-    if recording is not None:
+def finish_recording(session_id: UUID, title: str, speaker_name: str) -> None:
+    # MediaMTX can write segments before the supervisor has seen a signal and created the row.
+    if storage.list_segments(session_id):
+        ensure_recording(session_id, title, speaker_name)
+    if recording := db.session.get(Recording, session_id):
         start_processing(recording)
 
 

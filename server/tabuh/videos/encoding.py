@@ -20,8 +20,7 @@ H264_OPTIONS = ("-c:v", "libx264", "-preset", "superfast", "-crf", "23", "-fpsma
 
 def is_playable(stream: ProbedStream) -> bool:
     return (
-        stream.codec_name == "h264"
-        and stream.pix_fmt in ("yuv420p", "yuvj420p")
+        stream.is_h264_420
         and stream.field_order not in INTERLACED_FIELD_ORDERS
         and stream.color_transfer not in HDR_TRANSFERS
         and max(stream.width, stream.height) <= MAX_LONG_EDGE_PIXELS

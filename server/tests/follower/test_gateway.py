@@ -1,6 +1,4 @@
 import ssl
-import threading
-from contextlib import contextmanager
 
 import httpx
 import pytest
@@ -10,17 +8,8 @@ from tabuh.box.identity import get_identity, load_identity
 from tabuh.follower.gateway import Gateway
 from tabuh.follower.main_box import MainBox
 from tabuh_dev.fakes.ports import reserve_port
+from tests.support.servers import serve_in_thread
 from tests.support.tvs import create_pairing_code
-
-
-@contextmanager
-def serve_in_thread(server):
-    threading.Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
-    try:
-        yield f"127.0.0.1:{server.server_address[1]}"
-    finally:
-        server.shutdown()
-        server.server_close()
 
 
 def serve_tls(wsgi_app, certificate_path, private_key_path):

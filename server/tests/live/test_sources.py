@@ -4,7 +4,7 @@ import pytest
 
 from tabuh.live.mediamtx import PHONE_PATH, PROGRAM_PATH, fetch_published_paths, get_rtsp_url
 from tabuh_dev.fakes.stream_host import CAMERA_PASSWORD, CAMERA_USERNAME
-from tests.support.live import create_source, start_broadcast, wait_for_session
+from tests.support.live import check_source, create_source, start_broadcast, wait_for_session
 from tests.support.polling import wait_until
 from tests.support.streams import G711, H264, H264_WITH_B_FRAMES, H265, find_steady_level_db, probe
 
@@ -15,10 +15,6 @@ def wait_for_program_level(minimum_db, maximum_db):
         return level_db if level_db is not None and minimum_db < level_db < maximum_db else None
 
     return wait_until(find_level, f"a steady level between {minimum_db} and {maximum_db} dB")
-
-
-def check_source(operator, url, kind="camera", **fields):
-    return operator.post("/live-sources/test", json={"kind": kind, "url": url, **fields}).json
 
 
 @pytest.mark.parametrize(

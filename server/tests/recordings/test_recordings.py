@@ -5,10 +5,10 @@ from PIL import Image
 
 from tabuh.database import db
 from tabuh.recordings import storage
-from tabuh.recordings.service import start_processing
+from tabuh.recordings.service import finish_recording, start_processing
 from tabuh.records.tasks import purge_deleted_records
 from tests.support.client import get_error_code
-from tests.support.live import insert_recording
+from tests.support.live import insert_recording, insert_session
 from tests.support.streams import get_decoding_errors, probe, write_segment
 from tests.support.youtube import advance_clock
 
@@ -84,6 +84,17 @@ def test_segments_are_removed_once_joined(recording, add_segment, process):
     process()
 
     assert storage.list_segments(recording.id) == []
+
+
+def test_segments_without_a_row_become_a_recording(admin, run_jobs):
+    session = insert_session()
+    write_segment(storage.get_segment_directory(session.id) / "program-0.mp4", 1)
+
+    finish_recording(session.id, session.title, session.speaker_name)
+    db.session.commit()
+    run_jobs()
+
+    assert admin.get(f"/recordings/{session.id}").json["status"] == "ready"
 
 
 def test_failed_join_keeps_the_segments(admin, recording, add_segment, process):

@@ -35,6 +35,10 @@ def create_source(client, url, kind="camera", **fields):
     return response.json["id"]
 
 
+def check_source(client, url, kind="camera", **fields):
+    return client.post("/live-sources/test", json={"kind": kind, "url": url, **fields}).json
+
+
 def insert_session(**columns):
     now = get_current_time()
     session = LiveSession(

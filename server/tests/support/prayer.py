@@ -1,7 +1,10 @@
 import io
 import json
+import zipfile
 from datetime import UTC, datetime
 from zoneinfo import ZoneInfo
+
+from openpyxl import Workbook
 
 from tabuh.prayer.calculation import calculate_times
 from tabuh.prayer.files.year import parse_year_file
@@ -25,6 +28,27 @@ def build_table(year=2027, site=KUALA_LUMPUR, shift_minutes=0):
 
 def format_csv(table, delimiter=",", newline="\n"):
     return "".join(delimiter.join(row) + newline for row in table)
+
+
+def format_xlsx(table):
+    workbook, output = Workbook(), io.BytesIO()
+    for row in table:
+        workbook.active.append(row)
+    workbook.save(output)
+    return output.getvalue()
+
+
+def read_zip_members(content):
+    with zipfile.ZipFile(io.BytesIO(content)) as archive:
+        return {name: archive.read(name) for name in archive.namelist()}
+
+
+def write_zip_members(members):
+    output = io.BytesIO()
+    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED) as archive:
+        for name, content in members.items():
+            archive.writestr(name, content)
+    return output.getvalue()
 
 
 def parse_table(table, year=2027, time_zone="Asia/Kuala_Lumpur"):
