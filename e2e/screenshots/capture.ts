@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createTranslator, type Translate } from '../support/translation';
 import { ROOT_DIRECTORY } from '../../dev/box/paths';
-import type { PhoneOptions } from '../support/phone-fixtures';
+import type { PhoneOptions } from '../support/phone-context';
 import { findAccessibilityFaults } from './accessibility';
 
 const MAX_PHONE_WIDTH = 480;
