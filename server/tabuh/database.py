@@ -26,7 +26,7 @@ ACQUIRE_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:lock_name, 0
 
 
 class Model(DeclarativeBase):
-    """Base class of every table. Its class variables configure tabuh.changes.recording."""
+    """Base class of stored data. Its class variables configure tabuh.changes.recording."""
 
     metadata = MetaData(
         naming_convention={
@@ -60,6 +60,15 @@ class Model(DeclarativeBase):
         """Return the text that identifies this row in the change log."""
         return ""
 
+
+class DerivedModel(DeclarativeBase):
+    """Base class of tables that only triggers write. Backups omit them; a restore refills them."""
+
+    metadata = MetaData(naming_convention=Model.metadata.naming_convention)
+    type_annotation_map = Model.type_annotation_map
+
+
+ALL_METADATA = (Model.metadata, DerivedModel.metadata)
 
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
 

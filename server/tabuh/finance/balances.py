@@ -1,4 +1,4 @@
-"""Balances. None is stored: PostgreSQL sums each one from the entries."""
+"""Balances. None is stored: each read adds the opening balance to the monthly sums."""
 
 from collections.abc import Sequence
 from datetime import date
@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
-    ScalarSelect,
     Select,
+    SQLColumnExpression,
     case,
     func,
     inspect,
@@ -20,11 +20,16 @@ from sqlalchemy.orm import column_property
 
 from tabuh.database import db
 from tabuh.finance.models import EntryType, FinanceEntry, Fund
+from tabuh.finance.months import get_first_day
+from tabuh.finance.sum_models import MonthlySum
 from tabuh.records.service import select_records
+
+# Both have fund_id, destination_fund_id, type, category and amount_sen.
+AmountModel = type[FinanceEntry] | type[MonthlySum]
+FundId = UUID | SQLColumnExpression[UUID]
 
 IS_ACTIVE_ENTRY = FinanceEntry.deleted_at.is_(None)
 LEDGER_ORDER = (FinanceEntry.date, FinanceEntry.created_at, FinanceEntry.id)
-AMOUNT_SUM = func.coalesce(func.sum(FinanceEntry.amount_sen), 0).cast(BigInteger)
 
 
 def select_funds(fund_id: UUID | None = None) -> Select[Fund]:
@@ -37,66 +42,62 @@ def list_funds(fund_id: UUID | None = None) -> Sequence[Fund]:
     return db.session.scalars(select_funds(fund_id)).all()
 
 
-def build_fund_filter(fund_id: UUID | None) -> ColumnElement[bool]:
+def build_sum(value: SQLColumnExpression[int]) -> ColumnElement[int]:
+    return func.coalesce(func.sum(value), 0).cast(BigInteger)
+
+
+def build_fund_filter(model: AmountModel, fund_id: FundId | None) -> ColumnElement[bool]:
     if fund_id is None:
         return true()
-    return or_(FinanceEntry.fund_id == fund_id, FinanceEntry.destination_fund_id == fund_id)
+    return or_(model.fund_id == fund_id, model.destination_fund_id == fund_id)
 
 
-def build_period_filter(start_date: date, end_date: date) -> ColumnElement[bool]:
-    return (FinanceEntry.date >= start_date) & (FinanceEntry.date < end_date)
-
-
-def build_signed_amount(fund_id: UUID | None) -> ColumnElement[int]:
-    """Return an entry's effect on the balance of fund_id, or of all funds together."""
-    amount = FinanceEntry.amount_sen
+def build_signed_amount(model: AmountModel, fund_id: FundId | None) -> ColumnElement[int]:
+    """Return a row's effect on the balance of fund_id, or of all funds together."""
+    amount = model.amount_sen
     transfer_effect = (
-        case((FinanceEntry.fund_id == fund_id, -amount), else_=amount) if fund_id else 0
+        0 if fund_id is None else case((model.fund_id == fund_id, -amount), else_=amount)
     )
     return case(
-        (FinanceEntry.type == EntryType.COLLECTION, amount),
-        (FinanceEntry.type == EntryType.EXPENSE, -amount),
+        (model.type == EntryType.COLLECTION, amount),
+        (model.type == EntryType.EXPENSE, -amount),
         else_=transfer_effect,
     )
 
 
-def build_fund_balance(end_date: date | None) -> ColumnElement[int]:
-    """Return a fund's balance from the entries and the opening balance before end_date."""
-    is_counted = IS_ACTIVE_ENTRY & (FinanceEntry.date < end_date) if end_date else IS_ACTIVE_ENTRY
-    is_opened = Fund.opening_date < end_date if end_date else true()
-
-    def build_sum(condition: ColumnElement[bool]) -> ScalarSelect[int]:
-        return select(AMOUNT_SUM).where(is_counted, condition).correlate(Fund).scalar_subquery()
-
-    # Each sum is one range of a covering index, which is cheaper than grouping every entry.
-    is_source = FinanceEntry.fund_id == Fund.id
-    return (
-        case((is_opened, Fund.opening_balance_sen), else_=0)
-        + build_sum(is_source & (FinanceEntry.type == EntryType.COLLECTION))
-        - build_sum(is_source & (FinanceEntry.type == EntryType.EXPENSE))
-        - build_sum(is_source & (FinanceEntry.type == EntryType.TRANSFER))
-        + build_sum(FinanceEntry.destination_fund_id == Fund.id)
+def build_fund_balance(month_start: date | None) -> ColumnElement[int]:
+    """Return a fund's balance before month_start, or over all time."""
+    is_counted = MonthlySum.month_start < month_start if month_start else true()
+    is_opened = Fund.opening_date < month_start if month_start else true()
+    entry_sum = (
+        select(build_sum(build_signed_amount(MonthlySum, Fund.id)))
+        .where(is_counted, build_fund_filter(MonthlySum, Fund.id))
+        .correlate(Fund)
+        .scalar_subquery()
     )
+    return case((is_opened, Fund.opening_balance_sen), else_=0) + entry_sum
 
 
 inspect(Fund).add_property("balance_sen", column_property(build_fund_balance(None), deferred=True))
 
 
-def compute_balances(end_date: date, fund_id: UUID | None) -> dict[UUID, int]:
-    statement = select_funds(fund_id).with_only_columns(Fund.id, build_fund_balance(end_date))
+def compute_opening_balances(year_month: str, fund_id: UUID | None) -> dict[UUID, int]:
+    balance = build_fund_balance(get_first_day(year_month))
+    statement = select_funds(fund_id).with_only_columns(Fund.id, balance)
     return {row[0]: row[1] for row in db.session.execute(statement)}
 
 
-def build_running_balance(start_date: date, fund_id: UUID | None) -> ColumnElement[int]:
+def build_running_balance(first_month: str, fund_id: UUID | None) -> ColumnElement[int]:
     """Return a window expression for the balance after each entry.
 
-    The enclosing query must select every active entry of fund_id from start_date on.
+    The enclosing query must select every active entry of fund_id from the start of first_month.
     """
+    signed_amount = build_signed_amount(FinanceEntry, fund_id)
     balance: ColumnElement[int] = (
-        func.sum(build_signed_amount(fund_id)).over(order_by=LEDGER_ORDER).cast(BigInteger)
+        func.sum(signed_amount).over(order_by=LEDGER_ORDER).cast(BigInteger)
     )
     for fund in list_funds(fund_id):
-        if fund.opening_date is not None and fund.opening_date >= start_date:
+        if fund.opening_date is not None and fund.opening_date >= get_first_day(first_month):
             is_opened = FinanceEntry.date >= fund.opening_date
             balance += case((is_opened, fund.opening_balance_sen), else_=0)
-    return balance + sum(compute_balances(start_date, fund_id).values())
+    return balance + sum(compute_opening_balances(first_month, fund_id).values())

@@ -59,7 +59,9 @@ def check_name_unique(fund: Fund) -> None:
 
 def find_first_entry_date(fund: Fund) -> date | None:
     return db.session.scalar(
-        select(func.min(FinanceEntry.date)).where(IS_ACTIVE_ENTRY, build_fund_filter(fund.id))
+        select(func.min(FinanceEntry.date)).where(
+            IS_ACTIVE_ENTRY, build_fund_filter(FinanceEntry, fund.id)
+        )
     )
 
 

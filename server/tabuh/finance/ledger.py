@@ -1,6 +1,5 @@
 """Entries, latest first, with search and a running balance."""
 
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_, select, true
@@ -11,23 +10,23 @@ from tabuh.finance.balances import (
     IS_ACTIVE_ENTRY,
     LEDGER_ORDER,
     build_fund_filter,
-    build_period_filter,
     build_running_balance,
 )
 from tabuh.finance.entry_schemas import LedgerEntry, LedgerQuery
 from tabuh.finance.models import EntryCategory, FinanceEntry
-from tabuh.finance.months import get_end_date, get_first_day
+from tabuh.finance.months import build_month_filter, get_first_day, get_year_month
 
 
 def fetch_ledger_page(query: LedgerQuery) -> Page[LedgerEntry]:
     statement = select(FinanceEntry).where(
         ~IS_ACTIVE_ENTRY if query.deleted else IS_ACTIVE_ENTRY,
-        build_fund_filter(query.fund_id),
+        build_fund_filter(FinanceEntry, query.fund_id),
         build_search_filter(query),
     )
     if query.year_month is not None:
-        start_date, end_date = get_first_day(query.year_month), get_end_date(query.year_month)
-        statement = statement.where(build_period_filter(start_date, end_date))
+        statement = statement.where(
+            build_month_filter(FinanceEntry.date, query.year_month, query.year_month)
+        )
     page = fetch_page(statement, query, LedgerEntry, LEDGER_ORDER, descending=True)
     if page.items and not query.deleted:
         assign_running_balances(page.items, query.fund_id)
@@ -51,11 +50,11 @@ def build_search_filter(query: LedgerQuery) -> ColumnElement[bool]:
 
 def assign_running_balances(entries: list[LedgerEntry], fund_id: UUID | None) -> None:
     """The window also covers the entries that the search omitted, so a balance stays true."""
-    start_date, end_date = entries[-1].date, entries[0].date + timedelta(days=1)
+    first_month, last_date = get_year_month(entries[-1].date), entries[0].date
     window = (
-        select(FinanceEntry.id, build_running_balance(start_date, fund_id).label("balance_sen"))
-        .where(IS_ACTIVE_ENTRY, build_fund_filter(fund_id))
-        .where(build_period_filter(start_date, end_date))
+        select(FinanceEntry.id, build_running_balance(first_month, fund_id).label("balance_sen"))
+        .where(IS_ACTIVE_ENTRY, build_fund_filter(FinanceEntry, fund_id))
+        .where(FinanceEntry.date.between(get_first_day(first_month), last_date))
         .subquery()
     )
     entries_by_id = {entry.id: entry for entry in entries}

@@ -24,8 +24,6 @@ from tabuh.media.models import MediaFile
 from tabuh.media.purposes import MediaPurpose
 from tabuh.records.models import Record
 
-IS_NOT_DELETED = text("deleted_at IS NULL")
-
 
 class EntryType(StrEnum):
     COLLECTION = "collection"
@@ -90,29 +88,14 @@ class FinanceEntry(Record):
         CheckConstraint("(type = 'transfer') = (destination_fund_id IS NOT NULL)", name="transfer"),
         CheckConstraint("destination_fund_id <> fund_id", name="destination"),
         Index("ix_finance_entry_order", "date", "created_at", "id"),
-        # These two cover the balance sums, so that a sum reads no table row.
-        Index(
-            "ix_finance_entry_fund_sum",
-            "fund_id",
-            "type",
-            "date",
-            postgresql_include=["amount_sen"],
-            postgresql_where=IS_NOT_DELETED,
-        ),
-        Index(
-            "ix_finance_entry_destination_sum",
-            "destination_fund_id",
-            "date",
-            postgresql_include=["amount_sen"],
-            postgresql_where=IS_NOT_DELETED,
-        ),
+        Index("ix_finance_entry_category", "category", "date", "created_at", "id"),
     )
     audience = (Permission.READ_FINANCE_SUMMARY, Permission.DISPLAY)
     unlogged_columns = frozenset({"created_by", "created_by_name", "updated_by_name", "updated_at"})
     retention = None
 
-    fund_id: Mapped[UUID] = mapped_column(ForeignKey("fund.id"))
-    destination_fund_id: Mapped[UUID | None] = mapped_column(ForeignKey("fund.id"))
+    fund_id: Mapped[UUID] = mapped_column(ForeignKey("fund.id"), index=True)
+    destination_fund_id: Mapped[UUID | None] = mapped_column(ForeignKey("fund.id"), index=True)
     type: Mapped[EntryType]
     # Null for a transfer.
     category: Mapped[EntryCategory | None]

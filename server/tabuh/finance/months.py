@@ -4,6 +4,7 @@ from datetime import date
 from typing import Annotated
 
 from pydantic import Field, TypeAdapter, ValidationError
+from sqlalchemy import ColumnElement, SQLColumnExpression
 
 from tabuh.api.errors import NotFoundError
 
@@ -36,6 +37,12 @@ def add_months(year_month: str, month_count: int) -> str:
     first_day = get_first_day(year_month)
     year, month_index = divmod(first_day.year * 12 + first_day.month - 1 + month_count, 12)
     return get_year_month(date(year, month_index + 1, 1))
+
+
+def build_month_filter(
+    column: SQLColumnExpression[date], first_month: str, last_month: str
+) -> ColumnElement[bool]:
+    return (column >= get_first_day(first_month)) & (column < get_end_date(last_month))
 
 
 def list_months(first_month: str, last_month: str) -> list[str]:

@@ -1,6 +1,5 @@
 """Totals for the phone's overview and for the TV."""
 
-from collections import Counter
 from datetime import timedelta
 from uuid import UUID
 
@@ -10,10 +9,9 @@ from sqlalchemy.orm import undefer
 from tabuh.box.service import get_box, get_site_date
 from tabuh.database import db
 from tabuh.finance.balances import (
-    AMOUNT_SUM,
     IS_ACTIVE_ENTRY,
     LEDGER_ORDER,
-    build_period_filter,
+    build_sum,
     select_funds,
 )
 from tabuh.finance.fund_rules import is_currency_locked
@@ -26,14 +24,14 @@ from tabuh.finance.fund_schemas import (
 from tabuh.finance.models import EntryCategory, EntryType, FinanceEntry, Fund
 from tabuh.finance.months import (
     add_months,
-    get_end_date,
-    get_first_day,
+    build_month_filter,
     get_year_month,
     list_months,
 )
 from tabuh.finance.periods import find_first_month, find_last_closed_month
 from tabuh.finance.statement_schemas import FinanceOverview, MonthTotals, StatementQuery
 from tabuh.finance.statements import sum_entries
+from tabuh.finance.sum_models import MonthlySum
 from tabuh.prayer.settings import get_prayer_settings
 
 OVERVIEW_MONTH_COUNT = 6
@@ -46,20 +44,18 @@ def list_month_totals(
     first_month: str, last_month: str, last_closed_month: str | None
 ) -> list[MonthTotals]:
     """Return one row per month, latest first."""
-    period = build_period_filter(get_first_day(first_month), get_end_date(last_month))
-    # Grouping by the plain date spares PostgreSQL a function call per entry.
-    keys = (FinanceEntry.date, FinanceEntry.type)
+    keys = (MonthlySum.month_start, MonthlySum.type)
     rows = db.session.execute(
-        select(*keys, AMOUNT_SUM).where(IS_ACTIVE_ENTRY, period).group_by(*keys)
+        select(*keys, build_sum(MonthlySum.amount_sen))
+        .where(build_month_filter(MonthlySum.month_start, first_month, last_month))
+        .group_by(*keys)
     )
-    sums: Counter[tuple[str, EntryType]] = Counter()
-    for day, entry_type, amount_sen in rows:
-        sums[get_year_month(day), entry_type] += amount_sen
+    sums = {(get_year_month(day), entry_type): amount_sen for day, entry_type, amount_sen in rows}
     return [
         MonthTotals(
             year_month=year_month,
-            collections_sen=sums[year_month, EntryType.COLLECTION],
-            expenses_sen=sums[year_month, EntryType.EXPENSE],
+            collections_sen=sums.get((year_month, EntryType.COLLECTION), 0),
+            expenses_sen=sums.get((year_month, EntryType.EXPENSE), 0),
             closed=last_closed_month is not None and year_month <= last_closed_month,
         )
         for year_month in reversed(list_months(first_month, last_month))
@@ -109,7 +105,7 @@ def build_overview() -> FinanceOverview:
 def find_friday_collection(fund_ids: list[UUID]) -> FridayCollection | None:
     is_recent = FinanceEntry.date >= get_site_date() - FRIDAY_COLLECTION_MAX_AGE
     row = db.session.execute(
-        select(FinanceEntry.date, AMOUNT_SUM.label("amount_sen"))
+        select(FinanceEntry.date, build_sum(FinanceEntry.amount_sen).label("amount_sen"))
         .where(IS_COLLECTION, FinanceEntry.category == EntryCategory.FRIDAY)
         .where(is_recent, FinanceEntry.fund_id.in_(fund_ids))
         .group_by(FinanceEntry.date)

@@ -10,16 +10,15 @@ from sqlalchemy import ColumnElement, and_, func, select
 from tabuh.box.service import get_box
 from tabuh.database import db
 from tabuh.finance.balances import (
-    AMOUNT_SUM,
     IS_ACTIVE_ENTRY,
     LEDGER_ORDER,
     build_fund_filter,
-    build_period_filter,
-    compute_balances,
+    build_sum,
+    compute_opening_balances,
     list_funds,
 )
 from tabuh.finance.models import EntryCategory, EntryType, FinanceEntry, Fund, MonthClose
-from tabuh.finance.months import get_end_date, get_first_day
+from tabuh.finance.months import build_month_filter, get_end_date, get_first_day
 from tabuh.finance.periods import find_covering_close
 from tabuh.finance.statement_schemas import (
     CategoryTotal,
@@ -32,6 +31,7 @@ from tabuh.finance.statement_schemas import (
     Statement,
     StatementQuery,
 )
+from tabuh.finance.sum_models import MonthlySum
 from tabuh.records.service import get_record
 
 
@@ -45,19 +45,22 @@ class EntrySums:
 
 
 def build_entry_filter(query: StatementQuery) -> ColumnElement[bool]:
-    period = build_period_filter(get_first_day(query.first_month), get_end_date(query.last_month))
-    return and_(IS_ACTIVE_ENTRY, period, build_fund_filter(query.fund_id))
+    is_in_period = build_month_filter(FinanceEntry.date, query.first_month, query.last_month)
+    return and_(IS_ACTIVE_ENTRY, is_in_period, build_fund_filter(FinanceEntry, query.fund_id))
 
 
 def sum_entries(query: StatementQuery) -> EntrySums:
     keys = (
-        FinanceEntry.fund_id,
-        FinanceEntry.destination_fund_id,
-        FinanceEntry.type,
-        FinanceEntry.category,
+        MonthlySum.fund_id,
+        MonthlySum.destination_fund_id,
+        MonthlySum.type,
+        MonthlySum.category,
     )
     rows = db.session.execute(
-        select(*keys, AMOUNT_SUM, func.count()).where(build_entry_filter(query)).group_by(*keys)
+        select(*keys, build_sum(MonthlySum.amount_sen), build_sum(MonthlySum.entry_count))
+        .where(build_month_filter(MonthlySum.month_start, query.first_month, query.last_month))
+        .where(build_fund_filter(MonthlySum, query.fund_id))
+        .group_by(*keys)
     )
     sums = EntrySums()
     for fund_id, destination_fund_id, entry_type, category, amount_sen, entry_count in rows:
@@ -94,7 +97,7 @@ def list_fund_totals(
     query: StatementQuery, sums: EntrySums, close: MonthClose | None
 ) -> list[FundTotals]:
     funds = [get_record(Fund, query.fund_id)] if query.fund_id else list_funds()
-    opening_balances = compute_balances(get_first_day(query.first_month), query.fund_id)
+    opening_balances = compute_opening_balances(query.first_month, query.fund_id)
     brought_forward = {item.fund_id: item.amount_sen for item in list_openings(funds, query)}
     fund_totals = []
     for fund in funds:

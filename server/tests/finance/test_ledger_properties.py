@@ -5,6 +5,7 @@ from hypothesis import strategies as st
 from hypothesis.stateful import (
     RuleBasedStateMachine,
     initialize,
+    invariant,
     precondition,
     rule,
     run_state_machine_as_test,
@@ -15,6 +16,7 @@ from tabuh.database import db
 from tabuh.finance.models import FinanceEntry, Fund, MonthClose
 from tests.support.client import get_error_code
 from tests.support.finance import (
+    assert_monthly_sums_equal_plain_sums,
     close_month,
     get_report,
     list_entries,
@@ -144,6 +146,10 @@ class LedgerMachine(RuleBasedStateMachine):
         assert response.status_code == 204
         del self.closed_reports[self.closed_month]
         self.closed_month = max(self.closed_reports, default="")
+
+    @invariant()
+    def check_monthly_sums(self):
+        assert_monthly_sums_equal_plain_sums()
 
     def sum_balance(self, funds, last_month):
         return sum(

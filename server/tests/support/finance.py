@@ -1,3 +1,21 @@
+from sqlalchemy import text
+
+from tabuh.database import db
+
+STORED_SUMS = text(
+    "SELECT to_char(month_start, 'YYYY-MM-DD'), fund_id, destination_fund_id, type, category,"
+    " amount_sen, entry_count FROM finance_monthly_sum WHERE (amount_sen, entry_count) <> (0, 0)"
+)
+PLAIN_SUMS = text(
+    "SELECT to_char(date, 'YYYY-MM-01'), fund_id, destination_fund_id, type, category,"
+    " sum(amount_sen), count(*) FROM finance_entry WHERE deleted_at IS NULL GROUP BY 1, 2, 3, 4, 5"
+)
+
+
+def assert_monthly_sums_equal_plain_sums():
+    assert set(db.session.execute(STORED_SUMS)) == set(db.session.execute(PLAIN_SUMS))
+
+
 def post_fund(client, name="Am", **fields):
     response = client.post("/funds", json={"name": name, **fields})
     assert response.status_code == 201, response.json
