@@ -1,13 +1,22 @@
 /** The command line of each process that runs on a box, with fakes handed in. */
 
 const GUNICORN = ['-m', 'gunicorn', '-c', 'python:tabuh.gunicorn_config', 'tabuh_dev.wsgi:app'];
-const CELERY_WORKER = ['-m', 'celery', '-A', 'tabuh_dev.wsgi:celery', 'worker', '--loglevel=info'];
+
+function buildWorkerCommand(celeryApp: string, ...options: string[]): string[] {
+  return ['-m', 'celery', '-A', celeryApp, 'worker', '--loglevel=info', ...options];
+}
 
 /** Arguments for the server's Python interpreter. */
 export const BOX_SERVICES = {
   api: GUNICORN,
-  worker: [...CELERY_WORKER, '--queues=default', '--pool=threads', '--concurrency=4', '--beat'],
-  videoWorker: [...CELERY_WORKER, '--queues=video', '--pool=solo'],
+  worker: buildWorkerCommand(
+    'tabuh_dev.wsgi:celery',
+    '--queues=default',
+    '--pool=threads',
+    '--concurrency=4',
+    '--beat',
+  ),
+  videoWorker: buildWorkerCommand('tabuh.jobs.video_worker', '--queues=video', '--pool=solo'),
   live: ['-m', 'tabuh_dev.live'],
   kiosk: ['-m', 'tabuh.kiosk'],
 } satisfies Record<string, string[]>;

@@ -47,6 +47,7 @@ function buildEnvironment(config: BoxConfig): Record<string, string> {
   return {
     PYTHONPATH: [SERVER_DIRECTORY, path.join(DEV_DIRECTORY, 'server')].join(path.delimiter),
     PYTHONUNBUFFERED: '1',
+    FLASK_APP: 'tabuh_dev.wsgi',
     DATABASE_URL: getDatabaseUrl(config.databaseName),
     TABUH_REDIS_PREFIX: config.databaseName,
     TABUH_DATA_DIRECTORY: config.dataDirectory,

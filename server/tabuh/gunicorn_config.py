@@ -1,5 +1,6 @@
 """gunicorn settings: gunicorn -c python:tabuh.gunicorn_config tabuh.wsgi:app."""
 
+import gc
 from typing import Any
 
 from tabuh.box.identity import load_identity
@@ -29,9 +30,16 @@ control_socket_disable = True
 raw_env = ["TABUH_LOCK_TIMEOUT_MS=8000"]
 
 
+def pre_fork(*_hook_arguments: object) -> None:
+    # The collector writes to each object that it visits, which copies the master's shared pages.
+    gc.freeze()
+
+
 def post_worker_init(worker: Any) -> None:  # noqa: ANN401 - gunicorn has no type annotations
     # Imported here so that the master process does not load the application.
     from tabuh.cloud.tunnel import TunnelSupervisor
 
+    # A full collection that visits the whole application pauses every request.
+    gc.freeze()
     if not _is_cloud:
         TunnelSupervisor(worker.wsgi).start()

@@ -7,7 +7,6 @@ from uuid import uuid4
 import pytest
 from hypothesis import settings as hypothesis_settings
 from redis import Redis
-from sqlalchemy import select
 from werkzeug.serving import make_server
 
 from tabuh.access.permissions import Role
@@ -19,8 +18,7 @@ from tabuh.box.identity import get_identity
 from tabuh.box.migrations import upgrade_database
 from tabuh.clients import get_clients
 from tabuh.database import Model, db
-from tabuh.jobs.models import Job
-from tabuh.jobs.service import is_job_due, run_job
+from tabuh.jobs.service import list_due_jobs, run_job
 from tabuh.settings import ConnectionMode, Settings, get_settings
 from tabuh.users.service import create_device_token
 from tabuh_dev.clients import create_fake_clients
@@ -151,10 +149,9 @@ def run_jobs(app):
     def run_due_jobs():
         while True:
             with app.app_context():
-                job = next(filter(is_job_due, db.session.scalars(select(Job))), None)
-                if job is None:
+                if not (jobs := list_due_jobs()):
                     return
-                run_job(job.id)
+                run_job(jobs[0].id)
 
     return run_due_jobs
 

@@ -5,9 +5,9 @@ from datetime import timedelta
 
 from flask import request
 
+from tabuh.access.authentication import authenticate_token
 from tabuh.access.permissions import Permission
 from tabuh.access.principal import set_principal
-from tabuh.access.tokens import authenticate_token
 from tabuh.api.errors import ForbiddenError
 from tabuh.box.identity import get_identity
 from tabuh.clients import get_current_time

@@ -1,11 +1,17 @@
 """The authenticated caller of the current request."""
 
+from __future__ import annotations
+
 from dataclasses import dataclass
+from typing import TYPE_CHECKING
 
 from flask import g
 
 from tabuh.access.permissions import ROLE_PERMISSIONS, Permission
-from tabuh.users.models import Device
+
+# The kiosk imports this module, and does not load the database layer.
+if TYPE_CHECKING:
+    from tabuh.users.models import Device
 
 MAIN_DISPLAY_ID = "main"
 

@@ -8,7 +8,7 @@ from flask_socketio import join_room, leave_room
 
 from tabuh.access.permissions import Permission
 from tabuh.access.principal import MAIN_DISPLAY_ID
-from tabuh.display.schemas import PreviewDemand, PreviewFrame
+from tabuh.display.preview_schemas import PreviewDemand, PreviewFrame
 from tabuh.realtime.connections import find_connection
 from tabuh.realtime.events import ServerEvent, handle_client_event
 

@@ -1,16 +1,21 @@
 """The Celery application and periodic tasks."""
 
+import gc
 from collections.abc import Callable
 from datetime import timedelta
-from typing import Any
+from typing import Any, Literal
 
 from celery import Celery, Task, shared_task
+from celery.signals import worker_init
 from flask import Flask
 
 from tabuh.settings import Settings
 
 PeriodicFunction = Callable[[], None]
+# Long ffmpeg and upload work uses "video", which has its own worker.
+QueueName = Literal["default", "video"]
 
+RUN_JOB_TASK_NAME = "tabuh.run_job"
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
 
 
@@ -30,13 +35,13 @@ def periodic_task(interval: timedelta) -> Callable[[PeriodicFunction], PeriodicF
     return register_task
 
 
-def init_celery(app: Flask, settings: Settings) -> None:
-    class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
-        def __call__(self, *args: object, **kwargs: object) -> object:
-            with app.app_context():
-                return self.run(*args, **kwargs)
+@worker_init.connect
+def freeze_loaded_objects(**_signal_arguments: object) -> None:
+    """Beat is a fork of the worker, and shares its pages until the collector writes to them."""
+    gc.freeze()
 
-    celery = Celery(app.name, task_cls=AppContextTask)
+
+def configure_celery(celery: Celery, settings: Settings) -> None:
     celery.conf.update(
         broker_url=settings.redis_url,
         broker_transport_options={
@@ -53,5 +58,15 @@ def init_celery(app: Flask, settings: Settings) -> None:
         beat_schedule=BEAT_SCHEDULE,
         beat_schedule_filename=str(settings.data_directory / "beat-schedule"),
     )
+
+
+def init_celery(app: Flask, settings: Settings) -> None:
+    class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
+        def __call__(self, *args: object, **kwargs: object) -> object:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=AppContextTask)
+    configure_celery(celery, settings)
     celery.set_default()
     app.extensions["celery"] = celery

@@ -5,7 +5,6 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import Literal
 from uuid import UUID, uuid4
 
 from celery import shared_task
@@ -13,6 +12,7 @@ from sqlalchemy import delete, func, select
 
 from tabuh.clients import get_current_time
 from tabuh.database import db, run_after_commit
+from tabuh.jobs.celery_app import RUN_JOB_TASK_NAME, QueueName
 from tabuh.jobs.models import Job
 
 logger = logging.getLogger(__name__)
@@ -31,8 +31,7 @@ class JobType:
     name: str
     run: Callable[[str], None]
     on_failure: Callable[[str], None]
-    # Long ffmpeg and upload work uses "video", which has its own worker.
-    queue: Literal["default", "video"] = "default"
+    queue: QueueName = "default"
     max_attempts: int = 3
     retry_delay: timedelta = timedelta(seconds=30)
 
@@ -50,7 +49,7 @@ def dispatch_job(job: Job) -> None:
     run_job_task.apply_async((str(job.id),), queue=JOB_TYPES[job.name].queue)
 
 
-@shared_task(name="tabuh.run_job")
+@shared_task(name=RUN_JOB_TASK_NAME)
 def run_job_task(job_id: str) -> None:
     run_job(UUID(job_id))
 
@@ -61,6 +60,10 @@ def is_job_due(job: Job) -> bool:
     # A wait longer than retry_delay means that the clock was set back.
     remaining = job.retry_at - get_current_time()
     return not timedelta(0) < remaining <= JOB_TYPES[job.name].retry_delay
+
+
+def list_due_jobs() -> list[Job]:
+    return [job for job in db.session.scalars(select(Job)) if is_job_due(job)]
 
 
 def run_job(job_id: UUID) -> None:

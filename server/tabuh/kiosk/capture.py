@@ -5,7 +5,7 @@ from io import BytesIO
 
 from PIL import Image
 
-from tabuh.display.schemas import PreviewFrame
+from tabuh.display.preview_schemas import PreviewFrame
 from tabuh.kiosk.browser import Browser
 
 FRAME_MAX_SIZE = (960, 960)

@@ -3,8 +3,8 @@
 import time
 from datetime import datetime, timedelta
 
+from tabuh.access.authentication import authenticate_token
 from tabuh.access.principal import Principal
-from tabuh.access.tokens import authenticate_token
 from tabuh.api.errors import ApiError
 from tabuh.box.identity import get_identity
 from tabuh.clients import get_current_time

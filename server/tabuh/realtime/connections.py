@@ -9,8 +9,8 @@ from flask_socketio import join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy.exc import OperationalError
 
+from tabuh.access.authentication import authenticate_token
 from tabuh.access.permissions import Permission
-from tabuh.access.tokens import authenticate_token
 from tabuh.api.errors import ApiError, LocalOnlyError, ServiceUnavailableError
 from tabuh.box.identity import get_identity
 from tabuh.realtime.events import handle_client_event, socketio
