@@ -41,7 +41,7 @@ def freeze_loaded_objects(**_signal_arguments: object) -> None:
     gc.freeze()
 
 
-def configure_celery(celery: Celery, settings: Settings) -> None:
+def configure_celery(celery: "Celery[Any]", settings: Settings) -> None:
     celery.conf.update(
         broker_url=settings.redis_url,
         broker_transport_options={

@@ -22,5 +22,5 @@ configure_celery(celery, Settings())
 def run_video_jobs(_job_id: str) -> None:
     # A message follows its job's commit, so the subprocess finds the job of each purged message.
     with celery.connection_for_write() as connection:
-        connection.default_channel.queue_purge(QUEUE_NAME)
+        celery.amqp.queues[QUEUE_NAME].bind(connection).purge()
     subprocess.run([sys.executable, "-m", "flask", "run-jobs", QUEUE_NAME], check=True)

@@ -5,7 +5,14 @@ from functools import partial
 import pytest
 from sqlalchemy import text
 
-from tabuh.backups.dump import drop_staging_schema, export_tables, load_staging_schema
+from tabuh.backups.dump import (
+    MANIFEST_FILE,
+    STAGING_SCHEMA,
+    Manifest,
+    drop_staging_schema,
+    export_tables,
+    load_staging_schema,
+)
 from tabuh.backups.tables import replace_content_rows
 from tabuh.database import db
 from tests.support.concurrency import run_concurrently
@@ -80,3 +87,20 @@ def test_restore_gives_the_balance_of_the_backup(treasurer, staged_backup):
         replace_content_rows(connection)
 
     assert get_balances(treasurer) == {"Am": 100}
+
+
+def test_migration_sums_the_entries_that_precede_it(treasurer, fund, tmp_path):
+    post_entry(treasurer, fund, amountSen=100)
+    treasurer.delete(f"/finance-entries/{post_entry(treasurer, fund)['id']}")
+    connection = db.session.connection()
+    export_tables(connection, tmp_path)
+    manifest = Manifest.model_validate_json((tmp_path / MANIFEST_FILE).read_bytes())
+    tables = {name: manifest.tables[name] for name in ("fund", "finance_entry")}
+    (tmp_path / MANIFEST_FILE).write_text(
+        Manifest(revision="0001", tables=tables).model_dump_json()
+    )
+
+    load_staging_schema(connection, tmp_path)
+
+    assert db.session.scalar(text("SELECT current_schema()")) == STAGING_SCHEMA
+    assert_monthly_sums_equal_plain_sums()
