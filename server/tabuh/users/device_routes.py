@@ -7,11 +7,13 @@ from tabuh.access.permissions import Permission
 from tabuh.api.pagination import Page, fetch_page
 from tabuh.api.routing import declare_route
 from tabuh.database import db
+from tabuh.users.locking import lock_write_request
 from tabuh.users.models import Device
 from tabuh.users.schemas import DeviceQuery, DeviceResponse, DeviceUpdate, RevokedDevices
 from tabuh.users.service import get_device, revoke_devices, select_enrolled_devices
 
 blueprint = Blueprint("devices", __name__)
+blueprint.before_request(lock_write_request)
 
 
 @declare_route(blueprint, "GET", "/devices", Permission.MANAGE_USERS)

@@ -1,4 +1,4 @@
-"""Issuing and redeeming single-use join codes."""
+"""Issuing and redeeming single-use join codes. A route that writes holds the access lock."""
 
 import hmac
 from datetime import timedelta
@@ -13,17 +13,16 @@ from tabuh.api.errors import ApiError
 from tabuh.box.identity import get_identity
 from tabuh.box.network import format_join_link, get_local_address
 from tabuh.clients import get_current_time
-from tabuh.database import acquire_transaction_lock, db
+from tabuh.database import db
 from tabuh.records.service import select_records
 from tabuh.settings import get_settings
+from tabuh.users.locking import acquire_access_lock
 from tabuh.users.models import Device, JoinCode, User
 from tabuh.users.schemas import DeviceDescription, Invitation, JoinRequest
 
 CODE_LENGTH = 8
 CODE_LIFETIME = timedelta(hours=24)
 TV_DISPLAY_DURATION = timedelta(minutes=2)
-# Serializes every change to join codes and to the box's claimed state.
-JOIN_LOCK_NAME = "join"
 
 
 class InvalidJoinCodeError(ApiError):
@@ -60,7 +59,6 @@ def select_valid_codes() -> Select[JoinCode]:
 
 
 def delete_unused_codes(user: User) -> None:
-    acquire_transaction_lock(JOIN_LOCK_NAME)
     statement = select(JoinCode).where(JoinCode.user_id == user.id, ~JoinCode.used)
     for join_code in db.session.scalars(statement).all():
         db.session.delete(join_code)
@@ -68,6 +66,7 @@ def delete_unused_codes(user: User) -> None:
 
 def issue_join_code(user: User) -> JoinCode:
     """Create a code for user and invalidate the user's earlier unused codes."""
+    acquire_access_lock()
     delete_unused_codes(user)
     join_code_id = uuid4()
     join_code = JoinCode(
@@ -101,7 +100,7 @@ def is_box_claimed() -> bool:
 
 def find_tv_join_code() -> JoinCode | None:
     """Return the first Administrator's code on an unclaimed box, or a code sent to the TV."""
-    acquire_transaction_lock(JOIN_LOCK_NAME)
+    acquire_access_lock()
     if not is_box_claimed():
         return get_first_admin_code()
     now = get_current_time()
@@ -122,7 +121,6 @@ def get_first_admin_code() -> JoinCode:
 
 
 def redeem_join_code(body: JoinRequest) -> Device:
-    acquire_transaction_lock(JOIN_LOCK_NAME)
     join_code = db.session.scalar(
         select(JoinCode).where(JoinCode.code_hash == hash_code(body.code))
     )

@@ -14,6 +14,7 @@ from tabuh.records.service import get_record
 from tabuh.recovery.keys import is_recovery_key
 from tabuh.recovery.service import recover_admin_device
 from tabuh.users import join_codes
+from tabuh.users.locking import acquire_access_lock
 from tabuh.users.models import JoinCode, User
 from tabuh.users.schemas import Invitation, JoinRequest
 from tabuh.users.service import create_device_token
@@ -24,6 +25,7 @@ blueprint = Blueprint("join", __name__)
 @declare_route(blueprint, "POST", "/join", PUBLIC, local_only=True)
 @limit_failed_attempts
 def join_box(body: JoinRequest) -> JoinResponse:
+    acquire_access_lock()
     if is_recovery_key(body.code):
         device = recover_admin_device(body)
     else:
@@ -35,12 +37,14 @@ def join_box(body: JoinRequest) -> JoinResponse:
     blueprint, "POST", "/users/<uuid:id>/invitations", Permission.MANAGE_USERS, status=201
 )
 def create_invitation(id: UUID) -> Invitation:
-    user = get_record(User, id, lock=True)
+    acquire_access_lock()
+    user = get_record(User, id)
     return join_codes.build_invitation(join_codes.issue_join_code(user))
 
 
 @declare_route(blueprint, "POST", "/invitations/<uuid:id>/show-on-tv", Permission.MANAGE_USERS)
 def show_invitation_on_tv(id: UUID) -> Invitation:
+    acquire_access_lock()
     join_code = db.session.scalar(join_codes.select_valid_codes().where(JoinCode.id == id))
     if join_code is None:
         raise NotFoundError(f"JoinCode {id} does not exist or is no longer valid.")

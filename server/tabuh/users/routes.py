@@ -6,11 +6,13 @@ from tabuh.api.pagination import Page, PageQuery, fetch_page
 from tabuh.api.routing import declare_route
 from tabuh.records.resource import Resource, declare_resource_routes
 from tabuh.records.service import select_records
+from tabuh.users.locking import lock_write_request
 from tabuh.users.models import User
 from tabuh.users.schemas import UserFields, UserName, UserQuery, UserResponse
 from tabuh.users.service import UserRules
 
 blueprint = Blueprint("users", __name__)
+blueprint.before_request(lock_write_request)
 
 SORT_KEYS = (User.display_name, User.id)
 

@@ -1,4 +1,4 @@
-"""Rules for changing users and revoking devices."""
+"""Rules for changing users and revoking devices. The caller holds the access lock."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -9,10 +9,10 @@ from tabuh.access.permissions import Role
 from tabuh.access.tokens import create_token
 from tabuh.api.errors import ApiError, NotFoundError
 from tabuh.box.identity import get_identity
-from tabuh.database import acquire_transaction_lock, db, run_after_commit
+from tabuh.database import db, run_after_commit
 from tabuh.realtime.connections import request_revalidation
 from tabuh.records.resource import WriteRules
-from tabuh.users.join_codes import JOIN_LOCK_NAME, delete_unused_codes
+from tabuh.users.join_codes import delete_unused_codes
 from tabuh.users.models import Device, User
 
 
@@ -57,7 +57,6 @@ def revoke_devices(devices: Sequence[Device]) -> None:
 
 def apply_access_change() -> None:
     """Refuse a change that leaves no Administrator with a device, else recheck open sockets."""
-    acquire_transaction_lock(JOIN_LOCK_NAME)
     if not find_devices(Device.user.has(User.role == Role.ADMIN)):
         raise LastAdminError("The change would leave no Administrator with an enrolled device.")
     run_after_commit(request_revalidation)

@@ -1,26 +1,14 @@
 import threading
-from concurrent.futures import ThreadPoolExecutor, wait
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
-from sqlalchemy import text
-
-from tabuh.database import db
 from tabuh.finance import entry_rules
 from tabuh.finance.months import list_months
 from tests.support.client import get_error_code
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, wait_until_done_or_blocked
 from tests.support.finance import get_report, post_entry, put_entry, put_fund, send_entry
 
 TIMEOUT_SECONDS = 20
-BLOCKED_SESSION_COUNT = text(
-    "SELECT count(*) FROM pg_locks JOIN pg_database ON oid = database"
-    " WHERE NOT granted AND datname = current_database()"
-)
-
-
-def wait_until_done_or_blocked(future):
-    while not future.done() and db.session.scalar(BLOCKED_SESSION_COUNT) == 0:
-        wait([future], timeout=0.01)
 
 
 def test_close_waits_for_a_write_that_passed_its_check(treasurer, admin, fund, monkeypatch):

@@ -1,5 +1,14 @@
 import threading
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
+
+from sqlalchemy import text
+
+from tabuh.database import db
+
+BLOCKED_SESSION_COUNT = text(
+    "SELECT count(*) FROM pg_locks JOIN pg_database ON oid = database"
+    " WHERE NOT granted AND datname = current_database()"
+)
 
 
 def run_concurrently(*functions):
@@ -12,3 +21,8 @@ def run_concurrently(*functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_after_barrier, functions))
+
+
+def wait_until_done_or_blocked(future):
+    while not future.done() and db.session.scalar(BLOCKED_SESSION_COUNT) == 0:
+        wait([future], timeout=0.01)
