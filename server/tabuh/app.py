@@ -8,8 +8,8 @@ from tabuh.api.routing import MAX_JSON_BYTES, register_access_checks
 from tabuh.box.identity import load_identity
 from tabuh.changes.recording import register_change_recording
 from tabuh.clients import ExternalClients
-from tabuh.database import init_database
 from tabuh.domains import import_domain_modules
+from tabuh.engine import init_database
 from tabuh.jobs.celery_app import init_celery
 from tabuh.realtime.connections import init_sockets
 from tabuh.settings import Settings

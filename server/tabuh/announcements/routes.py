@@ -7,12 +7,16 @@ from tabuh.announcements.schemas import (
     AnnouncementResponse,
     DisplayAnnouncements,
 )
-from tabuh.announcements.service import SORT_KEYS, AnnouncementRules, select_announcements
-from tabuh.api.pagination import Page, fetch_page
+from tabuh.announcements.service import SORT_KEYS, AnnouncementRules
+from tabuh.api.pagination import Page, fetch_all_items
 from tabuh.api.routing import declare_route
-from tabuh.database import db
 from tabuh.records.resource import Resource, declare_resource_routes
-from tabuh.records.schedule import SchedulePageQuery, SchedulePeriod
+from tabuh.records.schedule import (
+    SchedulePageQuery,
+    SchedulePeriod,
+    fetch_schedule_page,
+    select_scheduled,
+)
 
 blueprint = Blueprint("announcements", __name__)
 
@@ -32,14 +36,10 @@ declare_resource_routes(
 
 @declare_route(blueprint, "GET", "/announcements", Permission.READ_CONTENT)
 def list_announcements(query: SchedulePageQuery) -> Page[AnnouncementResponse]:
-    statement = select_announcements(query.period)
-    if query.period is SchedulePeriod.ENDED:
-        sort_keys = (Announcement.end_at, Announcement.id)
-        return fetch_page(statement, query, AnnouncementResponse, sort_keys, descending=True)
-    return fetch_page(statement, query, AnnouncementResponse, SORT_KEYS)
+    return fetch_schedule_page(Announcement, query, AnnouncementResponse, SORT_KEYS)
 
 
 @declare_route(blueprint, "GET", "/display/announcements", Permission.DISPLAY)
 def list_display_announcements() -> DisplayAnnouncements:
-    statement = select_announcements(SchedulePeriod.CURRENT).order_by(*SORT_KEYS)
-    return DisplayAnnouncements.model_validate({"items": db.session.scalars(statement).all()})
+    statement = select_scheduled(Announcement, SchedulePeriod.CURRENT).order_by(*SORT_KEYS)
+    return fetch_all_items(statement, DisplayAnnouncements)

@@ -1,4 +1,4 @@
-from sqlalchemy import Select, inspect
+from sqlalchemy import inspect
 
 from tabuh.access.permissions import Permission
 from tabuh.access.principal import get_current_device
@@ -8,8 +8,6 @@ from tabuh.clients import get_current_time
 from tabuh.database import run_after_commit
 from tabuh.realtime.events import ServerEvent
 from tabuh.records.resource import WriteRules
-from tabuh.records.schedule import SchedulePeriod, build_period_filter
-from tabuh.records.service import select_records
 
 URGENT_NOTICE = ServerEvent("urgent:notice", UrgentNotice)
 # Lets a TV paint the announcement without waiting for a refetch.
@@ -37,7 +35,3 @@ class AnnouncementRules(WriteRules[Announcement]):
 def send_to_displays(announcement: Announcement) -> None:
     payload = AnnouncementResponse.model_validate(announcement)
     URGENT_ANNOUNCEMENT.emit(payload, [Permission.DISPLAY])
-
-
-def select_announcements(period: SchedulePeriod | None) -> Select[Announcement]:
-    return select_records(Announcement).where(build_period_filter(Announcement, period))

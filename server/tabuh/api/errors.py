@@ -6,11 +6,15 @@ from typing import Any, ClassVar
 
 from flask import Flask, Response, jsonify
 from pydantic import ValidationError
-from sqlalchemy.exc import DataError, OperationalError
+from sqlalchemy.exc import DataError, OperationalError, SQLAlchemyError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.exceptions import HTTPException
 
 logger = logging.getLogger(__name__)
+
+# PostgreSQL is down or a lock wait timed out, or every pooled connection stayed in use.
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 
 class ApiError(Exception):
@@ -80,6 +84,10 @@ ERRORS_BY_HTTP_STATUS: dict[int | None, type[ApiError]] = {
 }
 
 
+def create_field_error(field_name: str, reason: str) -> InvalidRequestError:
+    return InvalidRequestError(f"{field_name}: {reason}", {"fields": {field_name: reason}})
+
+
 def convert_validation_error(error: ValidationError) -> InvalidRequestError:
     fields = {".".join(map(str, item["loc"])): item["msg"] for item in error.errors()}
     message = "; ".join(f"{name or 'body'}: {reason}" for name, reason in fields.items())
@@ -92,8 +100,16 @@ def create_error_response(error: ApiError) -> Response:
     return response
 
 
+def handle_database_outage(error: SQLAlchemyError) -> Response:
+    # str(error) would add the statement's parameters, which can hold secrets.
+    logger.error("Database operation failed: %s", error.args[0])
+    return create_error_response(ServiceUnavailableError("The database is unavailable."))
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, create_error_response)
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_class, handle_database_outage)
 
     @app.errorhandler(HTTPException)
     def handle_http_error(error: HTTPException) -> Response:
@@ -109,11 +125,6 @@ def register_error_handlers(app: Flask) -> None:
     @app.errorhandler(StaleDataError)
     def handle_stale_data(_error: StaleDataError) -> Response:
         return create_error_response(VersionConflictError("A concurrent write changed the row."))
-
-    @app.errorhandler(OperationalError)
-    def handle_database_outage(error: OperationalError) -> Response:
-        logger.error("Database operation failed: %s", error.orig)
-        return create_error_response(ServiceUnavailableError("The database is unavailable."))
 
     @app.errorhandler(OSError)
     def handle_os_error(error: OSError) -> Response:

@@ -1,4 +1,4 @@
-"""Keyset pagination."""
+"""List responses: keyset pages, and complete lists for the TV."""
 
 import base64
 from collections.abc import Sequence
@@ -13,6 +13,7 @@ from tabuh.api.schemas import Schema
 from tabuh.database import db
 
 ItemT = TypeVar("ItemT", bound=Schema)
+ListT = TypeVar("ListT", bound=Schema)
 
 
 class PageQuery(Schema):
@@ -23,6 +24,11 @@ class PageQuery(Schema):
 class Page(Schema, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
+
+
+def fetch_all_items(statement: Select[Any], list_schema: type[ListT]) -> ListT:
+    """Return every row of statement as the items field of list_schema."""
+    return list_schema.model_validate({"items": db.session.scalars(statement).all()})
 
 
 def fetch_page(

@@ -12,6 +12,8 @@ from werkzeug.datastructures import FileStorage
 
 MIN_YEAR = 2000
 MAX_YEAR = 2100
+# A response cannot hold a later CalendarDate, so no write may derive one.
+MAX_DATE = date(MAX_YEAR, 12, 31)
 
 DateT = TypeVar("DateT", bound=date)
 

@@ -1,7 +1,7 @@
 from flask import Blueprint
 
 from tabuh.access.permissions import Permission
-from tabuh.api.pagination import Page, fetch_page
+from tabuh.api.pagination import Page, fetch_all_items, fetch_page
 from tabuh.api.routing import declare_route
 from tabuh.committee_tasks.models import Task
 from tabuh.committee_tasks.schemas import DisplayTasks, TaskFields, TaskPageQuery, TaskResponse
@@ -12,7 +12,6 @@ from tabuh.committee_tasks.service import (
     is_task_slide_enabled,
     select_tasks,
 )
-from tabuh.database import db
 from tabuh.records.resource import Resource, declare_resource_routes
 
 blueprint = Blueprint("committee_tasks", __name__)
@@ -44,4 +43,4 @@ def list_display_tasks() -> DisplayTasks:
     if not is_task_slide_enabled():
         return DisplayTasks(items=[])
     statement = select_tasks(done=False).order_by(*DUE_SORT_KEYS)
-    return DisplayTasks.model_validate({"items": db.session.scalars(statement).all()})
+    return fetch_all_items(statement, DisplayTasks)

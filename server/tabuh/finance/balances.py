@@ -16,9 +16,10 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.orm import column_property
+from sqlalchemy.orm import column_property, undefer
 
 from tabuh.database import db
+from tabuh.finance.fund_schemas import FundResponse
 from tabuh.finance.models import EntryType, FinanceEntry, Fund
 from tabuh.finance.months import get_first_day
 from tabuh.finance.sum_models import MonthlySum
@@ -29,6 +30,7 @@ AmountModel = type[FinanceEntry] | type[MonthlySum]
 FundId = UUID | SQLColumnExpression[UUID]
 
 IS_ACTIVE_ENTRY = FinanceEntry.deleted_at.is_(None)
+IS_COLLECTION = IS_ACTIVE_ENTRY & (FinanceEntry.type == EntryType.COLLECTION)
 LEDGER_ORDER = (FinanceEntry.date, FinanceEntry.created_at, FinanceEntry.id)
 
 
@@ -79,6 +81,11 @@ def build_fund_balance(month_start: date | None) -> ColumnElement[int]:
 
 
 inspect(Fund).add_property("balance_sen", column_property(build_fund_balance(None), deferred=True))
+
+
+def list_funds_with_balances() -> list[FundResponse]:
+    funds = db.session.scalars(select_funds().options(undefer(Fund.balance_sen)))
+    return [FundResponse.model_validate(fund) for fund in funds]
 
 
 def compute_opening_balances(year_month: str, fund_id: UUID | None) -> dict[UUID, int]:

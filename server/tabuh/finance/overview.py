@@ -1,27 +1,19 @@
-"""Totals for the phone's overview and for the TV."""
+"""Totals for the phone's overview and month list."""
 
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import undefer
 
-from tabuh.box.service import get_box, get_site_date
+from tabuh.box.service import get_site_date
 from tabuh.database import db
 from tabuh.finance.balances import (
-    IS_ACTIVE_ENTRY,
+    IS_COLLECTION,
     LEDGER_ORDER,
     build_sum,
-    select_funds,
+    list_funds_with_balances,
 )
 from tabuh.finance.fund_rules import is_currency_locked
-from tabuh.finance.fund_schemas import (
-    DisplayFund,
-    DisplayFunds,
-    FridayCollection,
-    FundResponse,
-)
-from tabuh.finance.models import EntryCategory, EntryType, FinanceEntry, Fund
+from tabuh.finance.models import EntryCategory, EntryType, FinanceEntry
 from tabuh.finance.months import (
     add_months,
     build_month_filter,
@@ -29,15 +21,11 @@ from tabuh.finance.months import (
     list_months,
 )
 from tabuh.finance.periods import find_first_month, find_last_closed_month
-from tabuh.finance.statement_schemas import FinanceOverview, MonthTotals, StatementQuery
-from tabuh.finance.statements import sum_entries
+from tabuh.finance.statement_schemas import FinanceOverview, MonthTotals
 from tabuh.finance.sum_models import MonthlySum
 from tabuh.prayer.settings import get_prayer_settings
 
 OVERVIEW_MONTH_COUNT = 6
-FRIDAY_COLLECTION_MAX_AGE = timedelta(days=14)
-
-IS_COLLECTION = IS_ACTIVE_ENTRY & (FinanceEntry.type == EntryType.COLLECTION)
 
 
 def list_month_totals(
@@ -69,11 +57,6 @@ def list_all_months() -> list[MonthTotals]:
     return list_month_totals(first_month, current_month, last_closed_month)
 
 
-def list_funds_with_balances() -> list[FundResponse]:
-    funds = db.session.scalars(select_funds().options(undefer(Fund.balance_sen)))
-    return [FundResponse.model_validate(fund) for fund in funds]
-
-
 def find_latest_fund_id(category: EntryCategory) -> UUID | None:
     return db.session.scalar(
         select(FinanceEntry.fund_id)
@@ -99,38 +82,4 @@ def build_overview() -> FinanceOverview:
         last_closed_month=last_closed_month,
         default_category=category,
         default_fund_id=find_latest_fund_id(category),
-    )
-
-
-def find_friday_collection(fund_ids: list[UUID]) -> FridayCollection | None:
-    is_recent = FinanceEntry.date >= get_site_date() - FRIDAY_COLLECTION_MAX_AGE
-    row = db.session.execute(
-        select(FinanceEntry.date, build_sum(FinanceEntry.amount_sen).label("amount_sen"))
-        .where(IS_COLLECTION, FinanceEntry.category == EntryCategory.FRIDAY)
-        .where(is_recent, FinanceEntry.fund_id.in_(fund_ids))
-        .group_by(FinanceEntry.date)
-        .order_by(FinanceEntry.date.desc())
-    ).first()
-    return FridayCollection.model_validate(row) if row else None
-
-
-def build_display_funds() -> DisplayFunds:
-    year_month = get_year_month(get_site_date())
-    sums = sum_entries(StatementQuery(first_month=year_month, last_month=year_month))
-    items = [
-        DisplayFund(
-            id=fund.id,
-            name=fund.name,
-            balance_sen=fund.balance_sen,
-            collections_sen=sums.by_fund[fund.id, EntryType.COLLECTION],
-            expenses_sen=sums.by_fund[fund.id, EntryType.EXPENSE],
-        )
-        for fund in list_funds_with_balances()
-        if fund.display_on_tv and not fund.archived
-    ]
-    return DisplayFunds(
-        currency=get_box().currency,
-        year_month=year_month,
-        items=items,
-        friday_collection=find_friday_collection([item.id for item in items]),
     )

@@ -7,6 +7,8 @@ from tabuh.api.pagination import Page, PageQuery, fetch_page
 from tabuh.api.routing import declare_route
 from tabuh.changes.models import ChangeLog
 from tabuh.changes.schemas import ChangeLogResponse
+from tabuh.finance.balances import list_funds_with_balances
+from tabuh.finance.display import build_display_funds
 from tabuh.finance.entry_rules import EntryRules
 from tabuh.finance.entry_schemas import (
     FinanceEntryFields,
@@ -19,14 +21,15 @@ from tabuh.finance.fund_schemas import CurrencyUpdate, DisplayFunds, FundFields,
 from tabuh.finance.ledger import fetch_ledger_page
 from tabuh.finance.locking import create_finance_blueprint
 from tabuh.finance.models import FinanceEntry, Fund
-from tabuh.finance.overview import build_display_funds, build_overview, list_funds_with_balances
+from tabuh.finance.overview import build_overview
+from tabuh.finance.reports import build_report
 from tabuh.finance.statement_schemas import (
     FinanceOverview,
     FinanceReport,
     Statement,
     StatementQuery,
 )
-from tabuh.finance.statements import build_report, build_statement
+from tabuh.finance.statements import build_statement
 from tabuh.records.resource import Resource, declare_resource_routes
 
 blueprint = create_finance_blueprint("finance")

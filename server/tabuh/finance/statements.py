@@ -1,17 +1,16 @@
-"""The statement of a month range, and the report that adds its entries."""
+"""The statement of a month range."""
 
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, select
 
 from tabuh.box.service import get_box
 from tabuh.database import db
 from tabuh.finance.balances import (
     IS_ACTIVE_ENTRY,
-    LEDGER_ORDER,
     build_fund_filter,
     build_sum,
     compute_opening_balances,
@@ -23,10 +22,8 @@ from tabuh.finance.periods import find_covering_close
 from tabuh.finance.statement_schemas import (
     CategoryTotal,
     CloseRecord,
-    FinanceReport,
     FundTotals,
     PeriodTotals,
-    ReportEntry,
     ReportOpening,
     Statement,
     StatementQuery,
@@ -138,33 +135,4 @@ def build_statement(query: StatementQuery) -> Statement:
         expenses=list_category_totals(sums, EntryType.EXPENSE),
         funds=funds,
         close=CloseRecord.model_validate(close) if close else None,
-    )
-
-
-def list_report_entries(query: StatementQuery) -> list[ReportEntry]:
-    names = [name for name in ReportEntry.model_fields if name != "photo_count"]
-    statement = select(
-        *(getattr(FinanceEntry, name) for name in names),
-        func.cardinality(FinanceEntry.photo_keys).label("photo_count"),
-    )
-    rows = db.session.execute(statement.where(build_entry_filter(query)).order_by(*LEDGER_ORDER))
-    return [ReportEntry.model_validate(row._asdict()) for row in rows]
-
-
-def build_report(query: StatementQuery) -> FinanceReport:
-    statement = build_statement(query)
-    entries = list_report_entries(query)
-    mentioned_ids: set[UUID | None] = {fund.id for fund in statement.funds}
-    for entry in entries:
-        mentioned_ids |= {entry.fund_id, entry.destination_fund_id}
-    close = find_covering_close(query.last_month)
-    return FinanceReport(
-        statement=statement,
-        openings=list_openings(list_funds(query.fund_id), query),
-        entries=entries,
-        fund_names={
-            str(fund.id): get_fund_name(fund, close)
-            for fund in list_funds()
-            if fund.id in mentioned_ids
-        },
     )

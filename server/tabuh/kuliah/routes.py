@@ -5,7 +5,7 @@ from uuid import UUID
 from flask import Blueprint
 
 from tabuh.access.permissions import Permission
-from tabuh.api.pagination import Page, PageQuery, fetch_page
+from tabuh.api.pagination import Page, fetch_page
 from tabuh.api.routing import declare_route
 from tabuh.database import db
 from tabuh.kuliah import series
@@ -23,6 +23,7 @@ from tabuh.kuliah.schemas import (
 )
 from tabuh.kuliah.service import SessionRules, select_current_suspensions, select_sessions
 from tabuh.records.dates import DatePageQuery, build_date_filter, get_display_range
+from tabuh.records.lists import declare_list_route
 from tabuh.records.resource import Resource, declare_resource_routes
 from tabuh.records.service import find_repeated_create, select_records
 
@@ -44,17 +45,17 @@ declare_resource_routes(
     ),
 )
 
-declare_resource_routes(
-    blueprint,
-    Resource(
-        path="/kuliah-suspensions",
-        model=KuliahSuspension,
-        fields_schema=KuliahSuspensionFields,
-        response_schema=KuliahSuspensionResponse,
-        read_access=Permission.READ_KULIAH,
-        write_access=Permission.EDIT_CONTENT,
-    ),
+SUSPENSIONS = Resource(
+    path="/kuliah-suspensions",
+    model=KuliahSuspension,
+    fields_schema=KuliahSuspensionFields,
+    response_schema=KuliahSuspensionResponse,
+    read_access=Permission.READ_KULIAH,
+    write_access=Permission.EDIT_CONTENT,
 )
+
+declare_resource_routes(blueprint, SUSPENSIONS)
+declare_list_route(blueprint, SUSPENSIONS, SUSPENSION_SORT_KEYS)
 
 
 @declare_route(blueprint, "GET", "/kuliah-sessions", Permission.READ_KULIAH)
@@ -85,12 +86,6 @@ def delete_following_sessions(id: UUID) -> None:
 @declare_route(blueprint, "POST", f"{FOLLOWING_RULE}/restore", Permission.EDIT_CONTENT)
 def restore_following_sessions(id: UUID) -> KuliahSessionResponse:
     return KuliahSessionResponse.model_validate(series.restore_following(id))
-
-
-@declare_route(blueprint, "GET", "/kuliah-suspensions", Permission.READ_KULIAH)
-def list_kuliah_suspensions(query: PageQuery) -> Page[KuliahSuspensionResponse]:
-    statement = select_records(KuliahSuspension)
-    return fetch_page(statement, query, KuliahSuspensionResponse, SUSPENSION_SORT_KEYS)
 
 
 @declare_route(blueprint, "GET", "/display/kuliah", Permission.DISPLAY)

@@ -8,7 +8,8 @@ from uuid import UUID
 
 from sqlalchemy import Update, insert, update
 
-from tabuh.api.errors import InvalidRequestError
+from tabuh.api.errors import InvalidRequestError, create_field_error
+from tabuh.api.schemas import MAX_DATE
 from tabuh.box.service import get_site_date
 from tabuh.database import db
 from tabuh.kuliah.models import KuliahSeries, KuliahSession, RepeatRule
@@ -39,18 +40,17 @@ def create_series(body: KuliahSeriesCreate) -> KuliahSeries:
 
 def check_first_date(body: KuliahSeriesCreate) -> None:
     if body.date < get_site_date() - GENERATION_HORIZON:
-        reason = f"{body.date} is more than {GENERATION_HORIZON.days} days in the past"
-    elif body.repeat is RepeatRule.MONTHLY_LAST and not is_last_weekday_of_month(body.date):
-        reason = f"{body.date} is not the last {body.date:%A} of its month"
-    else:
-        return
-    raise InvalidRequestError(f"date: {reason}", {"fields": {"date": reason}})
+        raise create_field_error(
+            "date", f"{body.date} is more than {GENERATION_HORIZON.days} days in the past"
+        )
+    if body.repeat is RepeatRule.MONTHLY_LAST and not is_last_weekday_of_month(body.date):
+        raise create_field_error("date", f"{body.date} is not the last {body.date:%A} of its month")
 
 
 def generate_sessions(series: KuliahSeries) -> None:
     """Store the occurrences between series.generated_until and the horizon."""
     horizon = max(get_site_date(), series.date) + GENERATION_HORIZON
-    last_date = min(horizon, series.until or date.max)
+    last_date = min(horizon, series.until or MAX_DATE)
     generated_until = series.generated_until or date.min
     if last_date <= generated_until:
         return

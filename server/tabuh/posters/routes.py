@@ -1,14 +1,18 @@
 from flask import Blueprint
 
 from tabuh.access.permissions import Permission
-from tabuh.api.pagination import Page, fetch_page
+from tabuh.api.pagination import Page, fetch_all_items
 from tabuh.api.routing import declare_route
-from tabuh.database import db
 from tabuh.posters.models import Poster
 from tabuh.posters.schemas import DisplayPosters, PosterFields, PosterResponse
-from tabuh.posters.service import PosterRules, select_posters
+from tabuh.posters.service import PosterRules
 from tabuh.records.resource import Resource, declare_resource_routes
-from tabuh.records.schedule import SchedulePageQuery, SchedulePeriod
+from tabuh.records.schedule import (
+    SchedulePageQuery,
+    SchedulePeriod,
+    fetch_schedule_page,
+    select_scheduled,
+)
 
 blueprint = Blueprint("posters", __name__)
 
@@ -30,13 +34,10 @@ declare_resource_routes(
 
 @declare_route(blueprint, "GET", "/posters", Permission.READ_CONTENT)
 def list_posters(query: SchedulePageQuery) -> Page[PosterResponse]:
-    is_ended = query.period is SchedulePeriod.ENDED
-    sort_keys = (Poster.end_at, Poster.id) if is_ended else SORT_KEYS
-    statement = select_posters(query.period)
-    return fetch_page(statement, query, PosterResponse, sort_keys, descending=is_ended)
+    return fetch_schedule_page(Poster, query, PosterResponse, SORT_KEYS)
 
 
 @declare_route(blueprint, "GET", "/display/posters", Permission.DISPLAY)
 def list_display_posters() -> DisplayPosters:
-    statement = select_posters(SchedulePeriod.CURRENT).order_by(*SORT_KEYS)
-    return DisplayPosters.model_validate({"items": db.session.scalars(statement).all()})
+    statement = select_scheduled(Poster, SchedulePeriod.CURRENT).order_by(*SORT_KEYS)
+    return fetch_all_items(statement, DisplayPosters)

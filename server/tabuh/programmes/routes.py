@@ -1,9 +1,8 @@
 from flask import Blueprint
 
 from tabuh.access.permissions import Permission
-from tabuh.api.pagination import Page, fetch_page
+from tabuh.api.pagination import Page, fetch_all_items, fetch_page
 from tabuh.api.routing import declare_route
-from tabuh.database import db
 from tabuh.programmes.models import Programme
 from tabuh.programmes.schemas import DisplayProgrammes, ProgrammeFields, ProgrammeResponse
 from tabuh.programmes.service import SORT_KEYS, select_programmes
@@ -35,4 +34,4 @@ def list_programmes(query: SchedulePageQuery) -> Page[ProgrammeResponse]:
 @declare_route(blueprint, "GET", "/display/programmes", Permission.DISPLAY)
 def list_display_programmes() -> DisplayProgrammes:
     statement = select_programmes(SchedulePeriod.CURRENT).order_by(*SORT_KEYS)
-    return DisplayProgrammes.model_validate({"items": db.session.scalars(statement).all()})
+    return fetch_all_items(statement, DisplayProgrammes)

@@ -7,11 +7,15 @@ from dataclasses import dataclass
 from flask import Flask, current_app, request
 from flask_socketio import join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
-from sqlalchemy.exc import OperationalError
 
 from tabuh.access.authentication import authenticate_token
 from tabuh.access.permissions import Permission
-from tabuh.api.errors import ApiError, LocalOnlyError, ServiceUnavailableError
+from tabuh.api.errors import (
+    DATABASE_OUTAGE_ERRORS,
+    ApiError,
+    LocalOnlyError,
+    ServiceUnavailableError,
+)
 from tabuh.box.identity import get_identity
 from tabuh.realtime.events import handle_client_event, socketio
 from tabuh.settings import ConnectionMode, Settings, get_settings
@@ -73,7 +77,7 @@ def accept_connection(auth: object = None) -> None:
         check_connection_allowed(connection)
     except ApiError as error:
         raise SocketRefusedError(error.code) from error
-    except OperationalError as error:
+    except DATABASE_OUTAGE_ERRORS as error:
         # An unhandled error sends no reply, and the client would wait for one forever.
         raise SocketRefusedError(ServiceUnavailableError.code) from error
     connections[get_socket_id()] = connection
@@ -91,7 +95,7 @@ def check_connection_allowed(connection: Connection) -> None:
 
 
 @handle_client_event("disconnect")
-def forget_connection(_reason: str) -> None:
+def remove_connection(_reason: str) -> None:
     connections.pop(get_socket_id(), None)
 
 
@@ -113,8 +117,9 @@ def run_revalidation_loop(app: Flask) -> None:
         try:
             with app.app_context():
                 disconnect_stale_connections()
-        except OperationalError as error:
-            logger.warning("Socket revalidation skipped: %s", error.orig)
+        except (*DATABASE_OUTAGE_ERRORS, OSError) as error:
+            # If this thread ended, a revoked device would keep its socket.
+            logger.warning("Socket revalidation skipped: %s", error)
 
 
 def disconnect_stale_connections() -> None:

@@ -1,17 +1,19 @@
 """Shared parts of content that is on the TV from startAt to endAt."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
-from typing import Self
+from typing import Any, Self, TypeVar
 
 from pydantic import model_validator
-from sqlalchemy import ColumnElement, true
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tabuh.api.pagination import PageQuery
+from tabuh.api.pagination import ItemT, Page, PageQuery, fetch_page
 from tabuh.api.schemas import Schema, Timestamp
 from tabuh.clients import get_current_time
 from tabuh.records.models import Record
+from tabuh.records.service import select_records
 
 
 class ScheduledRecord(Record):
@@ -19,6 +21,9 @@ class ScheduledRecord(Record):
 
     start_at: Mapped[datetime]
     end_at: Mapped[datetime] = mapped_column(index=True)
+
+
+ScheduledT = TypeVar("ScheduledT", bound=ScheduledRecord)
 
 
 class ScheduleFields(Schema):
@@ -49,3 +54,20 @@ def build_period_filter(
         return true()
     now = get_current_time()
     return model.end_at > now if period is SchedulePeriod.CURRENT else model.end_at <= now
+
+
+def select_scheduled(model: type[ScheduledT], period: SchedulePeriod | None) -> Select[ScheduledT]:
+    return select_records(model).where(build_period_filter(model, period))
+
+
+def fetch_schedule_page(
+    model: type[ScheduledRecord],
+    query: SchedulePageQuery,
+    item_schema: type[ItemT],
+    sort_keys: Sequence[SQLColumnExpression[Any]],
+) -> Page[ItemT]:
+    """Ended records are listed latest end first, and any other period by sort_keys."""
+    statement = select_scheduled(model, query.period)
+    if query.period is SchedulePeriod.ENDED:
+        return fetch_page(statement, query, item_schema, (model.end_at, model.id), descending=True)
+    return fetch_page(statement, query, item_schema, sort_keys)

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Select, inspect, select
 from sqlalchemy.dialects.postgresql import insert
 
-from tabuh.api.errors import ApiError, InvalidRequestError, NotFoundError, VersionConflictError
+from tabuh.api.errors import ApiError, NotFoundError, VersionConflictError, create_field_error
 from tabuh.api.schemas import CreateRequest, Schema, UpdateRequest
 from tabuh.clients import get_current_time
 from tabuh.database import acquire_transaction_lock, db
@@ -44,8 +44,7 @@ def check_reference(model: type[Record], record_id: UUID | None, field_name: str
     with db.session.no_autoflush:
         record = db.session.get(model, record_id)
     if record is None or record.deleted_at is not None:
-        reason = f"{model.__name__} {record_id} does not exist"
-        raise InvalidRequestError(f"{field_name}: {reason}", {"fields": {field_name: reason}})
+        raise create_field_error(field_name, f"{model.__name__} {record_id} does not exist")
 
 
 def get_singleton(model: type[VersionedT], *, lock: bool = False) -> VersionedT:

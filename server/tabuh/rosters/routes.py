@@ -1,9 +1,8 @@
 from flask import Blueprint
 
 from tabuh.access.permissions import Permission
-from tabuh.api.pagination import Page, fetch_page
+from tabuh.api.pagination import Page, fetch_all_items, fetch_page
 from tabuh.api.routing import declare_route
-from tabuh.database import db
 from tabuh.records.dates import DatePageQuery, build_date_filter, get_display_range
 from tabuh.records.resource import Resource, declare_resource_routes
 from tabuh.records.service import select_records
@@ -66,4 +65,4 @@ def get_roster_suggestions() -> RosterSuggestions:
 @declare_route(blueprint, "GET", "/display/rosters", Permission.DISPLAY)
 def list_display_roster_slots() -> RosterSlots:
     statement = service.select_slots(*get_display_range())
-    return RosterSlots.model_validate({"items": db.session.scalars(statement).all()})
+    return fetch_all_items(statement, RosterSlots)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, SQLColumnExpression, func, select
 
+from tabuh.api.schemas import MAX_DATE
 from tabuh.box.service import get_site_date
 from tabuh.clients import get_current_time
 from tabuh.database import acquire_transaction_lock, db
@@ -15,7 +16,7 @@ WEEK = timedelta(weeks=1)
 SUGGESTION_PERIOD = timedelta(days=90)
 MAX_SUGGESTION_COUNT = 30
 # Serializes the writes that skip existing slots, so that a repeated request adds nothing.
-ROSTER_LOCK = "roster-slots"
+ROSTER_LOCK_NAME = "roster-slots"
 
 # Within a day, duties keep the order in which they were entered.
 SORT_KEYS = (RosterSlot.date, RosterSlot.created_at, RosterSlot.id)
@@ -32,7 +33,7 @@ def list_week_slots(week_start: date) -> Sequence[RosterSlot]:
 
 def assign_duty(assignment: RosterAssignment) -> list[RosterSlot]:
     """Create a slot on each date where the person does not have the duty yet."""
-    acquire_transaction_lock(ROSTER_LOCK)
+    acquire_transaction_lock(ROSTER_LOCK_NAME)
     statement = select_records(RosterSlot).where(
         RosterSlot.date.in_(assignment.dates),
         func.lower(RosterSlot.duty) == func.lower(assignment.duty),
@@ -49,13 +50,14 @@ def assign_duty(assignment: RosterAssignment) -> list[RosterSlot]:
 
 def copy_previous_week(week_start: date) -> list[RosterSlot]:
     """Copy the previous week's slots, except duties that already have a person on that date."""
-    acquire_transaction_lock(ROSTER_LOCK)
+    acquire_transaction_lock(ROSTER_LOCK_NAME)
     filled_duties = {(slot.date, slot.duty.casefold()) for slot in list_week_slots(week_start)}
     return save_slots(
         [
             RosterSlot(duty=slot.duty, person_name=slot.person_name, date=slot.date + WEEK)
             for slot in list_week_slots(week_start - WEEK)
             if (slot.date + WEEK, slot.duty.casefold()) not in filled_duties
+            and slot.date + WEEK <= MAX_DATE
         ]
     )
 

@@ -10,7 +10,10 @@ class TickerFields(Schema):
     @field_validator("text")
     @classmethod
     def join_lines(cls, text: str) -> str:
-        return " ".join(line.strip() for line in text.splitlines() if line.strip())
+        lines = [line.strip() for line in text.splitlines() if line.strip()]
+        if not lines:
+            raise ValueError("text has only separator characters")
+        return " ".join(lines)
 
 
 class TickerResponse(TickerFields, RecordResponse):

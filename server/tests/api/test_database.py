@@ -1,5 +1,8 @@
+from unittest.mock import Mock
+
 import pytest
 from sqlalchemy import event, text
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from tabuh.box.service import get_box
 from tabuh.database import db
@@ -40,3 +43,9 @@ def test_request_that_exceeds_the_lock_timeout_is_refused(media, short_lock_time
     response = media.put("/box", json={"name": "Surau", "tvLang": "ms", "version": 1})
 
     assert (response.status_code, get_error_code(response)) == (503, "service_unavailable")
+
+
+def test_request_without_a_free_connection_is_refused(media, monkeypatch):
+    monkeypatch.setattr(db.engine, "raw_connection", Mock(side_effect=PoolTimeoutError("Full")))
+
+    assert get_error_code(media.get("/session")) == "service_unavailable"

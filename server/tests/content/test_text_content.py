@@ -33,6 +33,10 @@ def test_pasted_line_breaks_become_spaces_in_a_ticker(media):
     assert response.json["text"] == "Kelas mengaji malam ini"
 
 
+def test_ticker_of_only_separator_characters_is_rejected(media):
+    assert media.post("/tickers", json={"text": "\x1c\x1e"}).status_code == 422
+
+
 def test_arabic_text_is_not_normalized(media, display):
     # Beh, shadda, fatha: normalization would put the fatha first.
     arabic_text = "\u0628\u0651\u064e"

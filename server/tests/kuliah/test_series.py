@@ -178,3 +178,9 @@ def test_restored_series_is_extended_again(media, clock):
     extend_kuliah_series()
 
     assert get_values(media, "date")[-1] == "2028-01-31"
+
+
+def test_open_ended_series_stops_at_the_last_supported_year(media):
+    sessions = post_series(media, date="2100-12-20", until=None)
+
+    assert [session["date"] for session in sessions] == ["2100-12-20", "2100-12-27"]

@@ -1,9 +1,14 @@
+from unittest.mock import Mock
+
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from tabuh.access.permissions import Role
+from tabuh.realtime import connections
 from tabuh.settings import get_settings
 from tests.support.announcements import post_announcement
+from tests.support.polling import wait_until
 
 FRAME = {"image": "data:image/jpeg;base64,AA==", "title": "Slide", "width": 960, "height": 540}
 
@@ -42,6 +47,19 @@ def test_change_event_skips_roles_that_cannot_read_the_entity(media, login, conn
 
 def test_deleting_a_user_closes_the_open_socket(admin, media, connect_socket):
     listener = connect_socket(media)
+
+    admin.delete(f"/users/{media.user_id}")
+
+    assert listener.wait_for_event("disconnect") == "server disconnect"
+
+
+def test_revalidation_continues_after_a_pool_timeout(admin, media, connect_socket, monkeypatch):
+    listener = connect_socket(media)
+    with monkeypatch.context() as patch:
+        failing_check = Mock(side_effect=PoolTimeoutError("Full"))
+        patch.setattr(connections, "disconnect_stale_connections", failing_check)
+        connections.request_revalidation()
+        wait_until(lambda: failing_check.called, "the failed revalidation")
 
     admin.delete(f"/users/{media.user_id}")
 

@@ -39,6 +39,12 @@ def test_create_response_equals_a_later_read(media):
     assert media.get(f"/announcements/{created['id']}").json == created
 
 
+def test_time_before_the_first_supported_year_in_utc_is_rejected(media):
+    body = build_announcement(startAt="2000-01-01T00:00:00+08:00")
+
+    assert media.post("/announcements", json=body).status_code == 422
+
+
 def test_update_increments_the_version(media):
     created = post_announcement(media)
 

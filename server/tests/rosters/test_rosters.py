@@ -91,3 +91,11 @@ def test_display_receives_no_past_slots(media, display, clock):
     assign_duty(media, "Imam", "Kamarul", "2027-01-09", "2027-01-10", "2027-01-30")
 
     assert list_values(display, "/display/rosters", "date") == ["2027-01-10", "2027-01-30"]
+
+
+def test_copy_stops_at_the_last_supported_year(media):
+    assign_duty(media, "Imam", "Kamarul", "2100-12-24", "2100-12-25")
+
+    response = media.post("/rosters/copy-week", json={"weekStart": "2100-12-31"})
+
+    assert [slot["date"] for slot in response.json["items"]] == ["2100-12-31"]
