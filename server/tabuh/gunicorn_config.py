@@ -30,7 +30,7 @@ control_socket_disable = True
 raw_env = ["TABUH_LOCK_TIMEOUT_MS=8000"]
 
 
-def pre_fork(*_hook_arguments: object) -> None:
+def pre_fork(_server: object, _worker: object) -> None:
     # The collector writes to each object that it visits, which copies the master's shared pages.
     gc.freeze()
 
