@@ -1,9 +1,20 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { addDays, getSiteDate, getSiteTime, toInstant } from './site-time';
 
 test('the site date follows the site time zone', () => {
   expect(getSiteDate('2027-01-10T16:00:00Z', 'Asia/Kuala_Lumpur')).toBe('2027-01-11');
+});
+
+test('a time zone that the system lists only by its former name is converted', () => {
+  const { DateTimeFormat } = Intl;
+  const spy = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+    if (options?.timeZone === 'Asia/Kolkata') throw new RangeError('Incorrect timeZone.');
+    return new DateTimeFormat(locale, options);
+  });
+  onTestFinished(() => spy.mockRestore());
+
+  expect(getSiteTime('2027-01-10T00:00:00Z', 'Asia/Kolkata')).toBe('05:30');
 });
 
 test('midnight is hour 00', () => {

@@ -12,12 +12,21 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export type Instant = Date | number | string;
 
+// Hermes accepts only the names that the phone's system lists, and some systems lack these.
+const EQUIVALENT_TIME_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formatters.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
       year: 'numeric',
@@ -26,8 +35,16 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
       hour: 'numeric',
       minute: 'numeric',
     });
-    formatters.set(timeZone, formatter);
+  } catch (error) {
+    const equivalentTimeZone = EQUIVALENT_TIME_ZONES[timeZone];
+    if (!equivalentTimeZone) throw error;
+    return createFormatter(equivalentTimeZone);
   }
+}
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter = formatters.get(timeZone) ?? createFormatter(timeZone);
+  formatters.set(timeZone, formatter);
   return formatter;
 }
 
