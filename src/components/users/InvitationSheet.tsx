@@ -1,7 +1,6 @@
 import { setStringAsync as writeClipboard } from 'expo-clipboard';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 
 import type { Schemas } from '@core/api/types';
@@ -11,10 +10,10 @@ import { isolateLeftToRight } from '@core/text/direction';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
+import { QrCode } from '@/components/ui/QrCode';
 import { Hint } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { lightColors } from '@/constants/colors';
 import { radius } from '@/constants/theme';
 import { showErrorToast } from '@/hooks/useApi';
 import { useTimeContext } from '@/hooks/useNow';
@@ -61,13 +60,7 @@ export function InvitationSheet({ user, invitation, onClose }: InvitationSheetPr
     <Sheet title={user.displayName} onClose={onClose}>
       <Card>
         <View role="img" aria-label={t('users.invitation.qrCode')} style={styles.qrCode}>
-          <QRCode
-            value={invitation.link}
-            size={220}
-            quietZone={14}
-            color={lightColors.screenBackground}
-            getRef={(svg) => (qrCodeRef.current = svg)}
-          />
+          <QrCode ref={qrCodeRef} value={invitation.link} size={220} />
         </View>
         <Row>
           <Column grows>

@@ -1,15 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { QrCode } from '@/components/ui/QrCode';
 import { Screen } from '@/components/ui/Screen';
 import { Hint, Section } from '@/components/ui/Section';
-import { lightColors } from '@/constants/colors';
 import { radius } from '@/constants/theme';
 import { showErrorToast } from '@/hooks/useApi';
 import { type RecoverySheet, useIssueRecoverySheet } from '@/hooks/useBackups';
@@ -57,12 +56,7 @@ function SheetPreview({ sheet }: { sheet: RecoverySheet }) {
       <Banner icon="lock-closed" message={t('site.recovery.warning')} />
       <Card>
         <View role="img" aria-label={t('site.recovery.qrCode')} style={styles.qrCode}>
-          <QRCode
-            value={sheet.joinLink}
-            size={240}
-            quietZone={14}
-            color={lightColors.screenBackground}
-          />
+          <QrCode value={sheet.joinLink} size={240} />
         </View>
         <CodeText label={t('site.recovery.key')} code={sheet.recoveryKey} />
       </Card>
