@@ -1,5 +1,5 @@
-import * as Linking from 'expo-linking';
 import { useQuery } from '@tanstack/react-query';
+import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 

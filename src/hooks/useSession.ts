@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import type { Permission, Schemas } from '@core/api/types';
+import { synchronizeBoxClock } from '@core/time/box-clock';
 
 import { api } from '@/lib/api';
-import { synchronizeBoxClock } from '@core/time/box-clock';
 import { updateAddresses } from '@/lib/enrollment';
 import { queryClient, SESSION_QUERY_KEY } from '@/lib/query-client';
 

@@ -3,14 +3,20 @@ import { ApiError } from '@core/api/client';
 import { getServices } from '@/services';
 import type { BoxAddress } from '@/services/device';
 
+interface BoxCandidates {
+  fingerprint: string;
+  localAddresses: string[];
+  relayAddress?: string | null;
+}
+
 /**
- * Probes all addresses together and returns one whose certificate has fingerprint, preferring a
- * local one. Throws identity_changed if only other certificates answer, else unreachable.
+ * Probes all addresses together and returns one whose certificate has fingerprint: preferredAddress,
+ * else the fastest local address, else the relay. Throws identity_changed if only other certificates
+ * answer, else unreachable.
  */
 export async function findBoxAddress(
-  fingerprint: string,
-  localAddresses: string[],
-  relayAddress: string | null = null,
+  { fingerprint, localAddresses, relayAddress }: BoxCandidates,
+  preferredAddress?: string,
 ): Promise<BoxAddress> {
   let hasMismatch = false;
 
@@ -25,9 +31,19 @@ export async function findBoxAddress(
   const findFirstMatch = (addresses: string[], isLocal: boolean) =>
     Promise.any(addresses.map((address) => probeAddress({ address, isLocal }))).catch(() => null);
 
-  const relayMatch = findFirstMatch(relayAddress ? [relayAddress] : [], false);
-  const match = (await findFirstMatch(localAddresses, true)) ?? (await relayMatch);
-  if (match) return match;
+  const isPreferred = (address: string) => address === preferredAddress;
+  const rankedMatches = [
+    findFirstMatch(localAddresses.filter(isPreferred), true),
+    findFirstMatch(
+      localAddresses.filter((address) => !isPreferred(address)),
+      true,
+    ),
+    findFirstMatch(relayAddress ? [relayAddress] : [], false),
+  ];
+  for (const pendingMatch of rankedMatches) {
+    const match = await pendingMatch;
+    if (match) return match;
+  }
   const code = hasMismatch ? 'identity_changed' : 'unreachable';
   throw new ApiError(code, `No address has the certificate fingerprint ${fingerprint}.`);
 }

@@ -19,6 +19,7 @@ const MAX_RETRY_DELAY_MS = 15_000;
 const LOCAL_PROBE_INTERVAL_MS = 30_000;
 
 let socket: BoxSocket | null = null;
+let tunnelAddress: string | undefined;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let retryDelayMs = MIN_RETRY_DELAY_MS;
 // Identifies the latest attempt, so that a slower, earlier one cannot overwrite its result.
@@ -70,14 +71,16 @@ function openSocket(baseUrl: string, token: string): void {
 export async function connectToBox(): Promise<void> {
   const { enrollment } = useSessionStore.getState();
   if (!enrollment) return;
-  const { token, fingerprint, localAddresses, relayAddress } = enrollment;
+  const { token, fingerprint } = enrollment;
   const currentAttempt = ++attemptNumber;
   clearTimeout(retryTimer);
   try {
-    const target = await findBoxAddress(fingerprint, localAddresses, relayAddress);
+    // A change between two addresses of the same box would close the tunnel during an upload.
+    const target = await findBoxAddress(enrollment, socket ? tunnelAddress : undefined);
     if (currentAttempt !== attemptNumber) return;
     const baseUrl = await getServices().pinnedConnection.openTunnel(target, fingerprint);
     if (currentAttempt !== attemptNumber) return;
+    tunnelAddress = target.address;
     const isSameTunnel = baseUrl === useConnectionStore.getState().baseUrl;
     setStatus(target.isLocal ? 'local' : 'cloud', baseUrl);
     if (!socket || !isSameTunnel) openSocket(baseUrl, token);

@@ -58,10 +58,11 @@ export async function updateAddresses(
 
 /** Removes the token, the PIN and all cached site data from this phone. */
 export async function eraseEnrollment({ wasRevoked = false } = {}): Promise<void> {
-  const { secureStorage, cacheStorage, documents } = getServices();
+  const { secureStorage, cacheStorage, documents, filePicker } = getServices();
   useSessionStore.setState({ enrollment: null, wasRevoked });
   queryClient.clear();
   documents.removeSharedFiles();
+  filePicker.removePickedFiles();
   await Promise.all([
     secureStorage.remove(STORAGE_KEY),
     removeAppLock(),

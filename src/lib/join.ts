@@ -22,7 +22,7 @@ function describeDevice(): { deviceName: string; platform: string } {
 }
 
 export async function joinBox({ code, fingerprint, addresses }: JoinTarget): Promise<void> {
-  const target = await findBoxAddress(fingerprint, addresses);
+  const target = await findBoxAddress({ fingerprint, localAddresses: addresses });
   // The phone has one tunnel, which an existing connection would reclaim during the join.
   disconnectFromBox();
   try {

@@ -24,12 +24,9 @@ export async function notifyOfBroadcast(): Promise<void> {
   const enrollment = await readEnrollment();
   if (!enrollment) return;
   const { pinnedConnection, liveNotifications } = getServices();
-  const { fingerprint, localAddresses, relayAddress, token } = enrollment;
-  const target = await findBoxAddress(fingerprint, localAddresses, relayAddress);
-  const httpClient = createHttpClient(
-    await pinnedConnection.openTunnel(target, fingerprint),
-    token,
-  );
+  const target = await findBoxAddress(enrollment);
+  const baseUrl = await pinnedConnection.openTunnel(target, enrollment.fingerprint);
+  const httpClient = createHttpClient(baseUrl, enrollment.token);
   const { status, session } = await createApiClient(() => httpClient).get('/live/status');
   if (status !== 'live' || !session || !(await claimLiveNotice(session.id))) return;
   await usePreferences.persist.rehydrate();

@@ -18,6 +18,7 @@ export async function loadStoredState(): Promise<void> {
   useSessionStore.setState({ enrollment, appLock });
   lockAfterAbsence(Infinity);
   await restoreCache();
+  getServices().filePicker.removePickedFiles();
   const direction = getLanguageDirection(usePreferences.getState().language);
   await getServices().layoutDirection.apply(direction);
 }

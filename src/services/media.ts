@@ -15,6 +15,8 @@ export interface FilePicker {
   pickDocument: (mimeTypes: string[]) => Promise<LocalFile | null>;
   requestCameraPermission: () => Promise<boolean>;
   takePhoto: () => Promise<LocalFile | null>;
+  /** Removes the app's copies of the files picked so far, such as photos of receipts. */
+  removePickedFiles: () => void;
 }
 
 export interface UploadRequest {

@@ -41,6 +41,7 @@ export function createFakeMediaServices() {
       ),
       requestCameraPermission: jest.fn(async () => true),
       takePhoto: jest.fn(async (): Promise<LocalFile | null> => buildLocalFile()),
+      removePickedFiles: jest.fn(),
     },
     uploader: { upload: jest.fn(uploadToFakeBox) },
     pendingFiles: {

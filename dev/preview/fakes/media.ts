@@ -50,6 +50,8 @@ export const previewMediaServices: MediaServices = {
     pickDocument: (mimeTypes) => chooseFile(mimeTypes.join()),
     requestCameraPermission: async () => true,
     takePhoto: () => chooseFile('image/*'),
+    // The browser reads a chosen file in place, so there is no copy to remove.
+    removePickedFiles: () => undefined,
   },
   uploader: { upload },
   pendingFiles: {

@@ -37,7 +37,7 @@ function AddressForm({ fingerprint }: { fingerprint: string }) {
   const { control, handleSubmit } = useZodForm(schema, { address: '' });
   const switchAddress = useMutation({
     async mutationFn(address: string) {
-      await findBoxAddress(fingerprint, [address]);
+      await findBoxAddress({ fingerprint, localAddresses: [address] });
       await updateAddresses([address]);
       await connectToBox();
     },

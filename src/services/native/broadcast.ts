@@ -1,13 +1,11 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 
 import { AudioInput } from '../../../modules/audio-input';
 import type { BroadcastServices } from '../broadcast';
+import { keepScreenAwake } from './keep-awake';
 import { liveNotifications } from './live-notifications';
-import { shareBroadcastLink } from './share-broadcast';
+import { shareBroadcastLink } from './sharing';
 import { webRtc } from './web-rtc';
-
-const KEEP_AWAKE_TAG = 'live';
 
 export const nativeBroadcastServices: BroadcastServices = {
   webRtc,
@@ -25,8 +23,5 @@ export const nativeBroadcastServices: BroadcastServices = {
   },
   lockOrientation: (orientation) =>
     lockAsync(orientation === 'portrait' ? OrientationLock.PORTRAIT_UP : OrientationLock.LANDSCAPE),
-  keepScreenAwake() {
-    void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG);
-  },
+  keepScreenAwake,
 };

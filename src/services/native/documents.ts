@@ -3,23 +3,20 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { Documents, DocumentServices } from '../documents';
+import { removeIfExists, resolveNamedFile } from './files';
 
 // In points. iOS takes its margins from here, and Android from the document's @page rule.
 const A4_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
 const getShareDirectory = () => new Directory(Paths.cache, 'shared-documents');
-
-function removeSharedFiles(): void {
-  const directory = getShareDirectory();
-  if (directory.exists) directory.delete();
-}
+const removeSharedFiles = () => removeIfExists(getShareDirectory());
 
 /** On Android the receiving app reads the file after the sheet closes, so the next share removes it. */
 function prepareSharedFile(fileName: string): File {
   removeSharedFiles();
   const directory = getShareDirectory();
   directory.create();
-  return new File(directory, fileName);
+  return resolveNamedFile(directory, fileName);
 }
 
 function isPrintCancellation(error: unknown): boolean {

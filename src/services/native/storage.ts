@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 
 import type { CacheStorage, SecureStorage } from '../device';
+import { removeIfExists } from './files';
 
 // Readable by the background live check on a locked phone, and excluded from device backups.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -17,7 +18,5 @@ const getCacheFile = () => new File(Paths.document, 'query-cache.bin');
 export const cacheStorage: CacheStorage = {
   read: async () => (getCacheFile().exists ? getCacheFile().bytes() : null),
   write: async (content) => getCacheFile().write(content),
-  async remove() {
-    if (getCacheFile().exists) getCacheFile().delete();
-  },
+  remove: async () => removeIfExists(getCacheFile()),
 };

@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { PendingFileStore, Uploader } from '../media';
+import { removeIfExists } from './files';
+import { keepScreenAwake } from './keep-awake';
 
 export const uploader: Uploader = {
   async upload({ url, headers, file, fields, onProgress, signal }) {
@@ -17,13 +17,12 @@ export const uploader: Uploader = {
       onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / Math.max(totalBytes, 1)),
     });
     // Locking the screen suspends the app, and with it the transfer.
-    const keepAwakeTag = randomUUID();
-    await activateKeepAwakeAsync(keepAwakeTag);
+    const releaseScreen = keepScreenAwake();
     try {
       return await task.uploadAsync();
     } finally {
       task.release();
-      void deactivateKeepAwake(keepAwakeTag);
+      releaseScreen();
     }
   },
 };
@@ -44,13 +43,6 @@ export const pendingFiles: PendingFileStore = {
     return file.exists ? { uri: file.uri, name: id, sizeBytes: file.size } : null;
   },
 
-  async remove(id) {
-    const file = new File(getPendingDirectory(), id);
-    if (file.exists) file.delete();
-  },
-
-  async removeAll() {
-    const directory = getPendingDirectory();
-    if (directory.exists) directory.delete();
-  },
+  remove: async (id) => removeIfExists(new File(getPendingDirectory(), id)),
+  removeAll: async () => removeIfExists(getPendingDirectory()),
 };
