@@ -40,6 +40,20 @@ test('offline after a restart, cached data is shown and editing is off', async (
   expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
 });
 
+test('Home renders from the cache before any request returns', async () => {
+  const box = createBox();
+  const services = await openUsersAndPersist(box);
+  await closeApp();
+  const neverRespond = () => new Promise(() => undefined);
+  box.addRoute('get', '/session', neverRespond);
+  box.addRoute('get', '/users', neverRespond);
+
+  await renderApp(box, '/', { services, enrolls: false });
+
+  expect(await screen.findByText('Surau Al-Ikhlas')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Users/ })).toHaveTextContent(/1/);
+});
+
 test('the stored cache holds no plaintext', async () => {
   const services = await openUsersAndPersist(createBox());
 
@@ -59,6 +73,17 @@ test('a revoked phone erases its cache and says why', async () => {
   expect(await screen.findByText(/has removed this phone/)).toBeOnTheScreen();
   await act(() => jest.advanceTimersByTimeAsync(2_000));
   expect(await services.cacheStorage.read()).toBeNull();
+});
+
+test('a revoked phone erases the photos that it picked', async () => {
+  const box = createBox();
+  const { filePicker } = await openUsersAndPersist(box);
+  filePicker.removePickedFiles.mockClear();
+  box.addRoute('get', '/users', () => refuse('device_revoked'));
+
+  await act(async () => box.emitEvent('content:changed', { entity: 'User', id: 'user' }));
+
+  await waitFor(() => expect(filePicker.removePickedFiles).toHaveBeenCalled());
 });
 
 test('a failed read is retried once', async () => {
@@ -99,6 +124,25 @@ test.each([
   await renderApp(box, '/connection', { services: createServicesWithHosts(box, fingerprints) });
 
   expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+});
+
+test('a working tunnel stays when another address of the box answers sooner', async () => {
+  const box = createBox();
+  box.session.localAddresses = [BOX_ADDRESS, 'tabuh.local:8443'];
+  const { network, pinnedConnection } = await renderApp(box, '/connection');
+  await screen.findByText('Connected');
+  pinnedConnection.readFingerprint.mockImplementation(async ({ address }) => {
+    if (address === BOX_ADDRESS) await new Promise((resolve) => setTimeout(resolve, 100));
+    return BOX_FINGERPRINT;
+  });
+  pinnedConnection.openTunnel.mockClear();
+
+  await act(async () => network.subscribe.mock.calls.forEach(([listener]) => void listener()));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(pinnedConnection.openTunnel.mock.calls).toEqual([
+    [{ address: BOX_ADDRESS, isLocal: true }, BOX_FINGERPRINT],
+  ]);
 });
 
 test('nothing is sent to a box with another identity', async () => {

@@ -8,9 +8,8 @@ const { nonceLength, keyLength, overheadLength } = nacl.secretbox;
 
 /** Returns 32 random bytes in hexadecimal. */
 export function createSecret(): string {
-  return Array.from(nacl.randomBytes(keyLength), (byte) => byte.toString(16).padStart(2, '0')).join(
-    '',
-  );
+  const bytes = nacl.randomBytes(keyLength);
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
 function decodeKey(key: string): Uint8Array {
@@ -24,11 +23,8 @@ export function hashText(text: string): Promise<string> {
 /** Returns the nonce followed by the secretbox. */
 export function encryptText(text: string, key: string): Uint8Array {
   const nonce = nacl.randomBytes(nonceLength);
-  const box = nacl.secretbox(
-    Uint8Array.from(new TextEncoder().encode(text)),
-    nonce,
-    decodeKey(key),
-  );
+  const plaintext = new Uint8Array(new TextEncoder().encode(text));
+  const box = nacl.secretbox(plaintext, nonce, decodeKey(key));
   const content = new Uint8Array(nonceLength + box.length);
   content.set(nonce);
   content.set(box, nonceLength);

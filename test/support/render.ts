@@ -79,6 +79,6 @@ afterEach(async () => {
   await closeApp();
   usePreferences.setState(usePreferences.getInitialState());
   await AsyncStorage.clear();
-  // Lets the cache persister's throttle finish, which would otherwise block the next test's writes.
+  // Lets pending timers finish, so that none fires during the next test.
   await jest.advanceTimersByTimeAsync(2_000);
 });
