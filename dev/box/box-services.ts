@@ -14,7 +14,6 @@ export const BOX_SERVICES = {
     '--queues=default',
     '--pool=threads',
     '--concurrency=4',
-    '--beat',
   ),
   videoWorker: buildWorkerCommand('tabuh.jobs.video_worker', '--queues=video', '--pool=solo'),
   live: ['-m', 'tabuh_dev.live'],

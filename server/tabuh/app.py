@@ -1,4 +1,4 @@
-"""The application factory."""
+"""The application factories."""
 
 from flask import Flask
 
@@ -15,23 +15,29 @@ from tabuh.realtime.connections import init_sockets
 from tabuh.settings import Settings
 
 
-def create_app(settings: Settings, clients: ExternalClients) -> Flask:
+def create_base_app(settings: Settings, clients: ExternalClients) -> Flask:
+    """Return an application that can write, emit and enqueue, but has no routes or tasks."""
     app = Flask("tabuh", static_folder=None)
-    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BYTES
     app.extensions["settings"] = settings
     app.extensions["clients"] = clients
     app.extensions["identity"] = load_identity(settings.data_directory)
-
-    for kind in ("models", "tasks", "handlers"):
-        import_domain_modules(kind)
-    for module in [*import_domain_modules("routes"), *import_domain_modules("commands")]:
-        app.register_blueprint(module.blueprint)
-
+    import_domain_modules("models")
     init_database(app, settings)
     init_celery(app, settings)
     init_sockets(app, settings)
+    register_change_recording()
+    return app
+
+
+def create_app(settings: Settings, clients: ExternalClients) -> Flask:
+    # Socket handlers must be declared before init_sockets runs.
+    import_domain_modules("handlers")
+    app = create_base_app(settings, clients)
+    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BYTES
+    import_domain_modules("tasks")
+    for module in [*import_domain_modules("routes"), *import_domain_modules("commands")]:
+        app.register_blueprint(module.blueprint)
     limiter.init_app(app)
     register_access_checks(app)
     register_error_handlers(app)
-    register_change_recording()
     return app

@@ -3,7 +3,6 @@
 from enum import StrEnum
 from pathlib import Path
 
-from flask import current_app
 from pydantic import Field
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -39,5 +38,8 @@ class Settings(BaseSettings):
 
 
 def get_settings() -> Settings:
+    # Imported here because the video worker and the mDNS announcer need Settings without Flask.
+    from flask import current_app
+
     settings: Settings = current_app.extensions["settings"]
     return settings

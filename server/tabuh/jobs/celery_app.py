@@ -1,22 +1,26 @@
 """The Celery application and periodic tasks."""
 
-import gc
 from collections.abc import Callable
 from datetime import timedelta
-from typing import Any, Literal
+from typing import TYPE_CHECKING, Any, Literal
 
 from celery import Celery, Task, shared_task
-from celery.signals import worker_init
-from flask import Flask
+from celery.signals import worker_ready
 
+from tabuh.jobs.scheduler import start_scheduler
 from tabuh.settings import Settings
+
+# The video worker imports this module, and does not load Flask.
+if TYPE_CHECKING:
+    from celery.worker.consumer import Consumer
+    from flask import Flask
 
 PeriodicFunction = Callable[[], None]
 # Long ffmpeg and upload work uses "video", which has its own worker.
 QueueName = Literal["default", "video"]
 
 RUN_JOB_TASK_NAME = "tabuh.run_job"
-BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+PERIODIC_INTERVALS: dict[str, timedelta] = {}
 
 
 def periodic_task(interval: timedelta) -> Callable[[PeriodicFunction], PeriodicFunction]:
@@ -25,20 +29,15 @@ def periodic_task(interval: timedelta) -> Callable[[PeriodicFunction], PeriodicF
     def register_task(function: PeriodicFunction) -> PeriodicFunction:
         name = f"{function.__module__}.{function.__name__}"
         shared_task(name=name)(function)
-        BEAT_SCHEDULE[name] = {
-            "task": name,
-            "schedule": interval,
-            "options": {"expires": interval.total_seconds()},
-        }
+        PERIODIC_INTERVALS[name] = interval
         return function
 
     return register_task
 
 
-@worker_init.connect
-def freeze_loaded_objects(**_signal_arguments: object) -> None:
-    """Beat is a fork of the worker, and shares its pages until the collector writes to them."""
-    gc.freeze()
+@worker_ready.connect
+def start_periodic_tasks(sender: "Consumer", **_signal_arguments: object) -> None:
+    start_scheduler(sender.app, PERIODIC_INTERVALS)
 
 
 def configure_celery(celery: "Celery[Any]", settings: Settings) -> None:
@@ -55,12 +54,10 @@ def configure_celery(celery: "Celery[Any]", settings: Settings) -> None:
         task_publish_retry=False,
         worker_enable_remote_control=False,
         worker_prefetch_multiplier=1,
-        beat_schedule=BEAT_SCHEDULE,
-        beat_schedule_filename=str(settings.data_directory / "beat-schedule"),
     )
 
 
-def init_celery(app: Flask, settings: Settings) -> None:
+def init_celery(app: "Flask", settings: Settings) -> None:
     class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
         def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():
