@@ -4,7 +4,7 @@ const SAMPLE_INTERVAL_MS = 150;
 const FLOOR_DECIBELS = -60;
 
 /** Maps a linear amplitude to the meter's scale, from 0 at -60 dB to 1 at full scale. */
-export function toMeterLevel(amplitude: number): number {
+function toMeterLevel(amplitude: number): number {
   return Math.min(1, Math.max(0, 1 - (20 * Math.log10(amplitude)) / FLOOR_DECIBELS));
 }
 

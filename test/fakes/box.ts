@@ -45,8 +45,8 @@ export interface FakeRequest {
   body: JsonObject;
 }
 
-/** Throw it from a handler to refuse the request. */
-export class FakeBoxError extends Error {
+/** What refuse throws from a handler. */
+class FakeBoxError extends Error {
   constructor(
     readonly code: Schemas['ErrorCode'],
     readonly details: JsonObject = {},
