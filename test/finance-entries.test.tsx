@@ -30,6 +30,19 @@ test('a Friday collection takes only the amount and Save', async () => {
   expect(getWeekday(String(entries[0]?.date))).toBe(5);
 });
 
+test('the default date is never before the opening date of the chosen fund', async () => {
+  const { box, overview, entries } = createFinanceBox('Treasurer');
+  overview.funds[0]!.openingDate = TODAY;
+  await renderApp(box, '/finance-entries/new');
+  await fillField(AMOUNT_LABEL, '50');
+
+  await pressButton(/^Fund/);
+  await chooseOption(/Building/);
+  await pressButton('Save collection');
+
+  await waitFor(() => expect(entries).toMatchObject([{ fundId: 'building', date: TODAY }]));
+});
+
 test('an ambiguous amount is refused with the reason', async () => {
   const { entries } = await openNewEntry();
 

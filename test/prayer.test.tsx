@@ -68,6 +68,17 @@ test('a Committee member sees the times and no settings', async () => {
   expect(screen.queryByText('Updates and imports')).toBeNull();
 });
 
+test('a month that is only partly cached cannot be shared', async () => {
+  const { box } = createBox();
+  await renderApp(box, '/prayer');
+  await screen.findByText('Monthly timetable');
+  await act(() => box.goOffline());
+
+  await pressButton('Monthly timetable');
+
+  expect(await screen.findByRole('button', { name: /^Share/ })).toBeDisabled();
+});
+
 test('the month opens offline from the cached schedule', async () => {
   const { box } = createBox({ role: 'Treasurer' });
   await renderApp(box, '/prayer');

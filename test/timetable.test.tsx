@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { moveCorner, type TimetableImport, type TimetableRow } from '@/lib/timetable';
+import type { TimetableImport, TimetableRow } from '@/lib/timetable';
+import { moveCorner } from '@/lib/timetable-corners';
 
 import { FakeBox, refuse } from './fakes/box';
 import { buildLocalFile, stallUpload } from './fakes/media';

@@ -3,10 +3,6 @@ import type { Language } from '../api/types';
 import { shiftMonth } from '../schedule/calendar';
 import { formatDate } from '../time/format';
 
-export function getYearMonth(date: string): string {
-  return date.slice(0, 7);
-}
-
 /** Returns the months from first to last, both included. */
 export function listMonths(first: string, last: string): string[] {
   const months: string[] = [];

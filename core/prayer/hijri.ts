@@ -36,7 +36,7 @@ export function formatHijriDate({ year, month, day }: HijriDate, language: Langu
 }
 
 /** Returns the Hijri date during the daylight hours of date. */
-export function getDaytimeHijriDate(schedule: PrayerSchedule, date: string): HijriDate | null {
+function getDaytimeHijriDate(schedule: PrayerSchedule, date: string): HijriDate | null {
   const text = findDay(schedule, date)?.hijriDate;
   return text ? parseHijriDate(text) : null;
 }

@@ -48,7 +48,7 @@ export function buildPrayerDay(date: string, fields: Partial<PrayerDay> = {}): P
   };
 }
 
-export function buildPrayerDays(firstDate: string, dayCount: number): PrayerDay[] {
+function buildPrayerDays(firstDate: string, dayCount: number): PrayerDay[] {
   return Array.from({ length: dayCount }, (_, index) => buildPrayerDay(addDays(firstDate, index)));
 }
 

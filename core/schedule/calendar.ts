@@ -16,11 +16,19 @@ export function listWeekDates(weekStart: string): string[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(weekStart, index));
 }
 
+export function getYearMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function getDayOfMonth(date: string): number {
+  return Number(date.slice(8));
+}
+
 /** Adds monthCount to 'YYYY-MM'. */
 export function shiftMonth(yearMonth: string, monthCount: number): string {
   const date = new Date(`${yearMonth}-01`);
   date.setUTCMonth(date.getUTCMonth() + monthCount);
-  return date.toISOString().slice(0, 7);
+  return getYearMonth(date.toISOString());
 }
 
 /** Returns the first and the last date of 'YYYY-MM'. */
@@ -40,7 +48,7 @@ export function listMonthWeeks(yearMonth: string): string[][] {
 
 /** Returns 3 for the third Monday of a month. */
 export function getWeekdayOrdinal(date: string): number {
-  return Math.ceil(Number(date.slice(8)) / DAYS_PER_WEEK);
+  return Math.ceil(getDayOfMonth(date) / DAYS_PER_WEEK);
 }
 
 export function isLastWeekdayOfMonth(date: string): boolean {

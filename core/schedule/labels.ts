@@ -16,7 +16,7 @@ export const SESSION_STATUS_LABELS: Record<Language, Record<'postponed' | 'cance
 type TitleFields = Pick<KuliahSession, 'topic' | 'kitab' | 'afterPrayer'>;
 
 /** Returns 'Kuliah Maghrib', or 'Kuliah' for a session at a clock time. */
-export function getSessionName(
+function getSessionName(
   afterPrayer: PrayerAnchor | null,
   language: Language,
   isInternational = false,

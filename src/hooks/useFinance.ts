@@ -86,7 +86,7 @@ export function useEntryHistory(id: string) {
   });
 }
 
-export function useDropPhoto(entry: Entry) {
+export function useRemovePhoto(entry: Entry) {
   const mutationFn = (photoKey: string) =>
     api.put('/finance-entries/{id}', {
       path: { id: entry.id },

@@ -24,7 +24,13 @@ export function usePrayerMonth(yearMonth: string) {
     query: getMonthRange(yearMonth),
     entities: PRAYER_SCHEDULE_ENTITIES,
   });
-  return { data: data?.items ?? (scheduleDays?.length ? scheduleDays : undefined), error, refetch };
+  return {
+    data: data?.items ?? (scheduleDays?.length ? scheduleDays : undefined),
+    /** False while data is the fallback, which may lack part of the month. */
+    isComplete: data !== undefined,
+    error,
+    refetch,
+  };
 }
 
 export function useSharePrayerMonth() {

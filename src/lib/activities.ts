@@ -15,6 +15,16 @@ export const startSchema = z.object({
 
 export type ActivityStart = z.infer<typeof startSchema>;
 
+export function isEndAfterStart({
+  start,
+  endTime,
+}: {
+  start: ActivityStart;
+  endTime: string | null;
+}): boolean {
+  return !start.time || !endTime || endTime > start.time;
+}
+
 /** Joins the parts that are not empty. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -7,7 +7,7 @@ import { getWeekdayOrdinal, isLastWeekdayOfMonth } from '@core/schedule/calendar
 import type { KuliahSession, RepeatRule } from '@core/schedule/types';
 import { formatDate } from '@core/time/format';
 
-import { dateSchema, startSchema } from './activities';
+import { dateSchema, isEndAfterStart, startSchema } from './activities';
 import { createTranslator } from './i18n';
 import { createTextSchema, withMessage } from './validation';
 
@@ -27,7 +27,7 @@ export const sessionFormSchema = z
     until: dateSchema.nullable(),
     scope: z.enum(['single', 'following']),
   })
-  .refine(({ start, endTime }) => !start.time || !endTime || endTime > start.time, {
+  .refine(isEndAfterStart, {
     ...withMessage('common.schedule.endBeforeStart'),
     path: ['endTime'],
   })

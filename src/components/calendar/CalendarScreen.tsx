@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { formatHijriDate, parseHijriDate } from '@core/prayer/hijri';
-import { getMonthRange, shiftMonth } from '@core/schedule/calendar';
+import { getMonthRange, getYearMonth, shiftMonth } from '@core/schedule/calendar';
 import { formatHijriMonths } from '@core/schedule/hijri-range';
 import type { CalendarEntry } from '@core/schedule/types';
 import { formatDate } from '@core/time/format';
@@ -29,7 +29,7 @@ export function CalendarScreen() {
   const today = useToday();
   const [monthOffset, setMonthOffset] = useState(0);
   const [tappedDate, setTappedDate] = useState<string>();
-  const yearMonth = shiftMonth(today.slice(0, 7), monthOffset);
+  const yearMonth = shiftMonth(getYearMonth(today), monthOffset);
   const range = getMonthRange(yearMonth);
   const calendar = useCalendar(range);
   const { events = [], hijriDates = {}, holidayState } = calendar.data ?? {};

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatHijriDate, parseHijriDate } from '@core/prayer/hijri';
-import { groupByDate, listMonthWeeks } from '@core/schedule/calendar';
+import { getDayOfMonth, groupByDate, listMonthWeeks } from '@core/schedule/calendar';
 import type { CalendarEntry } from '@core/schedule/types';
 import { formatDate } from '@core/time/format';
 
@@ -55,7 +55,7 @@ function DayCell({ date, hijriDate, entries, isToday, isSelected, onPress }: Day
       ]}
     >
       <Text {...textProps} variant="numeralSmall" color={isSelected ? 'onPrimary' : dayColor}>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </Text>
       <Text {...textProps} variant="caption" color={isSelected ? 'onPrimary' : hijriColor}>
         {hijri?.day ?? ' '}

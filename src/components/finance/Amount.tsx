@@ -22,11 +22,11 @@ interface AmountProps extends TextProps {
 }
 
 export function Amount({ amountSen, format = 'money', ...props }: AmountProps) {
-  const formatText = useAmountFormatter();
+  const formatAmountText = useAmountFormatter();
   const positiveColor = format === 'signed' && amountSen > 0 ? 'success' : 'text';
   return (
     <Text variant="numeralSmall" color={amountSen < 0 ? 'danger' : positiveColor} {...props}>
-      {formatText(amountSen, format)}
+      {formatAmountText(amountSen, format)}
     </Text>
   );
 }

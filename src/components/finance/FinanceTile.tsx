@@ -6,7 +6,7 @@ import { useAmountFormatter } from './Amount';
 
 export function FinanceTile() {
   const { t } = useTranslation();
-  const formatText = useAmountFormatter();
+  const formatAmountText = useAmountFormatter();
   const { data } = useOverview();
   return (
     <Tile
@@ -14,7 +14,7 @@ export function FinanceTile() {
       icon="wallet"
       tone="success"
       label={t('finance.title')}
-      caption={data?.funds.length ? formatText(data.totalSen) : undefined}
+      caption={data?.funds.length ? formatAmountText(data.totalSen) : undefined}
     />
   );
 }

@@ -29,7 +29,7 @@ export function MonthChart({ months }: { months: Schemas['MonthTotals'][] }) {
   const { t, language } = useTranslation();
   const colors = useColors();
   const currency = useCurrency();
-  const formatText = useAmountFormatter();
+  const formatAmountText = useAmountFormatter();
   const amounts = months.flatMap((month) => SERIES.map(({ key }) => month[key]));
   const scale = getChartScale(Math.max(...amounts), currency);
   const getBarHeight = (amountSen: number) =>
@@ -37,7 +37,7 @@ export function MonthChart({ months }: { months: Schemas['MonthTotals'][] }) {
   const describeMonth = (month: Schemas['MonthTotals']) =>
     [
       formatDate(month.yearMonth, 'monthYear', language),
-      ...SERIES.map(({ key, label }) => `${t(label)} ${formatText(month[key])}`),
+      ...SERIES.map(({ key, label }) => `${t(label)} ${formatAmountText(month[key])}`),
     ].join(', ');
 
   return (

@@ -1,6 +1,7 @@
 /** The fund and month filters that the ledger, the month screen and the report share. */
-import { getYearMonth, listMonths } from '@core/finance/months';
+import { listMonths } from '@core/finance/months';
 import { STATEMENT_LABELS } from '@core/finance/statement-labels';
+import { getYearMonth } from '@core/schedule/calendar';
 import { formatDate } from '@core/time/format';
 
 import type { Choice } from '@/components/ui/ChoiceChips';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { getMonthRange, getWeekEnd, shiftMonth } from '@core/schedule/calendar';
+import { getMonthRange, getWeekEnd, getYearMonth, shiftMonth } from '@core/schedule/calendar';
 import type { KuliahSession } from '@core/schedule/types';
 import { formatDate } from '@core/time/format';
 
@@ -47,7 +47,7 @@ export function KuliahScreen() {
   const today = useToday();
   const [monthOffset, setMonthOffset] = useState(0);
   const [selectedId, setSelectedId] = useState<string>();
-  const yearMonth = shiftMonth(today.slice(0, 7), monthOffset);
+  const yearMonth = shiftMonth(getYearMonth(today), monthOffset);
   const range = getMonthRange(yearMonth);
   // The current month also lists the next month's sessions that the TV already shows.
   if (monthOffset === 0 && getWeekEnd(today) > range.to) range.to = getWeekEnd(today);

@@ -7,8 +7,6 @@ import { formatDate } from '@core/time/format';
 import { FormDateTimeRow, FormSwitchRow, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { ActivityPreview } from '@/components/schedule/ActivityPreview';
-import { OptionalDateTimeRow } from '@/components/schedule/OptionalDateTimeRow';
-import { StartField } from '@/components/schedule/StartField';
 import { Field } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
 import { useActivityLabels } from '@/hooks/useActivityLabels';
@@ -33,6 +31,7 @@ import { showToast } from '@/stores/toasts';
 import { ReferenceFields } from './ReferenceFields';
 import { RepeatField } from './RepeatField';
 import { ScopeChips } from './ScopeChips';
+import { SessionTimeField } from './SessionTimeField';
 
 interface SessionFormProps {
   title: TranslationKey;
@@ -125,15 +124,7 @@ export function SessionForm({ title, initialValues, session }: SessionFormProps)
           />
         )}
       </Section>
-      <StartField control={control} name="start">
-        <OptionalDateTimeRow
-          control={control}
-          name="endTime"
-          mode="time"
-          title={t('kuliah.optionalEndTime')}
-          initialValue={start.time ?? undefined}
-        />
-      </StartField>
+      <SessionTimeField control={control} startName="start" endName="endTime" />
       <ReferenceFields control={control} speaker={speaker} kitab={kitab} />
       <FormTextField control={control} name="topic" label={t('kuliah.optionalTopic')} />
       {!session && <RepeatField control={control} firstDate={date} />}

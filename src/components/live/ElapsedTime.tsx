@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { SECOND_MS } from '@core/time/site-time';
+
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { formatDuration } from '@/lib/media-format';
-
-const SECOND_MS = 1000;
 
 export function ElapsedTime({ since, variant }: { since: string } & Pick<TextProps, 'variant'>) {
   const elapsedMs = Math.max(0, useNow(SECOND_MS) - Date.parse(since));

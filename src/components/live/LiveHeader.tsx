@@ -49,9 +49,9 @@ function StatusBadge({ session }: { session: LiveSession | undefined }) {
 function QualityIndicator({ quality }: { quality: ConnectionQuality }) {
   const { t } = useTranslation();
   return (
-    <Row aria-live="polite" style={styles.shrinks}>
+    <Row aria-live="polite" style={styles.shrinkable}>
       <Icon name="wifi" color={QUALITY_COLORS[quality]} />
-      <Text variant="subhead" color="textSecondary" style={styles.shrinks}>
+      <Text variant="subhead" color="textSecondary" style={styles.shrinkable}>
         {t(`live.quality.${quality}`)}
       </Text>
     </Row>
@@ -116,5 +116,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.xs, marginTop: -spacing.sm },
   statusRow: { minHeight: sizes.touchTarget, justifyContent: 'space-between' },
   titleRow: { minHeight: sizes.touchTarget },
-  shrinks: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
 });

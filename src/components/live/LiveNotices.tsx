@@ -73,7 +73,7 @@ function OtherPhoneNotice({ studio, session }: { studio: Studio; session: LiveSe
 
 function SessionNotices({ studio, session }: { studio: Studio; session: LiveSession }) {
   const { t } = useTranslation();
-  const { mutate: extend } = useBroadcastAction('extend');
+  const { mutate: extendBroadcast } = useBroadcastAction('extend');
   const { mutate: retryPlatform } = useBroadcastAction('retry-platform');
   const remainingMs = Date.parse(session.endsAt) - useNow();
   const { sourceFailure, platformFailure, hasSignal } = session;
@@ -103,7 +103,7 @@ function SessionNotices({ studio, session }: { studio: Studio; session: LiveSess
         <Banner
           icon="time"
           message={t('live.endsSoon', { time: formatTimeLeft(Math.max(0, remainingMs) / 1000) })}
-          action={{ label: t('live.extend'), onPress: () => extend(session.id) }}
+          action={{ label: t('live.extend'), onPress: () => extendBroadcast(session.id) }}
         />
       )}
     </>

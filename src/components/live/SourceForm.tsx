@@ -1,17 +1,13 @@
-import { Image } from 'expo-image';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { fieldLimits } from '@core/api/generated/limits';
 import type { Schemas } from '@core/api/types';
-import { isolateLeftToRight } from '@core/text/direction';
 
 import { FormChoiceChips, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { radius } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useDeleteLiveSource, useSaveLiveSource, useTestLiveSource } from '@/hooks/useLiveSources';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -21,13 +17,13 @@ import { createTextSchema, withMessage } from '@/lib/validation';
 import { useLiveSetup } from '@/stores/live-setup';
 
 import { SOURCE_ICONS } from './SourceSheets';
+import { SourceTestResult } from './SourceTestResult';
 
 const limits = fieldLimits.LiveSourceCreate;
 const EXAMPLE_URLS = {
   camera: 'rtsp://192.168.1.64:554/stream1',
   audio: 'http://192.168.1.50:8000/live.mp3',
 };
-const CODEC_NAMES: Record<string, string> = { h264: 'H.264', hevc: 'H.265' };
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 /** A saved source keeps its address while the address, user name and password are all empty. */
@@ -44,33 +40,6 @@ function createSchema(isSaved: boolean) {
       path: ['url'],
       ...withMessage('common.required'),
     });
-}
-
-function TestResult({ result }: { result: Schemas['LiveSourceTestResult'] }) {
-  const { t } = useTranslation();
-  const { videoCodec, width, height, image } = result;
-  const facts = [
-    videoCodec && (CODEC_NAMES[videoCodec] ?? videoCodec),
-    videoCodec && isolateLeftToRight(`${width}×${height}`),
-    t(result.hasAudio ? 'live.sources.withSound' : 'live.sources.withoutSound'),
-  ];
-  return (
-    <>
-      <Banner
-        tone="success"
-        title={t('live.sources.testPassed')}
-        message={facts.filter(Boolean).join(' · ')}
-      />
-      {image && (
-        <Image
-          source={{ uri: image }}
-          accessibilityLabel={t('live.sources.testPicture')}
-          style={styles.picture}
-        />
-      )}
-      {result.needsTranscoding && <Banner tone="primary" message={t('live.sources.transcoded')} />}
-    </>
-  );
 }
 
 interface SourceFormProps {
@@ -160,11 +129,7 @@ export function SourceForm({ source, requestedKind }: SourceFormProps) {
         onPress={testSource}
       />
       {test.isError && <Banner tone="danger" message={describeLiveError(test.error)} />}
-      {test.data && <TestResult result={test.data} />}
+      {test.data && <SourceTestResult result={test.data} />}
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { aspectRatio: 16 / 9, borderRadius: radius.md },
-});

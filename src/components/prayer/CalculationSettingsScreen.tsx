@@ -23,7 +23,7 @@ const CHOICES = {
   highLatitudeRule: ['middleOfTheNight', 'seventhOfTheNight', 'twilightAngle'],
 } as const;
 
-function CalculationFields({ settings, change }: SettingsDraft) {
+function CalculationFields({ settings, changeSettings }: SettingsDraft) {
   const { t } = useTranslation();
   const renderChoices = (name: keyof typeof CHOICES, hint?: string) => (
     <Column gap="sm">
@@ -31,7 +31,7 @@ function CalculationFields({ settings, change }: SettingsDraft) {
       <ChoiceList
         choices={CHOICES[name].map((value) => ({ value, label: t(`prayer.values.${value}`) }))}
         value={settings[name]}
-        onChange={(value) => change({ [name]: value })}
+        onChange={(value) => changeSettings({ [name]: value })}
       />
       {hint && <Hint>{hint}</Hint>}
     </Column>

@@ -1,10 +1,10 @@
-import { formatDate, formatTimeOfDay } from '@core/time/format';
-import { getSiteDate, getSiteTime, MINUTE_MS } from '@core/time/site-time';
+import { MINUTE_MS } from '@core/time/site-time';
 
 import { Banner } from '@/components/ui/Banner';
 import { useClockStatus, useSetBoxClock } from '@/hooks/useBoxClock';
 import { useIsOnline } from '@/hooks/useConnection';
-import { useTimeContext } from '@/hooks/useNow';
+import { useInstantFormatter } from '@/hooks/useInstantFormatter';
+import { useNow } from '@/hooks/useNow';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 import { requestConfirmation } from '@/stores/confirmation';
@@ -14,19 +14,14 @@ const MAX_CLOCK_DIFFERENCE_MS = 2 * MINUTE_MS;
 
 export function ClockBanner() {
   const { t } = useTranslation();
-  const { now, timeZone, language } = useTimeContext();
+  const now = useNow();
+  const formatInstant = useInstantFormatter();
   const status = useClockStatus();
   const canSetClock = usePermission('manageBox');
   const isOnline = useIsOnline();
   const setClock = useSetBoxClock();
   if (!isOnline || !status) return null;
   if (status.isTrusted && Math.abs(status.offsetMs) <= MAX_CLOCK_DIFFERENCE_MS) return null;
-
-  const formatInstant = (instant: number) =>
-    [
-      formatDate(getSiteDate(instant, timeZone), 'dayMonthYear', language),
-      formatTimeOfDay(getSiteTime(instant, timeZone), language),
-    ].join(' · ');
 
   async function confirmAndSetClock(): Promise<void> {
     const isConfirmed = await requestConfirmation({

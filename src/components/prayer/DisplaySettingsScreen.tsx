@@ -14,7 +14,7 @@ const LIMITS = fieldLimits.PrayerSettingsUpdate;
 
 type DurationName = 'preAzanMin' | 'azanMin' | 'prayerMin' | 'khutbahMin' | 'tarawihMin';
 
-function DisplayFields({ settings, change }: SettingsDraft) {
+function DisplayFields({ settings, changeSettings }: SettingsDraft) {
   const { t } = useTranslation();
   const renderDuration = (name: DurationName, step = 1) => (
     <StepperRow
@@ -22,7 +22,7 @@ function DisplayFields({ settings, change }: SettingsDraft) {
       value={settings[name]}
       limits={LIMITS[name]}
       step={step}
-      onChange={(minutes) => change({ [name]: minutes })}
+      onChange={(minutes) => changeSettings({ [name]: minutes })}
     />
   );
   return (
@@ -36,7 +36,7 @@ function DisplayFields({ settings, change }: SettingsDraft) {
         <SwitchRow
           title={t('prayer.fields.jumaatEnabled')}
           value={settings.jumaatEnabled}
-          onChange={(jumaatEnabled) => change({ jumaatEnabled })}
+          onChange={(jumaatEnabled) => changeSettings({ jumaatEnabled })}
         />
         {settings.jumaatEnabled && renderDuration('khutbahMin', 5)}
       </Section>
@@ -47,14 +47,14 @@ function DisplayFields({ settings, change }: SettingsDraft) {
         <SwitchRow
           title={t('prayer.fields.hijriChangesAtMaghrib')}
           value={settings.hijriChangesAtMaghrib}
-          onChange={(hijriChangesAtMaghrib) => change({ hijriChangesAtMaghrib })}
+          onChange={(hijriChangesAtMaghrib) => changeSettings({ hijriChangesAtMaghrib })}
         />
         <StepperRow
           title={t('prayer.fields.hijriAdjustmentDays')}
           value={settings.hijriAdjustmentDays}
           limits={LIMITS.hijriAdjustmentDays}
           formatValue={(days) => isolateLeftToRight(days > 0 ? `+${days}` : String(days))}
-          onChange={(hijriAdjustmentDays) => change({ hijriAdjustmentDays })}
+          onChange={(hijriAdjustmentDays) => changeSettings({ hijriAdjustmentDays })}
         />
       </Section>
       <Column gap="sm">
@@ -67,7 +67,7 @@ function DisplayFields({ settings, change }: SettingsDraft) {
             { value: true, label: t('prayer.display.hours24') },
           ]}
           value={settings.uses24HourClock}
-          onChange={(uses24HourClock) => change({ uses24HourClock })}
+          onChange={(uses24HourClock) => changeSettings({ uses24HourClock })}
         />
       </Column>
     </>

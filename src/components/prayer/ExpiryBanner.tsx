@@ -1,24 +1,24 @@
 import { router } from 'expo-router';
 
 import { getExpiryDayCount } from '@core/prayer/expiry';
-import { getSiteDate } from '@core/time/site-time';
 
 import { Banner } from '@/components/ui/Banner';
-import { useNow } from '@/hooks/useNow';
 import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { usePermission } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export function ExpiryBanner({ hasAction = true }: { hasAction?: boolean }) {
+export function ExpiryBanner() {
   const { t } = useTranslation();
-  const now = useNow();
+  const today = useToday();
   const canManage = usePermission('managePrayer');
   const schedule = usePrayerSchedule().data;
-  const dayCount = schedule && getExpiryDayCount(schedule, getSiteDate(now, schedule.timeZone));
-  if (!schedule || dayCount === null || dayCount === undefined) return null;
+  if (!schedule) return null;
+  const dayCount = getExpiryDayCount(schedule, today);
+  if (dayCount === null) return null;
 
   const createAction = (label: string, href: '/prayer/location' | '/prayer/imports') =>
-    canManage && hasAction ? { label, onPress: () => router.push(href) } : undefined;
+    canManage ? { label, onPress: () => router.push(href) } : undefined;
   if (schedule.settings.zone === null) {
     return (
       <Banner

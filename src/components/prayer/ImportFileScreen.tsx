@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { getSiteDate } from '@core/time/site-time';
-
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -12,12 +10,12 @@ import { Section } from '@/components/ui/Section';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useFilePicker } from '@/hooks/useFilePicker';
-import { useTimeContext } from '@/hooks/useNow';
 import {
   useImportPrayerFile,
   usePreviewPrayerFile,
   useSharePrayerTemplate,
 } from '@/hooks/usePrayerImports';
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeError } from '@/lib/i18n';
 import { navigateBack } from '@/lib/navigation';
@@ -36,8 +34,8 @@ const MIME_TYPES = [
 
 export function ImportFileScreen() {
   const { t } = useTranslation();
-  const { now, timeZone } = useTimeContext();
-  const currentYear = Number(getSiteDate(now, timeZone).slice(0, 4));
+
+  const currentYear = Number(useToday().slice(0, 4));
   const [year, setYear] = useState(currentYear);
   const isOnline = useIsOnline();
   const { pickDocument } = useFilePicker();

@@ -1,13 +1,12 @@
 import { fieldLimits } from '@core/api/generated/limits';
 import { getDayEntries } from '@core/prayer/days';
 import { type Prayer, PRAYERS } from '@core/prayer/types';
-import { getSiteDate } from '@core/time/site-time';
 
 import { SwitchRow } from '@/components/ui/ListRow';
 import { DateTimeRow } from '@/components/ui/PickerRow';
 import { Section } from '@/components/ui/Section';
-import { useNow } from '@/hooks/useNow';
 import { usePrayerFormat } from '@/hooks/usePrayerSchedule';
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { type SettingsDraft, SettingsForm } from './SettingsForm';
@@ -15,12 +14,12 @@ import { StepperRow } from './StepperRow';
 
 const DEFAULT_FIXED_TIME = '12:00';
 
-function IqamahFields({ schedule, settings, change }: SettingsDraft) {
+function IqamahFields({ schedule, settings, changeSettings }: SettingsDraft) {
   const { t } = useTranslation();
   const { getName, formatTime } = usePrayerFormat();
   // Friday would hide Zohor's iqamah behind the khutbah.
   const draftSchedule = { ...schedule, settings: { ...settings, jumaatEnabled: false } };
-  const today = getDayEntries(draftSchedule, getSiteDate(useNow(), schedule.timeZone));
+  const today = getDayEntries(draftSchedule, useToday());
   const { iqamahMin, iqamahFixedTimes } = settings;
 
   const describeToday = (prayer: Prayer) => {
@@ -28,7 +27,7 @@ function IqamahFields({ schedule, settings, change }: SettingsDraft) {
     return iqamah ? t('prayer.iqamahSettings.today', { time: formatTime(iqamah.time) }) : undefined;
   };
   const setFixedTime = (prayer: Prayer, time: string | null) =>
-    change({ iqamahFixedTimes: { ...iqamahFixedTimes, [prayer]: time } });
+    changeSettings({ iqamahFixedTimes: { ...iqamahFixedTimes, [prayer]: time } });
 
   return (
     <>
@@ -40,7 +39,9 @@ function IqamahFields({ schedule, settings, change }: SettingsDraft) {
             subtitle={describeToday(prayer)}
             value={iqamahMin[prayer]}
             limits={fieldLimits.IqamahOffsets[prayer]}
-            onChange={(minutes) => change({ iqamahMin: { ...iqamahMin, [prayer]: minutes } })}
+            onChange={(minutes) =>
+              changeSettings({ iqamahMin: { ...iqamahMin, [prayer]: minutes } })
+            }
           />
         ))}
       </Section>

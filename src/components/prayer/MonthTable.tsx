@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { isFriday } from '@core/prayer/days';
 import { parseHijriDate, RAMADAN } from '@core/prayer/hijri';
 import type { PrayerDay, TimeKey } from '@core/prayer/types';
+import { getDayOfMonth } from '@core/schedule/calendar';
 import { formatDate } from '@core/time/format';
 
 import { Column, Row } from '@/components/ui/Layout';
@@ -71,7 +72,7 @@ export function TableRow({ day, columns, caption, isToday }: TableRowProps) {
     >
       <Column style={styles.date}>
         <Text variant="numeralSmall" {...FITTED_TEXT}>
-          {Number(day.date.slice(8))}
+          {getDayOfMonth(day.date)}
         </Text>
         <Text variant="caption" color="textSecondary" {...FITTED_TEXT}>
           {formatDate(day.date, caption, language)}

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { usePrayerFormat } from '@/hooks/usePrayerSchedule';
 import { useTranslation } from '@/hooks/useTranslation';
 
-function Amount({ count, unit }: { count: number; unit: string }) {
+function CountdownPart({ count, unit }: { count: number; unit: string }) {
   return (
     <Row gap="xs" align="baseline">
       <Text variant="display" color="onHero">
@@ -55,8 +55,8 @@ export function NextPrayer({ state, now }: { state: PrayerState; now: number }) 
       </Text>
       <Row gap="lg" align="flex-end">
         <Row grows gap="md" align="baseline" style={styles.countdown}>
-          {hours > 0 && <Amount count={hours} unit={t('prayer.hours', { count: hours })} />}
-          <Amount count={minutes} unit={t('prayer.minutesLeft', { count: minutes })} />
+          {hours > 0 && <CountdownPart count={hours} unit={t('prayer.hours', { count: hours })} />}
+          <CountdownPart count={minutes} unit={t('prayer.minutesLeft', { count: minutes })} />
         </Row>
         {fastBoundary ? (
           <SideTime

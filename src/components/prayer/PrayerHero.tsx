@@ -14,6 +14,7 @@ import { useTrustedNow } from '@/hooks/useBoxClock';
 import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 
 import { NextPrayer } from './NextPrayer';
 import { PrayerStrip } from './PrayerStrip';
@@ -27,16 +28,16 @@ export function PrayerHero({ children }: PropsWithChildren) {
   const state = schedule && getPrayerState(schedule, now);
   const times = state?.times;
   const isNight = times && (now < times.syuruk.at || now >= times.maghrib.at);
-  const dates = [
+  const dates = joinDetails(
     formatDate(today, 'weekdayDayMonth', language),
-    ...(state?.hijriDate ? [formatHijriDate(state.hijriDate, language)] : []),
-  ];
+    state?.hijriDate && formatHijriDate(state.hijriDate, language),
+  );
   return (
     <Hero gradient={isNight ? 'night' : 'day'}>
       <Column>
         {children}
         <Text variant="subhead" color="onHeroSecondary">
-          {dates.join(' · ')}
+          {dates}
         </Text>
       </Column>
       {times && (

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { getDayEntries } from '@core/prayer/days';
 import { formatHijriDate, getHijriMonthName, parseHijriDate } from '@core/prayer/hijri';
 import type { PrayerDay } from '@core/prayer/types';
-import { shiftMonth } from '@core/schedule/calendar';
+import { getYearMonth, shiftMonth } from '@core/schedule/calendar';
 import { formatDate } from '@core/time/format';
 import { getSiteDate } from '@core/time/site-time';
 
@@ -74,7 +74,7 @@ export function PrayerMonthScreen() {
   const { t, language } = useTranslation();
   const today = getSiteDate(useTrustedNow(), useSession().box.timeZone);
   const [monthOffset, setMonthOffset] = useState(0);
-  const yearMonth = shiftMonth(today.slice(0, 7), monthOffset);
+  const yearMonth = shiftMonth(getYearMonth(today), monthOffset);
   const query = usePrayerMonth(yearMonth);
   const hijriMonths = (query.data ?? []).flatMap(({ hijriDate }) =>
     hijriDate ? getHijriMonthName(parseHijriDate(hijriDate).month, language) : [],
@@ -86,7 +86,7 @@ export function PrayerMonthScreen() {
       variant="secondary"
       icon="share-social"
       label={t('prayer.month.share')}
-      isDisabled={!query.data?.length}
+      isDisabled={!query.isComplete || !query.data?.length}
       isLoading={shareMonth.isPending}
       onPress={() => shareMonth.mutate({ yearMonth, days: query.data ?? [] })}
     />

@@ -15,6 +15,7 @@ import { useIsOnline } from '@/hooks/useConnection';
 import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 
 import { DayTimetable } from './DayTimetable';
 import { ManualPrayerSection } from './ManualPrayerSection';
@@ -49,10 +50,10 @@ function TodayView({ schedule }: { schedule: PrayerSchedule }) {
   const canManage = usePermission('managePrayer');
   const state = getPrayerState(schedule, now);
   const { times, hijriDate } = state;
-  const title = [
+  const title = joinDetails(
     formatDate(getSiteDate(now, schedule.timeZone), 'weekdayDayMonth', language),
     hijriDate && formatHijriDate(hijriDate, language),
-  ];
+  );
   const { isInternational, settings } = schedule;
   const source = t(isInternational ? 'prayer.cityTimes' : 'prayer.zoneTimes', {
     name: settings.locationName,
@@ -65,7 +66,7 @@ function TodayView({ schedule }: { schedule: PrayerSchedule }) {
         <DayTimetable
           times={times}
           nextKey={getAwaitedPrayer(state)?.key}
-          title={title.filter(Boolean).join(' · ')}
+          title={title}
           hint={canManage ? undefined : source}
         />
       )}

@@ -4,8 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { PrayerSchedule, PrayerSettings } from '@core/prayer/types';
 
 import { FormScreen } from '@/components/form/FormScreen';
-import { QueryPlaceholder } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { RecordLoader } from '@/components/records/RecordLoader';
 import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { useSavePrayerSettings } from '@/hooks/usePrayerSettings';
 
@@ -13,7 +12,7 @@ export interface SettingsDraft {
   schedule: PrayerSchedule;
   /** The settings with the unsaved changes. */
   settings: PrayerSettings;
-  change: (changes: Partial<PrayerSettings>) => void;
+  changeSettings: (changes: Partial<PrayerSettings>) => void;
 }
 
 interface SettingsFormProps {
@@ -26,26 +25,24 @@ export function SettingsForm({ title, children }: SettingsFormProps) {
   const query = usePrayerSchedule();
   const form = useForm<{ changes: Partial<PrayerSettings> }>({ defaultValues: { changes: {} } });
   const changes = useWatch({ control: form.control, name: 'changes' });
-  const save = useSavePrayerSettings({ handlesErrors: true });
-  if (!query.data) {
-    return (
-      <Screen title={title}>
-        <QueryPlaceholder query={query} />
-      </Screen>
-    );
-  }
+  const { mutateAsync: saveSettings } = useSavePrayerSettings({ handlesErrors: true });
   return (
-    <FormScreen
-      title={title}
-      form={form}
-      permission="managePrayer"
-      onSubmit={(values) => save.mutateAsync(values.changes)}
-    >
-      {children({
-        schedule: query.data,
-        settings: { ...query.data.settings, ...changes },
-        change: (more) => form.setValue('changes', { ...changes, ...more }, { shouldDirty: true }),
-      })}
-    </FormScreen>
+    <RecordLoader title={title} query={query}>
+      {(schedule) => (
+        <FormScreen
+          title={title}
+          form={form}
+          permission="managePrayer"
+          onSubmit={(values) => saveSettings(values.changes)}
+        >
+          {children({
+            schedule,
+            settings: { ...schedule.settings, ...changes },
+            changeSettings: (newChanges) =>
+              form.setValue('changes', { ...changes, ...newChanges }, { shouldDirty: true }),
+          })}
+        </FormScreen>
+      )}
+    </RecordLoader>
   );
 }

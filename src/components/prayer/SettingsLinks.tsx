@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 
 import type { PrayerSchedule } from '@core/prayer/types';
 import { formatDate } from '@core/time/format';
-import { addDays, getSiteDate } from '@core/time/site-time';
+import { addDays } from '@core/time/site-time';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useNow } from '@/hooks/useNow';
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export function SettingsLinks({ schedule }: { schedule: PrayerSchedule }) {
   const { t, language } = useTranslation();
   const { settings, isInternational, firstMissingDate, timeZone } = schedule;
-  const today = getSiteDate(useNow(), timeZone);
+  const today = useToday();
 
   function describeCoverage(): string {
     if (firstMissingDate === null) return t('prayer.imports.calculated');

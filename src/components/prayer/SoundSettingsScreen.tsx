@@ -16,7 +16,7 @@ const EVENTS: AlarmEvent[] = ['azan', 'iqamah', 'syuruk', 'isyraq', 'dhuha'];
 const LIMITS = fieldLimits.PrayerSettingsUpdate;
 const DEFAULT_DHUHA_OFFSET_MIN = 25;
 
-function SoundFields({ settings, change }: SettingsDraft) {
+function SoundFields({ settings, changeSettings }: SettingsDraft) {
   const { t } = useTranslation();
   const { getName } = usePrayerFormat();
   const choices = useSoundChoices();
@@ -43,13 +43,13 @@ function SoundFields({ settings, change }: SettingsDraft) {
           title={getName('isyraq')}
           value={settings.isyraqOffsetMin}
           limits={LIMITS.isyraqOffsetMin}
-          onChange={(isyraqOffsetMin) => change({ isyraqOffsetMin })}
+          onChange={(isyraqOffsetMin) => changeSettings({ isyraqOffsetMin })}
         />
         <SwitchRow
           title={t('prayer.sounds.publishedDhuha')}
           value={dhuhaOffsetMin === null}
           onChange={(isPublished) =>
-            change({ dhuhaOffsetMin: isPublished ? null : DEFAULT_DHUHA_OFFSET_MIN })
+            changeSettings({ dhuhaOffsetMin: isPublished ? null : DEFAULT_DHUHA_OFFSET_MIN })
           }
         />
         {dhuhaOffsetMin !== null && (
@@ -57,7 +57,7 @@ function SoundFields({ settings, change }: SettingsDraft) {
             title={getName('dhuha')}
             value={dhuhaOffsetMin}
             limits={LIMITS.dhuhaOffsetMin}
-            onChange={(minutes) => change({ dhuhaOffsetMin: minutes })}
+            onChange={(minutes) => changeSettings({ dhuhaOffsetMin: minutes })}
           />
         )}
       </Section>
@@ -66,7 +66,7 @@ function SoundFields({ settings, change }: SettingsDraft) {
           title={getEventName(openEvent)}
           selectedId={alarms[openEvent]}
           usedIds={Object.values(alarms)}
-          onSelect={(soundId) => change({ alarms: { ...alarms, [openEvent]: soundId } })}
+          onSelect={(soundId) => changeSettings({ alarms: { ...alarms, [openEvent]: soundId } })}
           onClose={() => setOpenEvent(undefined)}
         />
       )}

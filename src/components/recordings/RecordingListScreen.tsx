@@ -21,6 +21,7 @@ import {
 } from '@/hooks/useRecordings';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 import { formatTimeLeft } from '@/lib/live';
 import { formatDuration, formatFileSize } from '@/lib/media-format';
 import { describeRecordingState } from '@/lib/recordings';
@@ -67,7 +68,7 @@ function RecordingRow({ recording, onPress }: { recording: Recording; onPress: (
     recording.durationSec > 0 &&
       t('live.recordings.length', { time: formatDuration(recording.durationSec) }),
   ];
-  const lines = [facts.filter(Boolean).join(' · '), describeRecordingState(recording, t)];
+  const lines = [joinDetails(...facts), describeRecordingState(recording, t)];
   return (
     <ListRow
       title={recording.title}

@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { formatDate, formatTimeOfDay } from '@core/time/format';
-import { getSiteDate, getSiteTime } from '@core/time/site-time';
-
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -13,8 +10,9 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useConnection';
+import { useInstantFormatter } from '@/hooks/useInstantFormatter';
 import { type Recording, useDeleteRecording, useRetryRecording } from '@/hooks/useRecordings';
-import { usePermission, useSession } from '@/hooks/useSession';
+import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDuration, formatFileSize } from '@/lib/media-format';
 import { navigateBack } from '@/lib/navigation';
@@ -23,13 +21,13 @@ import { RecordingPlayer } from './RecordingPlayer';
 import { UploadSection } from './UploadSection';
 
 function RecordingFacts({ recording }: { recording: Recording }) {
-  const { t, language } = useTranslation();
-  const { timeZone } = useSession().box;
+  const { t } = useTranslation();
+  const formatInstant = useInstantFormatter('full');
   const { createdAt, durationSec, sizeBytes } = recording;
-  const date = formatDate(getSiteDate(createdAt, timeZone), 'full', language);
+
   const lines = [
     recording.speakerName,
-    `${date} · ${formatTimeOfDay(getSiteTime(createdAt, timeZone), language)}`,
+    formatInstant(createdAt),
     durationSec > 0 &&
       `${t('live.recordings.length', { time: formatDuration(durationSec) })} · ${formatFileSize(sizeBytes)}`,
   ];

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getDayOfMonth } from '@core/schedule/calendar';
 import { formatDate } from '@core/time/format';
 
 import { Text } from '@/components/ui/Text';
@@ -24,7 +25,7 @@ export function DateBadge({ date, heading = 'shortWeekday', tone = 'primary' }: 
         {formatDate(date, heading, language)}
       </Text>
       <Text variant="numeralSmall" color={foreground} isCentered>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </Text>
     </View>
   );

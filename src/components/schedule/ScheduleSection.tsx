@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { getMonthRange, getWeekStart } from '@core/schedule/calendar';
+import { getMonthRange, getWeekStart, getYearMonth } from '@core/schedule/calendar';
 import { isTakingPlace } from '@core/schedule/session-time';
 
 import { ListRow } from '@/components/ui/ListRow';
@@ -34,7 +34,7 @@ export function ScheduleSection() {
       href: '/calendar',
       icon: 'calendar',
       title: t('schedule.calendar.title'),
-      items: useCalendar(getMonthRange(today.slice(0, 7))).data?.events,
+      items: useCalendar(getMonthRange(getYearMonth(today))).data?.events,
     },
     {
       href: '/rosters',

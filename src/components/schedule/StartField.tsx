@@ -33,13 +33,13 @@ export function StartField<Values extends FieldValues, Output>({
 }: BindingProps<Values, Output> & PropsWithChildren<{ allowsAllDay?: boolean }>) {
   const { t } = useTranslation();
   const { getPrayerName } = useActivityLabels();
-  const { value, onChange, isReadOnly } = useFormField(binding);
+  const { value, onChange, error, isReadOnly } = useFormField(binding);
   const start: ActivityStart = value;
   const mode = getStartMode(start);
   const modes: StartMode[] = allowsAllDay ? ['prayer', 'clock', 'allDay'] : ['prayer', 'clock'];
 
   return (
-    <Field label={t('schedule.start.label')}>
+    <Field label={t('schedule.start.label')} error={error}>
       <ChoiceChips
         variant="segmented"
         label={t('schedule.start.label')}

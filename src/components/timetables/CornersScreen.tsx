@@ -14,7 +14,7 @@ import { useIsOnline } from '@/hooks/useConnection';
 import { useMarkCorners } from '@/hooks/useTimetableImport';
 import { useTranslation } from '@/hooks/useTranslation';
 import { navigateBack } from '@/lib/navigation';
-import { moveCorner } from '@/lib/timetable';
+import { moveCorner } from '@/lib/timetable-corners';
 import { requestConfirmation } from '@/stores/confirmation';
 
 import { CornerHandle } from './CornerHandle';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { ZoomView } from '@/components/finance/photos/ZoomView';
 import { BoxImage } from '@/components/media/MediaImage';
+import { ZoomView } from '@/components/media/ZoomView';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { PageFrame } from './PageFrame';

@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FormTextField, useFormField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
-import { OptionalDateTimeRow } from '@/components/schedule/OptionalDateTimeRow';
-import { StartField } from '@/components/schedule/StartField';
+import { SessionTimeField } from '@/components/kuliah/SessionTimeField';
 import { Field } from '@/components/ui/Field';
 import { DateTimeRow } from '@/components/ui/PickerRow';
 import { Section } from '@/components/ui/Section';
@@ -58,9 +56,8 @@ function RowForm({ timetable, rowId }: { timetable: TimetableImport; rowId: stri
   const kitabs = useKitabs().data ?? [];
   const form = useZodForm(rowFormSchema, row ? toRowFormInput(row) : createEmptyInput(timetable));
   const { control } = form;
-  const [date, start] = useWatch({ control, name: ['date', 'start'] });
+
   const dateField = useFormField({ control, name: 'date' });
-  const startField = useFormField({ control, name: 'start' });
 
   function excludeRow(): Promise<boolean> {
     return new Promise((resolve) =>
@@ -91,23 +88,13 @@ function RowForm({ timetable, rowId }: { timetable: TimetableImport; rowId: stri
           <DateTimeRow
             mode="date"
             title={t('schedule.fields.date')}
-            value={date}
+            value={dateField.value}
             initialValue={`${timetable.yearMonth ?? timetable.suggestedYearMonth}-01`}
             onChange={dateField.onChange}
           />
         </Section>
       </Field>
-      <Field error={startField.error}>
-        <StartField control={control} name="start">
-          <OptionalDateTimeRow
-            control={control}
-            name="endTime"
-            mode="time"
-            title={t('kuliah.optionalEndTime')}
-            initialValue={start.time ?? undefined}
-          />
-        </StartField>
-      </Field>
+      <SessionTimeField control={control} startName="start" endName="endTime" />
       <NameField
         control={control}
         name="speakerName"

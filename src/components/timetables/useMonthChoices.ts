@@ -1,4 +1,4 @@
-import { shiftMonth } from '@core/schedule/calendar';
+import { getYearMonth, shiftMonth } from '@core/schedule/calendar';
 import { formatDate } from '@core/time/format';
 
 import type { Choice } from '@/components/ui/ChoiceChips';
@@ -14,7 +14,7 @@ export function useMonthChoices({
   suggestedYearMonth,
 }: TimetableImport): Choice<string>[] {
   const { language } = useTranslation();
-  const currentMonth = useToday().slice(0, 7);
+  const currentMonth = getYearMonth(useToday());
   const months = new Set([
     ...MONTH_OFFSETS.map((offset) => shiftMonth(currentMonth, offset)),
     suggestedYearMonth,

@@ -11,16 +11,18 @@ export function createAmountSchema(
   limits: { minimum: number; maximum: number },
 ) {
   return z.string().transform((text, context) => {
-    const refuse = (message: TranslationKey) => {
+    const rejectAmount = (message: TranslationKey) => {
       context.addIssue({ code: 'custom', message });
       return z.NEVER;
     };
     const result = parseAmount(text, currency);
     if ('error' in result) {
       const isOmitted = result.error === 'empty' && limits.minimum === 0;
-      return isOmitted ? 0 : refuse(`finance.amount.${result.error}`);
+      return isOmitted ? 0 : rejectAmount(`finance.amount.${result.error}`);
     }
-    if (result.amountSen < limits.minimum) return refuse('finance.amount.zero');
-    return result.amountSen > limits.maximum ? refuse('finance.amount.tooLarge') : result.amountSen;
+    if (result.amountSen < limits.minimum) return rejectAmount('finance.amount.zero');
+    return result.amountSen > limits.maximum
+      ? rejectAmount('finance.amount.tooLarge')
+      : result.amountSen;
   });
 }

@@ -7,7 +7,8 @@ import type { Schemas } from '@core/api/types';
 import type { Currency } from '@core/finance/currencies';
 import type { EntryCategory, EntryType } from '@core/finance/entries';
 import { formatPlainAmount } from '@core/finance/money';
-import { getYearMonth, isMonthClosed } from '@core/finance/months';
+import { isMonthClosed } from '@core/finance/months';
+import { getYearMonth } from '@core/schedule/calendar';
 import { addDays, getWeekday } from '@core/time/site-time';
 
 import { createTextSchema, withMessage } from '@/lib/validation';

@@ -77,7 +77,7 @@ type BalancePreviewProps = Pick<EntryFormApi, 'control'> & Omit<AmountFieldProps
 /** Shows the fund's balance after the save, which also shows how the typed amount was read. */
 function BalancePreview({ control, funds, entry }: BalancePreviewProps) {
   const { t } = useTranslation();
-  const formatText = useAmountFormatter();
+  const formatAmountText = useAmountFormatter();
   const [type, fundId, amount] = useWatch({ control, name: ['type', 'fundId', 'amount'] });
   const parsed = parseAmount(amount, useCurrency());
   const fund = funds.find(({ id }) => id === fundId);
@@ -92,7 +92,7 @@ function BalancePreview({ control, funds, entry }: BalancePreviewProps) {
     <Text variant="subhead" color="textSecondary" isCentered>
       {t(isValid ? 'finance.entry.balanceAfter' : 'finance.entry.balanceNow', { fund: fund.name })}{' '}
       <Text variant="label" color={balanceSen < 0 ? 'danger' : 'success'}>
-        {formatText(balanceSen)}
+        {formatAmountText(balanceSen)}
       </Text>
     </Text>
   );

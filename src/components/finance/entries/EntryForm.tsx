@@ -10,7 +10,8 @@ import {
 } from '@core/finance/entries';
 import { CATEGORY_LABELS, ENTRY_TYPE_LABELS, PAYMENT_METHOD_LABELS } from '@core/finance/labels';
 import { formatPlainAmount } from '@core/finance/money';
-import { getYearMonth, isMonthClosed } from '@core/finance/months';
+import { isMonthClosed } from '@core/finance/months';
+import { getYearMonth } from '@core/schedule/calendar';
 
 import { FormChoiceChips, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -51,7 +52,7 @@ export function EntryForm({ title, overview, entry, fundId: initialFundId }: Ent
   const { t, language } = useTranslation();
   const currency = useCurrency();
   const today = useToday();
-  const formatText = useAmountFormatter();
+  const formatAmountText = useAmountFormatter();
   const saveEntry = useSaveEntry(entry);
   const form = useZodForm(
     createEntrySchema(currency),
@@ -62,14 +63,23 @@ export function EntryForm({ title, overview, entry, fundId: initialFundId }: Ent
     control,
     name: ['type', 'fundId', 'destinationFundId', 'category', 'date'],
   });
-  // Until the user picks a date, it follows the category.
+  // Until the user picks a date, it follows the category and the fund.
   const isDatePicked = useRef(entry !== undefined);
   const changeOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
+  function updateDefaultDate(): void {
+    if (!isDatePicked.current)
+      form.setValue('date', getDefaultDate(form.getValues(), today, overview));
+  }
+
   function changeCategory(value: EntryCategory | null): void {
     form.setValue('category', value, changeOptions);
-    if (!isDatePicked.current)
-      form.setValue('date', getDefaultDate({ category: value, fundId }, today, overview));
+    updateDefaultDate();
+  }
+
+  function changeFund(value: string): void {
+    form.setValue('fundId', value, changeOptions);
+    updateDefaultDate();
   }
 
   function changeType(value: EntryType): void {
@@ -89,7 +99,9 @@ export function EntryForm({ title, overview, entry, fundId: initialFundId }: Ent
 
   async function saveValues(values: EntryOutput): Promise<void> {
     await saveEntry(values);
-    showToast({ message: t('finance.entry.saved', { amount: formatText(values.amountSen) }) });
+    showToast({
+      message: t('finance.entry.saved', { amount: formatAmountText(values.amountSen) }),
+    });
   }
 
   const fundChoices = overview.funds
@@ -97,7 +109,7 @@ export function EntryForm({ title, overview, entry, fundId: initialFundId }: Ent
     .map((fund) => ({
       value: fund.id,
       label: fund.name,
-      description: formatText(fund.balanceSen),
+      description: formatAmountText(fund.balanceSen),
     }));
   const { errors } = formState;
   const pickerError =
@@ -130,7 +142,7 @@ export function EntryForm({ title, overview, entry, fundId: initialFundId }: Ent
             title={t(type === 'transfer' ? 'finance.entry.sourceFund' : 'finance.fields.fundId')}
             choices={fundChoices}
             value={fundId}
-            onChange={(value) => form.setValue('fundId', value, changeOptions)}
+            onChange={changeFund}
           />
           {type === 'transfer' && (
             <PickerRow

@@ -7,9 +7,9 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { type Entry, useEntryHistory } from '@/hooks/useFinance';
+import { useInstantFormatter } from '@/hooks/useInstantFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 
-import { useInstantFormatter } from '../useInstantFormatter';
 import { useChangeDescriber } from './useChangeDescriber';
 
 type Change = Pick<

@@ -22,7 +22,7 @@ interface EntryRowProps {
 export function EntryRow({ entry, fundId, showsDate = false, onPress }: EntryRowProps) {
   const { t, language } = useTranslation();
   const getFundName = useFundName();
-  const formatText = useAmountFormatter();
+  const formatAmountText = useAmountFormatter();
   const effectSen = getBalanceEffect(entry, fundId);
   const source = getFundName(entry.fundId);
   const funds = entry.destinationFundId
@@ -55,7 +55,7 @@ export function EntryRow({ entry, fundId, showsDate = false, onPress }: EntryRow
       caption={
         balanceSen === undefined
           ? undefined
-          : t('finance.ledger.balance', { amount: formatText(balanceSen, 'plain') })
+          : t('finance.ledger.balance', { amount: formatAmountText(balanceSen, 'plain') })
       }
       onPress={onPress}
     />

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { ENTRY_TYPE_LABELS, getEntryLabel, PAYMENT_METHOD_LABELS } from '@core/finance/labels';
-import { getYearMonth, isMonthClosed } from '@core/finance/months';
+import { isMonthClosed } from '@core/finance/months';
+import { getYearMonth } from '@core/schedule/calendar';
 import { formatDate } from '@core/time/format';
 
 import { createEditScreen } from '@/components/records/createEditScreen';
@@ -35,7 +36,7 @@ function EntryDetails({ entry }: { entry: Entry }) {
   const { t, language } = useTranslation();
   const isOnline = useIsOnline();
   const deleteEntry = useDeleteEntry();
-  const formatText = useAmountFormatter();
+  const formatAmountText = useAmountFormatter();
   const lastClosedMonth = useOverview().data?.lastClosedMonth ?? null;
   const isClosed = isMonthClosed(getYearMonth(entry.date), lastClosedMonth);
 
@@ -67,7 +68,7 @@ function EntryDetails({ entry }: { entry: Entry }) {
           {entry.denominations.map(({ valueSen, count }) => (
             <AmountRow
               key={valueSen}
-              title={`${formatText(valueSen)} × ${count}`}
+              title={`${formatAmountText(valueSen)} × ${count}`}
               amountSen={valueSen * count}
               format="plain"
             />

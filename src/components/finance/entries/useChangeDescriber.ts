@@ -12,13 +12,13 @@ type Changes = Schemas['ChangeLogResponse']['changes'];
 /** Returns a function that words each changed field of an entry, with its old and new value. */
 export function useChangeDescriber(): (changes: Changes) => string[] {
   const { t, language } = useTranslation();
-  const formatText = useAmountFormatter();
+  const formatAmountText = useAmountFormatter();
   const getFundName = useFundName();
   const createLookup = (labels: Record<string, string>) => (value: unknown) =>
     labels[String(value)];
   const formatters = {
     type: createLookup(ENTRY_TYPE_LABELS[language]),
-    amountSen: (value: unknown) => formatText(Number(value)),
+    amountSen: (value: unknown) => formatAmountText(Number(value)),
     date: (value: unknown) => formatDate(String(value), 'dayMonthYear', language),
     fundId: getFundName,
     destinationFundId: getFundName,

@@ -6,7 +6,8 @@ import { z } from 'zod';
 import { fieldLimits } from '@core/api/generated/limits';
 import type { Currency } from '@core/finance/currencies';
 import { formatPlainAmount } from '@core/finance/money';
-import { getYearMonth, isMonthClosed } from '@core/finance/months';
+import { isMonthClosed } from '@core/finance/months';
+import { getYearMonth } from '@core/schedule/calendar';
 
 import { FormDateTimeRow, FormSwitchRow, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { getYearMonth } from '@core/finance/months';
 import { STATEMENT_LABELS } from '@core/finance/statement-labels';
+import { getYearMonth } from '@core/schedule/calendar';
 import { formatDate } from '@core/time/format';
 
 import { Banner } from '@/components/ui/Banner';
@@ -13,12 +13,12 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useIsOnline } from '@/hooks/useConnection';
 import { type Statement, useOverview, useStatement } from '@/hooks/useFinance';
+import { useInstantFormatter } from '@/hooks/useInstantFormatter';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { AmountRow } from '../AmountRow';
 import { FundFilterRow } from '../pickers';
-import { useInstantFormatter } from '../useInstantFormatter';
 import { useToday } from '@/hooks/useToday';
 import { ReopeningSection } from './ReopeningSection';
 import { ReopenSheet } from './ReopenSheet';

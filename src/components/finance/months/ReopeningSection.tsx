@@ -1,9 +1,8 @@
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useReopenings } from '@/hooks/useFinance';
+import { useInstantFormatter } from '@/hooks/useInstantFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
-
-import { useInstantFormatter } from '../useInstantFormatter';
 
 export function ReopeningSection({ yearMonth }: { yearMonth: string }) {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ZoomView } from '@/components/media/ZoomView';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { ScreenFrame, useBottomPadding } from '@/components/ui/Screen';
@@ -12,7 +13,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { navigateBack } from '@/lib/navigation';
 
 import { PhotoImage } from './PhotoImage';
-import { ZoomView } from './ZoomView';
 
 /** A route, not a modal, so that the app lock covers it. */
 export function PhotoViewerScreen() {

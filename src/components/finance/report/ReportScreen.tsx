@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { getYearMonth } from '@core/finance/months';
-import { shiftMonth } from '@core/schedule/calendar';
+import { getYearMonth, shiftMonth } from '@core/schedule/calendar';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';

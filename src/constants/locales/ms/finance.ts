@@ -6,7 +6,7 @@ export const finance = {
   collections: 'Kutipan',
   expenses: 'Belanja',
   recordsOnly: 'Rekod sahaja. Tiada wang diterima atau dihantar.',
-  summaryOnly: 'Peranan anda melihat ringkasan sahaja. Hubungi Bendahari untuk butiran.',
+  summaryOnly: 'Anda hanya boleh melihat ringkasan. Hubungi Bendahari untuk butiran.',
   entryCount: {
     other: '%{count} rekod',
   },
@@ -22,7 +22,7 @@ export const finance = {
     negative: 'Tulis jumlah tanpa tanda tolak.',
     malformed: 'Jumlah ini tidak dapat dibaca. Tulis nombor sahaja, seperti 1234.50.',
     ambiguous:
-      'Tidak jelas sama ada tanda itu memisahkan ribu atau sen. Tulis tanpa pemisah ribu, seperti 1234 atau 12.30.',
+      'Jumlah ini kurang jelas. Tulis tanpa tanda ribu, seperti 1234, atau dengan sen, seperti 12.30.',
     tooPrecise: 'Terlalu banyak angka selepas titik perpuluhan.',
     tooLarge: 'Jumlah ini terlalu besar. Sila semak.',
   },
@@ -45,7 +45,8 @@ export const finance = {
       orphans: 'Anak Yatim',
       funeral: 'Khairat Kematian',
     },
-    openingHint: 'Wang dalam tabung pada awal tarikh di bawah. Biarkan kosong jika tiada.',
+    openingHint:
+      'Wang yang sudah ada dalam tabung pada tarikh di bawah, sebelum rekod pertama. Biarkan kosong jika tiada.',
     openingLocked: 'Baki awal ini berada dalam bulan yang sudah ditutup, jadi tidak boleh diubah.',
     displayHint: 'Jumlah sahaja, tanpa catatan atau nama',
     onTv: 'Dipaparkan di TV',
@@ -94,7 +95,7 @@ export const finance = {
     quantity: 'Bilangan %{amount}',
     total: 'Jumlah dikira',
     witness: 'Saksi %{number}',
-    lockedHint: 'Jumlah ini daripada kiraan wang. Ubah kiraan untuk mengubahnya.',
+    lockedHint: 'Jumlah ini daripada kiraan wang. Tekan “Kira wang” untuk mengubahnya.',
     changed: 'Kiraan wang diubah',
   },
   photos: {
@@ -149,7 +150,7 @@ export const finance = {
     title: 'Tutup bulan',
     message:
       'Semak angka ini. Selepas ditutup, rekodnya tidak boleh ditambah, diubah atau dipadam.',
-    includesEarlier: 'Bulan-bulan sebelumnya yang masih terbuka turut ditutup.',
+    includesEarlier: 'Bulan terdahulu yang masih terbuka akan turut ditutup.',
     emptyMonths: 'Bulan tanpa rekod',
     blockedTitle: 'Belum boleh ditutup',
     blockedMessage:
@@ -174,9 +175,10 @@ export const finance = {
     firstMonth: 'Dari',
     lastMonth: 'Hingga',
     includeLedger: 'Sertakan buku tunai',
-    includeLedgerHint: 'Matikan untuk papan kenyataan, supaya catatan tidak tercetak.',
+    includeLedgerHint:
+      'Matikan jika hendak ditampal di papan kenyataan, supaya catatan tidak tercetak.',
     pdf: 'Kongsi penyata PDF',
-    csv: 'Kongsi CSV untuk juruaudit',
+    csv: 'Kongsi fail Excel (CSV)',
     draft: 'Tempoh ini belum ditutup, jadi penyata ditanda sebagai draf.',
   },
   errors: {

@@ -18,7 +18,7 @@ export const sources = {
   emptyTitle: 'Belum ada kamera',
   emptyMessage: 'Simpan kamera IP atau CCTV untuk bersiaran tanpa memegang telefon.',
   deleted: 'Sumber dipadam',
-  addressHint: 'Alamat ini ada dalam manual peranti. Pemasangnya juga tahu.',
+  addressHint: 'Lihat manual peranti, atau tanya orang yang memasangnya.',
   savedAddressHint: 'Biarkan kosong untuk mengekalkan alamat dan kata laluan yang disimpan.',
   username: 'Nama pengguna (jika ada)',
   password: 'Kata laluan (jika ada)',

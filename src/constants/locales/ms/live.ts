@@ -43,7 +43,7 @@ export const live = {
     noSignal:
       'Siaran tidak bermula kerana tiada gambar sampai ke kotak TV. Semak kamera dan Wi-Fi, kemudian cuba lagi.',
     abandoned: 'Siaran tamat sendiri kerana gambar terputus terlalu lama.',
-    timeLimit: 'Siaran tamat sendiri kerana had masanya.',
+    timeLimit: 'Siaran tamat sendiri kerana sudah sampai had masa.',
   },
   details: {
     title: 'Ubah tajuk',
@@ -66,7 +66,7 @@ export const live = {
     ipCamera:
       'Gambar muncul di sini apabila siaran bermula. Selepas itu telefon ini boleh dibawa pergi.',
     waiting: 'Menunggu gambar',
-    awayFromSite: 'Gambar hanya dapat dilihat pada Wi-Fi masjid.',
+    awayFromSite: 'Gambar hanya dapat dilihat melalui Wi-Fi masjid.',
     denied: 'Benarkan kamera dan mikrofon untuk bersiaran.',
     failed: 'Kamera tidak dapat dibuka. Tutup aplikasi lain yang menggunakannya.',
     useLandscape: 'Rakam melintang',
@@ -75,11 +75,11 @@ export const live = {
   },
   destinations: {
     ready: 'Sedia',
-    off: 'Tutup',
+    off: 'Dimatikan',
     notConnected: 'Tidak disambung',
     unknown: 'Belum pasti',
     turnOff: 'Matikan',
-    chooseOne: 'Sekurang-kurangnya satu destinasi mesti hidup.',
+    chooseOne: 'Sekurang-kurangnya satu destinasi mesti dihidupkan.',
     screen: {
       name: 'Skrin',
       waiting: 'Menunggu TV',
@@ -108,7 +108,7 @@ export const live = {
     private: 'Pemilik saluran sahaja',
   },
   sound: {
-    mute: 'Senyap',
+    mute: 'Senyapkan',
     unmute: 'Bunyikan',
     denied: 'Tiada kebenaran. Buka Tetapan.',
     failed: 'Tidak dapat dibuka. Cuba lagi.',
@@ -142,13 +142,13 @@ export const live = {
     message: 'Mesej',
     still: 'Gambar daripada siaran',
     text: 'Assalamualaikum. Siaran langsung dari %{site}:',
-    noLink: 'Tiada pautan, kerana siaran ini tidak ke YouTube.',
+    noLink: 'Tiada pautan kerana siaran ini tidak disiarkan di YouTube.',
     returnHint:
       'Kembali ke Tabuh selepas menghantar. Kamera mungkin berhenti seketika semasa aplikasi lain dibuka.',
   },
   notifications: {
     title: 'Notis siaran',
-    hint: 'Juga semasa aplikasi ditutup. Mungkin lewat.',
+    hint: 'Mungkin lewat sampai jika aplikasi ditutup.',
     denied: 'Benarkan pemberitahuan dalam Tetapan dahulu.',
   },
   sources,
@@ -218,8 +218,7 @@ export const live = {
     broadcast_ended: 'Siaran ini telah tamat.',
     not_publisher: 'Telefon lain mengendalikan siaran ini.',
     no_signal: 'Siaran ini belum ada gambar.',
-    media_server_unavailable:
-      'Perkhidmatan siaran kotak TV tidak berjalan. Mulakan semula kotak TV.',
+    media_server_unavailable: 'Kotak TV tidak dapat menerima siaran. Mulakan semula kotak TV.',
     recording_not_ready: 'Rakaman ini belum siap.',
     source_failed:
       'Alamat ini tidak boleh digunakan. Tekan “Uji sambungan” untuk melihat sebabnya.',

@@ -71,7 +71,7 @@ export const prayer = {
     today: 'Hari ini %{time}',
     fixed: 'Waktu tetap',
     fixedHint:
-      'Jika waktu tetap jatuh sebelum azan pada sesuatu hari, minit selepas azan digunakan.',
+      'Pada hari azan lebih lewat daripada waktu tetap, iqamah mengikut minit selepas azan.',
   },
   sounds: {
     title: 'Bunyi dan Dhuha',
@@ -82,7 +82,7 @@ export const prayer = {
     publishedDhuha: 'Ikut waktu Dhuha rasmi',
     names: {
       none: 'Senyap',
-      chime: 'Nada tiga not',
+      chime: 'Tiga nada',
       beep: 'Bip',
       soft: 'Nada lembut',
       drum: 'Tabuh',
@@ -100,7 +100,7 @@ export const prayer = {
     sequenceHint: 'Skrin menjadi gelap selepas iqamah supaya tidak mengganggu jemaah.',
     friday: 'Hari Jumaat',
     ramadan: 'Ramadan',
-    tarawihHint: 'Skrin kekal gelap selama ini selepas solat Isyak pada malam Ramadan.',
+    tarawihHint: 'Skrin kekal gelap sepanjang tempoh ini selepas solat Isyak pada malam Ramadan.',
     hijri: 'Tarikh Hijrah',
     hijriHint: 'Tarikh rasmi JAKIM tidak dilaraskan. Pelarasan hanya untuk tarikh yang dikira.',
     hourFormat: 'Format jam',
@@ -126,7 +126,7 @@ export const prayer = {
       notPublished: 'Belum diterbitkan oleh JAKIM',
       unreachable: 'e-Solat tidak dapat dihubungi. Periksa internet kotak TV.',
       refused: 'e-Solat mengalami gangguan. Tiada apa yang diubah.',
-      invalidReply: 'Jawapan e-Solat tidak dapat digunakan. Tiada apa yang diubah.',
+      invalidReply: 'Data daripada e-Solat tidak dapat digunakan. Tiada apa yang diubah.',
     },
   },
   imports: {
@@ -140,7 +140,7 @@ export const prayer = {
       other: '%{count} hari',
     },
     faults: {
-      other: '%{count} ralat dikesan. Ketik untuk lihat.',
+      other: '%{count} kesilapan ditemui. Tekan untuk melihatnya.',
     },
     emptyTitle: 'Belum ada import',
     emptyAbroad:
@@ -167,13 +167,13 @@ export const prayer = {
     pickAnother: 'Pilih fail lain',
     save: 'Guna waktu ini',
     saved: 'Waktu solat %{year} telah diimport.',
-    shareTemplate: 'Kongsi templat',
+    shareTemplate: 'Kongsi borang kosong',
     templateHint: 'Semua tarikh %{year}, sedia untuk diisi dalam Excel',
     formatHint:
       'Fail perlu ada satu baris bagi setiap hari dalam setahun, dengan tarikh, Subuh, Syuruk, Zohor, Asar, Maghrib dan Isyak. Fail daripada laman e-Solat boleh terus digunakan.',
     valid: 'Kesemua %{total} hari lengkap dan teratur.',
     differs:
-      'Fail ini berbeza sehingga %{total} minit daripada waktu sekarang. Pastikan ia untuk lokasi anda.',
+      'Fail ini berbeza sehingga %{total} minit daripada jadual yang sedang digunakan. Pastikan ia untuk lokasi anda.',
     sample: 'Hari pertama setiap bulan',
     rejected: 'Fail ditolak',
     fixAndRetry: 'Tiada apa yang disimpan. Betulkan perkara di bawah, kemudian pilih fail semula.',
@@ -191,12 +191,12 @@ export const prayer = {
       unreadableFile: 'Fail ini tidak dapat dibaca. Simpan sebagai CSV atau XLSX.',
       missingHeader: 'Tiada baris tajuk dengan nama solat, seperti Subuh dan Zohor.',
       missingColumn: 'Lajur %{column} tiada.',
-      duplicateColumn: 'Ada lebih daripada satu lajur %{column}. Tinggalkan waktu azan sahaja.',
+      duplicateColumn: 'Ada lebih daripada satu lajur %{column}. Kekalkan lajur waktu azan sahaja.',
       invalidDate: '“%{value}” bukan tarikh.',
       wrongYear: '“%{value}” bukan dalam tahun yang dipilih.',
       duplicateDate: 'Tarikh “%{value}” berulang.',
       invalidTime: '%{column}: “%{value}” bukan waktu.',
-      notAscending: '%{column} “%{value}” tidak selepas waktu sebelumnya.',
+      notAscending: '%{column} “%{value}” mesti lebih lewat daripada waktu sebelumnya.',
       implausibleTime: '%{column} “%{value}” jauh berbeza daripada yang dijangka.',
       daylightSavingMismatch:
         'Pertukaran jam pada “%{value}” tidak sepadan dengan zon waktu anda. Fail ini mungkin untuk tahun lain.',

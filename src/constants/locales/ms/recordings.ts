@@ -26,9 +26,9 @@ export const uploads = {
   queue: 'Masukkan dalam giliran',
   retry: 'Muat naik gagal. Cuba lagi',
   cancel: 'Batalkan muat naik',
-  wifiHint: 'Muat naik bermula apabila anda membuka Tabuh pada Wi-Fi masjid.',
+  wifiHint: 'Muat naik bermula apabila anda membuka Tabuh melalui Wi-Fi masjid.',
   boxHint:
-    'Kotak TV yang memuat naik, jadi anda boleh menutup aplikasi. Ia berhenti seketika semasa siaran.',
+    'Kotak TV yang memuat naik, jadi anda boleh menutup aplikasi. Muat naik berhenti seketika semasa siaran.',
   status: {
     waitingForWifi: 'Menunggu Wi-Fi masjid',
     queued: 'Dalam giliran muat naik',

@@ -16,7 +16,7 @@ export const schedule = {
   start: {
     label: 'Waktu',
     prayer: 'Selepas solat',
-    clock: 'Ikut jam',
+    clock: 'Masa tertentu',
     allDay: 'Sepanjang hari',
   },
   programmes: {

@@ -12,7 +12,7 @@ export const timetable = {
     gallery: 'Pilih dari galeri',
     galleryHint: 'Poster atau gambar daripada WhatsApp',
     camera: 'Ambil gambar',
-    cameraHint: 'Masukkan tajuk dan seluruh jadual',
+    cameraHint: 'Pastikan tajuk dan seluruh jadual kelihatan',
     pdf: 'Pilih fail PDF',
     pdfHint: 'Paling tepat. Hingga 12 muka surat',
     uploading: 'Menghantar ke kotak TV',
@@ -103,7 +103,7 @@ export const timetable = {
   problems: {
     missing_month: 'Bulan belum dipilih.',
     invalid_date: 'Tarikh tidak sah atau tidak dapat dibaca.',
-    weekday_mismatch: 'Jadual menulis %{printed}, tetapi tarikhnya %{date}.',
+    weekday_mismatch: 'Jadual menyebut %{printed}, tetapi tarikhnya %{date}.',
     invalid_time: '“%{time}” bukan masa yang sah.',
     missing_speaker: 'Isi nama penceramah, kitab atau tajuk.',
     text_too_long: 'Nama atau tajuk terlalu panjang.',
