@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { formatDateRange } from '@/lib/activities';
+
 import { fillField, pressButton, renderApp } from './support/render';
 import { chooseOption, createScheduleBox } from './support/schedule';
 
@@ -163,4 +165,12 @@ describe('rosters', () => {
 
     expect(await screen.findByText(/Nothing was copied/)).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['2027-01-11', '2027-01-17', '11 – 17 Jan 2027'],
+  ['2027-01-25', '2027-02-03', '25 Jan – 3 Feb 2027'],
+  ['2026-12-28', '2027-01-03', '28 Dec 2026 – 3 Jan 2027'],
+])('the range from %s to %s reads %s', (from, to, expected) => {
+  expect(formatDateRange(from, to, 'en')).toBe(expected);
 });

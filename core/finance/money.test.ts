@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest';
 
 import { getCurrency } from './currencies';
-import { formatAmount, formatMoney, formatPlainAmount, formatSignedAmount } from './money';
+import {
+  formatAmount,
+  formatDenomination,
+  formatMoney,
+  formatPlainAmount,
+  formatSignedAmount,
+} from './money';
 
 const RINGGIT = getCurrency('MYR');
 
@@ -30,6 +36,12 @@ test('only a non-zero signed amount has a sign', () => {
   const texts = [100, 0, -100].map((amountSen) => formatSignedAmount(amountSen, RINGGIT));
 
   expect(texts).toEqual(['+1.00', '0.00', '−1.00']);
+});
+
+test('only a coin keeps its fraction', () => {
+  const texts = [10_000, 50].map((valueSen) => formatDenomination(valueSen, RINGGIT));
+
+  expect(texts).toEqual(['RM100', 'RM0.50']);
 });
 
 test('a plain amount has an ASCII sign and no grouping', () => {

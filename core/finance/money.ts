@@ -25,6 +25,11 @@ export function formatSignedAmount(amountSen: number, currency: Currency): strin
   return `${amountSen > 0 ? '+' : ''}${formatAmount(amountSen, currency)}`;
 }
 
+/** A note or coin as it is printed: `RM50`, or `RM0.50`. */
+export function formatDenomination(valueSen: number, currency: Currency): string {
+  return formatMoney(valueSen, currency).replace(/\.0+$/, '');
+}
+
 /** `RM57,113.25`, `−RM440.00`, or `SAR 12.00` when the symbol is the ISO code. */
 export function formatMoney(amountSen: number, currency: Currency): string {
   const sign = amountSen < 0 ? MINUS_SIGN : '';

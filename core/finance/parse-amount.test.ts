@@ -65,3 +65,16 @@ test('a formatted amount is read back exactly or refused as ambiguous', () => {
 
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
+
+test('an accepted text keeps every digit that was typed', () => {
+  const texts = fc.string({ unit: fc.constantFrom(...'0123456789,. -'), maxLength: 14 });
+  const trimZeros = (digits: string) => digits.replace(/^0+|0+$/g, '');
+  const property = fc.property(texts, (text) => {
+    const parsed = parseAmount(text, RINGGIT);
+    fc.pre('amountSen' in parsed);
+
+    expect(trimZeros(String(parsed.amountSen))).toBe(trimZeros(text.replace(/\D/g, '')));
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 1000 });
+});

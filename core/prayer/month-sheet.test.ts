@@ -7,6 +7,7 @@ function buildHtml(siteName: string): string {
   const schedule = buildPrayerSchedule();
   return buildMonthSheetHtml({
     siteName,
+    dateHeadings: ['Date', 'Hijri date'],
     subtitle: '',
     language: 'ms',
     schedule,

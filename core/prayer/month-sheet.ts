@@ -12,20 +12,23 @@ const COLUMNS = TIME_KEYS.filter((key) => key !== 'isyraq');
 
 const STYLE = `
   @page { size: A4; margin: 12mm }
-  body { margin: 0; color: #14161c; font: 10.5pt/1.25 system-ui, sans-serif; text-align: center;
+  body { margin: 0; color: #14161c; font: 10.5pt/1.25 -apple-system, Roboto, Arial, sans-serif; text-align: center;
     -webkit-print-color-adjust: exact; print-color-adjust: exact }
   h1 { margin: 0; color: #12315a; font-size: 18pt }
   p { margin: 1mm 0 4mm; font-size: 12pt }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
   th, td { padding: 1.1mm 1.5mm; border-bottom: 0.2mm solid #c9c5ba; white-space: nowrap }
   thead th { background: #12315a; color: #fff }
-  tbody th { font-weight: normal; text-align: start }
+  tbody th { font-weight: normal }
+tbody th, .date { text-align: start }
   .friday > * { background: #faefcf; font-weight: bold }
 `;
 
 export interface MonthSheet {
   siteName: string;
   subtitle: string;
+  /** The headings of the Gregorian and the Hijri date. */
+  dateHeadings: [string, string];
   language: Language;
   schedule: PrayerSchedule;
   days: PrayerDay[];
@@ -44,7 +47,8 @@ function buildRow(day: PrayerDay, { language, schedule }: MonthSheet): string {
 }
 
 export function buildMonthSheetHtml(sheet: MonthSheet): string {
-  const { siteName, subtitle, language, schedule, days } = sheet;
+  const { siteName, subtitle, dateHeadings, language, schedule, days } = sheet;
+  const dateCells = dateHeadings.map((heading) => `<th class="date">${heading}</th>`);
   const names = COLUMNS.map(
     (key) => `<th>${getPrayerName(key, language, schedule.isInternational)}</th>`,
   );
@@ -55,7 +59,7 @@ export function buildMonthSheetHtml(sheet: MonthSheet): string {
 <h1 dir="auto">${escapeHtml(siteName)}</h1>
 <p>${escapeHtml(subtitle)}</p>
 <table>
-<thead><tr><th colspan="2"></th>${names.join('')}</tr></thead>
+<thead><tr>${[...dateCells, ...names].join('')}</tr></thead>
 <tbody>${days.map((day) => buildRow(day, sheet)).join('')}</tbody>
 </table>
 </body>

@@ -42,7 +42,14 @@ export function useSharePrayerMonth() {
     if (!schedule) return;
     const month = formatDate(yearMonth, 'monthYear', language);
     const subtitle = [t('prayer.title'), month, schedule.settings.locationName].join(' · ');
-    const html = buildMonthSheetHtml({ siteName, subtitle, language, schedule, days });
+    const html = buildMonthSheetHtml({
+      siteName,
+      subtitle,
+      dateHeadings: [t('prayer.file.dateColumn'), t('prayer.display.hijri')],
+      language,
+      schedule,
+      days,
+    });
     await getServices().documents.sharePdf(`waktu-solat-${yearMonth}.pdf`, html);
   }
 

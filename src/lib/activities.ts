@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import type { Language } from '@core/api/types';
+import { getDayOfMonth, getYearMonth } from '@core/schedule/calendar';
 import { PRAYER_ANCHORS } from '@core/schedule/types';
 import { formatDate } from '@core/time/format';
 
@@ -33,6 +34,7 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
 export function formatDateRange(from: string, to: string, language: Language): string {
   const lastDate = formatDate(to, 'dayMonthYear', language);
   if (from === to) return lastDate;
+  if (getYearMonth(from) === getYearMonth(to)) return `${getDayOfMonth(from)} – ${lastDate}`;
   const isSameYear = from.slice(0, 4) === to.slice(0, 4);
   return `${formatDate(from, isSameYear ? 'dayMonth' : 'dayMonthYear', language)} – ${lastDate}`;
 }

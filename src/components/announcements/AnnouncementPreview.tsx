@@ -1,13 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import { ANNOUNCEMENT_LABELS } from '@core/text/announcement-labels';
-import { getTextDirection } from '@core/text/direction';
 
-import { TvMockup } from '@/components/display/TvMockup';
-import { Text } from '@/components/ui/Text';
-import { radius, spacing } from '@/constants/theme';
+import { SlideLine, SlideMockup } from '@/components/display/SlideMockup';
 import type { Announcement } from '@/hooks/useAnnouncements';
-import { useColors } from '@/hooks/useColors';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const BACKGROUNDS = {
@@ -21,44 +15,15 @@ type AnnouncementPreviewProps = Pick<Announcement, 'title' | 'body' | 'urgent' |
 export function AnnouncementPreview({ title, body, urgent, kind, lang }: AnnouncementPreviewProps) {
   const { t } = useTranslation();
   const variant = kind === 'general' && urgent ? 'urgent' : kind;
-  const backgroundColor = useColors()[BACKGROUNDS[variant]];
   return (
-    <TvMockup>
-      <View style={[styles.slide, { backgroundColor }]}>
-        <Text isCentered variant="eyebrow" color={variant === 'urgent' ? 'onHero' : 'heroAccent'}>
-          {ANNOUNCEMENT_LABELS[lang][variant]}
-        </Text>
-        <Text
-          isCentered
-          variant="title"
-          color="onHero"
-          numberOfLines={3}
-          style={{ writingDirection: getTextDirection(title) }}
-        >
-          {title || t('announcements.titlePlaceholder')}
-        </Text>
-        {body !== '' && (
-          <Text
-            isCentered
-            variant="caption"
-            color="onHero"
-            numberOfLines={5}
-            style={{ writingDirection: getTextDirection(body) }}
-          >
-            {body}
-          </Text>
-        )}
-      </View>
-    </TvMockup>
+    <SlideMockup background={BACKGROUNDS[variant]}>
+      <SlideLine
+        text={ANNOUNCEMENT_LABELS[lang][variant]}
+        variant="eyebrow"
+        color={variant === 'urgent' ? 'onHero' : 'heroAccent'}
+      />
+      <SlideLine text={title || t('announcements.titlePlaceholder')} variant="title" />
+      <SlideLine text={body} variant="caption" numberOfLines={5} />
+    </SlideMockup>
   );
 }
-
-const styles = StyleSheet.create({
-  slide: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radius.sm,
-  },
-});

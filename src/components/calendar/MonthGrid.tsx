@@ -46,7 +46,7 @@ function DayCell({ date, hijriDate, entries, isToday, isSelected, onPress }: Day
       role="radio"
       aria-checked={isSelected}
       aria-label={label.filter(Boolean).join(', ')}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.cell,
         isHoliday && { backgroundColor: colors.dangerContainer },

@@ -1,10 +1,20 @@
-import { formatAmount, formatMoney, formatSignedAmount } from '@core/finance/money';
+import {
+  formatAmount,
+  formatDenomination,
+  formatMoney,
+  formatSignedAmount,
+} from '@core/finance/money';
 import { isolateLeftToRight } from '@core/text/direction';
 
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useCurrency } from '@/hooks/useFinance';
 
-const FORMATTERS = { money: formatMoney, plain: formatAmount, signed: formatSignedAmount };
+const FORMATTERS = {
+  money: formatMoney,
+  plain: formatAmount,
+  signed: formatSignedAmount,
+  denomination: formatDenomination,
+};
 
 export type AmountFormat = keyof typeof FORMATTERS;
 

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 
 import { Amount, type AmountFormat } from './Amount';
 
@@ -29,31 +30,34 @@ interface AmountRowProps {
 /** A list row that ends in an amount. The amount is part of the touch target. */
 export function AmountRow(props: AmountRowProps) {
   const { title, subtitles = [], icon, tone, badge, amountSen, format, caption, onPress } = props;
+  const isStacked = useIsSingleColumn() && Boolean(icon ?? badge);
   const content = (
     <Column gap="xs" style={styles.row}>
       <Row gap="md">
         {icon && <IconBox name={icon} tone={tone} />}
-        <Column grows align="flex-start">
-          <Row style={styles.title}>
-            <Text variant="headline" style={[styles.titleText, !icon && styles.alignedTitle]}>
-              {title}
-            </Text>
-            {badge}
-          </Row>
-          {subtitles.filter(Boolean).map((subtitle, index) => (
-            <Text key={index} variant="subhead" color="textSecondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ))}
-        </Column>
-        <Column align="flex-end" style={styles.amount}>
-          <Amount amountSen={amountSen} format={format} />
-          {caption && (
-            <Text variant="caption" color="textSecondary">
-              {caption}
-            </Text>
-          )}
-        </Column>
+        <Row grows style={styles.texts}>
+          <Column align="flex-start" style={isStacked ? styles.stackedTitles : styles.titles}>
+            <Row style={styles.title}>
+              <Text variant="headline" style={[styles.titleText, !icon && styles.alignedTitle]}>
+                {title}
+              </Text>
+              {badge}
+            </Row>
+            {subtitles.filter(Boolean).map((subtitle, index) => (
+              <Text key={index} variant="subhead" color="textSecondary" numberOfLines={4}>
+                {subtitle}
+              </Text>
+            ))}
+          </Column>
+          <Column align={isStacked ? 'flex-start' : 'flex-end'}>
+            <Amount amountSen={amountSen} format={format} />
+            {caption && (
+              <Text variant="caption" color="textSecondary">
+                {caption}
+              </Text>
+            )}
+          </Column>
+        </Row>
       </Row>
       {props.footnote && (
         <Text variant="caption" color="textSecondary" style={styles.footnote}>
@@ -62,7 +66,7 @@ export function AmountRow(props: AmountRowProps) {
       )}
     </Column>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
 const styles = StyleSheet.create({
@@ -73,9 +77,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
+  // An amount that leaves the titles less than their basis moves below them.
+  texts: { flexWrap: 'wrap', rowGap: 0 },
+  titles: { flexGrow: 1, flexBasis: '45%' },
+  stackedTitles: { flexBasis: '100%' },
   title: { flexWrap: 'wrap', rowGap: spacing.xs, maxWidth: '100%' },
   titleText: { flexShrink: 1 },
   // Aligns the badges that follow short titles, such as months.
   alignedTitle: { minWidth: 82 },
-  amount: { maxWidth: '55%' },
 });

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 import { typography } from '@/constants/theme';
 import { useCurrency } from '@/hooks/useFinance';
+import { FontScaleOverride } from '@/hooks/useFontScale';
 
 // The characters that fit on a narrow phone at the display size.
 const FULL_SIZE_LENGTH = 9;
@@ -26,19 +27,22 @@ interface LargeAmountProps {
 export function LargeAmount({ amountSen, color, symbolColor = 'textSecondary' }: LargeAmountProps) {
   const currency = useCurrency();
   const text = formatAmount(amountSen, currency);
+  // The size already fills a narrow screen, so the system's font scale would cut the amount.
   return (
-    <Text
-      variant="display"
-      color={color}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={[styles.amount, getLargeAmountStyle(text)]}
-    >
-      <Text variant="numeral" color={symbolColor} style={styles.symbol}>
-        {currency.symbol}{' '}
+    <FontScaleOverride value={1}>
+      <Text
+        variant="display"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[styles.amount, getLargeAmountStyle(text)]}
+      >
+        <Text variant="numeral" color={symbolColor} style={styles.symbol}>
+          {currency.symbol}{' '}
+        </Text>
+        {isolateLeftToRight(text)}
       </Text>
-      {isolateLeftToRight(text)}
-    </Text>
+    </FontScaleOverride>
   );
 }
 

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -24,6 +25,8 @@ const EDITOR_SHORTCUTS = [
 export function KuliahShortcuts() {
   const { t } = useTranslation();
   const cardStyle = useCardStyle();
+  // Large labels need the icons' width, and four lines would push the list off the screen.
+  const showsIcons = !useIsSingleColumn();
   const shortcuts = usePermission('editContent') ? EDITOR_SHORTCUTS : READER_SHORTCUTS;
   return (
     <Row align="stretch" style={styles.grid}>
@@ -33,8 +36,8 @@ export function KuliahShortcuts() {
           onPress={() => router.push(href)}
           style={[cardStyle, styles.shortcut]}
         >
-          <IconBox name={icon} tone="accent" />
-          <Text variant="label" style={styles.label}>
+          {showsIcons && <IconBox name={icon} tone="accent" />}
+          <Text variant="label" isCentered={!showsIcons} style={styles.label}>
             {t(label)}
           </Text>
         </Touchable>
@@ -48,6 +51,7 @@ const styles = StyleSheet.create({
   shortcut: {
     flexGrow: 1,
     flexBasis: '45%',
+
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

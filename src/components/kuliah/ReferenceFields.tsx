@@ -29,6 +29,7 @@ export function ReferenceFields({ control, speaker, kitab }: ReferenceFieldsProp
     <>
       <Section>
         <ListRow
+          isField
           icon="person"
           title={t('kuliah.fields.speakerId')}
           subtitle={speaker?.name ?? t('kuliah.speakers.none')}
@@ -36,6 +37,7 @@ export function ReferenceFields({ control, speaker, kitab }: ReferenceFieldsProp
           onPress={() => setOpenPicker('speaker')}
         />
         <ListRow
+          isField
           icon="library"
           title={t('kuliah.fields.kitabId')}
           subtitle={kitab?.title ?? t('kuliah.kitabs.none')}

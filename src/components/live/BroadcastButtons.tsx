@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { type BroadcastDetails, useBroadcastAction, useStartBroadcast } from '@/hooks/useLive';
 import type { Studio } from '@/hooks/useStudio';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -34,26 +33,26 @@ function SessionButtons({ session, isOnline }: { session: LiveSession; isOnline:
   }
 
   return (
-    <Row align="stretch">
-      <Button
-        variant="secondary"
-        icon="share-social"
-        label={t('live.share.action')}
-        isDisabled={session.status !== 'live'}
-        onPress={() => setIsSharing(true)}
-        style={styles.share}
-      />
-      <Button
-        variant="destructive"
-        icon="stop"
-        label={t('live.stop.action')}
-        isDisabled={!isOnline}
-        isLoading={stop.isPending || session.status === 'stopping'}
-        onPress={confirmStop}
-        style={styles.stop}
-      />
+    <>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="share-social"
+          label={t('live.share.action')}
+          isDisabled={session.status !== 'live'}
+          onPress={() => setIsSharing(true)}
+        />
+        <Button
+          variant="destructive"
+          icon="stop"
+          label={t('live.stop.action')}
+          isDisabled={!isOnline}
+          isLoading={stop.isPending || session.status === 'stopping'}
+          onPress={confirmStop}
+        />
+      </ButtonRow>
       {isSharing && <ShareSheet session={session} onClose={() => setIsSharing(false)} />}
-    </Row>
+    </>
   );
 }
 
@@ -76,8 +75,3 @@ export function BroadcastButtons({ studio, details, onStart }: BroadcastButtonsP
     />
   );
 }
-
-const styles = StyleSheet.create({
-  share: { flex: 4 },
-  stop: { flex: 5 },
-});

@@ -16,6 +16,7 @@ import { radius, spacing } from '@/constants/theme';
 import { showErrorToast } from '@/hooks/useApi';
 import { switchCamera } from '@/hooks/useCapture';
 import { useColors } from '@/hooks/useColors';
+import { FontScaleOverride } from '@/hooks/useFontScale';
 import type { Studio } from '@/hooks/useStudio';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getServices } from '@/services';
@@ -93,39 +94,42 @@ export function CameraPreview({ studio, style }: { studio: Studio; style: StyleP
   return (
     <View style={[styles.frame, { backgroundColor: colors.surface }, style]}>
       <Picture studio={studio} />
-      <Row style={styles.controls}>
-        {!session && (
-          <Button
-            isCompact
-            variant="hero"
-            icon="chevron-expand"
-            label={cameraName}
-            onPress={() => setIsChoosing(true)}
-            style={[styles.cameraButton, overlay]}
-          />
-        )}
-        <Column grows />
-        {cameraStream && !session && (
-          <Button
-            isIconOnly
-            variant="hero"
-            icon={isPortrait ? 'phone-landscape-outline' : 'phone-portrait-outline'}
-            label={t(isPortrait ? 'live.preview.useLandscape' : 'live.preview.usePortrait')}
-            onPress={toggleOrientation}
-            style={overlay}
-          />
-        )}
-        {cameraStream && (
-          <Button
-            isIconOnly
-            variant="hero"
-            icon="camera-reverse"
-            label={t('live.preview.switchCamera')}
-            onPress={() => switchCamera(cameraStream).catch(showErrorToast)}
-            style={overlay}
-          />
-        )}
-      </Row>
+      {/* Larger controls would cover the picture. */}
+      <FontScaleOverride value={1}>
+        <Row style={styles.controls}>
+          {!session && (
+            <Button
+              isCompact
+              variant="hero"
+              icon="chevron-expand"
+              label={cameraName}
+              onPress={() => setIsChoosing(true)}
+              style={[styles.cameraButton, overlay]}
+            />
+          )}
+          <Column grows />
+          {cameraStream && !session && (
+            <Button
+              isIconOnly
+              variant="hero"
+              icon={isPortrait ? 'phone-landscape-outline' : 'phone-portrait-outline'}
+              label={t(isPortrait ? 'live.preview.useLandscape' : 'live.preview.usePortrait')}
+              onPress={toggleOrientation}
+              style={overlay}
+            />
+          )}
+          {cameraStream && (
+            <Button
+              isIconOnly
+              variant="hero"
+              icon="camera-reverse"
+              label={t('live.preview.switchCamera')}
+              onPress={() => switchCamera(cameraStream).catch(showErrorToast)}
+              style={overlay}
+            />
+          )}
+        </Row>
+      </FontScaleOverride>
       {isChoosing && <CameraSheet studio={studio} onClose={() => setIsChoosing(false)} />}
     </View>
   );

@@ -1,15 +1,10 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { PickerRow } from '@/components/ui/PickerRow';
 import { Section, SectionTitle } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { type Tone, tones } from '@/constants/colors';
-import { radius, spacing } from '@/constants/theme';
-import { useColors } from '@/hooks/useColors';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { useUpdateBroadcast } from '@/hooks/useLive';
 import { usePermission } from '@/hooks/useSession';
 import type { Studio } from '@/hooks/useStudio';
@@ -27,67 +22,14 @@ import { requestConfirmation } from '@/stores/confirmation';
 import { useLiveSetup } from '@/stores/live-setup';
 import { showToast } from '@/stores/toasts';
 
-const ICONS: Record<Destination, IconName> = {
-  screen: 'tv',
-  platform: 'logo-youtube',
-  record: 'radio-button-on',
-};
-// The other states are drawn as an empty outline.
-const FILLED_STATES: Partial<Record<ChipState, { tone: Tone; icon: IconName }>> = {
-  ready: { tone: 'primary', icon: 'checkmark-circle' },
-  waiting: { tone: 'accent', icon: 'time' },
-  active: { tone: 'success', icon: 'checkmark-circle' },
-  failed: { tone: 'danger', icon: 'alert-circle' },
-};
-
-interface ChipProps {
-  destination: Destination;
-  state: ChipState;
-  onPress: () => void;
-}
-
-function DestinationChip({ destination, state, onPress }: ChipProps) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const fill = FILLED_STATES[state];
-  const { foreground, background } = tones[fill?.tone ?? 'neutral'];
-  const name = t(`live.destinations.${destination}.name`);
-  const stateText =
-    state === 'waiting' || state === 'active' || state === 'failed'
-      ? t(`live.destinations.${destination}.${state}`)
-      : t(`live.destinations.${state}`);
-  return (
-    <Touchable
-      role="switch"
-      aria-label={`${name}: ${stateText}`}
-      aria-checked={fill !== undefined}
-      disabled={state === 'unknown'}
-      onPress={onPress}
-      style={[
-        styles.chip,
-        fill
-          ? { backgroundColor: colors[background], borderColor: colors[foreground] }
-          : { borderColor: colors.border, borderStyle: 'dashed' },
-      ]}
-    >
-      <Row style={styles.icons}>
-        <Icon name={ICONS[destination]} color={foreground} size={24} />
-        {fill && <Icon name={fill.icon} color={foreground} size={18} />}
-      </Row>
-      <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit>
-        {name}
-      </Text>
-      <Text variant="caption" color={foreground}>
-        {stateText}
-      </Text>
-    </Touchable>
-  );
-}
+import { DestinationChip } from './DestinationChip';
 
 export function DestinationChips({ studio }: { studio: Studio }) {
   const { t } = useTranslation();
   const canManageChannel = usePermission('manageChannel');
   const { mutate: updateBroadcast } = useUpdateBroadcast();
+  const isSingleColumn = useIsSingleColumn();
+  const ChipGroup = isSingleColumn ? Column : Row;
   const { session, setup, overview } = studio;
 
   async function handlePress(destination: Destination, state: ChipState): Promise<void> {
@@ -111,14 +53,14 @@ export function DestinationChips({ studio }: { studio: Studio }) {
   }
 
   const timeLeft = overview && setup.destinations.includes('record') && (
-    <Text variant="caption" color="textSecondary" style={styles.timeLeft}>
+    <Text variant="caption" color="textSecondary">
       {t('live.recordingTimeLeft', { time: formatTimeLeft(overview.recordingSecondsLeft) })}
     </Text>
   );
   return (
     <Column gap="sm">
-      <SectionTitle title={t('live.fields.destinations')} trailing={timeLeft} />
-      <Row align="stretch">
+      <SectionTitle title={t('live.fields.destinations')} trailing={!isSingleColumn && timeLeft} />
+      <ChipGroup gap="sm" align="stretch">
         {DESTINATIONS.map((destination) => {
           const state = getChipState(destination, setup.destinations, overview);
           return (
@@ -130,7 +72,8 @@ export function DestinationChips({ studio }: { studio: Studio }) {
             />
           );
         })}
-      </Row>
+      </ChipGroup>
+      {isSingleColumn && timeLeft}
       {!session && setup.destinations.includes('platform') && (
         <Section>
           <PickerRow
@@ -145,15 +88,3 @@ export function DestinationChips({ studio }: { studio: Studio }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: {
-    flex: 1,
-    justifyContent: 'flex-start',
-    padding: 10,
-    borderRadius: radius.md,
-    borderWidth: 1,
-  },
-  icons: { justifyContent: 'space-between', marginBottom: spacing.xs },
-  timeLeft: { maxWidth: '70%' },
-});

@@ -20,6 +20,8 @@ import type { LiveSession } from '@/lib/live';
 import { DetailsSheet } from './DetailsSheet';
 import { ElapsedTime } from './ElapsedTime';
 
+// In the large size, a longer title would push the destinations off the screen.
+const MAX_LARGE_TITLE_LENGTH = 30;
 const QUALITY_COLORS: Record<ConnectionQuality, ColorName> = {
   good: 'success',
   fair: 'accentText',
@@ -64,11 +66,14 @@ export function LiveHeader({ studio, details, onEdit }: LiveHeaderProps) {
   const [isEditing, setIsEditing] = useState(false);
   const names = (
     <Column grows>
-      <Text role="heading" variant="title" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant={details.title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
+      >
         {details.title}
       </Text>
       {details.speakerName ? (
-        <Text variant="subhead" color="textSecondary" numberOfLines={1}>
+        <Text variant="subhead" color="textSecondary">
           {details.speakerName}
         </Text>
       ) : null}
@@ -113,8 +118,14 @@ export function LiveHeader({ studio, details, onEdit }: LiveHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.xs, marginTop: -spacing.sm },
-  statusRow: { minHeight: sizes.touchTarget, justifyContent: 'space-between' },
+  header: { paddingHorizontal: spacing.xs, marginTop: -spacing.xs },
+  statusRow: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'space-between',
+  },
   titleRow: { minHeight: sizes.touchTarget },
   shrinkable: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import * as Linking from 'expo-linking';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ControlRow } from '@/components/ui/ControlRow';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ColorName } from '@/constants/colors';
@@ -48,20 +49,19 @@ export function MicrophoneRow({ studio: { capture, audioInput } }: { studio: Stu
   }
   return (
     <Column>
-      <ListRow
+      <ControlRow
         icon={isMuted ? 'mic-off' : 'mic'}
         tone={isMuted ? 'danger' : 'primary'}
         title={title}
         subtitle={t(`live.sound.levels.${isMuted ? 'muted' : ratePeak(peak)}`)}
-        trailing={
-          <Button
-            isCompact
-            variant={isMuted ? 'destructive' : 'secondary'}
-            label={t(isMuted ? 'live.sound.unmute' : 'live.sound.mute')}
-            onPress={capture.toggleMute}
-          />
-        }
-      />
+      >
+        <Button
+          isCompact
+          variant={isMuted ? 'destructive' : 'secondary'}
+          label={t(isMuted ? 'live.sound.unmute' : 'live.sound.mute')}
+          onPress={capture.toggleMute}
+        />
+      </ControlRow>
       <Row aria-hidden style={styles.meter}>
         {SEGMENT_POSITIONS.map((position) => (
           <View

@@ -1,6 +1,6 @@
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
+import { ControlRow } from '@/components/ui/ControlRow';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useTimeContext } from '@/hooks/useNow';
 import { type PrayerImport, useUndoPrayerImport } from '@/hooks/usePrayerImports';
@@ -42,27 +42,26 @@ export function ImportRow({ item, isInForce, isOnlySource, onShowNotes }: Import
   ];
   const activeTone = faultCount > 0 ? 'accent' : 'success';
   return (
-    <ListRow
+    <ControlRow
       icon={source === 'auto' ? 'cloud-download' : 'document-text'}
       tone={isInForce ? activeTone : 'neutral'}
       title={t(isInForce ? 'prayer.imports.yearInForce' : 'prayer.imports.year', { year })}
       subtitle={lines.filter(Boolean).join('\n')}
       onPress={faultCount + derivedFields.length > 0 ? onShowNotes : undefined}
-      trailing={
-        undone ? (
-          <Badge label={t('prayer.fields.undone')} />
-        ) : (
-          <Button
-            isCompact
-            variant="plain"
-            icon="arrow-undo"
-            label={t('common.undo')}
-            isDisabled={!isOnline}
-            isLoading={undo.isPending}
-            onPress={confirmAndUndo}
-          />
-        )
-      }
-    />
+    >
+      {undone ? (
+        <Badge label={t('prayer.fields.undone')} />
+      ) : (
+        <Button
+          isCompact
+          variant="plain"
+          icon="arrow-undo"
+          label={t('common.undo')}
+          isDisabled={!isOnline}
+          isLoading={undo.isPending}
+          onPress={confirmAndUndo}
+        />
+      )}
+    </ControlRow>
   );
 }

@@ -5,6 +5,7 @@ import type { ManualPrayer } from '@core/prayer/types';
 import { getScheduleStatus } from '@core/time/schedule';
 
 import { Button } from '@/components/ui/Button';
+import { ControlRow } from '@/components/ui/ControlRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useIsOnline } from '@/hooks/useConnection';
@@ -24,22 +25,21 @@ export function ManualPrayerSection({ manualPrayers }: { manualPrayers: ManualPr
         const status = getScheduleStatus(prayer, context.now);
         if (status === 'ended') return null;
         return (
-          <ListRow
+          <ControlRow
             key={prayer.id}
             icon={status === 'showing' ? 'tv' : 'time'}
             tone="accent"
             title={MANUAL_PRAYER_NAMES[prayer.kind][language]}
             subtitle={describeSchedule(prayer, context)}
-            trailing={
-              <Button
-                isCompact
-                variant="plainDestructive"
-                label={t(status === 'showing' ? 'prayer.manual.end' : 'common.delete')}
-                isDisabled={!isOnline}
-                onPress={() => deletePrayer(prayer)}
-              />
-            }
-          />
+          >
+            <Button
+              isCompact
+              variant="plainDestructive"
+              label={t(status === 'showing' ? 'prayer.manual.end' : 'common.delete')}
+              isDisabled={!isOnline}
+              onPress={() => deletePrayer(prayer)}
+            />
+          </ControlRow>
         );
       })}
       <ListRow

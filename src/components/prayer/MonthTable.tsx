@@ -13,8 +13,13 @@ import { useColors } from '@/hooks/useColors';
 import { usePrayerFormat } from '@/hooks/usePrayerSchedule';
 import { useTranslation } from '@/hooks/useTranslation';
 
-// Seven columns leave no room to wrap, so large text shrinks to fit its cell.
-const FITTED_TEXT = { numberOfLines: 1, adjustsFontSizeToFit: true, isCentered: true } as const;
+// Seven columns leave no room for larger text. The sheet that a row opens scales fully.
+const FITTED_TEXT = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  isCentered: true,
+  maxFontSizeMultiplier: 1.1,
+} as const;
 
 /** Imsak takes the place of syuruk in a month with days of Ramadan. */
 export function selectColumns(days: PrayerDay[]): TimeKey[] {
@@ -25,18 +30,25 @@ export function selectColumns(days: PrayerDay[]): TimeKey[] {
   return [...morningKeys, 'zohor', 'asar', 'maghrib', 'isyak'];
 }
 
+/** Arabic has no short names for days and months, but its prayer names need less width. */
+function useColumnStyles() {
+  return useTranslation().language === 'ar' ? arabicColumnStyles : columnStyles;
+}
+
 export function TableHeader({ columns }: { columns: TimeKey[] }) {
+  const { date, name } = useColumnStyles();
   const { getName } = usePrayerFormat();
   return (
     <Row aria-hidden style={[styles.row, styles.header]}>
-      <Column style={styles.date} />
+      <Column style={date} />
       {columns.map((key) => (
         <Text
           key={key}
           variant="caption"
           color="textSecondary"
           {...FITTED_TEXT}
-          style={styles.name}
+          maxFontSizeMultiplier={1}
+          style={[styles.name, name]}
         >
           {getName(key)}
         </Text>
@@ -70,7 +82,7 @@ export function TableRow({ day, columns, caption, isToday }: TableRowProps) {
       aria-label={label.join(', ')}
       style={[styles.row, { backgroundColor: isToday ? colors.accentContainer : idleColor }]}
     >
-      <Column style={styles.date}>
+      <Column style={useColumnStyles().date}>
         <Text variant="numeralSmall" {...FITTED_TEXT}>
           {getDayOfMonth(day.date)}
         </Text>
@@ -92,10 +104,12 @@ export function TableRow({ day, columns, caption, isToday }: TableRowProps) {
   );
 }
 
+const columnStyles = StyleSheet.create({ date: { width: 44 }, name: { letterSpacing: -0.4 } });
+const arabicColumnStyles = StyleSheet.create({ date: { width: 52 }, name: { letterSpacing: 0 } });
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, gap: 0, padding: spacing.xs },
+  row: { minHeight: sizes.touchTarget, gap: 0, paddingVertical: spacing.xs, paddingHorizontal: 2 },
   header: { minHeight: 36 },
-  date: { width: 44 },
-  name: { flex: 1, fontSize: 12, letterSpacing: -0.2 },
+
+  name: { flex: 1, fontSize: 12 },
   time: { flex: 1, fontVariant: ['tabular-nums'] },
 });

@@ -6,12 +6,14 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { usePrayerFormat } from '@/hooks/usePrayerSchedule';
 
 const KEYS = ['subuh', 'syuruk', 'zohor', 'asar', 'maghrib', 'isyak'] as const;
 
 export function PrayerStrip({ times, nextKey }: { times: DayEntries; nextKey?: TimeKey }) {
   const colors = useColors();
+  const isTwoLines = useIsSingleColumn();
   const { getName, formatTime } = usePrayerFormat();
   return (
     <View style={[styles.strip, { backgroundColor: colors.heroOverlay }]}>
@@ -21,7 +23,11 @@ export function PrayerStrip({ times, nextKey }: { times: DayEntries; nextKey?: T
           <Column
             key={key}
             align="center"
-            style={[styles.cell, isNext && { backgroundColor: colors.heroAccent }]}
+            style={[
+              styles.cell,
+              isTwoLines && styles.thirdWidth,
+              isNext && { backgroundColor: colors.heroAccent },
+            ]}
           >
             <Text variant="caption" color={isNext ? 'onHeroAccent' : 'onHeroSecondary'}>
               {getName(times[key].label)}
@@ -37,7 +43,7 @@ export function PrayerStrip({ times, nextKey }: { times: DayEntries; nextKey?: T
 }
 
 const styles = StyleSheet.create({
-  // With large text, the cells wrap onto a second line.
   strip: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.md },
+  thirdWidth: { flexBasis: '30%' },
   cell: { flexGrow: 1, paddingVertical: spacing.sm, paddingHorizontal: 2, borderRadius: radius.md },
 });

@@ -2,12 +2,12 @@ import { selectionAsync } from 'expo-haptics';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ControlRow } from '@/components/ui/ControlRow';
 import { Row } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export interface StepperRowProps {
+interface StepperRowProps {
   title: string;
   subtitle?: string;
   value: number;
@@ -40,20 +40,16 @@ export function StepperRow(props: StepperRowProps) {
   }
 
   return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      trailing={
-        <Row gap="xs" style={styles.stepper}>
-          {renderButton(-1)}
-          <Text variant="label" isCentered aria-live="polite" style={styles.value}>
-            {formatValue?.(value) ?? t('prayer.minutes', { total: value })}
-          </Text>
-          {renderButton(1)}
-        </Row>
-      }
-    />
+    <ControlRow title={title} subtitle={subtitle}>
+      <Row gap="xs" style={styles.stepper}>
+        {renderButton(-1)}
+        <Text variant="label" isCentered aria-live="polite" style={styles.value}>
+          {formatValue?.(value) ?? t('prayer.minutes', { total: value })}
+        </Text>
+        {renderButton(1)}
+      </Row>
+    </ControlRow>
   );
 }
 
-const styles = StyleSheet.create({ stepper: { paddingVertical: 6 }, value: { minWidth: 60 } });
+const styles = StyleSheet.create({ stepper: { paddingVertical: 6 }, value: { minWidth: 72 } });

@@ -21,7 +21,6 @@ import {
 } from '@/hooks/useRecordings';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
-import { joinDetails } from '@/lib/activities';
 import { formatTimeLeft } from '@/lib/live';
 import { formatDuration, formatFileSize } from '@/lib/media-format';
 import { describeRecordingState } from '@/lib/recordings';
@@ -63,12 +62,12 @@ function StorageCard() {
 function RecordingRow({ recording, onPress }: { recording: Recording; onPress: () => void }) {
   const { t, language } = useTranslation();
   const date = getSiteDate(recording.createdAt, useSession().box.timeZone);
-  const facts = [
+  const lines = [
     formatDate(date, 'dayMonthYear', language),
     recording.durationSec > 0 &&
       t('live.recordings.length', { time: formatDuration(recording.durationSec) }),
+    describeRecordingState(recording, t),
   ];
-  const lines = [joinDetails(...facts), describeRecordingState(recording, t)];
   return (
     <ListRow
       title={recording.title}

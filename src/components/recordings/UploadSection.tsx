@@ -28,7 +28,7 @@ function UploadedVideo({ title, url }: { title: string; url: string }) {
         icon="logo-youtube"
         tone="success"
         title={t('live.watchOnYoutube')}
-        subtitle={url}
+
         onPress={() => Linking.openURL(url).catch(showErrorToast)}
       />
       <ListRow

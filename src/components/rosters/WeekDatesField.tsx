@@ -58,5 +58,5 @@ export function WeekDatesField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   dates: { flexWrap: 'wrap' },
-  date: { flexBasis: '21%', flexGrow: 1, maxWidth: '24%' },
+  date: { width: '22.8%' },
 });

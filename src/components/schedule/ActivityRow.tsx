@@ -27,15 +27,15 @@ export function ActivityRow({
   onPress,
 }: ActivityRowProps) {
   return (
-    <Touchable onPress={() => onPress()}>
+    <Touchable onPress={onPress}>
       <Row gap="md" style={styles.row}>
         {leading}
         <Column grows>
-          <Text variant="headline" color={isMuted ? 'textSecondary' : 'text'} numberOfLines={3}>
+          <Text variant="headline" color={isMuted ? 'textSecondary' : 'text'}>
             {title}
           </Text>
           {details.filter(Boolean).map((line, index) => (
-            <Text key={index} variant="subhead" color="textSecondary" numberOfLines={2}>
+            <Text key={index} variant="subhead" color="textSecondary">
               {line}
             </Text>
           ))}

@@ -44,6 +44,7 @@ function AssigneeRow({ control, task }: { control: Control<z.infer<typeof schema
   return (
     <>
       <ListRow
+        isField
         icon="person"
         title={title}
         subtitle={name ?? t('schedule.tasks.unassigned')}

@@ -12,6 +12,7 @@ import { type Tone, tones } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
 import { useActivityLabels } from '@/hooks/useActivityLabels';
 import { useColors } from '@/hooks/useColors';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/lib/activities';
 import {
@@ -89,7 +90,10 @@ export function ReviewRow({ timetable, row }: { timetable: TimetableImport; row:
   const state = row.status === 'valid' && isFlagged ? 'uncertain' : row.status;
   const { icon, tone, dateTone } = APPEARANCES[state];
   const picture = findRowPicture(timetable, row);
-  const hasThumbnail = picture && !isStrip(picture) && !isFlagged;
+  const thumbnail = picture && !isStrip(picture) && !isFlagged && (
+    <RowCrop picture={picture} style={styles.thumbnail} />
+  );
+  const isSingleColumn = useIsSingleColumn();
   const [title = t('timetable.row.untitled'), ...subjects] = [
     row.speaker?.name,
     row.topic,
@@ -122,13 +126,14 @@ export function ReviewRow({ timetable, row }: { timetable: TimetableImport; row:
               </Text>
             )}
             <RowBadges row={row} />
+            {isSingleColumn && thumbnail}
           </Column>
           <Column gap="xs" align="flex-end">
             <Icon name={icon} color={tones[tone].foreground} size={22} />
-            {hasThumbnail && <RowCrop picture={picture} style={styles.thumbnail} />}
+            {!isSingleColumn && thumbnail}
           </Column>
         </Row>
-        {picture && !hasThumbnail && (
+        {picture && !thumbnail && (
           <RowCrop picture={picture} style={isStrip(picture) ? styles.strip : styles.cell} />
         )}
       </Touchable>

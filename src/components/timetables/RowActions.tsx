@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useIsOnline } from '@/hooks/useConnection';
 import { usePutRow, useResolveClashes, useSetRowExclusion } from '@/hooks/useTimetableImport';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -68,16 +67,12 @@ export function RowActions({ importId, row }: { importId: string; row: Timetable
   const isPending = putRow.isPending || exclusion.isPending || resolution.isPending;
   if (actions.length === 0) return null;
   return (
-    <Row style={styles.actions}>
-      {actions.map((action) => (
-        <Button
-          key={action.label}
-          isCompact
-          isDisabled={!isOnline || isPending}
-          style={styles.button}
-          {...action}
-        />
-      ))}
+    <>
+      <ButtonRow>
+        {actions.map((action) => (
+          <Button key={action.label} isCompact isDisabled={!isOnline || isPending} {...action} />
+        ))}
+      </ButtonRow>
       {isPickingTime && (
         <DateTimePicker
           mode="time"
@@ -90,11 +85,6 @@ export function RowActions({ importId, row }: { importId: string; row: Timetable
           }}
         />
       )}
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexWrap: 'wrap' },
-  button: { flexGrow: 1 },
-});

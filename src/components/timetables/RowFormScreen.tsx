@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FormTextField, useFormField } from '@/components/form/fields';
@@ -57,6 +58,7 @@ function RowForm({ timetable, rowId }: { timetable: TimetableImport; rowId: stri
   const form = useZodForm(rowFormSchema, row ? toRowFormInput(row) : createEmptyInput(timetable));
   const { control } = form;
 
+  const date = useWatch({ control, name: 'date' });
   const dateField = useFormField({ control, name: 'date' });
 
   function excludeRow(): Promise<boolean> {
@@ -88,7 +90,7 @@ function RowForm({ timetable, rowId }: { timetable: TimetableImport; rowId: stri
           <DateTimeRow
             mode="date"
             title={t('schedule.fields.date')}
-            value={dateField.value}
+            value={date}
             initialValue={`${timetable.yearMonth ?? timetable.suggestedYearMonth}-01`}
             onChange={dateField.onChange}
           />

@@ -57,7 +57,7 @@ export function AmountField({ form: { control }, funds, entry }: AmountFieldProp
           inputMode="decimal"
           autoFocus={!entry}
           readOnly={isCounted}
-          maxFontSizeMultiplier={1.2}
+          allowFontScaling={false}
           placeholder={formatPlainAmount(0, currency)}
           placeholderTextColor={colors.border}
           value={value}

@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
 import { useCurrency } from '@/hooks/useFinance';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ENTRY_LIMITS, type EntryFormApi } from '@/lib/finance/entry-form';
 
@@ -91,6 +92,7 @@ interface DenominationRowProps {
 function DenominationRow({ valueSen, count, onChange }: DenominationRowProps) {
   const { t } = useTranslation();
   const formatAmountText = useAmountFormatter();
+  const showsSubtotal = !useIsSingleColumn();
 
   function changeText(input: string): void {
     const digits = normalizeDigits(input);
@@ -101,7 +103,9 @@ function DenominationRow({ valueSen, count, onChange }: DenominationRowProps) {
 
   return (
     <Row style={styles.row}>
-      <Amount amountSen={valueSen} style={styles.denomination} />
+      <Column grows align="flex-start">
+        <Amount amountSen={valueSen} format="denomination" />
+      </Column>
       <Text color="textSecondary">×</Text>
       <TextField
         isLabelHidden
@@ -113,21 +117,23 @@ function DenominationRow({ valueSen, count, onChange }: DenominationRowProps) {
         onChangeText={changeText}
         style={styles.count}
       />
-      <Column grows align="flex-end">
-        <Amount
-          amountSen={valueSen * count}
-          format="plain"
-          variant="body"
-          color={count ? 'text' : 'textSecondary'}
-        />
-      </Column>
+      {showsSubtotal && (
+        <Column grows align="flex-end">
+          <Amount
+            amountSen={valueSen * count}
+            format="plain"
+            variant="body"
+            color={count ? 'text' : 'textSecondary'}
+          />
+        </Column>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  denomination: { flex: 1 },
+
   count: {
     width: 84,
     minHeight: 48,

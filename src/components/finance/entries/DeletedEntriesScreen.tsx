@@ -47,13 +47,13 @@ export function DeletedEntriesScreen() {
       />
       {selected && (
         <Sheet title={getEntryLabel(selected, language)} onClose={() => setSelected(undefined)}>
-          <EntryHistory entry={selected} />
           <Button
             icon="arrow-undo"
             label={t('finance.deleted.restore')}
             isDisabled={!isOnline}
             onPress={() => restoreSelected(selected)}
           />
+          <EntryHistory entry={selected} />
         </Sheet>
       )}
     </>

@@ -68,7 +68,7 @@ function EntryDetails({ entry }: { entry: Entry }) {
           {entry.denominations.map(({ valueSen, count }) => (
             <AmountRow
               key={valueSen}
-              title={`${formatAmountText(valueSen)} × ${count}`}
+              title={`${formatAmountText(valueSen, 'denomination')} × ${count}`}
               amountSen={valueSen * count}
               format="plain"
             />
@@ -107,7 +107,13 @@ function EntryFacts({ entry }: { entry: Entry }) {
     <Section>
       {facts.map(([icon, name, value]) =>
         value ? (
-          <ListRow key={name} icon={icon} title={t(`finance.fields.${name}`)} subtitle={value} />
+          <ListRow
+            key={name}
+            isField
+            icon={icon}
+            title={t(`finance.fields.${name}`)}
+            subtitle={value}
+          />
         ) : null,
       )}
     </Section>

@@ -38,7 +38,7 @@ export function LedgerScreen() {
       <TextField
         isLabelHidden
         label={t('finance.ledger.search')}
-        placeholder={t('finance.ledger.search')}
+        placeholder={t('finance.ledger.searchPlaceholder')}
         returnKeyType="search"
         autoCorrect={false}
         maxLength={MAX_SEARCH_LENGTH}

@@ -28,6 +28,7 @@ export function CurrencySection({ isLocked }: { isLocked: boolean }) {
         <ListRow {...row} value={formatCurrency(currency)} />
       ) : (
         <PickerRow
+          isSetting
           {...row}
           choices={CHOICES}
           value={currency.code}

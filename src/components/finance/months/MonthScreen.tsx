@@ -70,7 +70,7 @@ export function MonthScreen() {
             icon="book"
             tone="accent"
             title={t('finance.ledger.title')}
-            value={query.data && t('finance.entryCount', { count: query.data.entryCount })}
+            subtitle={query.data && t('finance.entryCount', { count: query.data.entryCount })}
             onPress={() => router.push({ pathname: '/finance-entries', params })}
           />
         )}

@@ -58,8 +58,9 @@ export function StatementCard({ statement }: { statement: Statement }) {
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
-  row: { paddingHorizontal: spacing.lg },
-  label: { flex: 1 },
+  // An amount that leaves its label less than this basis moves to the next line.
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingHorizontal: spacing.lg },
+  label: { flexGrow: 1, flexBasis: '40%' },
   balance: { paddingVertical: spacing.lg },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
   item: { paddingVertical: 6 },

@@ -64,11 +64,7 @@ export function PhotoField({ control, pendingKeys }: PhotoFieldProps) {
 function AddTile({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
   const fill = { backgroundColor: useColors().primaryContainer };
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() => onPress()}
-      style={[photoTileStyle, styles.addTile, fill]}
-    >
+    <Touchable aria-label={label} onPress={onPress} style={[photoTileStyle, styles.addTile, fill]}>
       <Icon name={icon} color="primary" size={28} />
       <Text variant="label" color="primary" isCentered>
         {label}

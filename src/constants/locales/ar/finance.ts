@@ -128,6 +128,7 @@ export const finance: Translation<typeof source> = {
     title: 'دفتر النقدية',
     hint: 'جميع القيود مع البحث',
     search: 'ابحث عن ملاحظة أو بند أو مبلغ',
+    searchPlaceholder: 'ابحث عن ملاحظة أو مبلغ',
     balance: 'الرصيد %{amount}',
     addFirst: 'أضف أول قيد',
     emptyTitle: 'لا توجد قيود بعد',

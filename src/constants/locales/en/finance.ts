@@ -126,6 +126,7 @@ export const finance: Translation<typeof source> = {
     title: 'Cash book',
     hint: 'Every entry, with search',
     search: 'Search notes, categories or amounts',
+    searchPlaceholder: 'Search notes or amounts',
     balance: 'Balance %{amount}',
     addFirst: 'Add first entry',
     emptyTitle: 'No entries yet',

@@ -123,6 +123,7 @@ export const finance = {
     title: 'Buku tunai',
     hint: 'Semua rekod, dengan carian',
     search: 'Cari catatan, kategori atau jumlah',
+    searchPlaceholder: 'Cari catatan atau jumlah',
     balance: 'Baki %{amount}',
     addFirst: 'Tambah rekod pertama',
     emptyTitle: 'Belum ada rekod',
@@ -175,8 +176,7 @@ export const finance = {
     firstMonth: 'Dari',
     lastMonth: 'Hingga',
     includeLedger: 'Sertakan buku tunai',
-    includeLedgerHint:
-      'Matikan jika hendak ditampal di papan kenyataan, supaya catatan tidak tercetak.',
+    includeLedgerHint: 'Matikan jika hendak ditampal di papan kenyataan',
     pdf: 'Kongsi penyata PDF',
     csv: 'Kongsi fail Excel (CSV)',
     draft: 'Tempoh ini belum ditutup, jadi penyata ditanda sebagai draf.',

@@ -78,7 +78,7 @@ export const prayer = {
     summary: 'Azan, iqamah, syuruk, isyraq, dhuha',
     afterSunrise: 'Minit selepas syuruk',
     afterSunriseHint:
-      'Jika tiada waktu Dhuha rasmi, ia 25 minit selepas syuruk. Isyraq tidak akan lewat daripada Dhuha.',
+      'Jika tiada waktu Dhuha rasmi, Dhuha ditetapkan 25 minit selepas syuruk. Isyraq tidak akan lewat daripada Dhuha.',
     publishedDhuha: 'Ikut waktu Dhuha rasmi',
     names: {
       none: 'Senyap',
@@ -157,9 +157,9 @@ export const prayer = {
       other: '%{count} hari dilangkau',
     },
     skippedMessage:
-      'e-Solat tiada waktu yang boleh dipercayai untuk: %{dates}. Waktu daripada import terdahulu digunakan, jika ada.',
-    derivedImsak: 'Imsak tidak diberikan, jadi ia 10 minit sebelum Subuh.',
-    derivedDhuha: 'Dhuha tidak diberikan, jadi ia 25 minit selepas Syuruk.',
+      'Waktu e-Solat bagi %{dates} tiada atau meragukan. Waktu daripada import terdahulu digunakan, jika ada.',
+    derivedImsak: 'Imsak tidak diberikan, jadi ditetapkan 10 minit sebelum Subuh.',
+    derivedDhuha: 'Dhuha tidak diberikan, jadi ditetapkan 25 minit selepas Syuruk.',
   },
   file: {
     title: 'Import fail',
@@ -173,7 +173,7 @@ export const prayer = {
       'Fail perlu ada satu baris bagi setiap hari dalam setahun, dengan tarikh, Subuh, Syuruk, Zohor, Asar, Maghrib dan Isyak. Fail daripada laman e-Solat boleh terus digunakan.',
     valid: 'Kesemua %{total} hari lengkap dan teratur.',
     differs:
-      'Fail ini berbeza sehingga %{total} minit daripada jadual yang sedang digunakan. Pastikan ia untuk lokasi anda.',
+      'Fail ini berbeza sehingga %{total} minit daripada jadual yang sedang digunakan. Pastikan fail ini untuk lokasi anda.',
     sample: 'Hari pertama setiap bulan',
     rejected: 'Fail ditolak',
     fixAndRetry: 'Tiada apa yang disimpan. Betulkan perkara di bawah, kemudian pilih fail semula.',
@@ -181,7 +181,7 @@ export const prayer = {
     useYear: 'Guna %{year}',
     problems: 'Perlu dibetulkan',
     missing: {
-      other: 'Kurang %{count} daripada %{total} hari',
+      other: '%{count} daripada %{total} hari tiada dalam fail',
     },
     moreProblems: 'Dan %{total} lagi.',
     row: 'Baris %{row}',
