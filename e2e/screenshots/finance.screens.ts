@@ -7,14 +7,19 @@ import { CATEGORY_LABELS, ENTRY_TYPE_LABELS } from '@core/finance/labels';
 import { attachCountSheet } from '../support/finance';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/phone';
-import { openScreen, PHONE_VARIANTS, saveScreenshot } from './capture';
+import { openScreen, PHONE_VARIANTS } from './capture';
+import { saveSharedDocument } from './document';
+import { createScreenSaver, saveQueryStates, stopBoxAndWait } from './states';
+
+const LONG_FUND_NAME = 'Tabung Pembinaan Dewan Serbaguna dan Perpustakaan';
+const LONG_NOTE =
+  'Sumbangan Yayasan Kebajikan Negeri untuk fasa pertama pembinaan dewan serbaguna dan tempat wuduk';
 
 const getRow = (phone: Page, name: string) => phone.getByRole('button', { name }).first();
 
 for (const { name, options, t } of PHONE_VARIANTS) {
   const language = options.language ?? 'en';
-  const save = (phone: Page, screen: string, isLoading = false) =>
-    saveScreenshot(phone, `finance/${screen}-${name}`, { isLoading });
+  const saveScreen = createScreenSaver('finance', name);
 
   test.describe(name, () => {
     test.describe('with sample data', () => {
@@ -23,70 +28,82 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       test('finance entries', async ({ openPhone }) => {
         const phone = await openPhone({ ...options, role: 'Treasurer', path: '/finance' });
         await getRow(phone, 'Tabung Am').waitFor();
-        await save(phone, 'overview');
-        await phone.getByText(t('finance.recordsOnly')).scrollIntoViewIfNeeded();
-        await save(phone, 'overview-months');
+        await saveScreen(phone, 'overview');
 
         await getRow(phone, t('finance.ledger.title')).click();
         await getRow(phone, CATEGORY_LABELS[language].friday).waitFor();
-        await save(phone, 'ledger');
+        await saveScreen(phone, 'ledger');
+        await phone.getByLabel(t('finance.ledger.search')).fill('zzz');
+        await phone.getByText(t('finance.ledger.noMatchTitle')).waitFor();
+        await saveScreen(phone, 'ledger-no-match');
+        await phone.getByLabel(t('finance.ledger.search')).clear();
 
         await pressButton(phone, t('common.add'));
         const amount = phone.getByLabel(t('finance.entry.amountLabel.collection'));
         await amount.fill('1,245.50');
-        await save(phone, 'form');
+        await saveScreen(phone, 'form');
         await amount.fill('1,234');
         await pressButton(phone, t('finance.entry.save.collection'));
-        await save(phone, 'form-invalid');
+        await saveScreen(phone, 'form-invalid');
+
+        await getRow(phone, t('finance.fields.category')).click();
+        await phone.getByRole('dialog').waitFor();
+        await saveScreen(phone, 'category-sheet');
+        await pressButton(phone, t('common.close'));
 
         await getRow(phone, t('finance.count.title')).click();
         const counts = phone.getByRole('dialog').getByRole('textbox');
+        await counts.first().click();
         for (const [index, count] of [3, 7, 11, 15].entries())
           await counts.nth(index).fill(`${count}`);
+        await saveScreen(phone, 'counter');
         await phone.getByLabel(t('finance.count.witness', { number: 1 })).fill('Haji Kamarul');
-        await counts.first().scrollIntoViewIfNeeded();
-        await save(phone, 'counter');
         await pressButton(phone, t('common.done'));
 
-        await attachCountSheet(phone, getRow(phone, t('finance.photos.camera')));
-        await phone.waitForResponse(/thumbnail/);
+        await Promise.all([
+          phone.waitForResponse(/thumbnail/),
+          attachCountSheet(phone, getRow(phone, t('finance.photos.camera'))),
+        ]);
         await phone.route('**/media?*', (route) => route.abort());
         await attachCountSheet(phone, getRow(phone, t('finance.photos.gallery')));
         await getRow(phone, t('finance.photos.failed')).waitFor();
         await phone
           .getByRole('textbox', { name: t('finance.fields.note'), exact: true })
           .fill('Peti luar');
-        await save(phone, 'form-photos');
+        await saveScreen(phone, 'form-photos');
         await pressButton(phone, t('finance.entry.save.collection'));
 
         await getRow(phone, t('finance.photos.pending')).click();
         await phone.getByText(t('finance.entry.history')).waitFor();
-        await save(phone, 'entry');
+        await saveScreen(phone, 'entry');
         await getRow(phone, t('finance.photos.failed')).click();
         await phone.getByText(t('finance.photos.retake')).waitFor();
-        await save(phone, 'photo-retry');
+        await saveScreen(phone, 'photo-retry');
         await pressButton(phone, t('finance.photos.remove'));
         await getRow(phone, t('finance.photos.failed')).waitFor({ state: 'detached' });
         await pressButton(phone, t('finance.photos.numbered', { number: 1 }));
         await getRow(phone, t('finance.photos.zoom')).waitFor();
-        await save(phone, 'photo');
+        await saveScreen(phone, 'photo');
         await pressButton(phone, t('finance.photos.zoom'));
-        await save(phone, 'photo-zoomed');
+        await saveScreen(phone, 'photo-zoomed');
         await pressButton(phone, t('common.close'));
 
         await pressButton(phone, t('finance.entry.editAction'));
         await phone.getByRole('radio', { name: ENTRY_TYPE_LABELS[language].transfer }).click();
         await getRow(phone, t('finance.fields.destinationFundId')).click();
         await phone.getByRole('radio', { name: 'Pembangunan' }).click();
-        await save(phone, 'form-transfer');
+        await saveScreen(phone, 'form-transfer');
         await pressButton(phone, t('finance.entry.save.transfer'));
         await getRow(phone, t('common.delete')).scrollIntoViewIfNeeded();
-        await save(phone, 'entry-history');
+        await saveScreen(phone, 'entry-history');
 
         await pressButton(phone, t('common.delete'));
         await getRow(phone, t('common.undo')).waitFor();
         await openScreen(phone, '/finance-entries/deleted');
-        await save(phone, 'deleted');
+        await saveScreen(phone, 'deleted');
+        await getRow(phone, 'Peti luar').click();
+        await phone.getByRole('dialog').waitFor();
+        await saveScreen(phone, 'deleted-sheet');
       });
 
       test('finance months, funds and report', async ({ adminApi, openPhone }) => {
@@ -98,7 +115,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
         ];
         const phone = await openPhone({ ...options, role: 'Admin', path: '/funds' });
         await getRow(phone, 'Tabung Am').waitFor();
-        await save(phone, 'funds');
+        await saveScreen(phone, 'funds');
         const screens = {
           fund: `/funds/${fundId}`,
           months: '/months',
@@ -109,11 +126,14 @@ for (const { name, options, t } of PHONE_VARIANTS) {
         };
         for (const [screen, path] of Object.entries(screens)) {
           await openScreen(phone, path);
-          await save(phone, screen);
+          await saveScreen(phone, screen);
         }
         await pressButton(phone, t('finance.reopen.title'));
         await phone.getByLabel(t('finance.fields.reopenReason')).waitFor();
-        await save(phone, 'reopen');
+        await saveScreen(phone, 'reopen');
+
+        await openScreen(phone, screens.report);
+        await saveSharedDocument(phone, t('finance.report.pdf'), `finance/report-${name}`);
 
         const entry = {
           fundId,
@@ -123,39 +143,90 @@ for (const { name, options, t } of PHONE_VARIANTS) {
         } as const;
         await adminApi.post('/finance-entries', { body: { ...entry, photoKeys: [randomUUID()] } });
         await openScreen(phone, screens.close);
-        await save(phone, 'close-blocked');
+        await saveScreen(phone, 'close-blocked');
 
         const committeePhone = await openPhone({ ...options, role: 'Committee', path: '/finance' });
         await getRow(committeePhone, 'Tabung Am').waitFor();
-        await save(committeePhone, 'committee');
+        await saveScreen(committeePhone, 'committee');
+        await openScreen(committeePhone, screens['month-closed']);
+        await saveScreen(committeePhone, 'committee-month');
+
+        const closed = await adminApi.get('/finance-entries', {
+          query: { yearMonth: closedMonth },
+        });
+        await openScreen(phone, `/finance-entries/${closed.items[0]?.id}`);
+        await phone.getByText(t('finance.errors.month_closed')).waitFor();
+        await saveScreen(phone, 'entry-closed');
       });
+    });
+
+    test('long names and large amounts', async ({ adminApi, openPhone }) => {
+      const fund = await adminApi.post('/funds', { body: { name: LONG_FUND_NAME } });
+      const { months } = await adminApi.get('/finance/overview');
+      const yearMonth = months[0]?.yearMonth;
+      const { id } = await adminApi.post('/finance-entries', {
+        body: {
+          fundId: fund.id,
+          type: 'collection',
+          category: 'grant',
+          amountSen: 1_288_888_800,
+          date: `${yearMonth}-01`,
+          note: LONG_NOTE,
+        },
+      });
+      const phone = await openPhone({ ...options, role: 'Treasurer', path: '/connection' });
+      const screens = {
+        overview: '/finance',
+        ledger: '/finance-entries',
+        entry: `/finance-entries/${id}`,
+        form: `/finance-entries/${id}/edit`,
+        month: `/months/${yearMonth}`,
+      };
+      for (const [screen, path] of Object.entries(screens)) {
+        await openScreen(phone, path);
+        await phone.getByText('12,888,888.00').filter({ visible: true }).first().waitFor();
+        await saveScreen(phone, `large-${screen}`);
+      }
     });
 
     test('finance states', async ({ box, openPhone }) => {
       const phone = await openPhone({ ...options, role: 'Treasurer', path: '/connection' });
-      await phone.route('**/finance/overview', () => undefined);
-      await openScreen(phone, '/finance');
-      await save(phone, 'loading', true);
-
-      await phone.route('**/finance/overview', (route) => route.abort());
-      await openScreen(phone, '/finance');
-      await phone.getByText(t('common.loadFailed')).waitFor();
-      await save(phone, 'error');
-
-      await phone.unrouteAll();
+      await saveQueryStates(phone, {
+        name: 'overview',
+        screenPath: '/finance',
+        apiPath: '/finance/overview',
+        t,
+        saveScreen,
+      });
       await pressButton(phone, t('common.retry'));
       await phone.getByText(t('finance.funds.emptyTitle')).waitFor();
-      await save(phone, 'empty');
+      await saveScreen(phone, 'empty');
 
       await pressButton(phone, t('finance.funds.addFirst'));
+      await pressButton(phone, t('common.save'));
+      await saveScreen(phone, 'fund-invalid');
       await phone.getByRole('radio', { name: t('finance.funds.common.general') }).click();
-      await save(phone, 'fund-new');
+      await saveScreen(phone, 'fund-new');
       await pressButton(phone, t('common.save'));
       await getRow(phone, t('finance.entry.new')).waitFor();
+      await saveQueryStates(phone, {
+        name: 'ledger',
+        screenPath: '/finance-entries',
+        apiPath: '/finance-entries',
+        t,
+        saveScreen,
+      });
+      await pressButton(phone, t('common.retry'));
+      await phone.getByText(t('finance.ledger.emptyTitle')).waitFor();
+      await saveScreen(phone, 'ledger-empty');
+      await openScreen(phone, '/finance-entries/deleted');
+      await saveScreen(phone, 'deleted-empty');
 
-      await box.stopService('api', 'SIGKILL');
-      await phone.getByRole('alert').getByText(t('connection.offlineBanner')).waitFor();
-      await save(phone, 'offline');
+      await openScreen(phone, '/finance');
+      await getRow(phone, t('finance.entry.new')).waitFor();
+
+      await stopBoxAndWait(box, phone, t);
+      await saveScreen(phone, 'offline');
     });
   });
 }

@@ -1,8 +1,8 @@
-import type { Page } from '@playwright/test';
-
+import type { Schemas } from '@core/api/types';
 import { parseMalaysianTime } from '@core/prayer/test-fixtures';
 
 import { expect, test } from '../support/fixtures';
+import { startFuneralPrayer } from '../support/manual-prayer';
 import { pressButton } from '../support/phone';
 import {
   buildYearCsv,
@@ -11,9 +11,19 @@ import {
   rebootWithoutNtp,
   setSiteTime,
 } from '../support/prayer';
-import { openScreen, PHONE_VARIANTS, saveScreenshot } from './capture';
+import { openScreen, PHONE_VARIANTS } from './capture';
+import { saveSharedDocument } from './document';
+import { createScreenSaver, patchResponses, saveQueryStates, stopBoxAndWait } from './states';
 
 const LONDON_CITY_ID = 2643743;
+const IMPORT_FAULTS: Partial<Schemas['PrayerImportResponse']> = {
+  repairs: [
+    { date: '2027-03-02', field: 'maghrib', published: '07:28', corrected: '19:28' },
+    { date: '2027-06-14', field: 'asar', published: '15:41', corrected: '16:41' },
+  ],
+  skippedDates: ['2027-08-09'],
+  derivedFields: ['dhuha'],
+};
 const HOME_TIMES = {
   day: '2027-01-10 15:41',
   ramadan: '2027-02-09 22:10',
@@ -21,7 +31,7 @@ const HOME_TIMES = {
 };
 
 for (const { name, options, t } of PHONE_VARIANTS) {
-  const save = (phone: Page, screen: string) => saveScreenshot(phone, `prayer/${screen}-${name}`);
+  const saveScreen = createScreenSaver('prayer', name);
 
   test.describe(name, () => {
     test('Home', async ({ box, adminApi, openPhone }) => {
@@ -32,49 +42,53 @@ for (const { name, options, t } of PHONE_VARIANTS) {
         await phone.clock.setSystemTime(parseMalaysianTime(time));
         await openScreen(phone, '/');
         await phone.getByText('1:20').waitFor();
-        await save(phone, `home-${state}`);
+        await saveScreen(phone, `home-${state}`);
       }
       rebootWithoutNtp(box);
       await openScreen(phone, '/');
       await phone.getByText(t('prayer.clock.untrusted')).waitFor();
-      await save(phone, 'home-clock');
+      await saveScreen(phone, 'home-clock');
     });
 
     test('location and states', async ({ box, adminApi, openPhone }) => {
       const phone = await openPhone({ ...options, role: 'Admin', path: '/connection' });
-      await phone.route('**/prayer/schedule', () => undefined);
-      await openScreen(phone, '/prayer');
-      await saveScreenshot(phone, `prayer/loading-${name}`, { isLoading: true });
-
-      await phone.route('**/prayer/schedule', (route) => route.abort());
-      await openScreen(phone, '/prayer');
-      await phone.getByText(t('common.loadFailed')).waitFor();
-      await save(phone, 'error');
-
-      await phone.unrouteAll();
+      await saveQueryStates(phone, {
+        name: 'today',
+        screenPath: '/prayer',
+        apiPath: '/prayer/schedule',
+        t,
+        saveScreen,
+      });
       await pressButton(phone, t('common.retry'));
-      await save(phone, 'empty');
+      await phone.getByRole('heading', { name: t('prayer.expiry.noLocation') }).waitFor();
+      await saveScreen(phone, 'empty');
       await pressButton(phone, t('prayer.location.choose'));
-      await save(phone, 'location-states');
+      await saveScreen(phone, 'location-states');
       await pressButton(phone, 'Selangor');
-      await save(phone, 'location-districts');
+      await saveScreen(phone, 'location-districts');
       await pressButton(phone, t('common.close'));
       await phone.getByLabel(t('prayer.location.search')).fill('shah');
-      await save(phone, 'location-search');
+      await saveScreen(phone, 'location-search');
       await phone
         .getByRole('button', { name: /Petaling/ })
         .first()
         .click();
-      await save(phone, 'location-confirm');
+      await saveScreen(phone, 'location-confirm');
+      await pressButton(phone, t('common.cancel'));
+      await phone.getByRole('radio', { name: t('prayer.location.abroad') }).click();
+      await phone.getByRole('textbox').fill('London');
+      await phone.getByRole('button', { name: 'London' }).first().waitFor();
+      await saveScreen(phone, 'location-abroad');
 
       await adminApi.put('/prayer/city', { body: { cityId: LONDON_CITY_ID }, timeoutMs: 60_000 });
       await openScreen(phone, '/prayer/calculation');
-      await save(phone, 'calculation');
+      await saveScreen(phone, 'calculation');
+      await openScreen(phone, '/prayer/imports');
+      await saveScreen(phone, 'imports-empty');
       await openScreen(phone, '/prayer');
       await phone.getByText('London', { exact: true }).waitFor();
-      await box.stopService('api', 'SIGKILL');
-      await phone.getByRole('alert').getByText(t('connection.offlineBanner')).waitFor();
-      await save(phone, 'offline');
+      await stopBoxAndWait(box, phone, t);
+      await saveScreen(phone, 'offline');
     });
 
     test.describe('with sample data', () => {
@@ -83,26 +97,58 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       test('times, settings and imports', async ({ openPhone }) => {
         const phone = await openPhone({ ...options, role: 'Admin', path: '/prayer' });
         await phone.getByText('Petaling').waitFor();
-        await save(phone, 'today');
-        await phone.getByText(t('prayer.manual.summary')).scrollIntoViewIfNeeded();
-        await save(phone, 'today-settings');
+        await saveScreen(phone, 'today');
+
         for (const screen of ['month', 'iqamah', 'display', 'manual', 'imports', 'sounds']) {
           await openScreen(phone, `/prayer/${screen}`);
-          await save(phone, screen);
+          await saveScreen(phone, screen);
         }
         await phone.getByText(t('prayer.sounds.names.chime')).click();
         await phone.getByText(t('prayer.sounds.upload')).waitFor();
-        await save(phone, 'sound-sheet');
+        await saveScreen(phone, 'sound-sheet');
 
         await openScreen(phone, '/prayer/import');
-        await save(phone, 'import');
+        await saveScreen(phone, 'import');
         const faultyCsv = buildYearCsv({ dayCount: 364 }).replace('16:45', '16:7x');
         await chooseCsv(phone, t('prayer.file.pick'), faultyCsv);
         await expect(phone.getByText(t('prayer.file.rejected'))).toBeVisible();
-        await save(phone, 'import-rejected');
+        await saveScreen(phone, 'import-rejected');
         await chooseCsv(phone, t('prayer.file.pickAnother'), buildYearCsv());
         await expect(phone.getByText(t('prayer.file.sample'))).toBeVisible();
-        await save(phone, 'import-valid');
+        await saveScreen(phone, 'import-valid');
+      });
+
+      test('month, repairs and other roles', async ({ adminApi, openPhone }) => {
+        const phone = await openPhone({ ...options, role: 'Admin', path: '/prayer/month' });
+        await phone.getByRole('group').nth(14).click();
+        await phone.getByRole('dialog').waitFor();
+        await saveScreen(phone, 'month-day');
+        await pressButton(phone, t('common.close'));
+        await saveSharedDocument(phone, t('prayer.month.share'), `prayer/month-${name}`);
+
+        await patchResponses<{ items: object[] }>(phone, '/prayer/imports', (page) => ({
+          ...page,
+          items: page.items.map((item) => ({ ...item, ...IMPORT_FAULTS })),
+        }));
+        await openScreen(phone, '/prayer/imports');
+        const faults = phone.getByText(t('prayer.imports.faults', { count: 3 })).first();
+        await faults.waitFor();
+        await saveScreen(phone, 'imports-repaired');
+        await faults.click();
+        await phone.getByRole('dialog').waitFor();
+        await saveScreen(phone, 'repairs');
+        await pressButton(phone, t('common.close'));
+        await phone
+          .getByRole('button', { name: t('common.undo') })
+          .first()
+          .click();
+        await phone.getByRole('dialog').waitFor();
+        await saveScreen(phone, 'undo-confirm');
+
+        await startFuneralPrayer(adminApi);
+        const mediaPhone = await openPhone({ ...options, role: 'Media', path: '/prayer' });
+        await mediaPhone.getByRole('button', { name: t('prayer.manual.end') }).waitFor();
+        await saveScreen(mediaPhone, 'today-media');
       });
     });
   });

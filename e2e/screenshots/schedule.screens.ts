@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { setBoxTime } from '../../dev/box/temporary-box';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/phone';
-import { openScreen, PHONE_VARIANTS, saveScreenshot } from './capture';
+import { openScreen, PHONE_VARIANTS } from './capture';
+import { createScreenSaver, stopBoxAndWait } from './states';
 
 // Each list's path, and the title of one sample row.
 const LISTS = {
@@ -13,6 +15,9 @@ const LISTS = {
   tasks: 'Baiki paip tempat wuduk',
   rosters: 'Haji Kamarul',
 };
+const LONG_NAME_DATE = '2027-01-11';
+const LONG_NAME = 'Dato’ Ustaz Dr. Haji Muhammad Syamsuddin bin Abdurrahman';
+const LONG_TITLE = 'Persediaan Menghadapi Ramadan Menurut Al-Quran dan As-Sunnah';
 const LIST_REQUESTS = /\/(kuliah-sessions|programmes|calendar|tasks|roster-slots)\?/;
 
 function openRow(phone: Page, text: string): Promise<void> {
@@ -20,8 +25,7 @@ function openRow(phone: Page, text: string): Promise<void> {
 }
 
 for (const { name, options, t } of PHONE_VARIANTS) {
-  const save = (phone: Page, screen: string, isLoading = false) =>
-    saveScreenshot(phone, `schedule/${screen}-${name}`, { isLoading });
+  const saveScreen = createScreenSaver('schedule', name);
 
   test.describe(name, () => {
     test.describe('with sample data', () => {
@@ -29,44 +33,45 @@ for (const { name, options, t } of PHONE_VARIANTS) {
 
       test('kuliah', async ({ openPhone }) => {
         const phone = await openPhone({ ...options, role: 'Media', path: '/display' });
-        await phone.getByText(t('schedule.tasks.title')).scrollIntoViewIfNeeded();
-        await save(phone, 'hub');
 
         await openRow(phone, t('kuliah.hubTitle'));
         await phone.getByText('Menjaga Hati dan Lisan').first().waitFor();
-        await save(phone, 'kuliah-list');
+        await saveScreen(phone, 'kuliah-list');
 
         await openRow(phone, 'Menjaga Hati dan Lisan');
         await phone.getByRole('dialog').waitFor();
-        await save(phone, 'kuliah-actions');
+        await saveScreen(phone, 'kuliah-actions');
 
         await openRow(phone, t('kuliah.actions.changeSpeaker'));
         await phone.getByRole('radio', { name: 'Ustaz Fauzan Noh' }).waitFor();
-        await save(phone, 'kuliah-change-speaker');
+        await saveScreen(phone, 'kuliah-change-speaker');
 
         await phone.getByRole('radio', { name: 'Ustaz Fauzan Noh' }).click();
         await phone.getByText(t('kuliah.changed.speaker')).waitFor();
-        await save(phone, 'kuliah-undo');
+        await saveScreen(phone, 'kuliah-undo');
 
         await openRow(phone, 'Menjaga Hati dan Lisan');
         await openRow(phone, t('kuliah.actions.edit'));
         await phone.getByLabel(t('kuliah.optionalTopic')).waitFor();
-        await save(phone, 'kuliah-edit');
+        await saveScreen(phone, 'kuliah-edit');
+        await openScreen(phone, `${phone.url()}/replacement`);
+        await phone.getByLabel(t('kuliah.optionalTopic')).waitFor();
+        await saveScreen(phone, 'kuliah-replacement');
 
         await openScreen(phone, '/kuliah/new');
         await phone.getByRole('radio', { name: t('schedule.start.clock') }).click();
         await phone.getByRole('radio').last().click();
-        await phone.getByText(t('kuliah.repeat.untilHint')).scrollIntoViewIfNeeded();
-        await save(phone, 'kuliah-repeat');
+
+        await saveScreen(phone, 'kuliah-repeat');
 
         await openScreen(phone, '/kuliah/suspensions');
         await pressButton(phone, t('kuliah.suspensions.addFirst'));
         await openRow(phone, t('kuliah.suspensions.ramadan'));
-        await save(phone, 'suspension-form');
+        await saveScreen(phone, 'suspension-form');
 
         await pressButton(phone, t('common.save'));
         await phone.getByText(t('kuliah.suspensions.emptyTitle')).waitFor({ state: 'detached' });
-        await save(phone, 'suspension-list');
+        await saveScreen(phone, 'suspension-list');
       });
 
       test('lists and forms', async ({ openPhone }) => {
@@ -74,38 +79,92 @@ for (const { name, options, t } of PHONE_VARIANTS) {
         for (const [list, rowTitle] of Object.entries(LISTS)) {
           await openScreen(phone, `/${list}`);
           await phone.getByText(rowTitle).first().waitFor({ state: 'attached' });
-          await save(phone, `${list}-list`);
+          await saveScreen(phone, `${list}-list`);
 
           await openRow(phone, rowTitle);
           await phone.getByRole('button', { name: t('common.save') }).waitFor();
-          await save(phone, `${list}-form`);
+          await saveScreen(phone, `${list}-form`);
         }
         await openScreen(phone, '/rosters/new');
         await phone.getByRole('checkbox').nth(4).click();
-        await save(phone, 'rosters-new');
+        await saveScreen(phone, 'rosters-new');
+
+        for (const list of Object.keys(LISTS)) {
+          await openScreen(phone, `/${list}/new`);
+          await phone
+            .getByRole('button', {
+              name: list === 'programmes' ? t('announcements.publish') : t('common.save'),
+            })
+            .click();
+          await phone.getByText(t('common.checkFields')).waitFor();
+          await saveScreen(phone, `${list}-invalid`);
+        }
       });
+
+      test('read-only screens', async ({ openPhone }) => {
+        const phone = await openPhone({ ...options, role: 'Committee', path: '/kuliah' });
+        await openRow(phone, 'Menjaga Hati dan Lisan');
+        await phone.getByRole('dialog').waitFor();
+        await saveScreen(phone, 'kuliah-read-only');
+        for (const list of ['programmes', 'tasks', 'rosters'] as const) {
+          await openScreen(phone, `/${list}`);
+          await openRow(phone, LISTS[list]);
+          await phone.getByText(t('common.readOnly')).waitFor();
+          await saveScreen(phone, `${list}-read-only`);
+        }
+      });
+    });
+
+    test('long names', async ({ box, adminApi, openPhone }) => {
+      setBoxTime(box, `${LONG_NAME_DATE}T10:00+08:00`);
+      const date = LONG_NAME_DATE;
+      const speaker = await adminApi.post('/speakers', { body: { name: LONG_NAME } });
+      await adminApi.post('/kuliah-sessions', {
+        body: { date, afterPrayer: 'maghrib', speakerId: speaker.id, topic: LONG_TITLE },
+      });
+      await adminApi.post('/rosters/assign', {
+        body: { duty: 'Imam tarawih dan qiamullail', personName: LONG_NAME, dates: [date] },
+      });
+      const phone = await openPhone({ ...options, role: 'Media', path: '/rosters' });
+      await phone.getByText(LONG_NAME).waitFor();
+      await saveScreen(phone, 'long-rosters');
+
+      await openScreen(phone, '/kuliah');
+      await openRow(phone, LONG_TITLE);
+      await phone.getByRole('dialog').waitFor();
+      await saveScreen(phone, 'long-kuliah-actions');
+      await openRow(phone, t('kuliah.actions.postpone'));
+      await phone.getByText(t('kuliah.changed.postponed')).waitFor();
+      await saveScreen(phone, 'long-kuliah');
     });
 
     test('list states', async ({ box, openPhone }) => {
       const phone = await openPhone({ ...options, role: 'Media' });
-      for (const list of ['kuliah', 'programmes', 'tasks', 'rosters']) {
+      for (const list of [
+        'kuliah',
+        'kuliah/suspensions',
+        'speakers',
+        'kitabs',
+        'programmes',
+        'tasks',
+        'rosters',
+      ]) {
         await openScreen(phone, `/${list}`);
-        await save(phone, `${list}-empty`);
+        await saveScreen(phone, `${list.replace('/', '-')}-empty`);
       }
 
       await phone.route(LIST_REQUESTS, () => undefined);
       await openScreen(phone, '/calendar');
-      await save(phone, 'calendar-loading', true);
+      await saveScreen(phone, 'calendar-loading', true);
 
       await phone.route(LIST_REQUESTS, (route) => route.abort());
       await openScreen(phone, '/kuliah');
       await pressButton(phone, t('schedule.period.month.next'));
       await phone.getByText(t('common.loadFailed')).waitFor();
-      await save(phone, 'kuliah-error');
+      await saveScreen(phone, 'kuliah-error');
 
-      await box.stopService('api', 'SIGKILL');
-      await phone.getByRole('alert').getByText(t('connection.offlineBanner')).waitFor();
-      await save(phone, 'kuliah-offline');
+      await stopBoxAndWait(box, phone, t);
+      await saveScreen(phone, 'kuliah-offline');
     });
   });
 }
