@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { getYearMonth } from '@core/schedule/calendar';
+
 import { attachCountSheet, pickDate } from './support/finance';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/phone';
@@ -55,7 +57,9 @@ test("a collection with a photo reaches the ledger and the auditor's CSV", async
     .poll(async () => (await adminApi.get('/finance-entries')).items)
     .toMatchObject([{ photoKeys: [expect.any(String)], pendingPhotoKeys: [] }]);
 
-  await phone.goto('/finance-report');
+  // The entry is dated on the latest Friday, which may be in the previous month.
+  const [entry] = (await adminApi.get('/finance-entries')).items;
+  await phone.goto(`/finance-report?yearMonth=${getYearMonth(entry!.date)}`);
   const [download] = await Promise.all([
     phone.waitForEvent('download'),
     pressButton(phone, 'Share CSV for the auditor'),

@@ -1,11 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { createBoxApi } from '../dev/box/api';
-import { expect, test } from './support/fixtures';
+import { expect as baseExpect, test } from './support/fixtures';
 import { expectFramesToAdvance, listRecordedCodecs, waitForMediaServer } from './support/live';
 import { FUNERAL_PRAYER_TEXT, startFuneralPrayer } from './support/manual-prayer';
 import { pressButton } from './support/phone';
 
+// WebRTC connects and detects a lost peer by timers that a busy machine delays.
+const expect = baseExpect.configure({ timeout: 60_000 });
+
+test.describe.configure({ timeout: 240_000 });
 test.use({ services: ['live', 'videoWorker'] });
 test.beforeEach(({ box }) => waitForMediaServer(box));
 

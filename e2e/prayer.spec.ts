@@ -1,4 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+
+import { parseMalaysianTime } from '@core/prayer/test-fixtures';
+import { MINUTE_MS } from '@core/time/site-time';
 
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/phone';
@@ -25,12 +28,14 @@ async function recordSounds(tv: Page): Promise<string[]> {
   return urls;
 }
 
-/** The list recycles its rows, so their order in the DOM is not their order on screen. */
-async function clickTopmost(locator: Locator): Promise<void> {
-  const tops = await locator.evaluateAll((elements) =>
-    elements.map((element) => element.getBoundingClientRect().top),
-  );
-  await locator.nth(tops.indexOf(Math.min(...tops))).click();
+/** Reloads tv with its own and the box's clock held at time, so a slow load cannot pass that time. */
+async function reloadTvAt(tv: Page, time: number): Promise<void> {
+  await tv.route('**/display/status', async (route) => {
+    const status = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...status, serverTime: new Date(time).toISOString() } });
+  });
+  await tv.clock.setFixedTime(time);
+  await Promise.all([tv.waitForResponse('**/display/tv'), tv.reload()]);
 }
 
 test.beforeEach(async ({ box, adminApi }) => {
@@ -64,7 +69,9 @@ test('acceptance 6: undoing an import restores the previous times and marks it u
   const undoButtons = phone.getByRole('button', { name: 'Undo', exact: true });
   await expect(undoButtons).toHaveCount(2);
 
-  await clickTopmost(undoButtons);
+  // The list recycles its rows, so their order in the DOM is not their order on screen.
+  const rowInUse = phone.locator('div', { hasText: 'In use', has: undoButtons }).last();
+  await rowInUse.locator(undoButtons).click();
   await pressButton(phone, 'Undo the import');
 
   await expect(phone.getByText('Undone', { exact: true })).toBeVisible();
@@ -82,23 +89,26 @@ test('acceptance 7: Home warns when the last prayer day is 20 days ahead', async
   await expect(phone.getByText('Prayer times run out in 20 days')).toBeVisible();
 });
 
-test('the TV shows and sounds the azan, and a restart resumes in silence', async ({
-  box,
-  openTv,
-}) => {
+test('the TV shows and sounds the azan, and a restart resumes in silence', async ({ openTv }) => {
   const tv = await openTv();
   const sounds = await recordSounds(tv);
-  setSiteTime(box, '2027-01-10 13:19:54');
-  await tv.reload();
+  const azanAt = parseMalaysianTime('2027-01-10 13:20');
+  // The step to azanAt is too small for a status poll to correct.
+  await reloadTvAt(tv, azanAt - 100);
+  await expect(tv.getByText(/Zohor dalam/)).toBeVisible();
+  // A browser plays sound only after a gesture.
   await tv.mouse.click(0, 0);
+
+  await tv.clock.setFixedTime(azanAt);
 
   await expect(tv.getByText('Telah masuk waktu Zohor')).toBeVisible();
   await expect.poll(() => sounds).toEqual([expect.stringContaining('chime')]);
 
-  setSiteTime(box, '2027-01-10 13:24:00');
-  await tv.reload();
-  await expect(tv.getByRole('timer')).toHaveText(/^05:[345]/);
+  await reloadTvAt(tv, azanAt + 4 * MINUTE_MS);
+
+  await expect(tv.getByRole('timer')).toHaveText('06:00');
   expect(sounds).toHaveLength(1);
+  await tv.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('an untrusted clock pauses the TV until the Administrator sets it', async ({

@@ -20,6 +20,7 @@ test('a weekly kuliah made on the phone reaches the TV and is postponed in two t
   await pressButton(phone, 'Speaker No speaker');
   await phone.getByLabel('Search, or type a new name').fill('Ustaz Hakim Daud');
   await pressButton(phone, 'Add “Ustaz Hakim Daud”');
+  await expect(phone.getByRole('button', { name: 'Speaker Ustaz Hakim Daud' })).toBeVisible();
   await phone.getByLabel('Topic (optional)').fill('Fiqh Solat');
   await phone.getByRole('radio', { name: 'Every Monday' }).click();
   await pressButton(phone, 'Save');

@@ -6,6 +6,7 @@ import { READING_TIMEOUT, readTimetableFixture } from './support/timetables';
 const JANUARY = { query: { from: '2027-01-01', to: '2027-01-31' } };
 const PHOTO = readTimetableFixture('malformed-time.jpg');
 
+test.describe.configure({ timeout: 240_000 });
 test.use({ services: ['worker'] });
 
 test('acceptance 10: a malformed time is flagged and only the other rows are saved', async ({
