@@ -8,8 +8,8 @@ import type { JsonObject } from './fakes/box';
 import { createLiveBox } from './support/live';
 import { fillField, pressButton, renderApp } from './support/render';
 
-function createBox(role: Schemas['Role'], fields: JsonObject = {}) {
-  const channel = { isConnected: true, title: 'Surau TV', failure: null };
+function createBox(role: Schemas['Role'], fields: JsonObject = {}, isConnected = true) {
+  const channel = { isConnected, title: 'Surau TV', failure: null };
   const { box } = createLiveBox(role, { channel });
   const recording = {
     id: 'first',
@@ -34,6 +34,17 @@ function createBox(role: Schemas['Role'], fields: JsonObject = {}) {
   box.addRoute('post', '/recordings/{id}/clips', () => ({}));
   return box;
 }
+
+test('without a channel, the upload leads the Administrator to connect one', async () => {
+  const box = createBox('Admin', {}, false);
+  box.addRoute('get', '/channel', () => ({ isConnected: false, clientId: '', failure: null }));
+  await renderApp(box, '/recordings/first');
+
+  await pressButton(/Upload to YouTube/);
+  await pressButton(/^Connect/);
+
+  expect(await screen.findByLabelText(/Client ID/)).toBeOnTheScreen();
+});
 
 test('the list shows the room left and an upload’s progress', async () => {
   await renderApp(

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -12,6 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useConnectionStatus } from '@/hooks/useConnection';
 import { useLiveOverview } from '@/hooks/useLive';
 import { type Recording, useRequestUpload } from '@/hooks/useRecordings';
+import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useZodForm } from '@/hooks/useZodForm';
 import { describeLiveError, listPrivacyChoices, PRIVACIES } from '@/lib/live';
@@ -24,6 +26,7 @@ export function UploadSheet({ recording, onClose }: { recording: Recording; onCl
   const { t } = useTranslation();
   const isAway = useConnectionStatus() === 'cloud';
   const isDisconnected = useLiveOverview().data?.channel.isConnected === false;
+  const canManageChannel = usePermission('manageChannel');
   const upload = useRequestUpload(recording.id);
   const defaultTitle = [recording.title, recording.speakerName].filter(Boolean).join(' - ');
   const { control, handleSubmit } = useZodForm(schema, {
@@ -31,9 +34,22 @@ export function UploadSheet({ recording, onClose }: { recording: Recording; onCl
     privacy: recording.uploadPrivacy,
   });
 
+  function openChannel(): void {
+    onClose();
+    router.push('/channel');
+  }
+
   return (
     <Sheet title={t('live.uploads.title')} onClose={onClose}>
-      {isDisconnected && <Banner message={t('live.channel.failures.notConnected')} />}
+      {isDisconnected &&
+        (canManageChannel ? (
+          <Banner
+            message={t('live.channel.introduction')}
+            action={{ label: t('live.channel.connect'), onPress: openChannel }}
+          />
+        ) : (
+          <Banner message={t('live.channel.failures.notConnected')} />
+        ))}
       <FormTextField control={control} name="title" label={t('live.fields.uploadTitle')} />
       <Field label={t('live.fields.privacy')}>
         <Controller
