@@ -1,4 +1,5 @@
 import ssl
+from contextlib import closing
 
 import httpx
 import pytest
@@ -14,7 +15,7 @@ from tests.support.announcements import build_announcement, list_titles
 from tests.support.gunicorn import is_box_listening, run_cloud_process
 from tests.support.live import insert_session
 from tests.support.polling import wait_until
-from tests.support.sockets import SocketListener
+from tests.support.sockets import TlsSocket
 
 LOCAL_CLIENT_HEADERS = {
     "Host": "tabuh.local:8443",
@@ -79,19 +80,17 @@ def test_video_upload_and_join_are_refused_whatever_the_headers(admin, remote_ad
 
 
 def test_live_notice_reaches_a_phone_through_the_relay(remote_admin, media):
-    phone = SocketListener(str(remote_admin.base_url), media.token)
+    phone = TlsSocket(str(remote_admin.base_url), media.token)
     session = insert_session(status=LiveStatus.LIVE, ended_at=None)
 
     # The cloud process subscribes to Redis in the background, after its first socket connects.
     def announce_and_receive():
         announce_status(session)
         db.session.commit()
-        return phone.events["live:status"]
+        return phone.find_event("live:status")
 
-    events = wait_until(announce_and_receive, "live:status")
-    phone.client.disconnect()
-
-    assert events[0]["status"] == "live"
+    with closing(phone):
+        assert wait_until(announce_and_receive, "live:status")["status"] == "live"
 
 
 def test_link_recovers_after_the_relay_restarts(admin, remote_admin, relay):
