@@ -11,6 +11,7 @@ from tabuh.media.images import (
     decode_image,
     encode_image,
     encode_thumbnail,
+    fit_size,
 )
 from tabuh.media.models import MediaFile
 from tabuh.media.purposes import PURPOSE_RULES
@@ -25,8 +26,7 @@ MAX_SOUND_SECONDS = 600
 # The first frame of a video is often black.
 THUMBNAIL_POSITION_SECONDS = 1
 
-# A decoded image can occupy 440 MB, and malloc keeps freed memory per thread, so one thread
-# decodes them all.
+# Decoding an image can take 1 GB, so one thread decodes them all.
 image_decoder = ThreadPoolExecutor(max_workers=1)
 
 
@@ -76,10 +76,14 @@ def describe_video(media_file: MediaFile, video_path: Path) -> None:
     """Write the thumbnail, and set the dimensions, the duration and the size."""
     probe = probe_file(video_path)
     stream = probe.find_stream("video")
-    if stream is None:
-        raise UnsupportedVideoError("file has no video stream.")
+    if stream is None or not (stream.width and stream.height):
+        raise UnsupportedVideoError("file has no decodable video stream.")
     position = min(THUMBNAIL_POSITION_SECONDS, (probe.format.duration or 0) / 2)
-    options = ["-map", f"0:{stream.index}", "-frames:v", "1", "-c:v", "bmp", "-f", "rawvideo", "-"]
+    width, height = fit_size(stream.get_display_size(), THUMBNAIL_EDGE_PIXELS)
+    options = [
+        *("-map", f"0:{stream.index}", "-frames:v", "1", "-s", f"{width}x{height}"),
+        *("-c:v", "bmp", "-f", "rawvideo", "-"),
+    ]
     # Seeking finds no frame in a video with one frame, or with no keyframe after position.
     frame = run_ffmpeg(video_path, options, start_seconds=position) or run_ffmpeg(
         video_path, options

@@ -9,7 +9,12 @@ from pydantic import BaseModel
 PROBE_TIMEOUT_SECONDS = 60
 # Playlist formats such as HLS and concat are absent, because they make ffmpeg open other files.
 INPUT_FORMATS = "mov,matroska,avi,mpeg,mpegts,asf,flv,ogg,mp3,wav,flac,aac,amr,aiff,caf"
-INPUT_OPTIONS = ("-v", "error", "-protocol_whitelist", "file", "-format_whitelist", INPUT_FORMATS)
+# 8K. A decoder holds many frames, so a small file with larger ones could exhaust the memory.
+MAX_FRAME_PIXEL_COUNT = 8192 * 4352
+INPUT_OPTIONS = (
+    *("-v", "error", "-protocol_whitelist", "file", "-format_whitelist", INPUT_FORMATS),
+    *("-max_pixels", str(MAX_FRAME_PIXEL_COUNT)),
+)
 # Location data is in the container's and the streams' metadata.
 STRIP_METADATA_OPTIONS = ("-map_metadata", "-1", "-map_chapters", "-1")
 

@@ -64,7 +64,6 @@ def check_upload_purpose() -> None:
 
 @declare_route(blueprint, "POST", "/media", UPLOAD_ACCESS, status=201)
 def upload_media(query: MediaUploadQuery, form: MediaUploadForm) -> MediaFileResponse:
-    form.file.stream.flush()
     source_path = Path(form.file.stream.name)
     if query.id is None:
         media_file = store_media_file(query.purpose, source_path)

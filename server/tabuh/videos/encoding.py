@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+from tabuh.api.errors import DiskFullError
 from tabuh.media.ffmpeg import FfmpegError, ProbedStream, probe_file, run_ffmpeg
 
 TIMEOUT_SECONDS = 12 * 3600
@@ -40,7 +41,9 @@ def build_filters(stream: ProbedStream) -> str:
     return ",".join([*filters, "format=yuv420p"])
 
 
-def encode_video(input_path: Path, output_path: Path, clip_range: tuple[int, int] | None) -> None:
+def encode_video(
+    input_path: Path, output_path: Path, clip_range: tuple[int, int] | None, max_bytes: int
+) -> None:
     """Copy each stream that is playable and transcode the rest. clip_range is in seconds."""
     probe = probe_file(input_path)
     video, audio = probe.find_stream("video"), probe.find_stream("audio")
@@ -60,7 +63,10 @@ def encode_video(input_path: Path, output_path: Path, clip_range: tuple[int, int
         options += ["-t", str(clip_range[1] - clip_range[0])]
     run_ffmpeg(
         input_path,
-        [*options, "-movflags", "+faststart", "-f", "mp4", output_path],
+        [*options, "-fs", str(max_bytes), "-movflags", "+faststart", "-f", "mp4", output_path],
         start_seconds=clip_range[0] if clip_range else 0,
         timeout_seconds=TIMEOUT_SECONDS,
     )
+    # ffmpeg stops without an error at the size limit.
+    if output_path.stat().st_size >= max_bytes:
+        raise DiskFullError(f"The converted video exceeds the {max_bytes} available bytes.")

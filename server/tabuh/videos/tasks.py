@@ -15,6 +15,7 @@ from tabuh.media.conversion import describe_video
 from tabuh.media.models import MediaFile
 from tabuh.media.storage import (
     check_free_space,
+    get_available_bytes,
     get_file_path,
     get_original_path,
     remove_files,
@@ -48,13 +49,14 @@ def convert_original(video: Video, media_file: MediaFile) -> None:
     original_path = get_original_path(media_file)
     try:
         check_free_space(estimate_output_bytes(video, media_file))
+        # No transaction stays open while ffmpeg runs.
+        db.session.commit()
+        with write_atomically(get_file_path(media_file)) as output_path:
+            # A transcoded video can be many times larger than the estimate.
+            encode_video(original_path, output_path, video.get_clip_range(), get_available_bytes())
     except DiskFullError:
         set_status(video, VideoStatus.FAILED, VideoFailure.DISK_FULL)
         return
-    # No transaction stays open while ffmpeg runs.
-    db.session.commit()
-    with write_atomically(get_file_path(media_file)) as output_path:
-        encode_video(original_path, output_path, video.get_clip_range())
     if db.session.scalar(select(MediaFile.id).where(MediaFile.id == media_file.id)) is None:
         # The video was deleted and purged in the meantime.
         remove_files(media_file)

@@ -94,6 +94,30 @@ def test_large_image_is_downscaled_without_cropping(media):
     assert image.size == (1000, 500)
 
 
+@pytest.mark.parametrize("mode", ["RGB", "RGBA", "P"])
+def test_image_that_is_reduced_in_strips_keeps_every_row(media, mode):
+    content = BytesIO()
+    Image.linear_gradient("L").resize((300, 3001)).convert(mode).save(content, "PNG")
+
+    image = store_and_open(media, content.getvalue(), "speakerPhoto").convert("L")
+
+    column = [image.getpixel((50, y)) for y in range(1000)]
+    assert column == pytest.approx([y * 0.255 for y in range(1000)], abs=3)
+
+
+def test_photo_with_a_damaged_exif_tag_is_stored_upright(media):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Phone"
+    # The tag's number becomes that of XResolution, which must be a fraction.
+    damaged_exif = exif.tobytes().replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
+
+    assert store_and_open(media, encode_test_image(exif=damaged_exif, dpi=(72, 72))).size == (
+        40,
+        60,
+    )
+
+
 def test_thumbnail_keeps_the_aspect_ratio(media):
     image = store_and_open(media, encode_test_image(size=(1000, 2000)), suffix="/thumbnail")
 
@@ -101,8 +125,8 @@ def test_thumbnail_keeps_the_aspect_ratio(media):
 
 
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
-@pytest.mark.parametrize("size", [(11_000, 10_001), (20_000, 12_000)])
-def test_image_over_110_megapixels_is_refused(media, size):
+@pytest.mark.parametrize("size", [(11_000, 10_001), (20_000, 12_000), (1, 70_000)])
+def test_oversized_image_is_refused(media, size):
     header = bytearray(encode_test_image("BMP"))
     header[18:26] = size[0].to_bytes(4, "little") + size[1].to_bytes(4, "little")
 

@@ -129,6 +129,14 @@ def test_upload_that_would_leave_under_1_gb_is_refused(media, monkeypatch):
     assert list_stored_files() == []
 
 
+def test_upload_stops_when_another_writer_takes_the_space(media, monkeypatch):
+    usages = iter([SimpleNamespace(free=2 * MIN_FREE_BYTES), SimpleNamespace(free=MIN_FREE_BYTES)])
+    monkeypatch.setattr(shutil, "disk_usage", lambda _path: next(usages))
+
+    assert get_error_code(post_media(media)) == "disk_full"
+    assert list_stored_files() == []
+
+
 def test_capacity_excludes_the_reserved_space(media, monkeypatch):
     usage = SimpleNamespace(free=MIN_FREE_BYTES + 100)
     monkeypatch.setattr(shutil, "disk_usage", lambda _path: usage)

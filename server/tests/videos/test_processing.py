@@ -156,6 +156,15 @@ def test_retry_succeeds_once_the_disk_has_space(media, pending_video, run_jobs, 
     assert refetch_video(media, pending_video)["status"] == "ready"
 
 
+def test_conversion_stops_at_the_reserved_space(media, pending_video, run_jobs, monkeypatch):
+    monkeypatch.setattr("tabuh.videos.tasks.get_available_bytes", lambda: 5000)
+
+    run_jobs()
+
+    assert refetch_video(media, pending_video)["failure"] == "diskFull"
+    assert not get_stored_path(pending_video).exists()
+
+
 def test_video_without_its_file_is_marked_absent(media, ready_video):
     get_stored_path(ready_video).unlink()
 

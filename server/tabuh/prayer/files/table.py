@@ -2,19 +2,20 @@
 
 import csv
 import io
+import json
+import os
+import subprocess
+import sys
 import unicodedata
-import zipfile
-from datetime import datetime, time, timedelta
 from itertools import islice
 from typing import NamedTuple
 
 from tabuh.prayer.files.columns import find_columns
+from tabuh.prayer.files.limits import MAX_CELL_LENGTH, MAX_COLUMN_COUNT, MAX_ROW_COUNT
+from tabuh.settings import SERVER_DIRECTORY
 
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_ROW_COUNT = 40
-MAX_ROW_COUNT = 5000
-MAX_COLUMN_COUNT = 64
-MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024
 ZIP_SIGNATURE = b"PK\x03\x04"
 
 
@@ -33,6 +34,7 @@ def read_rows(content: bytes) -> list[Row]:
 
 def clean_cell(text: str) -> str:
     """Replace compatibility characters and drop invisible ones, such as direction marks."""
+    text = text.strip()[:MAX_CELL_LENGTH]
     if not text.isascii():
         text = unicodedata.normalize("NFKC", text)
         text = "".join(char for char in text if unicodedata.category(char) != "Cf")
@@ -71,42 +73,16 @@ def split_text(text: str, delimiter: str, max_row_count: int) -> list[Row]:
 
 
 def read_xlsx_rows(content: bytes) -> list[Row]:
-    """Return the rows of every visible sheet, since a year is often one sheet for each month."""
-    from openpyxl import load_workbook
-
-    try:
-        with zipfile.ZipFile(io.BytesIO(content)) as archive:
-            if sum(item.file_size for item in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
-                raise ValueError(f"The workbook expands past {MAX_UNCOMPRESSED_BYTES} bytes.")
-        workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-        rows = (
-            Row(number, [format_xlsx_value(value) for value in values])
-            for sheet in workbook.worksheets
-            if sheet.sheet_state == "visible"
-            for number, values in enumerate(
-                sheet.iter_rows(max_row=MAX_ROW_COUNT, max_col=MAX_COLUMN_COUNT, values_only=True),
-                1,
-            )
-            if any(value is not None for value in values)
-        )
-        return list(islice(rows, MAX_ROW_COUNT))
-    except Exception as error:
-        # openpyxl reports a damaged workbook with the errors of zipfile, XML and its own code.
-        raise UnreadableFileError(str(error)) from error
-
-
-def format_xlsx_value(value: object) -> str:
-    match value:
-        case None:
-            return ""
-        case datetime() if value.time() == time():
-            return value.date().isoformat()
-        case datetime():
-            return value.isoformat(" ", "seconds")
-        case time():
-            return value.isoformat("seconds")
-        case timedelta():
-            return f"{value / timedelta(days=1) % 1:.6f}"
-        case float() if value.is_integer():
-            return str(int(value))
-    return clean_cell(str(value))
+    result = subprocess.run(
+        [sys.executable, "-m", "tabuh.prayer.files.workbook"],
+        input=content,
+        capture_output=True,
+        cwd=SERVER_DIRECTORY,
+        # openpyxl imports NumPy, which reserves memory for each of these threads.
+        env=os.environ | {"OPENBLAS_NUM_THREADS": "1"},
+    )
+    if result.returncode != 0:
+        raise UnreadableFileError(result.stderr[-300:].decode(errors="replace"))
+    return [
+        Row(number, list(map(clean_cell, cells))) for number, cells in json.loads(result.stdout)
+    ]
