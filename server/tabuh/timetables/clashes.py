@@ -6,8 +6,8 @@ from datetime import date
 from tabuh.database import db
 from tabuh.kuliah.models import KuliahSession, SessionStatus
 from tabuh.kuliah.schemas import KuliahSessionResponse
-from tabuh.prayer.schemas import PrayerDayResponse
 from tabuh.prayer.service import list_prayer_days
+from tabuh.prayer.times import parse_time
 from tabuh.records.dates import NOMINAL_START_TIMES, PrayerAnchor
 from tabuh.records.service import select_records
 from tabuh.timetables.draft import DraftRow
@@ -24,36 +24,29 @@ DEFAULT_DURATION_MINUTES = 60
 Scheduled = TimetableRowResponse | KuliahSession
 
 
-def parse_minutes(clock_time: str) -> int:
-    return int(clock_time[:2]) * 60 + int(clock_time[3:5])
+def get_prayer_minutes(prayer: PrayerAnchor, day: date) -> int:
+    prayer_day = next(iter(list_prayer_days(day, day)), None)
+    return parse_time(getattr(prayer_day, prayer, None) or NOMINAL_START_TIMES[prayer])
 
 
 def get_interval(item: Scheduled, day: date) -> tuple[int, int]:
     """Return minutes since midnight. A Maghrib kuliah runs until Isyak."""
-    if item.after_prayer is None:
-        start = parse_minutes(item.start_time or "00:00")
-        return start, parse_minutes(
-            item.end_time
-        ) if item.end_time else start + DEFAULT_DURATION_MINUTES
-    prayer_day: PrayerDayResponse | None = next(iter(list_prayer_days(day, day)), None)
-
-    def get_prayer_minutes(prayer: PrayerAnchor) -> int:
-        return parse_minutes(getattr(prayer_day, prayer, None) or NOMINAL_START_TIMES[prayer])
-
-    start = get_prayer_minutes(item.after_prayer)
-    is_maghrib = item.after_prayer is PrayerAnchor.MAGHRIB
-    return start, get_prayer_minutes(
-        PrayerAnchor.ISYAK
-    ) if is_maghrib else start + DEFAULT_DURATION_MINUTES
+    if item.after_prayer:
+        start = get_prayer_minutes(item.after_prayer, day)
+    else:
+        start = parse_time(item.start_time or "00:00")
+    if item.after_prayer is PrayerAnchor.MAGHRIB:
+        return start, get_prayer_minutes(PrayerAnchor.ISYAK, day)
+    if item.end_time and not item.after_prayer:
+        return start, parse_time(item.end_time)
+    return start, start + DEFAULT_DURATION_MINUTES
 
 
 def is_simultaneous(first: Scheduled, second: Scheduled, day: date) -> bool:
     if first.after_prayer and second.after_prayer:
         return first.after_prayer is second.after_prayer
-    (first_start, first_end), (second_start, second_end) = (
-        get_interval(first, day),
-        get_interval(second, day),
-    )
+    first_start, first_end = get_interval(first, day)
+    second_start, second_end = get_interval(second, day)
     return first_start < second_end and second_start < first_end
 
 

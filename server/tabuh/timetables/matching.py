@@ -52,15 +52,15 @@ class NameMatcher:
             key, keys, scorer=Levenshtein.distance, score_cutoff=max_distance
         ):
             return candidates[match[0]]
+        if not self.matches_prefixes:
+            return None
         prefix_keys = [
             other
             for other in self.saved_by_key
             if min(len(key), len(other)) >= MIN_PREFIX_LENGTH
             and (key.startswith(other) or other.startswith(key))
         ]
-        return (
-            candidates[prefix_keys[0]] if self.matches_prefixes and len(prefix_keys) == 1 else None
-        )
+        return candidates[prefix_keys[0]] if len(prefix_keys) == 1 else None
 
     def find_match(self, name: str) -> TimetableNameMatch | None:
         if not name:

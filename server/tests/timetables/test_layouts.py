@@ -23,6 +23,7 @@ MONTH = date(2026, 8, 1)
 SESSIONS = create_sessions(Random(3), TUNING, MONTH)
 FIRST_SESSIONS = [session for session in SESSIONS if session.date.day <= 10]
 FRAME_HEAD = f"<!doctype html><style>{BASE_STYLE} body {{ font-family: sans-serif }}</style>"
+PRAYERS = ("subuh", "maghrib")
 WEEKS = calendar.Calendar().monthdayscalendar(MONTH.year, MONTH.month)
 
 
@@ -82,6 +83,42 @@ def render_merged_dates():
     return render_table([header]).replace("</table>", f"{rows}</table>")
 
 
+def format_session(session, template):
+    weekday = MALAY_WEEKDAYS[session.date.weekday()]
+    return template.format(session, weekday=weekday, name=session.speaker or session.activity)
+
+
+def render_rows(sessions, style=""):
+    template = "{0.date.day}/8|{0.prayer}|{name}"
+    rows = [format_session(session, template).split("|") for session in sessions]
+    return render_table([["Tarikh", "Waktu", "Penceramah"], *rows], style)
+
+
+def render_adjacent_tables():
+    cells = [
+        format_session(session, "{0.date.day}/8<td>{weekday}<td>{name}") for session in SESSIONS
+    ]
+    header = "Tarikh<td>Hari<td>Penceramah"
+    return render_table([[header, header], *zip(cells[:8], cells[8:16], strict=True)])
+
+
+def render_column_groups():
+    header = [
+        "<td rowspan=2>TARIKH<td colspan=2>KULIAH SUBUH<td colspan=2>KULIAH MAGHRIB",
+        "<td>PENCERAMAH<td>KITAB" * 2,
+    ]
+    rows = [
+        [day, *(render_day(day, prayer).replace("<br>", "<td>") or "<td>" for prayer in PRAYERS)]
+        for day in range(1, 11)
+    ]
+    return render_table(rows).replace("<table>", "<table><tr>" + "<tr>".join(header))
+
+
+def render_list(template):
+    items = "".join(f"<p>{format_session(session, template)}" for session in FIRST_SESSIONS)
+    return f"<h1>KULIAH OGOS 2026</h1><div style='font-size: 12px'>{items}</div>"
+
+
 LAYOUTS = {
     "wrapped sixth week": (render_text_grid(LayoutInput(Random(0), MONTH, SESSIONS, "")), SESSIONS),
     "numbers below the text": (
@@ -135,6 +172,20 @@ LAYOUTS = {
         FIRST_SESSIONS,
     ),
     "merged date cells": (render_merged_dates(), FIRST_SESSIONS),
+    "outer border only": (
+        render_rows(FIRST_SESSIONS, "td { border: 0 } table { border: 1px solid }"),
+        FIRST_SESSIONS,
+    ),
+    "adjacent tables": (render_adjacent_tables(), SESSIONS[:16]),
+    "column group for each prayer": (render_column_groups(), FIRST_SESSIONS),
+    "list with one line a session": (
+        render_list("{0.date.day}/8 ({weekday}) {0.prayer} - {name}"),
+        FIRST_SESSIONS,
+    ),
+    "list with dates as headings": (
+        render_list("<b>{weekday}, {0.date.day} Ogos</b><br>Selepas {0.prayer}<br>{name}"),
+        FIRST_SESSIONS,
+    ),
 }
 
 

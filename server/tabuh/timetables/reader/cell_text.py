@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass, field
 from itertools import takewhile
 
-from tabuh.timetables.reader.geometry import Line, Word, group_lines, split_phrases
+from tabuh.timetables.reader.geometry import Line, Word, group_lines, list_words, split_phrases
 from tabuh.timetables.text import names
 from tabuh.timetables.text.start_times import PERIODS, find_prayer, has_clock_time
 from tabuh.timetables.text.vocabulary import MONTHS, WEEKDAYS, match_token, split_tokens
@@ -23,6 +23,8 @@ HIJRI_MONTHS = split_tokens(
 CALENDAR_WORDS = dict.fromkeys(
     [*MONTHS, *WEEKDAYS, *HIJRI_MONTHS, "minggu", "week", "hb", "h"], True
 )
+# A dash divides fields. Other marks on their own are ornaments or misreadings.
+TEXT_WORD = re.compile(r"[\w&]|^[-–]$")
 
 
 @dataclass
@@ -42,12 +44,15 @@ class SessionText:
         return self.has_heading or bool(self.start_text)
 
 
+def is_calendar_word(word: Word) -> bool:
+    return all(match_token(token, CALENDAR_WORDS) for token in split_tokens(word.text))
+
+
 def is_calendar_text(phrase: Line) -> bool:
     """Return whether phrase is a number, a date or a week label."""
-    tokens = split_tokens(phrase.text)
     has_digit = any(character.isdigit() for character in phrase.text)
     return not has_clock_time(phrase.text) and (
-        not tokens or (has_digit and all(match_token(token, CALENDAR_WORDS) for token in tokens))
+        not split_tokens(phrase.text) or (has_digit and all(map(is_calendar_word, phrase.words)))
     )
 
 
@@ -55,13 +60,8 @@ def select_text_lines(words: list[Word]) -> list[Line]:
     lines = []
     for line in group_lines(words):
         phrases = [phrase for phrase in split_phrases(line) if not is_calendar_text(phrase)]
-        if kept := [
-            word
-            for phrase in phrases
-            for word in phrase.words
-            if re.search(r"[\w&]", word.text) or word.text in "-–"
-        ]:
-            lines.append(Line(tuple(kept)))
+        if text_words := tuple(word for word in list_words(phrases) if TEXT_WORD.search(word.text)):
+            lines.append(Line(text_words))
     return lines
 
 
@@ -115,7 +115,7 @@ def is_heading(line: Line, session: SessionText) -> bool:
     return title in names.SPEAKER_TITLES or not is_adjacent or not session.has_heading
 
 
-def take_leading_subject(session: SessionText) -> list[Line]:
+def pop_leading_subject(session: SessionText) -> list[Line]:
     """If the kitab precedes the speaker, remove and return the next speaker's kitab."""
     if not session.subject_lines or len(session.main_lines) < 2:
         return []
@@ -144,7 +144,7 @@ def parse_cell(words: list[Word]) -> list[SessionText]:
                 and line.box.top - session.main_lines[-1].box.bottom < line.box.height
             )
             if session.has_heading and not is_near:
-                session = SessionText(main_lines=take_leading_subject(session))
+                session = SessionText(main_lines=pop_leading_subject(session))
                 sessions.append(session)
             session.subject_lines += session.main_lines
             session.main_lines, session.has_heading = [], True

@@ -7,6 +7,8 @@ from functools import cached_property
 import numpy as np
 from numpy.typing import NDArray
 
+TEXT_LAYER_CONFIDENCE = 100
+
 Pixels = NDArray[np.uint8]
 
 
@@ -33,6 +35,9 @@ class Box:
     def center_y(self) -> float:
         return (self.top + self.bottom) / 2
 
+    def expand(self, margin: float) -> "Box":
+        return Box(self.left - margin, self.top - margin, self.right + margin, self.bottom + margin)
+
     def contains_center(self, other: "Box") -> bool:
         return self.left <= other.center_x < self.right and self.top <= other.center_y < self.bottom
 
@@ -54,8 +59,8 @@ def merge_boxes(boxes: Iterable[Box]) -> Box:
 class Word:
     text: str
     box: Box
-    # From 0 to 100. A PDF's text layer has 100.
-    confidence: float = 100
+    # OCR gives a value from 0 to about 97.
+    confidence: float = TEXT_LAYER_CONFIDENCE
     # The font, size and color in a PDF; the polarity in a picture.
     style: str = ""
 
@@ -87,8 +92,20 @@ class PageContent:
     def text_height(self) -> float:
         return float(np.median([word.box.height for word in self.words]))
 
+    @property
+    def is_from_ocr(self) -> bool:
+        return all(word.confidence < TEXT_LAYER_CONFIDENCE for word in self.words)
+
     def find_words(self, region: Box) -> list[Word]:
         return [word for word in self.words if region.contains_center(word.box)]
+
+
+def join_lines(lines: Iterable[Line]) -> str:
+    return " ".join(line.text for line in lines)
+
+
+def list_words(lines: Iterable[Line]) -> list[Word]:
+    return [word for line in lines for word in line.words]
 
 
 def group_lines(words: Iterable[Word]) -> list[Line]:
@@ -114,3 +131,7 @@ def split_phrases(line: Line) -> list[Line]:
             groups.append([])
         groups[-1].append(word)
     return [Line(tuple(group)) for group in groups]
+
+
+def list_phrase_boxes(words: Iterable[Word]) -> list[Box]:
+    return [phrase.box for line in group_lines(words) for phrase in split_phrases(line)]

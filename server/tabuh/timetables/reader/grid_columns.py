@@ -10,8 +10,8 @@ from tabuh.timetables.reader.geometry import (
     Line,
     PageContent,
     group_lines,
+    list_phrase_boxes,
     merge_boxes,
-    split_phrases,
 )
 from tabuh.timetables.reader.separators import measure_column_separators
 from tabuh.timetables.text.dates import parse_day_number
@@ -93,11 +93,11 @@ def find_edge(page: PageContent, gap: Box, expected_x: float, phrases: list[Box]
 
 
 def create_columns(
-    page: PageContent, markers: dict[int, Box], top: float, first_weekday: int | None
+    page: PageContent, anchors: dict[int, Box], top: float, first_weekday: int | None
 ) -> list[Column]:
-    """markers holds a box inside each column, by column offset."""
+    """anchors holds a box inside each column, by column offset."""
     words = page.find_words(Box(page.box.left, top, page.box.right, page.box.bottom))
-    phrases = [phrase.box for line in group_lines(words) for phrase in split_phrases(line)]
+    phrases = list_phrase_boxes(words)
     bottom = max((box.bottom for box in phrases), default=page.box.bottom)
     edges = [
         find_edge(
@@ -106,10 +106,10 @@ def create_columns(
             (first.center_x + second.center_x) / 2,
             phrases,
         )
-        for first, second in pairwise(markers.values())
+        for first, second in pairwise(anchors.values())
     ]
     pitch = float(np.median(np.diff(edges)))
-    first, *_, last = markers.values()
+    first, *_, last = anchors.values()
     left = min(2 * first.center_x - edges[0], edges[0] - 0.9 * pitch)
     right = max(2 * last.center_x - edges[-1], edges[-1] + 0.9 * pitch)
     # Text that is not centered reaches beyond these estimates.
@@ -124,7 +124,7 @@ def create_columns(
             None if first_weekday is None else (first_weekday + offset) % 7,
         )
         for offset, (start, end) in zip(
-            markers, pairwise([outer.left, *edges, outer.right]), strict=True
+            anchors, pairwise([outer.left, *edges, outer.right]), strict=True
         )
     ]
 

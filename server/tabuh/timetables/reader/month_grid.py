@@ -8,7 +8,7 @@ import numpy as np
 from tabuh.records.dates import PrayerAnchor
 from tabuh.timetables.entries import Entry
 from tabuh.timetables.reader.cell_text import SessionText, parse_cell
-from tabuh.timetables.reader.geometry import Box, PageContent, Word, group_lines, split_phrases
+from tabuh.timetables.reader.geometry import Box, PageContent, Word, list_phrase_boxes
 from tabuh.timetables.reader.grid_columns import Column, create_equal_columns, find_columns
 from tabuh.timetables.reader.grid_rows import (
     WRAP_DAY_COUNT,
@@ -39,7 +39,7 @@ def split_wide_cell(box: Box, words: list[Word], typical_width: float) -> list[B
     if box.width < DOUBLE_WIDTH_RATIO * typical_width:
         return [box]
     text_words = [word for word in words if not parse_day_number(word.text)]
-    phrases = [phrase.box for line in group_lines(text_words) for phrase in split_phrases(line)]
+    phrases = list_phrase_boxes(text_words)
     for shift in sorted(np.linspace(-0.12, 0.12, 25).tolist(), key=abs):
         x = box.center_x + shift * box.width
         left_count = sum(phrase.right <= x for phrase in phrases)
@@ -52,7 +52,7 @@ def split_wide_cell(box: Box, words: list[Word], typical_width: float) -> list[B
 def read_row(page: PageContent, columns: list[Column], row: Row, row_index: int) -> Iterator[Cell]:
     typical_width = float(np.median([column.box.width for column in columns]))
     row_words = page.find_words(Box(page.box.left, row.top, page.box.right, row.bottom))
-    phrases = [phrase.box for line in group_lines(row_words) for phrase in split_phrases(line)]
+    phrases = list_phrase_boxes(row_words)
     for column in columns:
         box = Box(column.box.left, row.top, column.box.right, row.bottom)
         words = page.find_words(box)
@@ -75,7 +75,7 @@ def read_row(page: PageContent, columns: list[Column], row: Row, row_index: int)
         yield Cell(column, row_index, box, sessions, set(numbers.values()), has_overflow)
 
 
-def date_numbered_cell(cell: Cell, first_day: int) -> Entry | None:
+def create_numbered_entry(cell: Cell, first_day: int) -> Entry | None:
     """Return the date parts of a cell, or None if the cell lies outside the month."""
     day = first_day + cell.column.offset
     is_wrapped = day < 1
@@ -97,7 +97,7 @@ def date_numbered_cell(cell: Cell, first_day: int) -> Entry | None:
     return Entry(day=day, weekday=cell.column.weekday, is_uncertain=True)
 
 
-def date_unnumbered_cell(cell: Cell, first_offset: int) -> Entry | None:
+def create_unnumbered_entry(cell: Cell, first_offset: int) -> Entry | None:
     """first_offset is the column of the first session, which is taken to be in the first week."""
     if cell.has_overflowing_text:
         return None
@@ -116,9 +116,7 @@ def read_month_grid(page: PageContent, marked_region: Box | None) -> Layout | No
         columns = create_equal_columns(marked_region)
     if not columns:
         return None
-    rows = find_numbered_rows(page, columns)
-    if not rows:
-        rows = find_unnumbered_rows(page, columns)
+    rows = find_numbered_rows(page, columns) or find_unnumbered_rows(page, columns)
     cells = [
         cell
         for index, row in enumerate(rows)
@@ -130,9 +128,9 @@ def read_month_grid(page: PageContent, marked_region: Box | None) -> Layout | No
     for cell in cells:
         first_day = rows[cell.row_index].first_day
         if first_day is None:
-            entry = date_unnumbered_cell(cell, cells[0].column.offset)
+            entry = create_unnumbered_entry(cell, cells[0].column.offset)
         else:
-            entry = date_numbered_cell(cell, first_day)
+            entry = create_numbered_entry(cell, first_day)
         if entry is None:
             continue
         first_session = cell.sessions[0][1]

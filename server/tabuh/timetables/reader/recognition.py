@@ -2,30 +2,51 @@
 
 import csv
 import io
+import math
 import os
 import re
 import subprocess
 from collections import defaultdict
+from dataclasses import dataclass
 
 import cv2
 import numpy as np
 
-from tabuh.timetables.reader.geometry import Box, Pixels, Word
+from tabuh.timetables.reader.geometry import Box, Line, Pixels, Word
 from tabuh.timetables.reader.text_detection import GLYPH_HEIGHT, TextRegion
 
 # The Malay model also reads English headers, while the English one turns "Luqman" into "Lugman".
 LANGUAGE = "msa"
-# Page segmentation modes. The first is more accurate, but skips some short lines.
-LINE_MODE, RAW_LINE_MODE = "7", "13"
+SINGLE_LINE_OPTIONS = ("--psm", "7", "--dpi", "300", "-c", "tessedit_do_invert=0")
 TIMEOUT_SECONDS = 180
-LINE_HEIGHT = 24
 MARGIN = 10
-# An unsharp mask separates the thin strokes that blur merges. The sigma is in line image pixels.
-SHARPENING_SIGMA = 2
+# An unsharp mask separates the thin strokes that blur merges. The sigma is in line heights.
+SHARPENING_SIGMA = 1 / 12
 SHARPENING_AMOUNT = 1.5
-MAX_REGION_COUNT = 900
+SAMPLE_SIZE, MIN_LEGIBLE_COUNT = 24, 3
+LEGIBLE_WORD = re.compile(r"\w{4}")
+LEGIBLE_CONFIDENCE = 80
 # The only meaningful texts of one or two characters.
 SHORT_TEXT = re.compile(r"\d+|dr|hj|bt|pg|am|pm|no|al|hb", re.IGNORECASE)
+# A region is read again if a word has less confidence, or the words cover less of its width.
+MIN_FIRST_CONFIDENCE, MIN_COVERAGE = 60, 0.85
+
+
+@dataclass(frozen=True)
+class LineScale:
+    height: int
+    # The horizontal scale relative to the vertical one.
+    aspect: float
+
+    def compute_factors(self, region: TextRegion) -> tuple[float, float]:
+        vertical_factor = self.height / region.box.height
+        return vertical_factor * self.aspect, vertical_factor
+
+
+# Tesseract's time grows with the width of a line, and slightly narrowed text reads as accurately.
+FIRST_SCALE = LineScale(height=24, aspect=0.85)
+# Tesseract makes different errors at another scale.
+RETRY_SCALE = LineScale(height=32, aspect=1)
 
 
 def run_tesseract(image_bytes: bytes, *options: str) -> list[dict[str, str]]:
@@ -57,28 +78,30 @@ def pad_region(region: TextRegion) -> Box:
     )
 
 
-def create_line_image(gray: Pixels, region: TextRegion) -> Pixels:
-    """Return the region as black text of LINE_HEIGHT pixels on an evenly white background."""
+def create_line_image(gray: Pixels, region: TextRegion, scale: LineScale) -> Pixels:
+    """Return the region as black text on an evenly white background."""
     box = pad_region(region)
     crop = gray[int(box.top) : int(box.bottom), int(box.left) : int(box.right)]
-    scale = LINE_HEIGHT / region.box.height
+    x_factor, y_factor = scale.compute_factors(region)
     line = cv2.resize(
         255 - crop if region.is_light else crop,
         None,
-        fx=scale,
-        fy=scale,
+        fx=x_factor,
+        fy=y_factor,
         interpolation=cv2.INTER_CUBIC,
     ).astype(np.float32)
-    sharpened = line + SHARPENING_AMOUNT * (line - cv2.GaussianBlur(line, (0, 0), SHARPENING_SIGMA))
-    paper_level, ink_level = np.percentile(sharpened, (60, 2))
+    blurred = cv2.GaussianBlur(line, (0, 0), SHARPENING_SIGMA * scale.height)
+    sharpened = line + SHARPENING_AMOUNT * (line - blurred)
+    levels = np.sort(sharpened, axis=None)
+    ink_level, paper_level = levels[int(0.02 * levels.size)], levels[int(0.6 * levels.size)]
     stretched = (sharpened - ink_level) * (255 / max(paper_level - ink_level, 1))
     return np.pad(stretched.clip(0, 255).astype(np.uint8), MARGIN, constant_values=255)
 
 
-def convert_word(row: dict[str, str], region: TextRegion) -> Word:
-    scale = region.box.height / LINE_HEIGHT
-    left = pad_region(region).left + (int(row["left"]) - MARGIN) * scale
-    box = Box(left, region.box.top, left + int(row["width"]) * scale, region.box.bottom)
+def convert_word(row: dict[str, str], region: TextRegion, scale: LineScale) -> Word:
+    x_factor, _ = scale.compute_factors(region)
+    left = pad_region(region).left + (int(row["left"]) - MARGIN) / x_factor
+    box = Box(left, region.box.top, left + int(row["width"]) / x_factor, region.box.bottom)
     return Word(row["text"], box, float(row["conf"]), "light" if region.is_light else "dark")
 
 
@@ -91,21 +114,20 @@ def is_noise(words: list[Word]) -> bool:
 
 
 def recognize_regions(
-    gray: Pixels, regions: list[TextRegion], mode: str
+    gray: Pixels, regions: list[TextRegion], scale: LineScale
 ) -> dict[TextRegion, list[Word]]:
     """Return the words of each region in which Tesseract read text."""
     if not regions:
         return {}
     _, tiff = cv2.imencodemulti(
         ".tiff",
-        [create_line_image(gray, region) for region in regions],
+        [create_line_image(gray, region, scale) for region in regions],
         [cv2.IMWRITE_TIFF_COMPRESSION, cv2.IMWRITE_TIFF_COMPRESSION_NONE],
     )
-    options = ("--psm", mode, "--dpi", "300", "-c", "tessedit_do_invert=0")
     words_by_region = defaultdict(list)
-    for row in run_tesseract(tiff.tobytes(), *options):
+    for row in run_tesseract(tiff.tobytes(), *SINGLE_LINE_OPTIONS):
         region = regions[int(row["page_num"]) - 1]
-        words_by_region[region].append(convert_word(row, region))
+        words_by_region[region].append(convert_word(row, region, scale))
     return {region: words for region, words in words_by_region.items() if not is_noise(words)}
 
 
@@ -113,11 +135,41 @@ def is_word_shaped(region: TextRegion) -> bool:
     return region.box.height < 1.7 * GLYPH_HEIGHT and region.box.width > 2 * region.box.height
 
 
+def is_sample_legible(gray: Pixels, regions: list[TextRegion]) -> bool:
+    """Return whether a few regions from across the page read as words."""
+    word_regions = list(filter(is_word_shaped, regions))
+    sample = word_regions[:: math.ceil(len(word_regions) / SAMPLE_SIZE)]
+    legible_count = sum(
+        any(
+            LEGIBLE_WORD.search(word.text) and word.confidence > LEGIBLE_CONFIDENCE
+            for word in words
+        )
+        for words in recognize_regions(gray, sample, FIRST_SCALE).values()
+    )
+    return legible_count >= MIN_LEGIBLE_COUNT
+
+
+def score_reading(region: TextRegion, words: list[Word]) -> float:
+    """Tesseract skips some lines, and the ends of others, without lowering its confidence."""
+    if not words:
+        return -1
+    is_truncated = Line(tuple(words)).box.width < MIN_COVERAGE * region.box.width
+    return min(word.confidence for word in words) * (0.5 if is_truncated else 1)
+
+
 def recognize_words(gray: Pixels, regions: list[TextRegion]) -> list[Word]:
-    regions = sorted(regions, key=lambda region: -region.glyph_count)[:MAX_REGION_COUNT]
-    words_by_region = recognize_regions(gray, regions, LINE_MODE)
-    skipped = [
-        region for region in regions if region not in words_by_region and is_word_shaped(region)
+    words_by_region = recognize_regions(gray, regions, FIRST_SCALE)
+    scores = {region: score_reading(region, words_by_region.get(region, [])) for region in regions}
+    weak_regions = [
+        region
+        for region in regions
+        if scores[region] < MIN_FIRST_CONFIDENCE and is_word_shaped(region)
     ]
-    words_by_region |= recognize_regions(gray, skipped, RAW_LINE_MODE)
+    for region, words in recognize_regions(gray, weak_regions, RETRY_SCALE).items():
+        # A portrait that gave no text at first gives an unsure one now.
+        is_text = region in words_by_region or any(
+            word.confidence > LEGIBLE_CONFIDENCE for word in words
+        )
+        if is_text and score_reading(region, words) > scores[region]:
+            words_by_region[region] = words
     return [word for words in words_by_region.values() for word in words]

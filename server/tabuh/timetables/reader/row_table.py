@@ -1,5 +1,6 @@
 """Reads a table that has one session a row."""
 
+from dataclasses import asdict, replace
 from itertools import pairwise
 
 import numpy as np
@@ -12,20 +13,22 @@ from tabuh.timetables.reader.geometry import (
     Line,
     PageContent,
     group_lines,
+    join_lines,
+    list_words,
     merge_boxes,
     split_phrases,
 )
 from tabuh.timetables.reader.separators import find_row_separators
-from tabuh.timetables.reader.sessions import Layout, LocatedSession, join_lines
+from tabuh.timetables.reader.sessions import Layout, LocatedSession
 from tabuh.timetables.reader.table_columns import (
     Role,
     TableColumn,
     find_header,
-    find_table_columns,
-    is_full_date,
+    find_tables,
+    select_columns,
 )
 from tabuh.timetables.text import names
-from tabuh.timetables.text.dates import PartialDate, parse_date, parse_weekday_ordinal
+from tabuh.timetables.text.dates import PartialDate, is_full_date, parse_date, parse_weekday_ordinal
 from tabuh.timetables.text.start_times import find_prayer, has_clock_time
 from tabuh.timetables.text.vocabulary import WEEKDAYS, find_term
 
@@ -81,10 +84,8 @@ def find_anchors(columns: list[TableColumn]) -> list[Line]:
                 [line for line in column.lines if find_term(line.text, WEEKDAYS) is not None]
             )
         elif column.role is Role.SPEAKER and not column.is_slot:
-            words = [word for line in column.lines for word in line.words]
-            candidates.append(
-                [session.main_lines[0] for session in parse_cell(words) if session.main_lines]
-            )
+            sessions = parse_cell(list_words(column.lines))
+            candidates.append([session.main_lines[0] for session in sessions if session.main_lines])
     return max(candidates, key=len, default=[])
 
 
@@ -111,80 +112,71 @@ def find_row_edges(
     return sorted([body.top, *edges, body.bottom])
 
 
-def select_lines(column: TableColumn, top: float, bottom: float) -> list[Line]:
-    return [line for line in column.lines if top <= line.box.center_y < bottom]
-
-
 def read_date_lines(page: PageContent, column: TableColumn, row: Box) -> list[Line]:
     """Return the row's text in a date or weekday column, or that of its merged cell."""
     separators = find_row_separators(page, column.box, [column.box.center_x])
     top = max((y for y in separators if y < row.center_y), default=column.box.top)
     bottom = min((y for y in separators if y > row.center_y), default=column.box.bottom)
-    cell_lines = select_lines(column, top, bottom)
+    cell_lines = column.select_lines(top, bottom)
     date_count = sum(parse_date(line.text) is not None for line in cell_lines)
     weekday_count = sum(find_term(line.text, WEEKDAYS) is not None for line in cell_lines)
     is_single_date = max(date_count, weekday_count) <= 1
-    return cell_lines if is_single_date else select_lines(column, row.top, row.bottom)
+    return cell_lines if is_single_date else column.select_lines(row.top, row.bottom)
 
 
-def read_date(
-    page: PageContent, columns: list[TableColumn], row: Box, previous: Entry | None
-) -> RowDate:
+def read_date(page: PageContent, columns: list[TableColumn], row: Box) -> RowDate:
     date_lines, weekday_lines = (
         [
             line
-            for column in columns
-            if column.role is role
+            for column in select_columns(columns, role)
             for line in read_date_lines(page, column, row)
         ]
         for role in (Role.DATE, Role.WEEKDAY)
     )
     text = join_lines(date_lines + weekday_lines)
-    if not text and previous:
-        # A blank date repeats the one above.
-        return RowDate(previous.model_copy(update={"is_uncertain": True}), text, is_from_ocr=False)
     ordinal = parse_weekday_ordinal(text)
     parts = (None if ordinal else parse_date(join_lines(date_lines) or text)) or PartialDate()
     weekday = find_term(text, WEEKDAYS)
-    confidence = min((word.confidence for line in date_lines for word in line.words), default=100)
+    has_low_confidence = any(
+        word.confidence < MIN_DATE_CONFIDENCE for word in list_words(date_lines)
+    )
     entry = Entry(
-        day=parts.day,
-        month=parts.month,
-        year=parts.year,
+        **asdict(parts),
         weekday=weekday,
         weekday_ordinal=ordinal,
         # A printed weekday exposes a misread date by itself.
-        is_uncertain=weekday is None and confidence < MIN_DATE_CONFIDENCE,
+        is_uncertain=weekday is None and has_low_confidence,
     )
-    return RowDate(entry, text, is_from_ocr=confidence < 100)
+    return RowDate(entry, text)
 
 
 def read_sessions(columns: list[TableColumn], row: Box) -> list[tuple[TableColumn, SessionText]]:
     """Return the row's sessions, each with its speaker column."""
+    speaker_columns = select_columns(columns, Role.SPEAKER)
+    speaker_columns = [column for column in speaker_columns if column.is_slot] or speaker_columns[
+        :1
+    ]
 
-    def collect_lines(role: Role) -> list[Line]:
-        return [
-            line
-            for column in columns
-            if column.role is role
-            for line in select_lines(column, row.top, row.bottom)
-        ]
+    def collect_lines(role: Role, speaker_index: int) -> list[Line]:
+        """Columns that repeat with the speakers belong to one each. Others are shared."""
+        role_columns = select_columns(columns, role)
+        if len(role_columns) == len(speaker_columns):
+            role_columns = [role_columns[speaker_index]]
+        return [line for item in role_columns for line in item.select_lines(row.top, row.bottom)]
 
-    start_text = join_lines(collect_lines(Role.START))
-    subject_lines = [line for line in collect_lines(Role.SUBJECT) if names.clean_text(line.text)]
-    topic = names.clean_text(join_lines(collect_lines(Role.TOPIC)))
-    speaker_columns = [column for column in columns if column.role is Role.SPEAKER]
     sessions = []
-    for column in [column for column in speaker_columns if column.is_slot] or speaker_columns[:1]:
-        words = [word for line in select_lines(column, row.top, row.bottom) for word in line.words]
-        if (subject_lines or topic) and not column.is_slot:
-            texts = [
-                SessionText(
-                    main_lines=select_text_lines(words), subject_lines=subject_lines, topic=topic
-                )
-            ]
+    for index, column in enumerate(speaker_columns):
+        words = list_words(column.select_lines(row.top, row.bottom))
+        subject_lines = [
+            line for line in collect_lines(Role.SUBJECT, index) if names.clean_text(line.text)
+        ]
+        topic = names.clean_text(join_lines(collect_lines(Role.TOPIC, index)))
+        if (subject_lines or topic) and (words or not column.is_slot):
+            main_lines = select_text_lines(words)
+            texts = [SessionText(main_lines=main_lines, subject_lines=subject_lines, topic=topic)]
         else:
             texts = parse_cell(words)
+        start_text = join_lines(collect_lines(Role.START, index))
         header_start = column.header_text if find_prayer(column.header_text) else ""
         for text in texts:
             text.start_text = start_text or text.start_text or header_start
@@ -192,54 +184,63 @@ def read_sessions(columns: list[TableColumn], row: Box) -> list[tuple[TableColum
     return sessions
 
 
-def date_week_cell(entry: Entry, column: TableColumn, row: Box) -> Entry:
-    """Date a cell of a table that has a row for each weekday and a column for each week."""
+def create_cell_entry(entry: Entry, column: TableColumn, row: Box) -> Entry:
+    """Return entry, unless column is for one week, so that the cell has a date of its own."""
     ordinal = parse_weekday_ordinal(column.header_text)
     if ordinal is None:
         return entry
     phrases = [
         phrase
-        for line in select_lines(column, row.top, row.bottom)
+        for line in column.select_lines(row.top, row.bottom)
         for phrase in split_phrases(line)
     ]
     dates = (parse_date(phrase.text) for phrase in phrases if not has_clock_time(phrase.text))
     if printed := next(filter(None, dates), None):
-        return Entry(day=printed.day, month=printed.month, year=printed.year, weekday=entry.weekday)
+        return Entry(**asdict(printed), weekday=entry.weekday)
     return Entry(weekday=entry.weekday, weekday_ordinal=ordinal)
+
+
+def is_note(entry: Entry, column: TableColumn, text: SessionText) -> bool:
+    """A note below the table has no date, title, start or kitab."""
+    has_date = entry.day and not entry.is_uncertain
+    return not (has_date or column.is_slot or text.is_labeled or text.subject_lines or text.topic)
+
+
+def read_rows(page: PageContent, columns: list[TableColumn]) -> list[LocatedSession]:
+    table = merge_boxes(column.box for column in columns)
+    speaker_x = select_columns(columns, Role.SPEAKER)[0].box.center_x
+    sessions: list[LocatedSession] = []
+    dates: list[RowDate] = []
+    for top, bottom in pairwise(find_row_edges(page, table, find_anchors(columns), speaker_x)):
+        row = Box(table.left - page.text_height, top, table.right + page.text_height, bottom)
+        texts = read_sessions(columns, row)
+        if not texts:
+            continue
+        date = read_date(page, columns, row)
+        if not date.text and dates:
+            # A blank date repeats the one above.
+            date = RowDate(
+                dates[-1].entry.model_copy(update={"is_uncertain": True}), dates[-1].text
+            )
+        texts = [(column, text) for column, text in texts if not is_note(date.entry, column, text)]
+        if texts:
+            dates.append(replace(date, start_text=texts[0][1].start_text))
+        for column, text in texts:
+            box = Box(column.box.left, top, column.box.right, bottom) if column.is_slot else row
+            sessions.append(LocatedSession(create_cell_entry(date.entry, column, row), text, box))
+    check_date_order(dates, is_from_ocr=page.is_from_ocr)
+    return sessions
 
 
 def read_row_table(page: PageContent) -> Layout | None:
     if (found := find_body(page)) is None:
         return None
     body, header = found
-    columns = find_table_columns(page, body, header)
-    speaker_column = next((column for column in columns if column.role is Role.SPEAKER), None)
-    if speaker_column is None or not any(
-        column.role in (Role.DATE, Role.WEEKDAY) for column in columns
-    ):
-        return None
-    edges = find_row_edges(page, body, find_anchors(columns), speaker_column.box.center_x)
-    sessions: list[LocatedSession] = []
-    dates: list[RowDate] = []
-    for top, bottom in pairwise(edges):
-        row = Box(body.left - page.text_height, top, body.right + page.text_height, bottom)
-        if texts := read_sessions(columns, row):
-            dates.append(read_date(page, columns, row, sessions[-1].entry if sessions else None))
-            entry = dates[-1].entry
-            has_date = entry.day and not entry.is_uncertain
-            for column, text in texts:
-                # A note below the table has no date, title or start.
-                if not (
-                    has_date
-                    or column.is_slot
-                    or text.is_labeled
-                    or text.subject_lines
-                    or text.topic
-                ):
-                    continue
-                box = Box(column.box.left, top, column.box.right, bottom) if column.is_slot else row
-                sessions.append(LocatedSession(date_week_cell(entry, column, row), text, box))
+    sessions = [
+        session
+        for columns in find_tables(page, body, header)
+        for session in read_rows(page, columns)
+    ]
     if not any(session.entry.day or session.entry.weekday_ordinal for session in sessions):
         return None
-    check_date_order(dates)
     return Layout(header.box.top if header else body.top, sessions)

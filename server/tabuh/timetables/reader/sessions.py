@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 from tabuh.timetables.entries import Entry, Region
 from tabuh.timetables.reader.cell_text import SessionText
-from tabuh.timetables.reader.geometry import Box, Line
+from tabuh.timetables.reader.geometry import Box, Line, join_lines
 from tabuh.timetables.text import names
 from tabuh.timetables.text.vocabulary import split_tokens
 
@@ -34,10 +34,6 @@ class Layout:
     # Text above this y is the title.
     top: float
     sessions: list[LocatedSession]
-
-
-def join_lines(lines: list[Line]) -> str:
-    return " ".join(line.text for line in lines)
 
 
 def is_name_incomplete(lines: list[Line], index: int) -> bool:
@@ -93,6 +89,7 @@ class SubjectFinder:
         self.has_subjects = (
             marked_count > MIN_SUBJECT_FRACTION * len(sessions) or long_count > len(sessions) / 2
         )
+        self.has_separate_subjects = len(texts) < (1 - MIN_SUBJECT_FRACTION) * len(sessions)
         self.preceding_tokens: dict[str, set[str]] = defaultdict(set)
         for lines in texts:
             tokens = split_tokens(join_lines(lines))
@@ -109,6 +106,12 @@ class SubjectFinder:
         )
         previous, line = session.text.main_lines[index - 1 : index + 1]
         return previous.box.width + line.box.height / 2 + line.words[0].box.width < 0.97 * widest
+
+    def has_unexplained_text(self, text: SessionText) -> bool:
+        """Text above the speaker, where other cells have none, may be a speaker without a title."""
+        subject = join_lines(text.subject_lines)
+        is_known = names.is_subject(subject) or names.is_activity(subject)
+        return bool(subject) and not is_known and not self.has_separate_subjects
 
     def find_subject(self, session: LocatedSession) -> tuple[int, bool]:
         """Return the index of the first kitab line, and whether that index is a guess."""
@@ -156,7 +159,7 @@ def is_plausible_name(name: str, expects_title: bool) -> bool:
 
 
 def describes_activity(text: str) -> bool:
-    """ "Imam Bertugas" is an activity, but "Ustaz Ahmad Yasin" is a speaker."""
+    """Return True for "Imam Bertugas", but False for the speaker "Ustaz Ahmad Yasin"."""
     if names.get_leading_title(text):
         return names.is_activity(" ".join(names.strip_titles(text)[:1]))
     return names.is_activity(text)
@@ -177,7 +180,7 @@ def create_entry(session: LocatedSession, finder: SubjectFinder, expects_title: 
         entry.is_name_uncertain = has_low_confidence(
             name_lines, MIN_CONFIDENCE
         ) or not is_plausible_name(entry.speaker_name, expects_title)
-        entry.is_uncertain |= is_guess
+        entry.is_uncertain |= is_guess or finder.has_unexplained_text(text)
     subject_lines = [line for line in subject_lines if not is_stray_mark(line)]
     subject = names.clean_text(join_lines(subject_lines))
     if names.is_activity(subject) and not entry.topic:
@@ -209,11 +212,8 @@ def create_entries(layout: Layout, page_box: Box, page_index: int) -> list[Entry
     expects_title = title_count > MIN_TITLE_FRACTION * len(layout.sessions)
     entries = []
     for session in layout.sessions:
-        text = (
-            session.text.topic
-            + " "
-            + join_lines(session.text.main_lines + session.text.subject_lines)
-        )
+        lines = session.text.main_lines + session.text.subject_lines
+        text = f"{session.text.topic} {join_lines(lines)}"
         if not names.NO_SESSION.search(text) and (
             session.text.start_text or len(text.strip()) >= MIN_TEXT_LENGTH
         ):

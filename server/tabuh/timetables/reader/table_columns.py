@@ -1,18 +1,28 @@
 """Finds the columns of a row table, and their meaning from the header or the content."""
 
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
 from itertools import pairwise
 
 import numpy as np
 
-from tabuh.timetables.reader.geometry import Box, Line, PageContent, group_lines, split_phrases
+from tabuh.timetables.reader.cell_text import is_label_word
+from tabuh.timetables.reader.geometry import (
+    Box,
+    Line,
+    PageContent,
+    group_lines,
+    list_words,
+    split_phrases,
+)
 from tabuh.timetables.reader.separators import measure_column_separators
 from tabuh.timetables.text import names
-from tabuh.timetables.text.dates import parse_date, parse_weekday_ordinal
+from tabuh.timetables.text.dates import is_full_date, parse_weekday_ordinal
 from tabuh.timetables.text.start_times import find_prayer, has_clock_time
 from tabuh.timetables.text.vocabulary import WEEKDAYS, find_term, index_spellings, split_tokens
+
+MIN_SEPARATOR_COVERAGE = 0.6
 
 
 class Role(Enum):
@@ -23,6 +33,8 @@ class Role(Enum):
     SUBJECT = auto()
     TOPIC = auto()
     IGNORED = auto()
+    # Other text, without a known header.
+    UNKNOWN = auto()
 
 
 HEADERS = index_spellings(
@@ -46,19 +58,38 @@ class TableColumn:
     header_text: str
     lines: list[Line]
 
+    def select_lines(self, top: float, bottom: float) -> list[Line]:
+        return [line for line in self.lines if top <= line.box.center_y < bottom]
+
     @property
     def is_slot(self) -> bool:
         """Whether the header names a prayer or a week, so that a row has several sessions."""
         return bool(find_prayer(self.header_text) or parse_weekday_ordinal(self.header_text))
 
 
+def has_column_name(text: str) -> bool:
+    return find_term(text, HEADERS) is not None
+
+
+def count_prayers(line: Line) -> int:
+    return len({find_prayer(word.text) for word in line.words} - {None})
+
+
 def is_header(line: Line) -> bool:
     roles = [role for word in line.words if (role := find_term(word.text, HEADERS))]
     week_count = sum(bool(parse_weekday_ordinal(phrase.text)) for phrase in split_phrases(line))
     has_digit = any(character.isdigit() for character in line.text)
-    prayer_count = len({find_prayer(word.text) for word in line.words} - {None})
-    has_names = len(set(roles)) >= 2 or (bool(roles) and prayer_count >= 2)
-    return week_count >= 3 or (has_names and not has_digit and len(split_phrases(line)) >= 2)
+    has_names = len(set(roles)) >= 2 or (bool(roles) and count_prayers(line) >= 2)
+    # A spreadsheet numbers its header row too.
+    is_data = has_digit and (len(set(roles)) < 3 or any(map(is_full_date, line.text.split())))
+    return week_count >= 3 or (has_names and not is_data and len(split_phrases(line)) >= 2)
+
+
+def continues_header(line: Line) -> bool:
+    """Return whether line has only column names, or the prayers above groups of columns."""
+    if count_prayers(line) >= 2:
+        return all(is_label_word(word) or has_column_name(word.text) for word in line.words)
+    return all(map(has_column_name, split_tokens(line.text) or [""]))
 
 
 def find_header(lines: list[Line]) -> Line | None:
@@ -70,18 +101,19 @@ def find_header(lines: list[Line]) -> Line | None:
         line
         for line in lines
         if line is not header
-        and abs(line.box.center_y - header.box.center_y) < 2 * header.box.height
-        and all(find_term(token, HEADERS) for token in split_tokens(line.text) or [""])
+        and abs(line.box.center_y - header.box.center_y) < 3 * header.box.height
+        and continues_header(line)
     ]
-    return Line(tuple(word for line in (header, *wrapped_lines) for word in line.words))
+    return Line(tuple(list_words([header, *wrapped_lines])))
 
 
-def find_edges(page: PageContent, body: Box) -> list[float]:
-    """Return the ruling lines between columns, or else the middle of each gap in the text."""
+def find_column_separators(page: PageContent, body: Box) -> list[float]:
     coverages = measure_column_separators(page, body)
-    separators = sorted(x for x, coverage in coverages.items() if coverage > 0.6)
-    if len(separators) >= 2:
-        return [body.left, *separators, body.right]
+    return [x for x, coverage in coverages.items() if coverage > MIN_SEPARATOR_COVERAGE]
+
+
+def find_text_gaps(page: PageContent, body: Box) -> list[float]:
+    """Return the middle of each vertical gap in the text."""
     words = page.find_words(body)
     counts = np.zeros(round(page.box.right) + 1, int)
     padding = 0.45 * page.text_height
@@ -90,20 +122,12 @@ def find_edges(page: PageContent, body: Box) -> list[float]:
     # A few rows may span columns.
     is_text = counts[int(body.left) : int(body.right)] > len(group_lines(words)) // 12
     text_positions = np.flatnonzero(is_text) + int(body.left)
-    gaps = [
+    return [
         (start + end) / 2 for start, end in pairwise(text_positions.tolist()) if end - start > 1
     ]
-    return [body.left, *gaps, body.right]
 
 
-def is_full_date(text: str) -> bool:
-    parts = parse_date(text)
-    return parts is not None and 1 <= (parts.month or 0) <= 12 and not has_clock_time(text)
-
-
-def infer_role(header_text: str, lines: list[Line]) -> Role | None:
-    """Return None for a column of other text without a known header."""
-
+def infer_role(header_text: str, lines: list[Line]) -> Role:
     def measure_fraction(predicate: Callable[[str], object]) -> float:
         return sum(bool(predicate(line.text)) for line in lines) / len(lines)
 
@@ -129,31 +153,82 @@ def infer_role(header_text: str, lines: list[Line]) -> Role | None:
         return Role.START
     if measure_fraction(parse_weekday_ordinal) > 0.4:
         return Role.DATE
-    if measure_fraction(lambda text: find_term(text, WEEKDAYS) is not None) > 0.5:
+    # The weekday may alternate with a day number and a month.
+    if measure_fraction(lambda text: find_term(text, WEEKDAYS) is not None) > 0.3:
         return Role.WEEKDAY
-    return None if measure_fraction(split_tokens) > 0.5 else Role.IGNORED
+    return Role.UNKNOWN if measure_fraction(split_tokens) > 0.5 else Role.IGNORED
 
 
-def find_table_columns(page: PageContent, body: Box, header: Line | None) -> list[TableColumn]:
-    columns: list[TableColumn] = []
-    inferred = []
-    for left, right in pairwise(find_edges(page, body)):
+def select_columns(columns: list[TableColumn], *roles: Role) -> list[TableColumn]:
+    return [column for column in columns if column.role in roles]
+
+
+def is_complete(columns: list[TableColumn]) -> bool:
+    return bool(
+        select_columns(columns, Role.SPEAKER) and select_columns(columns, Role.DATE, Role.WEEKDAY)
+    )
+
+
+def assign_unknown_roles(columns: list[TableColumn]) -> list[TableColumn]:
+    """Columns of other text supply the speaker and then the kitab, if the table lacks them."""
+    missing_roles = (
+        role for role in (Role.SPEAKER, Role.SUBJECT) if not select_columns(columns, role)
+    )
+    return [
+        replace(column, role=next(missing_roles, Role.IGNORED))
+        if column.role is Role.UNKNOWN
+        else column
+        for column in columns
+    ]
+
+
+def assign_prayers(columns: list[TableColumn], header: Line) -> list[TableColumn]:
+    """A prayer that heads a group of columns applies to the nearest speaker column."""
+    labels = [word for word in header.words if find_prayer(word.text)]
+
+    def find_label(column: TableColumn) -> str:
+        return min(labels, key=lambda word: abs(word.box.center_x - column.box.center_x)).text
+
+    return [
+        replace(column, header_text=find_label(column))
+        if column.role is Role.SPEAKER and has_column_name(column.header_text)
+        else column
+        for column in columns
+    ]
+
+
+def split_tables(columns: list[TableColumn]) -> list[list[TableColumn]]:
+    """Divide tables that stand side by side, at the column that repeats the first one."""
+    for index, column in enumerate(columns):
+        left, right = columns[:index], columns[index:]
+        if column.role is columns[0].role and is_complete(left) and is_complete(right):
+            return [left, *split_tables(right)]
+    return [columns]
+
+
+def create_tables(
+    page: PageContent, body: Box, header: Line | None, edges: list[float]
+) -> list[list[TableColumn]]:
+    columns = []
+    for left, right in pairwise([body.left, *sorted(edges), body.right]):
         box = Box(left, body.top, right, body.bottom)
-        header_words = (
-            [word.text for word in header.words if left <= word.box.center_x < right]
-            if header
-            else []
+        header_words = header.words if header else ()
+        header_text = " ".join(
+            word.text for word in header_words if left <= word.box.center_x < right
         )
         if lines := group_lines(page.find_words(box)):
-            inferred.append(
-                (box, infer_role(" ".join(header_words), lines), " ".join(header_words), lines)
-            )
-    missing_roles = [
-        role
-        for role in (Role.SPEAKER, Role.SUBJECT)
-        if all(role is not item[1] for item in inferred)
-    ]
-    for box, role, header_text, lines in inferred:
-        role = role or (missing_roles.pop(0) if missing_roles else Role.IGNORED)
-        columns.append(TableColumn(box, role, header_text, lines))
-    return columns
+            columns.append(TableColumn(box, infer_role(header_text, lines), header_text, lines))
+    columns = [column for column in columns if column.role is not Role.IGNORED]
+    if header and count_prayers(header) >= 2:
+        columns = assign_prayers(columns, header)
+    return list(filter(is_complete, map(assign_unknown_roles, split_tables(columns))))
+
+
+def find_tables(page: PageContent, body: Box, header: Line | None) -> list[list[TableColumn]]:
+    """Return the columns of each table that has speakers and dates, from left to right.
+
+    Separators that only frame the table or its cards leave the columns to the gaps in the text.
+    """
+    separators = find_column_separators(page, body)
+    tables = create_tables(page, body, header, separators) if len(separators) >= 2 else []
+    return tables or create_tables(page, body, header, find_text_gaps(page, body))

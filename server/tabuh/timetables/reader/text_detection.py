@@ -11,9 +11,12 @@ from tabuh.timetables.reader.geometry import Box, Pixels
 # detect_text_regions expects an image that is scaled to this median glyph height.
 GLYPH_HEIGHT = 16
 MIN_CONTRAST = 26
-MAX_GLYPH_COUNT = 12_000
+MIN_GLYPH_COUNT, MAX_GLYPH_COUNT = 10, 12_000
+MAX_GLYPH_WEIGHT = 24
+MAX_REGION_COUNT = 900
+MIN_BACKGROUND_FRACTION = 0.05
 
-# Rows of (left, top, width, height).
+# Rows of (left, top, width, height, pixel count).
 Glyphs = NDArray[np.int32]
 
 
@@ -49,17 +52,29 @@ def label_strokes(is_ink: NDArray[np.bool_], is_flat: NDArray[np.bool_], window:
     flat_fractions = 1 - edge_areas / stats[:, cv2.CC_STAT_AREA].clip(1)
     # Only the strokes of a large title are wide enough to have a flat interior.
     is_stroke = flat_fractions < np.where(stats[:, cv2.CC_STAT_HEIGHT] > 4 * window, 0.5, 0.05)
-    return np.asarray(stats[1:, :4][is_stroke[1:]], np.int32)
+    return np.asarray(stats[1:][is_stroke[1:]], np.int32)
 
 
-def estimate_glyph_height(gray: Pixels) -> float | None:
-    """Return the median height of glyph-sized components, weighted by their width."""
-    glyphs = np.concatenate(find_components(gray, 9))
-    widths, heights = glyphs[:, 2], glyphs[:, 3]
-    is_glyph = (heights >= 5) & (heights < max(gray.shape) / 20) & (widths < 4 * heights)
-    if is_glyph.sum() < 10:
-        return None
-    return float(np.median(np.repeat(heights[is_glyph], widths[is_glyph])))
+def has_background(gray: Pixels) -> bool:
+    """Text needs an even area around it, which noise and dense textures lack."""
+    contrast = cv2.morphologyEx(gray, cv2.MORPH_GRADIENT, create_kernel(9, 9))
+    return bool(np.mean(contrast < 2 * MIN_CONTRAST) > MIN_BACKGROUND_FRACTION)
+
+
+def find_body_glyphs(gray: Pixels) -> Glyphs:
+    """Return the components of about the most common glyph height, in a picture of any scale."""
+    components = np.concatenate(find_components(gray, 9))
+    widths, heights = components[:, 2], components[:, 3]
+    glyphs = components[(heights >= 5) & (heights < max(gray.shape) / 20) & (widths < 4 * heights)]
+    if len(glyphs) < MIN_GLYPH_COUNT:
+        return components[:0]
+    ratios = glyphs[:, 3] / measure_glyph_height(glyphs)
+    return np.asarray(glyphs[(ratios > 1 / 2) & (ratios < 2)], np.int32)
+
+
+def measure_glyph_height(glyphs: Glyphs) -> float:
+    """Return the median height. Weighting by width discounts specks, up to a letter's width."""
+    return float(np.median(np.repeat(glyphs[:, 3], glyphs[:, 2].clip(max=MAX_GLYPH_WEIGHT))))
 
 
 def create_rule_mask(gray: Pixels) -> Pixels:
@@ -79,7 +94,10 @@ def create_rule_mask(gray: Pixels) -> Pixels:
 
 def select_glyphs(components: Glyphs) -> Glyphs:
     widths, heights = components[:, 2] / GLYPH_HEIGHT, components[:, 3] / GLYPH_HEIGHT
-    is_panel = (heights > 1.6) & (widths > 1.8 * heights)
+    # A frame fills less of its box than the merged letters of a title do, and a panel more.
+    fill_fractions = components[:, 4] / (components[:, 2] * components[:, 3])
+    has_letter_fill = (fill_fractions > 0.3) & (fill_fractions < 0.62)
+    is_panel = (heights > 1.6) & (widths > 1.8 * heights) & ~has_letter_fill
     is_rule = (heights > 1.6) & (widths < 0.3)
     is_glyph = (heights > 0.45) & (heights < 9) & (widths < 12) & ~is_panel & ~is_rule
     return components[is_glyph][:MAX_GLYPH_COUNT]
@@ -88,7 +106,7 @@ def select_glyphs(components: Glyphs) -> Glyphs:
 def chain_glyphs(glyphs: Glyphs) -> list[Glyphs]:
     """Group glyphs of similar height that follow each other on a baseline."""
     glyphs = glyphs[np.argsort(glyphs[:, 0])]
-    lefts, tops, widths, heights = glyphs.T
+    lefts, tops, widths, heights = glyphs[:, :4].T
     bottoms = tops + heights
     labels = np.arange(len(glyphs))
     ends = np.searchsorted(lefts, lefts + widths + 1.25 * np.maximum(heights, GLYPH_HEIGHT))
@@ -105,7 +123,7 @@ def chain_glyphs(glyphs: Glyphs) -> list[Glyphs]:
 
 def create_region(glyphs: Glyphs, is_light: bool) -> TextRegion:
     left, top = glyphs[:, :2].min(axis=0).tolist()
-    right, bottom = (glyphs[:, :2] + glyphs[:, 2:]).max(axis=0).tolist()
+    right, bottom = (glyphs[:, :2] + glyphs[:, 2:4]).max(axis=0).tolist()
     return TextRegion(Box(left, top, right, bottom), is_light, len(glyphs))
 
 
@@ -122,6 +140,18 @@ def is_counter(inner: TextRegion, outer: TextRegion) -> bool:
     return is_word or inner.box.height > 0.62 * outer.box.height
 
 
+def remove_counters(regions: list[TextRegion]) -> list[TextRegion]:
+    outers = {
+        is_light: [region for region in regions if region.is_light != is_light]
+        for is_light in (False, True)
+    }
+    return [
+        inner
+        for inner in regions
+        if not any(is_counter(inner, outer) for outer in outers[inner.is_light])
+    ]
+
+
 def detect_text_regions(gray: Pixels) -> tuple[list[TextRegion], Pixels]:
     """Return the lines of text, and a copy of gray without its ruling lines."""
     rule_mask = create_rule_mask(gray)
@@ -134,11 +164,5 @@ def detect_text_regions(gray: Pixels) -> tuple[list[TextRegion], Pixels]:
         for glyphs in chain_glyphs(select_glyphs(candidates))
         if is_plausible_text(region := create_region(glyphs, is_light))
     ]
-    text_regions = [
-        inner
-        for inner in regions
-        if not any(
-            outer.is_light != inner.is_light and is_counter(inner, outer) for outer in regions
-        )
-    ]
-    return text_regions, cleaned
+    regions.sort(key=lambda region: -region.glyph_count)
+    return remove_counters(regions[:MAX_REGION_COUNT]), cleaned

@@ -10,7 +10,7 @@ from typing import Any
 import pdfplumber
 from pdfplumber.utils.exceptions import MalformedPDFException, PdfminerException
 
-from tabuh.timetables.reader.geometry import Box, Word
+from tabuh.timetables.reader.geometry import TEXT_LAYER_CONFIDENCE, Box, Word
 
 logger = logging.getLogger(__name__)
 # pdfminer warns about every optional font field that a PDF omits.
@@ -60,9 +60,8 @@ def extract_words(path: Path, page_index: int, image_width: int) -> list[Word]:
         )
         box = Box(*(edge * scale for edge in edges))
         text, unmapped_count = UNMAPPED_GLYPH.subn("?", item["text"])
-        words.append(
-            Word(text, box, 0 if unmapped_count else 100, describe_style(item["chars"][0]))
-        )
+        confidence = 0 if unmapped_count else TEXT_LAYER_CONFIDENCE
+        words.append(Word(text, box, confidence, describe_style(item["chars"][0])))
     return remove_copies(words)
 
 

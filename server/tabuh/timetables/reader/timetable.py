@@ -8,7 +8,8 @@ from PIL import Image
 from tabuh.records.dates import PrayerAnchor
 from tabuh.timetables.documents import is_pdf, render_page
 from tabuh.timetables.entries import Timetable
-from tabuh.timetables.reader.pages import Corners, PageReading, read_picture, read_text_page
+from tabuh.timetables.reader.pages import PageReading, read_picture, read_text_page
+from tabuh.timetables.reader.pictures import Corners
 from tabuh.timetables.reader.text_layer import extract_words
 from tabuh.timetables.text.dates import parse_title_month
 from tabuh.timetables.text.start_times import find_prayer
@@ -24,14 +25,7 @@ def read_page(
         words = extract_words(path, page_index, image.width)
         if reading := read_text_page(image, words, page_index):
             return reading
-    if corners:
-        return read_picture(image, page_index, corners)
-    # A phone that points down at a table records an arbitrary orientation.
-    readings = (
-        read_picture(image.rotate(angle, expand=True), page_index, None)
-        for angle in (0, 90, 270, 180)
-    )
-    return next(filter(None, readings), None)
+    return read_picture(image, page_index, corners)
 
 
 def read_timetable(

@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 
+from tabuh.timetables.text.start_times import has_clock_time
 from tabuh.timetables.text.vocabulary import (
     MONTHS,
     WEEKDAYS,
@@ -55,10 +56,22 @@ def parse_day_number(text: str) -> int | None:
     return int(match[1]) if match and 1 <= int(match[1]) <= 31 else None
 
 
+def repair_month_initial(text: str) -> str:
+    """OCR reads "1 Ogos" as "10gos", and "OKT" as "O0KT"."""
+    return re.sub(r"o?0(?=go|kt|ct)", " O", text, flags=re.IGNORECASE)
+
+
+def find_last_month(text: str) -> int | None:
+    return find_term(" ".join(reversed(text.split())), MONTHS)
+
+
+def remove_weekdays(text: str) -> str:
+    return " ".join(word for word in text.split() if find_term(word, WEEKDAYS) is None)
+
+
 def parse_date(text: str) -> PartialDate | None:
     """Parse a date with a day. A numeric date is day first, unless it starts with the year."""
-    # OCR reads "1 Ogos" as "10gos".
-    text = re.sub(r"0(?=gos|kt|ct)", " O", text, flags=re.IGNORECASE)
+    text = repair_month_initial(text)
     if match := ISO_DATE.search(text):
         return PartialDate(int(match[3]), int(match[2]), int(match[1]))
     if match := NUMERIC_DATE.search(text):
@@ -67,18 +80,28 @@ def parse_date(text: str) -> PartialDate | None:
         for match in pattern.finditer(text):
             if month := match_token(match[month_group].lower(), MONTHS):
                 return PartialDate(int(match[day_group]), month, parse_year(match[3]))
-    without_weekday = " ".join(word for word in text.split() if find_term(word, WEEKDAYS) is None)
-    match = DAY_ONLY.fullmatch(without_weekday)
+    match = DAY_ONLY.fullmatch(remove_weekdays(text))
     return PartialDate(int(match[1])) if match else None
+
+
+def is_full_date(text: str) -> bool:
+    """Return whether text has a day and a month, and is not a time such as "8.10 malam"."""
+    parts = parse_date(text)
+    return parts is not None and 1 <= (parts.month or 0) <= 12 and not has_clock_time(text)
 
 
 def parse_title_month(lines: list[str]) -> PartialDate:
     """Return the month and year of a title. A line that has both takes precedence."""
     month = year = None
-    for line in lines:
-        numeric_month = NUMERIC_MONTH.search(line)
-        line_month = int(numeric_month[1]) if numeric_month else find_term(line, MONTHS)
-        line_year = int(match[0]) if (match := YEAR.search(line)) else None
+    for line in map(repair_month_initial, lines):
+        numeric_month, year_match = NUMERIC_MONTH.search(line), YEAR.search(line)
+        line_year = int(year_match[0]) if year_match else None
+        if numeric_month:
+            line_month: int | None = int(numeric_month[1])
+        else:
+            # The mosque's name may contain a month, as in "Taman Mei Oktober 2026".
+            before_year = line[: year_match.start()] if year_match else ""
+            line_month = find_last_month(before_year) or find_term(line, MONTHS)
         if line_month and line_year:
             return PartialDate(None, line_month, line_year)
         month, year = month or line_month, year or line_year

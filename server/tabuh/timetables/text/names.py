@@ -1,6 +1,7 @@
 """Speaker names and kitab titles: recognition, display form and comparison keys."""
 
 import re
+from functools import lru_cache
 from itertools import dropwhile
 
 from tabuh.timetables.text.vocabulary import index_spellings, match_token, split_tokens
@@ -47,7 +48,7 @@ FIELD_LABEL = re.compile(r"^(penceramah|speaker|oleh|bersama|kitab|tajuk|topik|t
 SPEAKER_PREFIX = re.compile(r"^(oleh|bersama|al[- ]?fadh?il(ah)?)\s+", re.IGNORECASE)
 # OCR drops the period of "UST.AHMAD", and confuses the thin letters of "Hj." and "Imam".
 OCR_TITLE_REPAIRS = (
-    (re.compile(r"^us[l1](?=[a-z]{2})", re.IGNORECASE), "Ust. "),
+    (re.compile(r"^us[l1](?=[a-z]{2}|\.)", re.IGNORECASE), "Ust. "),
     (re.compile(r"(?i:\b[OD]\w?[rt])[.,]? ?(?=H[Jj]\b)|(?<=^Ust\.) ?[OD][rtz]\b[.,]?"), "Dr. "),
     (re.compile(r"^(ust)(?!a[zd]|z[ah]?h?\b)(?=[a-z]{2})", re.IGNORECASE), r"\1. "),
     (re.compile(r"^(ustaz)(?!ah)(?=[a-z]{3})", re.IGNORECASE), r"\1 "),
@@ -68,6 +69,8 @@ def clean_text(text: str) -> str:
     return text
 
 
+# The reader tests each line for a title several times.
+@lru_cache(maxsize=512)
 def format_speaker_name(text: str) -> str:
     name = SPEAKER_PREFIX.sub("", clean_text(text))
     for pattern, replacement in OCR_TITLE_REPAIRS:

@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 
+from tabuh.prayer.times import HALF_DAY_MINUTES, MINUTES_PER_DAY, format_time
 from tabuh.records.dates import PrayerAnchor
 from tabuh.timetables.text.vocabulary import find_term, index_spellings, split_tokens
 
@@ -80,10 +81,6 @@ def infer_period(hour: int, prayer: PrayerAnchor | None) -> str:
     return "morning" if is_morning and hour != 12 else "afternoon"
 
 
-def format_minutes(minutes: int) -> str:
-    return f"{minutes // 60:02}:{minutes % 60:02}"
-
-
 def parse_start(text: str) -> Start | None:
     """Return None if text is malformed. A clock time takes precedence over a prayer."""
     prayer = find_prayer(text)
@@ -97,19 +94,19 @@ def parse_start(text: str) -> Start | None:
 
     periods = [PERIODS.get((match[3] or "").lower()) for match in matches]
     hour = times[0][0]
-    is_24_hour = matches[0][1].startswith("0") and hour < 7 and hour > 4
+    is_24_hour = matches[0][1].startswith("0") and hour in (5, 6)
     period = periods[0] or periods[-1] or ("morning" if is_24_hour else infer_period(hour, prayer))
     start = convert_to_minutes(*times[0], period)
     is_assumed = not any(periods) and not prayer and not is_24_hour and hour in AMBIGUOUS_HOURS
     if len(times) == 1:
-        return Start(start_time=format_minutes(start), is_period_assumed=is_assumed)
+        return Start(start_time=format_time(start), is_period_assumed=is_assumed)
 
     end = convert_to_minutes(*times[1], periods[1] or period)
     # "11.00 - 12.30 tgh" crosses noon with one period for both times.
     if end <= start and periods[0] is None and periods[1] == "afternoon" and hour <= 12:
-        start -= 12 * 60
+        start -= HALF_DAY_MINUTES
     elif end <= start and periods[1] is None and period == "morning":
-        end += 12 * 60
-    if not 0 <= start < end < 24 * 60:
+        end += HALF_DAY_MINUTES
+    if not 0 <= start < end < MINUTES_PER_DAY:
         return None
-    return Start(None, format_minutes(start), format_minutes(end), is_assumed)
+    return Start(None, format_time(start), format_time(end), is_assumed)
