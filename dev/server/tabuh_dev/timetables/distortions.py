@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-from tabuh_dev.timetables.profiles import Profile
+from tabuh_dev.timetables.profiles import Distortions
 
 PHOTO_SIZE = (1280, 960)
 
@@ -12,12 +12,12 @@ Pixels = NDArray[np.float32]
 
 
 def create_homography(
-    generator: np.random.Generator, profile: Profile, width: int, height: int
+    generator: np.random.Generator, distortions: Distortions, width: int, height: int
 ) -> NDArray[np.float64]:
     """Map a page of width by height pixels to a skewed quadrilateral inside the photo."""
     unit_corners = np.array([[0, 0], [1, 0], [1, 1], [0, 1]], np.float64)
-    shifts = generator.uniform(-1, 1, (4, 2)) * profile.max_corner_shift
-    angle = np.radians(generator.uniform(-1, 1) * profile.max_rotation_degrees)
+    shifts = generator.uniform(-1, 1, (4, 2)) * distortions.max_corner_shift
+    angle = np.radians(generator.uniform(-1, 1) * distortions.max_rotation_degrees)
     rotation = np.array([[np.cos(angle), -np.sin(angle)], [np.sin(angle), np.cos(angle)]])
     size = np.array(PHOTO_SIZE)
     corners = ((unit_corners - 0.5 + shifts) * size * 0.92) @ rotation + size / 2
@@ -30,7 +30,7 @@ def simulate_photo(
     page: Pixels,
     homography: NDArray[np.float64],
     generator: np.random.Generator,
-    profile: Profile,
+    distortions: Distortions,
     is_screen: bool,
 ) -> Pixels:
     """Apply perspective, uneven light, glare, blur and noise, and moire if is_screen."""
@@ -41,14 +41,18 @@ def simulate_photo(
     if is_screen:
         frequency_x, frequency_y = generator.uniform(60, 260, 2)
         light *= 1 + 0.05 * np.sin(frequency_x * x + frequency_y * y + 30 * x * y)
-    if profile.has_extra_distortions:
-        light *= 1 - 0.25 / (1 + np.exp(-25 * (x + 0.4 * y - generator.uniform(-0.6, 0.8))))
-        radial = 1 + generator.uniform(-0.008, 0.008) * (x**2 + y**2)
+    if faults := distortions.camera_faults:
+        light *= 1 - faults.shadow_depth / (
+            1 + np.exp(-25 * (x + 0.4 * y - generator.uniform(-0.6, 0.8)))
+        )
+        radial = 1 + generator.uniform(-1, 1) * faults.max_lens_distortion * (x**2 + y**2)
         map_x, map_y = (x * radial + 1) * PHOTO_SIZE[0] / 2, (y * radial + 1) * PHOTO_SIZE[1] / 2
         photo = cv2.remap(photo, map_x.astype("f4"), map_y.astype("f4"), cv2.INTER_CUBIC)
-        photo = cv2.blur(photo, (2, 1))
+        photo = cv2.blur(photo, faults.motion_blur_size)
     glare_x, glare_y = generator.uniform(-0.7, 0.7, 2)
     glare = 0.45 * np.exp(-((x - glare_x) ** 2 + (y - glare_y) ** 2) / 0.08)[..., None]
     lit = photo * light[..., None] * (1 - glare) + 255 * glare
     blurred = cv2.GaussianBlur(lit, (0, 0), generator.uniform(0.4, 0.7))
-    return np.asarray(blurred + generator.normal(0, 4, blurred.shape), np.float32)
+    return np.asarray(
+        blurred + generator.normal(0, distortions.noise_deviation, blurred.shape), np.float32
+    )

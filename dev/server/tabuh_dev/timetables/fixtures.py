@@ -27,7 +27,7 @@ td { height: 116px; border-top: 2px solid #999 }
 
 def write_fixtures(output_directory: Path, pdf_path: Path) -> None:
     print_pdf(MALFORMED_TABLE, "Liberation Serif", pdf_path)
-    photo_path = save_photo(pdf_path, TUNING, seed=10, is_screen=False)
+    photo_path = save_photo(pdf_path, TUNING.distortions, seed=10, is_screen=False)
     shutil.copyfile(photo_path, output_directory / "malformed-time.jpg")
 
     random, month = Random(1), date(2027, 2, 1)

@@ -18,7 +18,7 @@ from tabuh_dev.timetables import layouts
 from tabuh_dev.timetables.content import ExpectedSession, create_sessions
 from tabuh_dev.timetables.distortions import Pixels, create_homography, simulate_photo
 from tabuh_dev.timetables.layouts import GRID_BOX, PAGE_HEIGHT, PAGE_WIDTH, LayoutInput
-from tabuh_dev.timetables.profiles import Profile
+from tabuh_dev.timetables.profiles import Distortions, Profile
 from tabuh_dev.timetables.row_layout import ROWS_PER_PAGE, render_row_table
 
 FONT_DIRECTORY = Path(__file__).resolve().parents[4] / "node_modules" / "@fontsource"
@@ -88,20 +88,22 @@ def render_first_page(pdf_path: Path, width: int) -> Image.Image:
         return image
 
 
-def save_photo(pdf_path: Path, profile: Profile, seed: int, is_screen: bool) -> Path:
+def save_photo(pdf_path: Path, distortions: Distortions, seed: int, is_screen: bool) -> Path:
     generator = np.random.default_rng(seed)
     page: Pixels = np.asarray(render_first_page(pdf_path, 2 * PAGE_WIDTH), np.float32)
-    homography = create_homography(generator, profile, page.shape[1], page.shape[0])
-    photo = simulate_photo(page, homography, generator, profile, is_screen)
+    homography = create_homography(generator, distortions, page.shape[1], page.shape[0])
+    photo = simulate_photo(page, homography, generator, distortions, is_screen)
     photo_path = pdf_path.with_suffix(".jpg")
-    Image.fromarray(photo.clip(0, 255).astype(np.uint8)).save(photo_path, quality=72)
+    Image.fromarray(photo.clip(0, 255).astype(np.uint8)).save(
+        photo_path, quality=distortions.photo_jpeg_quality
+    )
     return photo_path
 
 
-def save_poster(pdf_path: Path, profile: Profile) -> Path:
+def save_poster(pdf_path: Path, distortions: Distortions) -> Path:
     page = render_first_page(pdf_path, 2 * POSTER_WIDTH).reduce(2)
-    if profile.has_extra_distortions:
-        _, encoded = cv2.imencode(".jpg", np.asarray(page), [cv2.IMWRITE_JPEG_QUALITY, 88])
+    if quality := distortions.poster_jpeg_quality:
+        _, encoded = cv2.imencode(".jpg", np.asarray(page), [cv2.IMWRITE_JPEG_QUALITY, quality])
         page = Image.fromarray(np.asarray(cv2.imdecode(encoded, cv2.IMREAD_COLOR)))
     page.save(pdf_path.with_suffix(".png"))
     return pdf_path.with_suffix(".png")
@@ -133,7 +135,7 @@ def generate_timetable(
     if not path.exists():
         print_pdf(body, profile.fonts[index % len(profile.fonts)], path)
     if form.medium == "png":
-        path = save_poster(path, profile)
+        path = save_poster(path, profile.distortions)
     elif form.medium != "pdf":
-        path = save_photo(path, profile, seed, is_screen=form.medium == "screen_photo")
+        path = save_photo(path, profile.distortions, seed, is_screen=form.medium == "screen_photo")
     return GeneratedTimetable(path, sessions, simulate_dragged_corners(random))

@@ -4,6 +4,28 @@ from dataclasses import dataclass
 
 
 @dataclass(frozen=True)
+class CameraFaults:
+    # The fraction of the light that a shadow removes from one side of the page.
+    shadow_depth: float
+    # The largest radial displacement at the middle of an edge, as a fraction of its radius.
+    max_lens_distortion: float
+    # The width and height of the motion blur, in pixels.
+    motion_blur_size: tuple[int, int]
+
+
+@dataclass(frozen=True)
+class Distortions:
+    max_rotation_degrees: float
+    # The largest displacement of a page corner, as a fraction of the page size.
+    max_corner_shift: float
+    noise_deviation: float = 4
+    photo_jpeg_quality: int = 72
+    # None keeps a poster lossless.
+    poster_jpeg_quality: int | None = None
+    camera_faults: CameraFaults | None = None
+
+
+@dataclass(frozen=True)
 class Profile:
     name: str
     first_seed: int
@@ -13,11 +35,7 @@ class Profile:
     family_names: tuple[str, ...]
     kitab_titles: tuple[str, ...]
     colors: tuple[str, ...]
-    max_rotation_degrees: float
-    # The largest displacement of a page corner, as a fraction of the page size.
-    max_corner_shift: float
-    # Adds lens distortion, a shadow and motion blur to photos, and JPEG artifacts to posters.
-    has_extra_distortions: bool
+    distortions: Distortions
 
 
 def split_list(text: str) -> tuple[str, ...]:
@@ -41,13 +59,11 @@ TUNING = Profile(
         "Bidayatul Hidayah, Hadis 40 Imam Nawawi, Penawar Bagi Hati, Munyatul Musalli, Asas Tajwid"
     ),
     colors=("#12408a", "#0d5c46", "#6b1f2a", "#1d6fb8"),
-    max_rotation_degrees=3,
-    max_corner_shift=0.03,
-    has_extra_distortions=False,
+    distortions=Distortions(max_rotation_degrees=3, max_corner_shift=0.03),
 )
 
-HELD_OUT = Profile(
-    name="held-out",
+DISTORTED_TUNING = Profile(
+    name="distorted-tuning",
     first_seed=10_000,
     fonts=("outfit", "sora", "source-serif-4", "archivo-narrow", "ibm-plex-sans-arabic"),
     given_names=split_list(
@@ -63,9 +79,50 @@ HELD_OUT = Profile(
         "Aqidatul Awam, Jalan Menuju Syurga, Kifayatul Akhyar, Rumah Tangga Bahagia, Feqah Muamalat"
     ),
     colors=("#27348b", "#00707a", "#53307a", "#2b6a2f", "#0a5aa6"),
-    max_rotation_degrees=5,
-    max_corner_shift=0.04,
-    has_extra_distortions=True,
+    distortions=Distortions(
+        max_rotation_degrees=5,
+        max_corner_shift=0.04,
+        poster_jpeg_quality=88,
+        camera_faults=CameraFaults(
+            shadow_depth=0.25, max_lens_distortion=0.008, motion_blur_size=(2, 1)
+        ),
+    ),
 )
 
-PROFILES = {profile.name: profile for profile in (TUNING, HELD_OUT)}
+# A result on these files must not guide a change of the reader.
+HELD_OUT = Profile(
+    name="held-out",
+    first_seed=20_000,
+    fonts=(
+        "Inter",
+        "DejaVu Serif",
+        "Liberation Sans Narrow",
+        "Liberation Mono",
+        "barlow-condensed",
+    ),
+    given_names=split_list(
+        "Aizuddin, Raja Harith, Burhan, Fitri, Ghaffar, Hafifi, Ilyas, Jazlan, Khuzaimi, Mior Adli,"
+        "Naqib, Rusydi, Saifullah, Tarmizi, Uwais, Abdul Wafi, Yusri, Mohd Zamri"
+    ),
+    family_names=split_list(
+        "Awang, bin Baharom, Deraman, Che Lah, Hamzah, Ishak, Jalil, Kassim, bin Mansor, Ngah,"
+        "Othman, Rafie, Shafiq, Al-Yamani, Md Zin, Sulaiman"
+    ),
+    kitab_titles=split_list(
+        "Hidayatus Salikin, Sabilal Muhtadin, Safinatun Najah, Tafsir Surah Yusuf, Al-Azkar,"
+        "Faridatul Faraid, Kisah Para Sahabat, Tanbihul Ghafilin, Mendidik Anak Soleh, Fiqh Wanita"
+    ),
+    colors=("#173f6b", "#7a3410", "#145a5a", "#4b2a63", "#35601c"),
+    distortions=Distortions(
+        max_rotation_degrees=6,
+        max_corner_shift=0.04,
+        noise_deviation=5,
+        photo_jpeg_quality=68,
+        poster_jpeg_quality=84,
+        camera_faults=CameraFaults(
+            shadow_depth=0.3, max_lens_distortion=0.01, motion_blur_size=(1, 2)
+        ),
+    ),
+)
+
+PROFILES = {profile.name: profile for profile in (TUNING, DISTORTED_TUNING, HELD_OUT)}
