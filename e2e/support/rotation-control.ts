@@ -38,7 +38,7 @@ export function installRotationControl(heldDelaysMs: number[]): void {
       const parts = ['article header', 'article > p'].map(
         (selector) => document.querySelector(selector)?.textContent,
       );
-      return [document.title, ...parts].join('|');
+      return [document.documentElement.dataset.previewTitle, ...parts].join('|');
     },
   });
 }

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import type { ApiClient } from '@core/api/client';
 import type { Language, Schemas } from '@core/api/types';
 import { BASE_COLOURS, type ThemeBase } from '@core/theme/definitions';
+import { SECOND_MS } from '@core/time/site-time';
 
 import { installRotationControl } from './rotation-control';
 
@@ -19,6 +20,11 @@ export const HELD_DURATION_SEC = 119;
 // The welcome and Ramadan slides have no setting.
 const DEFAULT_DURATION_MS = 12_000;
 
+// tsx names nested functions through __name, also in those that are sent to the page.
+export const ROTATION_CONTROL_SCRIPT = `
+  window.__name = (target) => target;
+  (${installRotationControl})([${DEFAULT_DURATION_MS}, ${HELD_DURATION_SEC * SECOND_MS}]);`;
+
 /** Turns on kinds, or every kind, with the held duration. */
 export async function showOnlyKinds(api: ApiClient, kinds?: Schemas['SlideKind'][]) {
   const settings = await api.get('/display-settings');
@@ -30,14 +36,19 @@ export async function showOnlyKinds(api: ApiClient, kinds?: Schemas['SlideKind']
   await api.put('/display-settings', { body: { version: settings.version, slides } });
 }
 
-/** Turns on kinds, or every kind, and stops the rotation of tv between calls to showNextPage. */
-export async function holdRotation(api: ApiClient, tv: Page, kinds?: Schemas['SlideKind'][]) {
+/** Turns on kinds, or every kind, and gives every slide the held duration. */
+export async function setHeldDurations(api: ApiClient, kinds?: Schemas['SlideKind'][]) {
   await showOnlyKinds(api, kinds);
   for (const poster of (await api.get('/posters')).items) {
     const body = { ...poster, durationSec: HELD_DURATION_SEC };
     await api.put('/posters/{id}', { path: { id: poster.id }, body });
   }
-  await tv.addInitScript(installRotationControl, [DEFAULT_DURATION_MS, HELD_DURATION_SEC * 1000]);
+}
+
+/** Turns on kinds, or every kind, and stops the rotation of tv between calls to showNextPage. */
+export async function holdRotation(api: ApiClient, tv: Page, kinds?: Schemas['SlideKind'][]) {
+  await setHeldDurations(api, kinds);
+  await tv.addInitScript(ROTATION_CONTROL_SCRIPT);
   await reloadTv(tv);
 }
 

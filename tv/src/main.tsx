@@ -12,6 +12,9 @@ import { preloadFonts } from './styles/preload-fonts';
 
 const RELOAD_DELAY_MS = 15_000;
 
+// Nothing reads these entries, and the browser would keep one for each request.
+performance.setResourceTimingBufferSize(0);
+
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no element with id "root".');
 // React unmounts the page after an uncaught error, and nobody is at the TV to reload it.

@@ -13,7 +13,10 @@ COMMAND_TIMEOUT_SECONDS = 30
 READ_SIZE_BYTES = 1 << 20
 # Chromium reads CDP commands from descriptor 3 and writes replies to descriptor 4.
 PIPE_REDIRECTION = 'exec "$0" "$@" 3<&0 4>&1 0</dev/null 1>/dev/null'
+# The page runs for months and is mostly idle. Optimized code would keep accumulating in its heap.
+V8_FLAG = "--js-flags=--disable-optimizing-compilers"
 CHROMIUM_FLAGS = (
+    V8_FLAG,
     "--remote-debugging-pipe",
     "--kiosk",
     "--no-first-run",

@@ -12,6 +12,7 @@ FRAME_MAX_SIZE = (960, 960)
 FRAME_QUALITY = 75
 # The TV page sets this attribute only while it is loaded and shows no join code.
 CAPTURABLE_EXPRESSION = "document.documentElement.dataset.capturable === 'true'"
+TITLE_EXPRESSION = "document.documentElement.dataset.previewTitle"
 
 
 def capture_frame(browser: Browser) -> PreviewFrame | None:
@@ -22,7 +23,7 @@ def capture_frame(browser: Browser) -> PreviewFrame | None:
     screenshot = browser.send_command(
         "Page.captureScreenshot", format="jpeg", quality=85, optimizeForSpeed=True
     )
-    title = browser.evaluate_expression("document.title")
+    title = browser.evaluate_expression(TITLE_EXPRESSION)
     if not browser.evaluate_expression(CAPTURABLE_EXPRESSION):
         return None
     image = Image.open(BytesIO(base64.b64decode(screenshot["data"])))

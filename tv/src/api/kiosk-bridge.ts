@@ -27,6 +27,11 @@ export function setCapturable(isCapturable: boolean): void {
   document.documentElement.dataset.capturable = String(isCapturable);
 }
 
+/** Unlike document.title, the attribute does not make the browser redraw its own window. */
+export function setPreviewTitle(title: string): void {
+  document.documentElement.dataset.previewTitle = title;
+}
+
 export function startKioskBridge(socket: BoxSocket): void {
   setCapturable(false);
   socket.on('preview:demand', ({ isImmediate }) => {

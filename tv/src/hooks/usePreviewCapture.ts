@@ -1,11 +1,11 @@
 import { useLayoutEffect } from 'react';
 
-import { requestCapture, setCapturable } from '../api/kiosk-bridge';
+import { requestCapture, setCapturable, setPreviewTitle } from '../api/kiosk-bridge';
 
 /** Names what is on screen, and sends watching phones a frame delayMs after contentKey changes. */
 export function usePreviewCapture(title: string, contentKey: string, delayMs = 0): void {
   useLayoutEffect(() => {
-    document.title = title;
+    setPreviewTitle(title);
     setCapturable(true);
     const timer = setTimeout(requestCapture, delayMs);
     return () => {
