@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { ApiClient } from '@core/api/client';
 import { fieldLimits } from '@core/api/generated/limits';
 import { getDayEntries } from '@core/prayer/days';
+import { PRAYERS } from '@core/prayer/types';
 import { MINUTE_MS } from '@core/time/site-time';
 
 import { expect, test } from './support/fixtures';
@@ -16,11 +17,13 @@ import {
   TODAY,
 } from './support/tv-content';
 import {
+  applyTheme,
   holdRotation,
   LANDSCAPE,
   LANGUAGES,
   PORTRAIT,
   setTvTime,
+  showOnlyKinds,
   updateBox,
 } from './support/tv-control';
 
@@ -44,6 +47,22 @@ async function findFaultsOnEveryPage(findFaults: () => string[]): Promise<string
     await window.endCurrentPage();
   } while (window.getPageName() !== firstName);
   return [...new Set(faults)];
+}
+
+/** Runs in the page. It compares whole boxes, because the next prayer's has a background. */
+function findOverlappingTimes(): string[] {
+  const items = [...document.querySelectorAll<HTMLElement>('[data-time]')];
+  const isOverlapping = (first: DOMRect, second: DOMRect) =>
+    first.left < second.right &&
+    second.left < first.right &&
+    first.top < second.bottom &&
+    second.top < first.bottom;
+  return items.flatMap((item, index) =>
+    items
+      .slice(index + 1)
+      .filter((other) => isOverlapping(item.getBoundingClientRect(), other.getBoundingClientRect()))
+      .map((other) => `${item.dataset.time} overlaps ${other.dataset.time}`),
+  );
 }
 
 async function waitForStage(selector: string): Promise<void> {
@@ -109,6 +128,8 @@ test('no text is clipped or overlaps with the longest allowed content', async ({
 });
 
 test('no text is clipped or overlaps on a site without content', async ({ adminApi, openTv }) => {
+  // The calendar would list public holidays.
+  await showOnlyKinds(adminApi, ['announcements']);
   const tv = await openTv();
   await expect(tv.getByRole('heading', { name: 'Selamat datang' })).toBeVisible();
 
@@ -135,6 +156,32 @@ test('no text is clipped or overlaps in a prayer phase', async ({ adminApi: api,
     await tv.getByRole('heading', { name: 'Makluman' }).waitFor({ state: 'detached' });
     await tv.getByText(text).waitFor();
     expect(await collectFaults(api, tv, () => tv.evaluate(findTextFaults))).toEqual([]);
+  }
+});
+
+test('no time on the arc of Horizon overlaps another, whichever prayer is next', async ({
+  adminApi: api,
+  openTv,
+}) => {
+  await moveSiteToLondon(api);
+  const settings = await api.get('/prayer/settings');
+  await api.put('/prayer/settings', { body: { ...settings, uses24HourClock: true } });
+  await applyTheme(api, 'horizon', { font: 'sora' });
+  const entries = getDayEntries(await api.get('/prayer/schedule'), TODAY)!;
+  const tv = await openTv();
+
+  for (const tvLang of LANGUAGES) {
+    await updateBox(api, { tvLang });
+    for (const prayer of PRAYERS) {
+      await setTvTime(api, tv, entries[prayer].at - 55 * MINUTE_MS);
+      await tv.evaluate(
+        waitForStage,
+        `[data-theme][lang=${tvLang}] [data-time=${prayer}][aria-current]`,
+      );
+
+      expect(await tv.evaluate(findTextFaults)).toEqual([]);
+      expect(await tv.evaluate(findOverlappingTimes)).toEqual([]);
+    }
   }
 });
 

@@ -1,11 +1,6 @@
-import path from 'node:path';
-
-import type { Page } from '@playwright/test';
-
 import { getDayEntries } from '@core/prayer/days';
 import { MINUTE_MS } from '@core/time/site-time';
 
-import { ROOT_DIRECTORY } from '../../dev/box/paths';
 import { setBoxTimeToMorning } from '../../dev/box/temporary-box';
 import { test } from '../support/fixtures';
 import { createImageUploader, moveSiteToLondon, SCHEDULE, TODAY } from '../support/tv-content';
@@ -21,12 +16,7 @@ import {
   updateBox,
   visitEveryPage,
 } from '../support/tv-control';
-
-/** A TV never stands still, so one capture is taken, with finite animations at their end. */
-async function saveTvScreenshot(tv: Page, name: string): Promise<void> {
-  const filePath = path.join(ROOT_DIRECTORY, 'screenshots/tv', `${name}.png`);
-  await tv.screenshot({ path: filePath, animations: 'disabled' });
-}
+import { saveTvScreenshot } from '../support/tv-screenshot';
 
 test.describe('with sample data', () => {
   test.use({ dataset: 'sample' });
@@ -56,7 +46,7 @@ test.describe('with sample data', () => {
 
 test('states of every theme', async ({ box, adminApi: api, openTv }) => {
   const tv = await openTv();
-  await holdRotation(api, tv);
+  await holdRotation(api, tv, ['announcements']);
   async function saveEveryTheme(name: string, text: string | RegExp, fields = {}): Promise<void> {
     for (const theme of THEMES) {
       await applyTheme(api, theme, { colours: {}, font: null, backgroundKey: null, ...fields });
@@ -81,10 +71,10 @@ test('states of every theme', async ({ box, adminApi: api, openTv }) => {
   });
   await saveEveryTheme('death-notice', title);
   const { at } = getDayEntries(await api.get('/prayer/schedule'), TODAY)!.asar;
-  await setTvTime(api, tv, at);
-  await saveEveryTheme('azan', /^Telah masuk waktu/);
+  await setTvTime(api, tv, at - 4 * MINUTE_MS);
+  await saveEveryTheme('strip-before-azan', /^Haji Ahmad bin Fulan:/);
   await setTvTime(api, tv, at + 4 * MINUTE_MS);
-  await saveEveryTheme('iqamah', /^Iqamah/);
+  await saveEveryTheme('strip-in-iqamah', /^Iqamah/);
 });
 
 test.describe('an unclaimed box', () => {

@@ -5,7 +5,7 @@ import { getSiteDate } from '@core/time/site-time';
 import { useBoxTime } from '../hooks/useBoxTime';
 import { usePrayerState } from '../prayer/usePrayerState';
 import { useSite } from '../site';
-import { getSkyPeriod } from '../themes/horizon/sun-path';
+import { getSkyPeriod } from '../themes/horizon/sky-period';
 import { BoardContext } from './board-state';
 
 export function BoardProvider({ children }: PropsWithChildren) {

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { getSiteTime } from '@core/time/site-time';
 
 import { TimeText } from '../components/TimeText';
@@ -5,7 +7,7 @@ import { useSite } from '../site';
 import { useBoardState } from './board-state';
 import styles from './Header.module.css';
 
-export function Clock() {
+export const Clock = memo(function Clock() {
   const { timeZone, formatTime } = useSite();
   const { now } = useBoardState();
   return (
@@ -13,4 +15,4 @@ export function Clock() {
       <TimeText value={formatTime(getSiteTime(now, timeZone))} />
     </p>
   );
-}
+});

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { formatHijriDate } from '@core/prayer/hijri';
 import { formatDate } from '@core/time/format';
 
@@ -7,7 +9,7 @@ import { useBoardState } from './board-state';
 import styles from './Header.module.css';
 
 /** The Gregorian and Hijri dates, on two lines or on one. */
-export function Dates({ isInline = false }: { isInline?: boolean }) {
+export const Dates = memo(function Dates({ isInline = false }: { isInline?: boolean }) {
   const { language } = useSite();
   const { today, prayer } = useBoardState();
   const date = formatDate(today, 'full', language);
@@ -21,4 +23,4 @@ export function Dates({ isInline = false }: { isInline?: boolean }) {
       {hijriDate && <p>{hijriDate}</p>}
     </FittedBox>
   );
-}
+});

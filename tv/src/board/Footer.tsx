@@ -1,10 +1,12 @@
+import { memo } from 'react';
+
 import { useDisplayData } from '../hooks/useDisplayData';
 import { useSite } from '../site';
 import styles from './Footer.module.css';
 import { StatusChip } from './StatusChip';
 import { Ticker } from './Ticker';
 
-export function Footer() {
+export const Footer = memo(function Footer() {
   const { text } = useSite();
   const messages =
     useDisplayData('/display/tickers', ['Ticker'])?.items.map((ticker) => ticker.text) ?? [];
@@ -18,4 +20,4 @@ export function Footer() {
       )}
     </div>
   );
-}
+});

@@ -1,5 +1,7 @@
+import { type CSSProperties, memo } from 'react';
+
 import { getRemainingTime } from '@core/prayer/countdown';
-import { PRAYERS, type TimeKey } from '@core/prayer/types';
+import { PRAYERS } from '@core/prayer/types';
 
 import { TimeText } from '../components/TimeText';
 import { useSite } from '../site';
@@ -19,9 +21,11 @@ export const LISTED_TIMES = [
 ] as const;
 export const SECONDARY_TIMES = ['imsak', 'syuruk', 'dhuha'] as const;
 
+export type ListedTime = (typeof LISTED_TIMES)[number];
+
 const MISSING_TIME = '-:--';
 
-function PrayerTime({ timeKey }: { timeKey: TimeKey }) {
+function PrayerTime({ timeKey, style }: { timeKey: ListedTime; style?: CSSProperties }) {
   const { text, formatTime } = useSite();
   const { now, prayer } = useBoardState();
   const getName = usePrayerName();
@@ -32,6 +36,8 @@ function PrayerTime({ timeKey }: { timeKey: TimeKey }) {
   return (
     <li
       className={styles.item}
+      style={style}
+      data-time={timeKey}
       aria-current={isNext ? 'time' : undefined}
       data-rank={isPrimary ? 'primary' : 'secondary'}
       data-emphasized={isFastBoundary || undefined}
@@ -44,18 +50,24 @@ function PrayerTime({ timeKey }: { timeKey: TimeKey }) {
 }
 
 interface PrayerTimesProps {
-  timeKeys?: readonly TimeKey[];
+  timeKeys?: readonly ListedTime[];
   /** Each item is a line with the time at its end, or a stack with the time under the name. */
   arrangement: 'line' | 'stack';
   className?: string;
+  getItemStyle?: (timeKey: ListedTime) => CSSProperties;
 }
 
-export function PrayerTimes({ timeKeys = LISTED_TIMES, arrangement, className }: PrayerTimesProps) {
+export const PrayerTimes = memo(function PrayerTimes({
+  timeKeys = LISTED_TIMES,
+  arrangement,
+  className,
+  getItemStyle,
+}: PrayerTimesProps) {
   return (
     <ul className={`${styles[arrangement]} ${className}`}>
       {timeKeys.map((timeKey) => (
-        <PrayerTime key={timeKey} timeKey={timeKey} />
+        <PrayerTime key={timeKey} timeKey={timeKey} style={getItemStyle?.(timeKey)} />
       ))}
     </ul>
   );
-}
+});

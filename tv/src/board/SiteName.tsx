@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { getThumbnailUrl } from '../api/media';
 import { FittedBox } from '../components/FittedBox';
 import { Star } from '../components/Star';
@@ -6,7 +8,7 @@ import { useSite } from '../site';
 import styles from './Header.module.css';
 import { MainBoxIcon } from './MainBoxIcon';
 
-export function SiteName() {
+export const SiteName = memo(function SiteName() {
   const { name } = useSite().box;
   const logoKey = useBranding()?.logoKey;
   const isFollower = useTv()?.isMain === false;
@@ -27,4 +29,4 @@ export function SiteName() {
       {isFollower && <MainBoxIcon />}
     </div>
   );
-}
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Schemas } from '@core/api/types';
 
-import type { Tone } from '../themes/types';
+import type { SlideTone } from '../themes/types';
 
 export type SlideKind = Schemas['SlideKind'];
 
@@ -13,7 +13,7 @@ export interface Slide {
   title: string;
   content: ReactNode;
   isUrgent?: boolean;
-  tone?: Tone;
+  tone?: SlideTone;
   /** A poster takes the whole screen; a video leaves a bar for the clock and the next prayer. */
   coverage?: 'full' | 'captioned';
   /** Slides of one group take turns: each cycle shows one of them. */

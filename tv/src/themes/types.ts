@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
-export type Tone = 'default' | 'urgent' | 'death' | 'accent';
+export const SLIDE_TONES = ['default', 'urgent', 'death'] as const;
+
+export type SlideTone = (typeof SLIDE_TONES)[number];
 
 /** An ornament fills its positioned parent, which has this size, and is drawn behind the text. */
 export interface OrnamentProps {
@@ -11,7 +13,7 @@ export interface OrnamentProps {
 }
 
 export interface LayoutProps {
-  tone: Tone;
+  tone: SlideTone;
   slide: ReactNode;
   /** The ticker, or a notice in its place. */
   footer: ReactNode;

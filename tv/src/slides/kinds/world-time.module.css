@@ -7,7 +7,7 @@
 .city {
   display: inline-grid;
   justify-items: center;
-  min-width: max(248px, 400px * var(--fit-scale));
+  min-width: max(232px, 400px * var(--fit-scale));
   max-width: 410px;
   padding: 8px 14px;
   text-align: center;

@@ -17,7 +17,7 @@
   composes: slideArea from '../layout.module.css';
   padding: 112px 72px 40px;
 
-  &[data-tone='urgent'] {
+  &[data-urgent='true'] {
     padding-inline-end: 560px;
   }
 }

@@ -2,7 +2,8 @@
   composes: ornament from '../ornament.module.css';
   background:
     var(--photo),
-    linear-gradient(105deg, var(--color-shade), var(--color-surface) 45%, var(--color-highlight));
+    linear-gradient(105deg, var(--color-shade), var(--color-surface) 45%, var(--color-highlight))
+      var(--color-surface);
 
   :dir(rtl) > & svg {
     scale: -1 1;

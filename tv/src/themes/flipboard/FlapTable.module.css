@@ -13,6 +13,10 @@
   p {
     width: var(--flap-width);
   }
+
+  [data-amount]:dir(ltr) {
+    text-align: end;
+  }
 }
 
 .row {

@@ -53,7 +53,7 @@ export function FlapLabels({ table }: { table: Table }) {
   return (
     <div className={styles.labels}>
       {buildFlapColumns(table).map((column, index) => (
-        <p key={index} style={getWidthStyle(column)}>
+        <p key={index} style={getWidthStyle(column)} data-amount={column.isAmount}>
           <bdi>{column.label}</bdi>
         </p>
       ))}

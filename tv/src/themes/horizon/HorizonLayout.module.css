@@ -1,33 +1,32 @@
 .layout {
   --clock-size: 200px;
   --time-size: 76px;
-  --next-time-size: 76px;
+  --next-time-size: 84px;
   --secondary-time-size: 62px;
   --prayer-name-size: 38px;
   --secondary-name-size: 36px;
+  --name-height: 84px;
 
+  position: relative;
   display: grid;
-  grid-template: 790px 218px 72px / 1920px;
+  grid-template: 'scene' 820px '.' 188px 'footer' 72px / 1920px;
 }
 
 .scene {
   position: relative;
   isolation: isolate;
   display: grid;
-  grid-template: 'header clock' 104px 'slide clock' 448px / minmax(0, 1fr) 530px;
+  grid-area: scene;
+  grid-template: 'header clock' 84px 'slide clock' 440px / minmax(0, 1fr) 530px;
   column-gap: 24px;
-  padding: 18px 64px 0;
+  padding: 14px 64px 0;
 }
 
 .sky {
   composes: sky from './Sky.module.css';
 
-  /* The sun's path continues below the horizon, and runs in the direction of the times. */
-  .scene > & {
-    overflow: visible;
-  }
-
-  .scene:dir(rtl) > & {
+  /* The day runs in the reading direction. */
+  :dir(rtl) > & {
     scale: -1 1;
   }
 }
@@ -47,20 +46,16 @@
   --heading-size: 56px;
 
   composes: slideArea from '../layout.module.css';
-}
+  padding-bottom: 38px;
 
-.prayers {
-  display: grid;
-  grid-auto-columns: 230px;
-  grid-auto-flow: column;
-  padding: 40px 40px 8px;
-
-  li {
-    border-radius: 24px;
+  /* The page number is narrow enough to fit in the padding, beside the time of Zohor. */
+  article:not([data-paging='none']) {
+    height: calc(100% + 38px);
   }
 }
 
 .footer {
   composes: footer from '../layout.module.css';
-  background: color-mix(in srgb, var(--color-background) 70%, var(--color-surface));
+  grid-area: footer;
+  background: color-mix(in srgb, var(--color-background) 82%, black);
 }

@@ -24,7 +24,7 @@ function Palm({ x, scale }: { x: number; scale: number }) {
 
 function Mosque({ x }: { x: number }) {
   return (
-    <g transform={`translate(${x} 0)`}>
+    <g transform={`translate(${x} 0) scale(0.8)`}>
       <path d="M-108,0V-46h-6v-8h228v8h-6V0ZM-1.5,-180h3v30h-3Z" />
       <circle cy={-167} r={4.5} />
       <path d={ONION_DOME} transform="translate(0 -53)" />

@@ -4,17 +4,18 @@
   background:
     var(--photo),
     var(
-      --sky,
-      linear-gradient(
-        var(--sky-1),
-        var(--sky-2) 32%,
-        var(--sky-3) 59%,
-        var(--sky-4) calc(100% - 192px),
-        var(--sky-5) calc(100% - 112px),
-        var(--sky-6) calc(100% - 32px),
-        var(--sky-7)
+        --sky,
+        linear-gradient(
+          var(--sky-1),
+          var(--sky-2) 32%,
+          var(--sky-3) 59%,
+          var(--sky-4) calc(100% - 192px),
+          var(--sky-5) calc(100% - 112px),
+          var(--sky-6) calc(100% - 32px),
+          var(--sky-7)
+        )
       )
-    );
+      var(--color-background);
 }
 
 :global([data-theme='horizon']),

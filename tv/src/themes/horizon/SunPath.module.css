@@ -1,7 +1,11 @@
 .path {
-  z-index: 1;
+  position: absolute;
   overflow: visible;
   fill: var(--color-text);
+
+  :dir(rtl) > & {
+    scale: -1 1;
+  }
 
   polyline {
     fill: none;
@@ -24,7 +28,10 @@
 
 .sun {
   fill: #fffbef;
-  filter: drop-shadow(0 0 18px #ffe2b0) drop-shadow(0 0 56px #ffc98a);
+}
+
+.glow stop {
+  stop-color: #ffe2b0;
 }
 
 .night {

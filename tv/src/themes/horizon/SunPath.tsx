@@ -3,7 +3,7 @@ import { memo } from 'react';
 import type { Prayer } from '@core/prayer/types';
 
 import { useBoardState } from '../../board/board-state';
-import { COLUMN_XS, getPathY, getSunX, HORIZON_Y, PATH_WIDTH } from './sun-path';
+import { getPathY, getSunX, HORIZON_Y, MARKER_XS, PATH_WIDTH } from './sun-path';
 import styles from './SunPath.module.css';
 
 const SAMPLE_STEP_PX = 8;
@@ -21,9 +21,28 @@ function NightSky() {
     <g className={styles.night}>
       <path d="M1690,452a52,52 0 1 0 50,78a44,44 0 0 1 -50,-78Z" />
       {Array.from({ length: STAR_COUNT }, (_, index) => (
-        // Multiples of two primes scatter the stars below the text without a random source.
-        <circle key={index} cx={(index * 487) % 1900} cy={585 + ((index * 53) % 130)} r={1.6} />
+        // Residues of squares scatter the stars below the slide without a random source.
+        <circle
+          key={index}
+          cx={(index * 487) % 1900}
+          cy={510 + ((index ** 2 * 53) % 211)}
+          r={1.6}
+        />
       ))}
+    </g>
+  );
+}
+
+function Sun({ x }: { x: number }) {
+  return (
+    <g transform={`translate(${x} ${getPathY(x)})`}>
+      <radialGradient id="sun-glow" className={styles.glow}>
+        <stop offset={0.15} stopOpacity={0.6} />
+        <stop offset={0.45} stopOpacity={0.16} />
+        <stop offset={1} stopOpacity={0} />
+      </radialGradient>
+      <circle r={120} fill="url(#sun-glow)" />
+      <circle r={28} className={styles.sun} />
     </g>
   );
 }
@@ -35,7 +54,7 @@ const Drawing = memo(function Drawing({ sunX, nextKey }: { sunX: number; nextKey
       <NightSky />
       <polyline points={buildPoints(0, sunX)} />
       <polyline className={styles.remaining} points={buildPoints(sunX, PATH_WIDTH)} />
-      {Object.entries(COLUMN_XS).map(([key, x]) => (
+      {Object.entries(MARKER_XS).map(([key, x]) => (
         <circle
           key={key}
           className={key === nextKey ? styles.nextMarker : undefined}
@@ -44,7 +63,7 @@ const Drawing = memo(function Drawing({ sunX, nextKey }: { sunX: number; nextKey
           r={key === nextKey ? 15 : 9}
         />
       ))}
-      {isSunUp && <circle className={styles.sun} cx={sunX} cy={getPathY(sunX)} r={30} />}
+      {isSunUp && <Sun x={sunX} />}
     </svg>
   );
 });

@@ -4,8 +4,9 @@ import { Clock } from '../../board/Clock';
 import { Dates } from '../../board/Dates';
 import { PrayerTimes, SECONDARY_TIMES } from '../../board/PrayerTimes';
 import { SiteName } from '../../board/SiteName';
-import { Arch } from './Arch';
+import { ToneLayers } from '../ToneLayers';
 import type { LayoutProps } from '../types';
+import { Arch } from './Arch';
 import styles from './MihrabLayout.module.css';
 
 export function MihrabLayout({ tone, slide, footer }: LayoutProps) {
@@ -18,8 +19,10 @@ export function MihrabLayout({ tone, slide, footer }: LayoutProps) {
         <PrayerTimes className={styles.prayers} arrangement="line" timeKeys={PRAYERS} />
         <PrayerTimes className={styles.secondary} arrangement="stack" timeKeys={SECONDARY_TIMES} />
       </aside>
-      <main className={styles.slide} data-tone={tone}>
-        <Arch width={1300} height={996} hasLamp />
+      <main className={styles.slide}>
+        <ToneLayers tone={tone}>
+          <Arch width={1300} height={996} hasLamp />
+        </ToneLayers>
         {slide}
       </main>
       <footer className={styles.footer}>{footer}</footer>

@@ -5,6 +5,7 @@ import { Dates } from '../../board/Dates';
 import { PrayerTimes, SECONDARY_TIMES } from '../../board/PrayerTimes';
 import { SiteName } from '../../board/SiteName';
 import { Ornament } from '../Ornament';
+import { ToneLayers } from '../ToneLayers';
 import type { LayoutProps } from '../types';
 import styles from './PortraitLayout.module.css';
 
@@ -18,8 +19,10 @@ export function PortraitLayout({ tone, slide, footer }: LayoutProps) {
         </div>
         <Clock />
       </header>
-      <main className={styles.slide} data-tone={tone}>
-        <Ornament width={1080} height={1012} hasLamp />
+      <main className={styles.slide}>
+        <ToneLayers tone={tone}>
+          <Ornament width={1080} height={1012} hasLamp />
+        </ToneLayers>
         {slide}
       </main>
       <aside className={styles.times}>

@@ -2,15 +2,16 @@ import { expect, test } from 'vitest';
 
 import { HOUR_MS } from '@core/time/site-time';
 
-import { COLUMN_XS, getSkyPeriod, getSunX } from './sun-path';
+import { getSkyPeriod } from './sky-period';
+import { getSunX, MARKER_XS } from './sun-path';
 
 const hours = { subuh: 6, syuruk: 7, dhuha: 7.5, zohor: 13, asar: 17, maghrib: 19, isyak: 20.5 };
 const times = Object.fromEntries(
   Object.entries(hours).map(([key, hour]) => [key, { at: hour * HOUR_MS }]),
 );
 
-test('halfway between two prayers, the sun is halfway between their columns', () => {
-  expect(getSunX(times, 15 * HOUR_MS)).toBe((COLUMN_XS.zohor + COLUMN_XS.asar) / 2);
+test('halfway between two prayers, the sun is halfway between their markers', () => {
+  expect(getSunX(times, 15 * HOUR_MS)).toBe((MARKER_XS.zohor + MARKER_XS.asar) / 2);
 });
 
 test.each([
