@@ -34,7 +34,7 @@ const FRIDAY = '2027-02-26';
 
 test.describe.configure({ timeout: 900_000 });
 
-function fillWith(sample: string): ContentContext['getText'] {
+function createTextGenerator(sample: string): ContentContext['getText'] {
   return ({ maxLength }) => `${''.padEnd(maxLength - 1, sample)}.`;
 }
 
@@ -70,8 +70,8 @@ async function waitForStage(selector: string): Promise<void> {
   await document.fonts.ready;
 }
 
-/** Returns the faults that inspect finds in each theme, language and orientation. */
-async function collectFaults(api: ApiClient, tv: Page, inspect: () => Promise<string[]>) {
+/** Returns the faults that findFaults finds in each theme, language and orientation. */
+async function collectFaults(api: ApiClient, tv: Page, findFaults: () => Promise<string[]>) {
   // Layout does not depend on painting, which is slow without a GPU.
   await tv.addStyleTag({ content: 'body { opacity: 0 } * { animation: none !important }' });
   const faults: string[] = [];
@@ -87,7 +87,7 @@ async function collectFaults(api: ApiClient, tv: Page, inspect: () => Promise<st
         const stage = `[data-theme=${theme.base}][lang=${tvLang}][data-orientation=${orientation}]`;
         await tv.evaluate(waitForStage, stage);
         const label = `${theme.base} ${tvLang} ${orientation}`;
-        faults.push(...(await inspect()).map((fault) => `${label}: ${fault}`));
+        faults.push(...(await findFaults()).map((fault) => `${label}: ${fault}`));
       }
     }
   }
@@ -102,7 +102,10 @@ test('no text is clipped or overlaps with the longest allowed content', async ({
   await moveSiteToLondon(api);
   const settings = await api.get('/prayer/settings');
   await api.put('/prayer/settings', { body: { ...settings, uses24HourClock: true } });
-  const [getText, getArabicText] = [fillWith(LATIN_SAMPLE), fillWith(ARABIC_SAMPLE)];
+  const [getText, getArabicText] = [
+    createTextGenerator(LATIN_SAMPLE),
+    createTextGenerator(ARABIC_SAMPLE),
+  ];
   const context = { api, getText, uploadImage: createImageUploader(box) };
   for (const [kind, createContent] of Object.entries(CONTENT_CREATORS)) {
     const isArabic = ['cards', 'kuliahWeek'].includes(kind);
@@ -122,9 +125,9 @@ test('no text is clipped or overlaps with the longest allowed content', async ({
   const tv = await openTv();
   await holdRotation(api, tv);
 
-  const inspect = () => tv.evaluate<string[]>(`(${findFaultsOnEveryPage})(${findTextFaults})`);
+  const findFaults = () => tv.evaluate<string[]>(`(${findFaultsOnEveryPage})(${findTextFaults})`);
 
-  expect(await collectFaults(api, tv, inspect)).toEqual([]);
+  expect(await collectFaults(api, tv, findFaults)).toEqual([]);
 });
 
 test('no text is clipped or overlaps on a site without content', async ({ adminApi, openTv }) => {

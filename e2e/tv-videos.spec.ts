@@ -102,7 +102,7 @@ test.describe('a YouTube link', () => {
     return tv;
   }
 
-  test('gives way to the next slide when it ends', async ({ adminApi, openTv }) => {
+  test('advances to the next slide when it ends', async ({ adminApi, openTv }) => {
     const tv = await openTvWithLink({ adminApi, openTv }, 'window.hasHandshake = true');
     await showNextUntil(tv, 'iframe');
     const player = tv.frameLocator('iframe').locator('html');

@@ -64,6 +64,8 @@ export function correctContrast(
   others: string[],
   minContrast = MIN_CONTRAST,
 ): string {
-  const mix = (ratio: number) => mixColours(colour, target, ratio);
-  return mix(findMinimumRatio((ratio) => isReadable(mix(ratio), others, minContrast)));
+  const mixWithTarget = (ratio: number) => mixColours(colour, target, ratio);
+  return mixWithTarget(
+    findMinimumRatio((ratio) => isReadable(mixWithTarget(ratio), others, minContrast)),
+  );
 }

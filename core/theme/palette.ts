@@ -33,14 +33,14 @@ export interface Palette extends BaseColours {
 function deriveColours(base: BaseColours, background: string): BaseColours {
   const opposite = getOppositeExtreme(background);
   const isDark = opposite === WHITE;
-  const shift = (ratio: number) =>
+  const shiftBackground = (ratio: number) =>
     mixColours(scaleColour(background, isDark ? 1 + ratio * 12 : 1), opposite, ratio);
   const text = isDark ? BASE_COLOURS.mihrab.text : BASE_COLOURS.paper.text;
   const isBaseTextUsable = isReadable(base.text, [background]);
   return {
     background,
-    surface: shift(0.03),
-    highlight: shift(0.07),
+    surface: shiftBackground(0.03),
+    highlight: shiftBackground(0.07),
     border: mixColours(background, opposite, 0.2),
     text: isBaseTextUsable ? base.text : text,
     textMuted: mixColours(text, background, 0.22),

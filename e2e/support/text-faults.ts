@@ -10,14 +10,14 @@ export function findTextFaults(): string[] {
   const faults = new Set<string>();
   const lines: { box: Box; node: Node; name: string }[] = [];
   const context = new OffscreenCanvas(1, 1).getContext('2d')!;
-  const contains = (outer: Box, inner: Box) =>
+  const containsBox = (outer: Box, inner: Box) =>
     Math.max(
       outer.left - inner.left,
       inner.right - outer.right,
       outer.top - inner.top,
       inner.bottom - outer.bottom,
     ) <= TOLERANCE_PX;
-  const intersects = (first: Box, second: Box) =>
+  const hasIntersection = (first: Box, second: Box) =>
     Math.min(first.right, second.right) - Math.max(first.left, second.left) > TOLERANCE_PX &&
     Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > TOLERANCE_PX;
 
@@ -71,10 +71,10 @@ export function findTextFaults(): string[] {
       // A ticker scrolls past its ends, and the text of other pages lies wholly beside the slide.
       if (marquee) box = { ...box, left: marquee.left, right: marquee.right };
       if (page && (box.left > page.right + 100 || box.right < page.left - 100)) continue;
-      if (!listContainers(element).every((area) => contains(area, box))) {
+      if (!listContainers(element).every((area) => containsBox(area, box))) {
         faults.add(`${name} is clipped`);
       }
-      const other = lines.find((line) => line.node !== node && intersects(line.box, box));
+      const other = lines.find((line) => line.node !== node && hasIntersection(line.box, box));
       if (other && !(marquee && other.node.parentElement!.closest('[role=marquee]'))) {
         faults.add(`${name} overlaps ${other.name}`);
       }

@@ -14,13 +14,21 @@ export const displayToken = getPageParameter('token') ?? '';
 // <img> and <video> cannot send an Authorization header.
 document.cookie = `display_token=${displayToken}; path=/; SameSite=Strict`;
 
-export async function fetchDisplayData<P extends DisplayPath>(
-  path: P,
-): Promise<ResponseBody<'get', P>> {
+export async function requestJson<Result>(
+  method: 'GET' | 'POST',
+  path: string,
+  body?: object,
+): Promise<Result> {
   const response = await fetch(path, {
-    headers: { Authorization: `Bearer ${displayToken}` },
+    method,
+    headers: { Authorization: `Bearer ${displayToken}`, 'Content-Type': 'application/json' },
+    body: body && JSON.stringify(body),
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
-  if (!response.ok) throw new Error(`GET ${path} returned HTTP ${response.status}.`);
+  if (!response.ok) throw new Error(`${method} ${path} returned HTTP ${response.status}.`);
   return response.json();
+}
+
+export function fetchDisplayData<P extends DisplayPath>(path: P): Promise<ResponseBody<'get', P>> {
+  return requestJson('GET', path);
 }

@@ -6,8 +6,8 @@ import { isReloadRequired } from '../api/synchronization';
 import { usePreviewCapture } from '../hooks/usePreviewCapture';
 import { LiveFeed } from '../live/LiveFeed';
 import { type Feed, useLiveFeed } from '../live/useLiveFeed';
+import { getPhaseTitle } from '../prayer/phase-title';
 import { PhaseScreen } from '../prayer/PhaseScreen';
-import { getPhaseTitle } from '../prayer/text';
 import { usePrayerSounds } from '../prayer/usePrayerSounds';
 import { Slideshow } from '../rotation/Slideshow';
 import { useSite } from '../site';
@@ -19,12 +19,12 @@ import { UrgentStrip, useUrgentAnnouncements } from './UrgentStrip';
 
 function PhaseView() {
   const { language } = useSite();
-  const { now, prayer } = useBoardState();
+  const { prayer } = useBoardState();
   const hasStrip = useUrgentAnnouncements().length > 0 && prayer.phase.name === 'iqamah_countdown';
   usePreviewCapture(getPhaseTitle(prayer, language), String(hasStrip));
   return (
     <>
-      <PhaseScreen state={prayer} now={now} />
+      <PhaseScreen />
       {hasStrip && (
         <footer className={styles.strip}>
           <UrgentStrip />

@@ -1,6 +1,6 @@
 import { useEffectEvent, useLayoutEffect } from 'react';
 
-export const SCALES = [1, 0.88, 0.77, 0.67, 0.58, 0.5, 0.42];
+export const FIT_SCALES = [1, 0.88, 0.77, 0.67, 0.58, 0.5, 0.42];
 
 /**
  * Lowers the CSS variable --fit-scale on box until its only child fits, and returns whether it does.
@@ -14,7 +14,7 @@ export function shrinkToFit(box: HTMLElement): boolean {
     content.offsetHeight <= box.clientHeight &&
     blocks.every((block) => block.scrollWidth <= block.clientWidth);
   box.style.overflowWrap = 'normal';
-  for (const scale of SCALES) {
+  for (const scale of FIT_SCALES) {
     box.style.setProperty('--fit-scale', String(scale));
     if (isFitting()) return true;
   }

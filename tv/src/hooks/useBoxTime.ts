@@ -1,7 +1,7 @@
 import { useEffect, useReducer } from 'react';
 
-import { SECOND_MS } from '@core/time/site-time';
 import { getBoxTime } from '@core/time/box-clock';
+import { SECOND_MS } from '@core/time/site-time';
 
 /** Returns the box's current time and renders again at each full second. */
 export function useBoxTime(): number {

@@ -20,7 +20,6 @@
   inset: 0;
   display: grid;
   place-items: center;
-  margin: 0;
   padding: 80px;
   background: rgb(2 3 8 / 78%);
   font-size: 64px;
@@ -35,7 +34,6 @@
   display: flex;
   align-items: center;
   gap: 28px;
-  box-sizing: border-box;
   max-width: calc(100% - 72px);
   padding-block: 18px;
   padding-inline: 24px 40px;
@@ -52,7 +50,7 @@
   border-radius: 999px;
   background: #c62f26;
   font-size: 32px;
-  font-weight: 700;
+  font-weight: 600;
   text-transform: uppercase;
 }
 

@@ -1,21 +1,13 @@
 import { useEffect, useRef } from 'react';
 
-import type { Language } from '@core/api/types';
-
 import { useTv } from '../hooks/display-queries';
 import { useSite } from '../site';
 import styles from './LiveFeed.module.css';
 import type { Feed } from './useLiveFeed';
 
-const TEXT: Record<Language, { live: string; interrupted: string }> = {
-  ms: { live: 'Langsung', interrupted: 'Siaran akan disambung sebentar lagi' },
-  en: { live: 'Live', interrupted: 'The broadcast will resume shortly' },
-  ar: { live: 'مباشر', interrupted: 'سيُستأنف البث بعد قليل' },
-};
-
 /** Fills its parent with the whole picture, uncropped. */
 export function LiveFeed({ feed }: { feed: Feed }) {
-  const text = TEXT[useSite().language];
+  const { text } = useSite();
   const isSoundEnabled = useTv()?.liveSoundEnabled;
   const videoRef = useRef<HTMLVideoElement>(null);
 
@@ -26,7 +18,7 @@ export function LiveFeed({ feed }: { feed: Feed }) {
   return (
     <div className={styles.feed}>
       <video ref={videoRef} aria-label={feed.title} muted={!isSoundEnabled} autoPlay playsInline />
-      {feed.isInterrupted && <p className={styles.interruption}>{text.interrupted}</p>}
+      {feed.isInterrupted && <p className={styles.interruption}>{text.liveInterrupted}</p>}
       <div className={styles.caption}>
         <span className={styles.badge}>{text.live}</span>
         <span className={styles.names}>

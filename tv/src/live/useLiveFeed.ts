@@ -3,11 +3,10 @@ import { useEffect, useState } from 'react';
 import type { Schemas } from '@core/api/types';
 import { startViewing } from '@core/live/viewer';
 
-import { displayToken } from '../api/client';
+import { requestJson } from '../api/client';
 import { useTv } from '../hooks/display-queries';
 import { useDisplayData } from '../hooks/useDisplayData';
 
-const REQUEST_TIMEOUT_MS = 10_000;
 const INTERRUPTED_AFTER_MS = 2500;
 // After this long without a picture, the slides are more useful than a frozen frame.
 const HIDDEN_AFTER_MS = 30_000;
@@ -17,14 +16,8 @@ export type Feed = Schemas['DisplayBroadcast'] & { stream: MediaStream; isInterr
 type Signal = 'none' | 'playing' | 'interrupted';
 
 async function exchangeSdp(sessionId: string, sdp: string): Promise<string> {
-  const response = await fetch(`/live-sessions/${sessionId}/whep`, {
-    method: 'POST',
-    headers: { Authorization: `Bearer ${displayToken}`, 'Content-Type': 'application/json' },
-    body: JSON.stringify({ sdp }),
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-  });
-  if (!response.ok) throw new Error(`The WHEP offer returned HTTP ${response.status}.`);
-  const answer: Schemas['SessionDescription'] = await response.json();
+  const path = `/live-sessions/${sessionId}/whep`;
+  const answer = await requestJson<Schemas['SessionDescription']>('POST', path, { sdp });
   return answer.sdp;
 }
 
@@ -32,7 +25,7 @@ async function exchangeSdp(sessionId: string, sdp: string): Promise<string> {
  * Returns the broadcast while it has a picture. With isEnabled false, as during a prayer, the TV
  * disconnects, which is how the phone learns that the screen is not showing it.
  */
-export function useLiveFeed(isEnabled = true): Feed | undefined {
+export function useLiveFeed(isEnabled: boolean): Feed | undefined {
   const broadcast = useDisplayData('/display/live', ['LiveSession'])?.broadcast;
   const sessionId = isEnabled ? broadcast?.id : undefined;
   const isSoundEnabled = useTv()?.liveSoundEnabled ?? false;

@@ -52,9 +52,23 @@ export const en: TvText = {
   worldTime: 'World time',
   poster: 'Poster',
   video: 'Video',
+  azan: 'Adhan',
+  breakFast: 'It is time to break the fast',
+  now: 'Now',
+  silencePhonesShort: 'Please silence your phone',
+  straightenRows: 'Straighten the rows and close the gaps',
+  khutbah: 'The khutbah is being delivered',
+  listenQuietly: 'Please listen in silence',
+  live: 'Live',
+  liveInterrupted: 'The broadcast will resume shortly',
   cardKinds: { hadith: 'Hadith', zikir: 'Dhikr', quran: 'The Quran' },
   formatRemainingTime: ({ hours, minutes }) =>
     hours > 0 ? `in ${hours}h ${minutes}m` : `in ${minutes} min`,
+  formatAzanTitle: (prayerName) => `It is time for ${prayerName}`,
+  formatIqamahTitle: (prayerName) => `${prayerName} iqamah`,
+  formatIqamahCountdownLabel: (prayerName) => `${prayerName} iqamah in`,
+  formatPrayerName: (prayerName) => `${prayerName} prayer`,
+  formatInProgressTitle: (prayerName) => `${prayerName} in progress`,
   formatAzanNotice: (prayerName, minutes) =>
     `${prayerName} in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}`,
 };

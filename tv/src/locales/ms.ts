@@ -50,9 +50,23 @@ export const ms = {
   worldTime: 'Waktu dunia',
   poster: 'Poster',
   video: 'Video',
+  azan: 'Azan',
+  breakFast: 'Selamat berbuka puasa',
+  now: 'Sekarang',
+  silencePhonesShort: 'Senyapkan telefon bimbit',
+  straightenRows: 'Luruskan dan rapatkan saf',
+  khutbah: 'Khutbah sedang disampaikan',
+  listenQuietly: 'Sila diam dan dengar',
+  live: 'Langsung',
+  liveInterrupted: 'Siaran akan disambung sebentar lagi',
   cardKinds: { hadith: 'Hadis', zikir: 'Zikir', quran: 'Al-Quran' },
   formatRemainingTime: ({ hours, minutes }: { hours: number; minutes: number }): string =>
     hours > 0 ? `${hours}j ${minutes}m lagi` : `${minutes} minit lagi`,
+  formatAzanTitle: (prayerName: string): string => `Telah masuk waktu ${prayerName}`,
+  formatIqamahTitle: (prayerName: string): string => `Iqamah ${prayerName}`,
+  formatIqamahCountdownLabel: (prayerName: string): string => `Iqamah ${prayerName} dalam`,
+  formatPrayerName: (prayerName: string): string => `Solat ${prayerName}`,
+  formatInProgressTitle: (prayerName: string): string => `${prayerName} sedang didirikan`,
   formatAzanNotice: (prayerName: string, minutes: number): string =>
     `${prayerName} dalam ${minutes} minit`,
 };

@@ -2,7 +2,6 @@ import { Star } from '../components/Star';
 import { useSite } from '../site';
 import { Backdrop } from '../themes/Backdrop';
 import styles from './PhaseScreen.module.css';
-import { PHASE_TEXT } from './text';
 
 interface AzanScreenProps {
   prayerName: string;
@@ -11,8 +10,7 @@ interface AzanScreenProps {
 }
 
 export function AzanScreen({ prayerName, time, endsFast }: AzanScreenProps) {
-  const { language, formatTime } = useSite();
-  const text = PHASE_TEXT[language];
+  const { text, formatTime } = useSite();
   return (
     <Backdrop tone="accent">
       <div className={styles.column}>
@@ -22,7 +20,9 @@ export function AzanScreen({ prayerName, time, endsFast }: AzanScreenProps) {
         <p className={styles.label}>{text.azan}</p>
         <h1 className={styles.prayerName}>{prayerName}</h1>
         <time className={styles.azanTime}>{formatTime(time)}</time>
-        <p className={styles.message}>{endsFast ? text.breakFast : text.timeHasCome(prayerName)}</p>
+        <p className={styles.message}>
+          {endsFast ? text.breakFast : text.formatAzanTitle(prayerName)}
+        </p>
       </div>
     </Backdrop>
   );

@@ -2,10 +2,10 @@ import { formatCountdown } from '@core/prayer/countdown';
 import { MINUTE_MS } from '@core/time/site-time';
 
 import { Star } from '../components/Star';
+import { TimeText } from '../components/TimeText';
 import { useSite } from '../site';
 import { Backdrop } from '../themes/Backdrop';
 import styles from './PhaseScreen.module.css';
-import { PHASE_TEXT } from './text';
 
 const STAR_COUNT = 10;
 
@@ -17,7 +17,7 @@ interface IqamahScreenProps {
 }
 
 export function IqamahScreen({ prayerName, clockText, interval, now }: IqamahScreenProps) {
-  const text = PHASE_TEXT[useSite().language];
+  const { text } = useSite();
   const remainingMs = interval.endAt - now;
   const filledCount = Math.ceil((STAR_COUNT * remainingMs) / (interval.endAt - interval.startAt));
   return (
@@ -26,17 +26,17 @@ export function IqamahScreen({ prayerName, clockText, interval, now }: IqamahScr
         <p className={styles.clock}>
           {text.now} <time>{clockText}</time>
         </p>
-        <h1 className={styles.label}>{text.iqamahIn(prayerName)}</h1>
-        <time className={styles.countdown} role="timer">
-          {formatCountdown(interval.endAt, now)}
-        </time>
+        <h1 className={styles.label}>{text.formatIqamahCountdownLabel(prayerName)}</h1>
+        <p className={styles.countdown} role="timer">
+          <TimeText value={formatCountdown(interval.endAt, now)} />
+        </p>
         <div className={styles.stars}>
           {Array.from({ length: STAR_COUNT }, (_, index) => (
             <Star key={index} isOutline={index >= filledCount} />
           ))}
         </div>
         <p className={styles.message}>
-          {remainingMs <= MINUTE_MS ? text.straightenRows : text.silencePhone}
+          {remainingMs <= MINUTE_MS ? text.straightenRows : text.silencePhonesShort}
         </p>
       </div>
     </Backdrop>

@@ -2,10 +2,9 @@ import { Star } from '../components/Star';
 import { useSite } from '../site';
 import { Backdrop } from '../themes/Backdrop';
 import styles from './PhaseScreen.module.css';
-import { PHASE_TEXT } from './text';
 
 export function KhutbahScreen({ clockText }: { clockText: string }) {
-  const text = PHASE_TEXT[useSite().language];
+  const { text } = useSite();
   return (
     <Backdrop>
       <div className={styles.column}>
@@ -13,7 +12,7 @@ export function KhutbahScreen({ clockText }: { clockText: string }) {
         <h1 className={styles.khutbahTitle}>{text.khutbah}</h1>
         <Star size={40} className={styles.divider} />
         <p className={styles.message}>{text.listenQuietly}</p>
-        <p className={styles.clock}>{text.silencePhone}</p>
+        <p className={styles.clock}>{text.silencePhonesShort}</p>
       </div>
     </Backdrop>
   );

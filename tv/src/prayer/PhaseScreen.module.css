@@ -58,7 +58,7 @@
 }
 
 .countdown {
-  color: var(--color-accent-text);
+  color: var(--color-countdown);
   font-size: calc(340px * var(--scale));
 }
 
@@ -66,7 +66,7 @@
   display: flex;
   gap: calc(48px * var(--scale));
   margin-block-end: 24px;
-  color: var(--color-accent-text);
+  color: var(--color-countdown);
   font-size: 48px;
 }
 

@@ -1,23 +1,20 @@
 import { isFastingDay } from '@core/prayer/hijri';
-import { getPrayerName } from '@core/prayer/names';
 import { getSiteTime } from '@core/time/site-time';
 
+import { useBoardState } from '../board/board-state';
+import { usePrayerName } from '../board/usePrayerName';
 import { useSite } from '../site';
 import { AzanScreen } from './AzanScreen';
 import { IqamahScreen } from './IqamahScreen';
 import { KhutbahScreen } from './KhutbahScreen';
+import { getPhaseTitle } from './phase-title';
 import { PrayerScreen } from './PrayerScreen';
-import { getPhaseTitle } from './text';
-import type { TvPrayerState } from './usePrayerState';
-
-interface PhaseScreenProps {
-  state: TvPrayerState;
-  now: number;
-}
 
 /** Fills the stage during a full-screen phase, and is empty otherwise. */
-export function PhaseScreen({ state, now }: PhaseScreenProps) {
+export function PhaseScreen() {
   const { language, timeZone, formatTime } = useSite();
+  const { now, prayer: state } = useBoardState();
+  const getName = usePrayerName();
   const { phase, schedule } = state;
   const clockText = formatTime(getSiteTime(now, timeZone));
   if (phase.name === 'normal' || phase.name === 'pre_azan') return null;
@@ -28,7 +25,7 @@ export function PhaseScreen({ state, now }: PhaseScreenProps) {
   }
 
   const { prayer } = phase;
-  const prayerName = getPrayerName(prayer.label, language, schedule.isInternational);
+  const prayerName = getName(prayer.label);
   if (phase.name === 'azan') {
     const endsFast = prayer.key === 'maghrib' && isFastingDay(schedule, prayer.date);
     return <AzanScreen prayerName={prayerName} time={prayer.time} endsFast={endsFast} />;

@@ -3,7 +3,6 @@ import { SECOND_MS } from '@core/time/site-time';
 import { Star } from '../components/Star';
 import { useSite } from '../site';
 import styles from './PhaseScreen.module.css';
-import { PHASE_TEXT } from './text';
 
 /** How long the rows take to form after the iqamah. */
 const ROW_REMINDER_MS = 30 * SECOND_MS;
@@ -16,7 +15,7 @@ interface PrayerScreenProps {
 
 /** Nearly black in every theme, so that it does not distract from the prayer. */
 export function PrayerScreen({ title, clockText, elapsedMs }: PrayerScreenProps) {
-  const text = PHASE_TEXT[useSite().language];
+  const { text } = useSite();
   return (
     <div className={styles.dimmed}>
       <Star size={96} isOutline className={styles.dimmedStar} />

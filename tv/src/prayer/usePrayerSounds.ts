@@ -5,7 +5,8 @@ import { BUILT_IN_SOUNDS, isBuiltInSound } from '@core/prayer/sounds';
 import type { PrayerSchedule } from '@core/prayer/types';
 import { MINUTE_MS } from '@core/time/site-time';
 
-import { useDisplayData } from '../hooks/useDisplayData';
+import { getMediaUrl } from '../api/media';
+import { useTv } from '../hooks/display-queries';
 import type { TvPrayerState } from './usePrayerState';
 
 /** A smaller step backwards is a clock correction, after which an alarm must not repeat. */
@@ -13,7 +14,8 @@ const MAX_CLOCK_CORRECTION_MS = MINUTE_MS;
 
 function getSoundUrl({ sounds }: PrayerSchedule, soundId: string): string {
   if (isBuiltInSound(soundId)) return BUILT_IN_SOUNDS[soundId];
-  return `/media/${sounds.find(({ id }) => id === soundId)?.mediaKey}`;
+  const sound = sounds.find(({ id }) => id === soundId);
+  return sound ? getMediaUrl(sound.mediaKey) : BUILT_IN_SOUNDS.chime;
 }
 
 async function playSound(player: HTMLAudioElement, url: string): Promise<void> {
@@ -31,11 +33,11 @@ async function playSound(player: HTMLAudioElement, url: string): Promise<void> {
 }
 
 /** Plays each alarm as its time passes. An alarm from before the page loaded stays silent. */
-export function usePrayerSounds(state: TvPrayerState | undefined, now: number): void {
-  const isSoundEnabled = useDisplayData('/display/tv', ['Tv'])?.soundEnabled;
+export function usePrayerSounds(state: TvPrayerState, now: number): void {
+  const isSoundEnabled = useTv()?.soundEnabled;
   const checkedUntil = useRef(now);
   const player = useRef<HTMLAudioElement>(null);
-  const schedule = isSoundEnabled && state?.isClockTrusted ? state.schedule : undefined;
+  const schedule = isSoundEnabled && state.isClockTrusted ? state.schedule : undefined;
 
   useEffect(() => {
     const previousNow = checkedUntil.current;

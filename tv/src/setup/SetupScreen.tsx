@@ -1,6 +1,7 @@
+import { QRCodeSVG } from 'qrcode.react';
+
 import type { Schemas } from '@core/api/types';
 import { formatCode, formatFingerprint } from '@core/text/codes';
-import { QRCodeSVG } from 'qrcode.react';
 
 import logoUrl from '../assets/logo.svg';
 import { Star } from '../components/Star';

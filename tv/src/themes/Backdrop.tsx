@@ -9,7 +9,7 @@ interface BackdropProps extends PropsWithChildren {
   tone?: 'default' | 'accent';
 }
 
-/** The theme's full-screen ornament. It centres children in 1300 x 740, or 860 x 1240. */
+/** The theme's full-screen ornament. It centres children on the screen. */
 export function Backdrop({ tone = 'default', children }: BackdropProps) {
   const { orientation } = useSite();
   return (

@@ -1,4 +1,4 @@
-import { getOppositeExtreme, mixColours } from '@core/theme/colour';
+import { BLACK, getOppositeExtreme, mixColours } from '@core/theme/colour';
 import { FONT_FAMILIES, type ThemeBase, type ThemeChoice } from '@core/theme/definitions';
 import { getScrimOpacity, type Palette, resolvePalette } from '@core/theme/palette';
 
@@ -38,6 +38,7 @@ function buildPhotoLayers(backgroundKey: string, palette: Palette): string {
 export function buildThemeVariables(theme: ThemeChoice): Variables {
   const palette = resolvePalette(theme.base, theme.colours);
   const { background, surface, highlight, accent, onAccent } = palette;
+  const isLight = getOppositeExtreme(background) === BLACK;
   return {
     ...buildFontVariables(theme),
     '--color-background': background,
@@ -54,6 +55,8 @@ export function buildThemeVariables(theme: ThemeChoice): Variables {
     '--color-accent': accent,
     '--color-accent-highlight': mixColours(accent, getOppositeExtreme(onAccent), 0.5),
     '--color-accent-text': palette.accentText,
+    // On a light background, correcting the default gold for contrast turns it brown.
+    '--color-countdown': isLight && !theme.colours.accent ? palette.text : palette.accentText,
     '--color-on-accent': onAccent,
     '--color-urgent': '#A5131F',
     '--color-on-urgent': '#FFF7F0',

@@ -1,5 +1,3 @@
-import type { CSSProperties } from 'react';
-
 import type { Schemas } from '@core/api/types';
 import { getCurrency } from '@core/finance/currencies';
 import { formatMoney } from '@core/finance/money';
@@ -8,22 +6,25 @@ import { formatDate } from '@core/time/format';
 import { useDisplayData } from '../../hooks/useDisplayData';
 import type { Slide } from '../../rotation/types';
 import { useSite } from '../../site';
-import { HeroSlide } from '../parts/HeroSlide';
+import { PagedSlide } from '../parts/PagedSlide';
 import { TableSlide } from '../parts/TableSlide';
 import { Text } from '../parts/Text';
+import styles from './funds.module.css';
 
 function FundsSlide({ funds }: { funds: Schemas['DisplayFunds'] }) {
   const { language, text } = useSite();
-  const format = (amountSen: number) => formatMoney(amountSen, getCurrency(funds.currency));
+  const formatAmount = (amountSen: number) => formatMoney(amountSen, getCurrency(funds.currency));
   const month = formatDate(funds.yearMonth, 'shortMonth', language);
   const columns = [{ label: text.fund }, { label: text.balance, isAmount: true }];
   const rows = funds.items.map(({ name, balanceSen, collectionsSen }) => ({
     cells: [
       {
         text: name,
-        detail: collectionsSen ? `${text.collections} ${month}: ${format(collectionsSen)}` : '',
+        detail: collectionsSen
+          ? `${text.collections} ${month}: ${formatAmount(collectionsSen)}`
+          : '',
       },
-      { text: format(balanceSen) },
+      { text: formatAmount(balanceSen) },
     ],
   }));
   return <TableSlide title={text.funds} table={{ columns, rows }} />;
@@ -32,12 +33,18 @@ function FundsSlide({ funds }: { funds: Schemas['DisplayFunds'] }) {
 function FridaySlide({ date, amount }: { date: string; amount: string }) {
   const { language, text } = useSite();
   const eyebrow = `${text.fridayCollection} · ${formatDate(date, 'dayMonth', language)}`;
-  return (
-    <div style={{ height: '100%', '--title-size': '190px' } as CSSProperties}>
-      <HeroSlide eyebrow={eyebrow} title={amount}>
-        <Text variant="body">{text.thanks}</Text>
-      </HeroSlide>
+  const card = (
+    <div className={styles.card}>
+      <Text variant="eyebrow">{eyebrow}</Text>
+      <Text variant="title">{amount}</Text>
     </div>
+  );
+  return (
+    <PagedSlide header={card} contentKey={amount}>
+      <div className={styles.thanks}>
+        <Text variant="body">{text.thanks}</Text>
+      </div>
+    </PagedSlide>
   );
 }
 

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { getScheduleStatus } from '@core/time/schedule';
 import { SECOND_MS } from '@core/time/site-time';
 
@@ -23,8 +25,12 @@ function PosterSlide({ imageKey, title }: { imageKey: string; title: string }) {
 export function usePosterSlides(): Slide[] {
   const { text } = useSite();
   const { now } = useBoardState();
-  const posters = useDisplayData('/display/posters', ['Poster'])?.items ?? [];
-  return posters
+  const posters = useDisplayData('/display/posters', ['Poster'])?.items;
+  // A poster that is not in the HTTP cache would start as a black screen.
+  useEffect(() => {
+    for (const { imageKey } of posters ?? []) new Image().src = getMediaUrl(imageKey);
+  }, [posters]);
+  return (posters ?? [])
     .filter((poster) => getScheduleStatus(poster, now) === 'showing')
     .map((poster) => {
       const title = poster.title || text.poster;

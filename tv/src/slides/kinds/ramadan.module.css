@@ -6,7 +6,7 @@
 }
 
 .countdown {
-  color: var(--color-accent-text);
+  color: var(--color-countdown);
   font-size: calc(230px * var(--fit-scale));
   font-weight: 600;
   line-height: 1.1;

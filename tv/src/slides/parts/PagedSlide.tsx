@@ -9,7 +9,7 @@ import {
 import { useMeasurement } from '../../components/fitting';
 import { useTimeout, useTurn } from '../../rotation/turn';
 import styles from './PagedSlide.module.css';
-import { paginate } from './pagination';
+import { paginateContent } from './pagination';
 
 const READING_MS_PER_CHARACTER = 55;
 
@@ -31,7 +31,7 @@ export function PagedSlide({ header, contentKey = '', isProse, children }: Paged
   const pageIndex = Math.min(requestedIndex, pageCount - 1);
 
   useMeasurement(() => {
-    const count = paginate(boxRef.current!, bodyRef.current!);
+    const count = paginateContent(boxRef.current!, bodyRef.current!);
     const characterCount = isProse ? boxRef.current!.textContent.length : 0;
     setPagination({
       pageCount: count,

@@ -1,10 +1,10 @@
 /** Pages are CSS columns, each as large as the slide. data-paging on the box says which element has them. */
-import { SCALES, shrinkToFit } from '../../components/fitting';
+import { FIT_SCALES, shrinkToFit } from '../../components/fitting';
 
 // A line's box can be taller than the line, without any ink outside it.
 const MAX_OVERHANG_PX = 12;
 const MIN_BODY_HEIGHT_RATIO = 0.4;
-const SMALLEST_SCALE = SCALES.at(-1)!;
+const SMALLEST_SCALE = FIT_SCALES.at(-1)!;
 
 function countPages(box: HTMLElement, columns: Element, scale: number): number {
   box.style.setProperty('--fit-scale', String(scale));
@@ -13,17 +13,17 @@ function countPages(box: HTMLElement, columns: Element, scale: number): number {
 }
 
 /** Fits the content of box, of which body is the part under the header. Returns the page count. */
-export function paginate(box: HTMLElement, body: HTMLElement): number {
+export function paginateContent(box: HTMLElement, body: HTMLElement): number {
   box.dataset.paging = 'none';
   if (shrinkToFit(box)) return 1;
 
   // The largest text that needs no more pages than the smallest does, which also evens them out.
   box.dataset.paging = 'body';
   const pageCount = countPages(box, body, SMALLEST_SCALE);
-  const hasRoom = () =>
+  const isBodyFitting = () =>
     body.clientHeight >= box.clientHeight * MIN_BODY_HEIGHT_RATIO &&
     body.scrollHeight <= body.clientHeight + MAX_OVERHANG_PX;
-  if (SCALES.some((scale) => countPages(box, body, scale) === pageCount && hasRoom())) {
+  if (FIT_SCALES.some((scale) => countPages(box, body, scale) === pageCount && isBodyFitting())) {
     return pageCount;
   }
 

@@ -23,7 +23,7 @@ test('an emoji of several code points takes one flap', () => {
   expect(splitGraphemes('A🇲🇾')).toEqual(['A', '🇲🇾']);
 });
 
-test('the widest column gives way when the flaps run out', () => {
+test('the widest column shrinks when the requested flaps exceed the total', () => {
   expect(distributeFlaps([6, 80, 10], 40)).toEqual([6, 24, 10]);
 });
 

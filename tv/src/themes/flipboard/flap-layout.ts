@@ -34,7 +34,7 @@ export function wrapText(text: string, lineLength: number): string[] {
   return lines.map((line) => line.join(''));
 }
 
-/** Returns counts that add up to total: the widest gives way, and the narrowest gains. */
+/** Returns counts that add up to total: a deficit reduces the largest, a surplus raises the smallest. */
 export function distributeFlaps(requestedCounts: number[], total: number): number[] {
   const counts = requestedCounts.map((count) => Math.max(MIN_FLAP_COUNT, count));
   let surplus = total - counts.reduce((sum, count) => sum + count, 0);

@@ -2,9 +2,9 @@ import { Clock } from '../../board/Clock';
 import { Dates } from '../../board/Dates';
 import { LISTED_TIMES, PrayerTimes } from '../../board/PrayerTimes';
 import { SiteName } from '../../board/SiteName';
-import { WovenBorder } from './WovenBorder';
 import type { LayoutProps } from '../types';
 import styles from './SongketLayout.module.css';
+import { WovenBorder } from './WovenBorder';
 
 const MORNING_TIMES = LISTED_TIMES.slice(0, 4);
 const EVENING_TIMES = LISTED_TIMES.slice(4);
