@@ -10,6 +10,21 @@ test('markup in a title is shown as text', async ({ adminApi, openTv }) => {
   await expect(tv.getByRole('heading', { name: title })).toBeVisible();
 });
 
+test('an urgent announcement replaces the background of the slide', async ({
+  adminApi,
+  openTv,
+}) => {
+  const tv = await openTv();
+  const locateBackground = (tone: string) => tv.locator(`[data-active][data-tone=${tone}]`);
+  await expect(locateBackground('default')).toBeInViewport();
+
+  await postAnnouncement(adminApi, { urgent: true });
+
+  await expect(locateBackground('urgent')).toBeInViewport({ ratio: 1 });
+  await expect(locateBackground('default')).not.toBeInViewport();
+  await expect(locateBackground('death')).not.toBeInViewport();
+});
+
 test('the TV keeps its slide while the server is down and recovers afterwards', async ({
   box,
   adminApi,

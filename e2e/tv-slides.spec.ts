@@ -58,6 +58,19 @@ test('each content kind goes from the API to its slide', async ({ box, adminApi:
   }
 });
 
+test('a poster is fetched before its turn', async ({ box, adminApi: api, openTv }) => {
+  await moveSiteToLondon(api);
+  const tv = await openTv(SMALL_WINDOW);
+  await holdRotation(api, tv, ['announcements']);
+  const imageKey = await createImageUploader(box)('poster');
+  const response = tv.waitForResponse(`**/media/${imageKey}`);
+
+  await api.post('/posters', { body: { ...SCHEDULE, title: 'Ceramah', imageKey } });
+
+  expect((await response).ok()).toBe(true);
+  await expect(tv.getByAltText('Ceramah')).toHaveCount(0);
+});
+
 test('every word of a long announcement is on one of its pages', async ({ adminApi, openTv }) => {
   const words = Array.from({ length: 110 }, (_, index) => `kata${1000 + index}`);
   await postAnnouncement(adminApi, { body: words.join(' ') });

@@ -47,6 +47,7 @@ export function buildThemeVariables(theme: ThemeChoice): Variables {
     '--color-highlight': highlight,
     // Unlike the surface, it is the same under every tone.
     '--color-lattice': surface,
+    '--color-silhouette': isLight ? palette.border : background,
     '--color-border': palette.border,
     '--color-text': palette.text,
     '--color-text-muted': palette.textMuted,

@@ -57,5 +57,5 @@
 .footer {
   composes: footer from '../layout.module.css';
   grid-area: footer;
-  background: color-mix(in srgb, var(--color-background) 82%, black);
+  background: color-mix(in srgb, var(--color-background) 70%, var(--color-surface));
 }

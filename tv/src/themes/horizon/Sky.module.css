@@ -62,7 +62,7 @@
 .landscape {
   bottom: -1px;
   width: 100%;
-  fill: var(--color-background);
+  fill: var(--color-silhouette);
 }
 
 .window {
@@ -70,5 +70,5 @@
 }
 
 .hills {
-  fill: color-mix(in srgb, var(--color-surface) 70%, var(--color-background));
+  fill: color-mix(in srgb, var(--color-surface) 70%, var(--color-silhouette));
 }
