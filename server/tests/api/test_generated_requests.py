@@ -9,10 +9,7 @@ from hypothesis import strategies as st
 from schemathesis import GenerationMode
 
 from tabuh.api.openapi import build_openapi_document
-from tests.support.fuzzing import isolate_network, limit_examples
-
-# A route may answer these by design, when a process or a host that it needs is absent.
-UNAVAILABLE_STATUSES = {502, 503}
+from tests.support.fuzzing import is_server_error, isolate_network, limit_examples
 
 
 def find_existing_id(client, path):
@@ -40,7 +37,7 @@ def collect_server_errors(operation, client):
         response = client.open(
             case.formatted_path, method=case.method, query_string=case.query, **encode_body(case)
         )
-        if response.status_code >= 500 and response.status_code not in UNAVAILABLE_STATUSES:
+        if is_server_error(response):
             errors.append(f"{case.method} {case.formatted_path} {case.query} {case.body!r}"[:400])
 
     send_request()

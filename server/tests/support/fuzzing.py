@@ -11,8 +11,14 @@ from hypothesis import strategies as st
 
 EXAMPLE_COUNT = int(os.environ.get("TABUH_FUZZ_EXAMPLES", "3"))
 NETWORK_PROGRAMS = {"ssh", "restic", "ffprobe", "ffmpeg"}
+# A route may answer these by design, when a process or a host that it needs is absent.
+UNAVAILABLE_STATUSES = {502, 503}
 BOUNDARY_BYTES = [bytes(4), b"\xff" * 4, b"\x7f\xff\xff\xff", b"\x00\x01", b"\x80"]
 BOUNDARY_TEXTS = ["", "\x00", "\r\n", "\u202e", "²", "٣", "9" * 30, "-1", *"\"'%@:/?#[]<>&\\ "]
+
+
+def is_server_error(response):
+    return response.status_code >= 500 and response.status_code not in UNAVAILABLE_STATUSES
 
 
 def limit_examples(multiplier=1):
