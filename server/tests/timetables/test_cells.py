@@ -47,10 +47,29 @@ def test_blurred_word_takes_the_spelling_of_a_clear_one():
     assert [word.text for word in correct_words(words)] == ["RAMLI", "RAMLI"]
 
 
+@pytest.mark.parametrize(("misread", "expected"), [("Alman", "Aiman"), ("Gayyum", "Qayyum")])
+def test_reading_with_more_detail_outweighs_a_more_frequent_one(misread, expected):
+    words = [Word(misread, CELL, 93), Word(misread, CELL, 90), Word(expected, CELL, 88)]
+
+    assert {word.text for word in correct_words(words)} == {expected}
+
+
+def test_unsure_word_keeps_its_details():
+    words = [Word("Tajuddin", CELL, 70), Word("Tojuddin", CELL, 90)]
+
+    assert correct_words(words) == words
+
+
 def test_clear_word_keeps_its_spelling():
     words = [Word("Arif", CELL, 95), Word("Ariff", CELL, 96)]
 
     assert correct_words(words) == words
+
+
+def test_unknown_kitab_follows_a_name_of_two_words():
+    assert read_fields("Ustaz Ahmad Noh\nMinhajul Abidin") == [
+        ("", "Ustaz Ahmad Noh", "Minhajul Abidin", "")
+    ]
 
 
 def test_kitab_may_precede_the_speaker():

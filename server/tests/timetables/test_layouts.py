@@ -212,6 +212,23 @@ def test_layout_is_read(layout_pages, name):
     assert list_read_sessions(layout_pages / name) == list_expected_sessions(LAYOUTS[name][1])
 
 
+def test_ruling_line_divides_two_speakers_without_titles(tmp_path):
+    split_cell = "<div style='height: 50px; border-bottom: 1px solid'>Hakim Daud</div>Zaidi Omar"
+    weeks = [
+        [f"{day}<br>{split_cell if day == 9 else 'Faris Noh'}" if day else "" for day in week]
+        for week in WEEKS
+    ]
+    style = "tr + tr td { height: 110px; vertical-align: top; padding: 0 }"
+    print_pdf(render_table([MALAY_WEEKDAYS, *weeks], style), "Liberation Sans", tmp_path / "a.pdf")
+
+    entries = read_timetable(tmp_path / "a.pdf", 1).entries
+
+    assert [entry.speaker_name for entry in entries if entry.day == 9] == [
+        "Hakim Daud",
+        "Zaidi Omar",
+    ]
+
+
 def test_topic_column_is_not_a_kitab(tmp_path):
     rows = [["Tarikh", "Penceramah", "Kitab", "Tajuk"], ["3/8", "Ust Noh", "Fiqh Solat", "Wuduk"]]
     print_pdf(render_table(rows), "Liberation Sans", tmp_path / "table.pdf")

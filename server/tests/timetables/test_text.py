@@ -91,6 +91,8 @@ def test_date_is_parsed(text, expected):
     [
         (["JADUAL KULIAH BULAN SEPTEMBER 2026"], (9, 2026)),
         (["Masjid Taman Mei", "OKT 2026"], (10, 2026)),
+        (["Masjid Taman Mei Oktober 2026"], (10, 2026)),
+        (["O0KT 2026"], (10, 2026)),
         (["Bulan 3", "Tahun 2027"], (3, 2027)),
         (["Jadual Kuliah Rejab 1448H"], (None, None)),
     ],

@@ -7,36 +7,45 @@ from dataclasses import replace
 from tabuh.timetables.reader.geometry import Word
 from tabuh.timetables.reader.sessions import MIN_CONFIDENCE
 
-# A word with at least this confidence is never replaced.
+# A word with at least this confidence is replaced only by a reading with more detail.
 TRUSTED_CONFIDENCE = 92
 MIN_WORD_LENGTH = 4
+# OCR loses a detail more often than it invents one.
+DETAIL_WEIGHT = 4
+ROUND_SHAPES = str.maketrans("aq", "og")
 
 
 def create_shape_key(text: str) -> str:
     """Blur merges and confuses thin letters: "RAMLI" reads as "RAMU", "Irfan" as "Irtan"."""
-    return re.sub(r"[iltfu1|!]+", "l", text.casefold().replace("rn", "m"))
+    letters = text.casefold().replace("rn", "m").translate(ROUND_SHAPES)
+    return re.sub(r"[iltfu1|!]+", "l", letters)
+
+
+def count_details(text: str) -> int:
+    """Count the dots, tails and stems that blur removes: "i" reads as "l", "Q" as "G"."""
+    return len(re.findall(r"a+|f+|i+|q+", text.casefold()))
 
 
 def correct_words(words: list[Word]) -> list[Word]:
     """A corrected word keeps a low confidence, so that the review flags an unconfirmed name."""
-    total_confidences: dict[str, float] = defaultdict(float)
+    votes: dict[str, float] = defaultdict(float)
     for word in words:
-        total_confidences[word.text.casefold()] += word.confidence
-    ranked_words = sorted(
-        words, key=lambda word: (total_confidences[word.text.casefold()], word.confidence)
-    )
+        votes[word.text.casefold()] += word.confidence * DETAIL_WEIGHT ** count_details(word.text)
+    ranked_words = sorted(words, key=lambda word: (votes[word.text.casefold()], word.confidence))
     clearest_by_shape = {
         create_shape_key(word.text): word
         for word in ranked_words
-        if len(word.text) >= MIN_WORD_LENGTH and not any(map(str.isdigit, word.text))
+        if len(word.text) >= MIN_WORD_LENGTH
+        and word.confidence >= MIN_CONFIDENCE
+        and not any(map(str.isdigit, word.text))
     }
 
     def correct_word(word: Word) -> Word:
         clearest = clearest_by_shape.get(create_shape_key(word.text), word)
-        is_same = clearest.text.casefold() == word.text.casefold()
-        if is_same:
+        if clearest.text.casefold() == word.text.casefold():
             return replace(word, confidence=clearest.confidence)
-        if word.confidence >= TRUSTED_CONFIDENCE or clearest.confidence < MIN_CONFIDENCE:
+        detail_gain = count_details(clearest.text) - count_details(word.text)
+        if detail_gain < 0 or (detail_gain == 0 and word.confidence >= TRUSTED_CONFIDENCE):
             return word
         return replace(word, text=clearest.text, confidence=MIN_CONFIDENCE - 1)
 

@@ -18,7 +18,9 @@ from tabuh.timetables.text.dates import remove_weekdays
 
 MAX_DESCENT_FRACTION = 1 / 8
 # The characters that OCR reads in place of blurred digits.
-SIMILAR_DIGITS = str.maketrans("OoIl|!ZASGbTB&g", "001111245667889")
+SIMILAR_DIGITS = str.maketrans("OoIl|!ZASGbTB&g", "001111245667889") | str.maketrans(
+    dict.fromkeys("NnUuHM", "11")
+)
 DAYS = range(1, 32)
 
 # Costs of disagreeing with a row's text. A weekday alone never overrides a legible day.

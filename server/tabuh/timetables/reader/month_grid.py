@@ -1,7 +1,7 @@
 """Reads the cells of a month grid."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
@@ -16,11 +16,15 @@ from tabuh.timetables.reader.grid_rows import (
     find_numbered_rows,
     find_unnumbered_rows,
 )
+from tabuh.timetables.reader.separators import find_row_separators
 from tabuh.timetables.reader.sessions import Layout, LocatedSession
+from tabuh.timetables.text import names
 from tabuh.timetables.text.dates import parse_day_number
 
 SHORTEST_MONTH_DAY_COUNT = 28
 DOUBLE_WIDTH_RATIO = 1.5
+# Lines in more of the cells are part of the design, and divide the fields of one session.
+MAX_SPLIT_CELL_FRACTION = 0.4
 
 
 @dataclass(frozen=True)
@@ -28,6 +32,7 @@ class Cell:
     column: Column
     row_index: int
     box: Box
+    words: list[Word]
     sessions: list[tuple[Box, SessionText]]
     printed_days: set[int]
     # A note below the grid runs across columns.
@@ -47,6 +52,28 @@ def split_wide_cell(box: Box, words: list[Word], typical_width: float) -> list[B
         if left_count and right_count and left_count + right_count == len(phrases):
             return [Box(box.left, box.top, x, box.bottom), Box(x, box.top, box.right, box.bottom)]
     return [box]
+
+
+def find_divider(page: PageContent, box: Box) -> float | None:
+    """Return the y of a separator that crosses the middle of a cell."""
+    middle = Box(box.left, box.top + 0.3 * box.height, box.right, box.top + 0.75 * box.height)
+    x_positions = (box.left + 0.1 * box.width, box.right - 0.1 * box.width)
+    return next(iter(find_row_separators(page, middle, x_positions)), None)
+
+
+def split_ruled_cell(page: PageContent, cell: Cell) -> Cell:
+    """Divide at a ruling line the two speakers that no title or prayer tells apart."""
+    y = find_divider(page, cell.box)
+    if y is None or len(cell.sessions) > 1:
+        return cell
+    parts = (replace(cell.box, bottom=y), replace(cell.box, top=y))
+    sessions = [
+        (part, session)
+        for part in parts
+        for session in parse_cell([word for word in cell.words if part.contains_center(word.box)])
+        if session.main_lines and not names.is_subject(session.main_lines[0].text)
+    ]
+    return replace(cell, sessions=sessions) if len(sessions) == len(parts) else cell
 
 
 def read_row(page: PageContent, columns: list[Column], row: Row, row_index: int) -> Iterator[Cell]:
@@ -72,7 +99,9 @@ def read_row(page: PageContent, columns: list[Column], row: Row, row_index: int)
             phrase.measure_horizontal_overlap(box) > 0 and phrase.width > 1.3 * box.width
             for phrase in phrases
         )
-        yield Cell(column, row_index, box, sessions, set(numbers.values()), has_overflow)
+        yield Cell(
+            column, row_index, box, text_words, sessions, set(numbers.values()), has_overflow
+        )
 
 
 def create_numbered_entry(cell: Cell, first_day: int) -> Entry | None:
@@ -123,6 +152,9 @@ def read_month_grid(page: PageContent, marked_region: Box | None) -> Layout | No
         for cell in read_row(page, columns, row, index)
         if cell.sessions
     ]
+    divided_count = sum(find_divider(page, cell.box) is not None for cell in cells)
+    if divided_count < MAX_SPLIT_CELL_FRACTION * len(cells):
+        cells = [split_ruled_cell(page, cell) for cell in cells]
 
     located_sessions = []
     for cell in cells:

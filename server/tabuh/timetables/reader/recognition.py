@@ -7,12 +7,12 @@ import os
 import re
 import subprocess
 from collections import defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
 
-from tabuh.timetables.reader.geometry import Box, Line, Pixels, Word
+from tabuh.timetables.reader.geometry import Box, Pixels, Word
 from tabuh.timetables.reader.text_detection import GLYPH_HEIGHT, TextRegion
 
 # The Malay model also reads English headers, while the English one turns "Luqman" into "Lugman".
@@ -28,8 +28,10 @@ LEGIBLE_WORD = re.compile(r"\w{4}")
 LEGIBLE_CONFIDENCE = 80
 # The only meaningful texts of one or two characters.
 SHORT_TEXT = re.compile(r"\d+|dr|hj|bt|pg|am|pm|no|al|hb", re.IGNORECASE)
-# A region is read again if a word has less confidence, or the words cover less of its width.
-MIN_FIRST_CONFIDENCE, MIN_COVERAGE = 60, 0.85
+# A region is read again if one of its words has less confidence.
+MIN_FIRST_CONFIDENCE = 60
+# In line heights.
+MAX_UNREAD_GAP = 1.4
 
 
 @dataclass(frozen=True)
@@ -113,6 +115,18 @@ def is_noise(words: list[Word]) -> bool:
     return len(text) <= 3 and max(word.confidence for word in words) < 60
 
 
+def has_omission(region: TextRegion, words: list[Word]) -> bool:
+    """Tesseract skips faint or blurred parts of a line without lowering its confidence."""
+    ends = [region.box.left, *(word.box.right for word in words)]
+    starts = [*(word.box.left for word in words), region.box.right]
+    widest_gap = max(start - end for end, start in zip(ends, starts, strict=True))
+    return widest_gap > MAX_UNREAD_GAP * region.box.height
+
+
+def reduce_confidence(words: list[Word]) -> list[Word]:
+    return [replace(word, confidence=word.confidence / 2) for word in words]
+
+
 def recognize_regions(
     gray: Pixels, regions: list[TextRegion], scale: LineScale
 ) -> dict[TextRegion, list[Word]]:
@@ -128,7 +142,11 @@ def recognize_regions(
     for row in run_tesseract(tiff.tobytes(), *SINGLE_LINE_OPTIONS):
         region = regions[int(row["page_num"]) - 1]
         words_by_region[region].append(convert_word(row, region, scale))
-    return {region: words for region, words in words_by_region.items() if not is_noise(words)}
+    return {
+        region: reduce_confidence(words) if has_omission(region, words) else words
+        for region, words in words_by_region.items()
+        if not is_noise(words)
+    }
 
 
 def is_word_shaped(region: TextRegion) -> bool:
@@ -149,17 +167,13 @@ def is_sample_legible(gray: Pixels, regions: list[TextRegion]) -> bool:
     return legible_count >= MIN_LEGIBLE_COUNT
 
 
-def score_reading(region: TextRegion, words: list[Word]) -> float:
-    """Tesseract skips some lines, and the ends of others, without lowering its confidence."""
-    if not words:
-        return -1
-    is_truncated = Line(tuple(words)).box.width < MIN_COVERAGE * region.box.width
-    return min(word.confidence for word in words) * (0.5 if is_truncated else 1)
+def score_reading(words: list[Word]) -> float:
+    return min((word.confidence for word in words), default=-1)
 
 
 def recognize_words(gray: Pixels, regions: list[TextRegion]) -> list[Word]:
     words_by_region = recognize_regions(gray, regions, FIRST_SCALE)
-    scores = {region: score_reading(region, words_by_region.get(region, [])) for region in regions}
+    scores = {region: score_reading(words_by_region.get(region, [])) for region in regions}
     weak_regions = [
         region
         for region in regions
@@ -170,6 +184,6 @@ def recognize_words(gray: Pixels, regions: list[TextRegion]) -> list[Word]:
         is_text = region in words_by_region or any(
             word.confidence > LEGIBLE_CONFIDENCE for word in words
         )
-        if is_text and score_reading(region, words) > scores[region]:
+        if is_text and score_reading(words) > scores[region]:
             words_by_region[region] = words
     return [word for words in words_by_region.values() for word in words]

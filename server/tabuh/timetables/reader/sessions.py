@@ -76,6 +76,13 @@ def find_marked_subject(lines: list[Line]) -> int | None:
     return next(iter(prefer_full_names(lines, indices)), None)
 
 
+def is_longer_than_name(lines: list[Line]) -> bool:
+    """A name without "bin" seldom has four words."""
+    tokens = names.strip_titles(join_lines(lines))
+    has_particle = not names.NAME_PARTICLES.isdisjoint(tokens)
+    return len(tokens) >= MAX_NAME_TOKEN_COUNT or (len(tokens) == 4 and not has_particle)
+
+
 class SubjectFinder:
     """Decides where a wrapped name ends and the kitab begins."""
 
@@ -83,9 +90,7 @@ class SubjectFinder:
         self.sessions = sessions
         texts = [session.text.main_lines for session in sessions if not session.text.subject_lines]
         marked_count = sum(find_marked_subject(lines) is not None for lines in texts)
-        long_count = sum(
-            len(names.strip_titles(join_lines(lines))) >= MAX_NAME_TOKEN_COUNT for lines in texts
-        )
+        long_count = sum(map(is_longer_than_name, texts))
         self.has_subjects = (
             marked_count > MIN_SUBJECT_FRACTION * len(sessions) or long_count > len(sessions) / 2
         )
