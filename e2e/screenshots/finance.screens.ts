@@ -92,6 +92,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
         await phone.getByRole('radio', { name: ENTRY_TYPE_LABELS[language].transfer }).click();
         await getRow(phone, t('finance.fields.destinationFundId')).click();
         await phone.getByRole('radio', { name: 'Pembangunan' }).click();
+        await phone.getByRole('dialog').waitFor({ state: 'detached' });
         await saveScreen(phone, 'form-transfer');
         await pressButton(phone, t('finance.entry.save.transfer'));
         await getRow(phone, t('common.delete')).scrollIntoViewIfNeeded();

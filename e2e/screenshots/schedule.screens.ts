@@ -52,6 +52,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
 
         await openRow(phone, 'Menjaga Hati dan Lisan');
         await openRow(phone, t('kuliah.actions.edit'));
+        await phone.getByRole('dialog').waitFor({ state: 'detached' });
         await phone.getByLabel(t('kuliah.optionalTopic')).waitFor();
         await saveScreen(phone, 'kuliah-edit');
         await openScreen(phone, `${phone.url()}/replacement`);

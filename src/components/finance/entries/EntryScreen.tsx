@@ -92,26 +92,31 @@ function EntryDetails({ entry }: { entry: Entry }) {
 function EntryFacts({ entry }: { entry: Entry }) {
   const { t, language } = useTranslation();
   const getFundName = useFundName();
+  const { type, paymentMethod } = entry;
   const facts = [
-    ['wallet', 'fundId', getFundName(entry.fundId)],
-    ['arrow-forward', 'destinationFundId', getFundName(entry.destinationFundId)],
+    [
+      'wallet',
+      type === 'transfer' ? 'entry.sourceFund' : 'fields.fundId',
+      getFundName(entry.fundId),
+    ],
+    ['arrow-forward', 'fields.destinationFundId', getFundName(entry.destinationFundId)],
     [
       'cash',
-      'paymentMethod',
-      entry.paymentMethod && PAYMENT_METHOD_LABELS[language][entry.paymentMethod],
+      'fields.paymentMethod',
+      paymentMethod && PAYMENT_METHOD_LABELS[language][paymentMethod],
     ],
-    ['receipt', 'voucherNumber', entry.voucherNumber],
-    ['people', 'witnesses', entry.witnesses.join(' · ')],
+    ['receipt', 'fields.voucherNumber', entry.voucherNumber],
+    ['people', 'fields.witnesses', entry.witnesses.join(' · ')],
   ] as const;
   return (
     <Section>
-      {facts.map(([icon, name, value]) =>
+      {facts.map(([icon, labelKey, value]) =>
         value ? (
           <ListRow
-            key={name}
+            key={labelKey}
             isField
             icon={icon}
-            title={t(`finance.fields.${name}`)}
+            title={t(`finance.${labelKey}`)}
             subtitle={value}
           />
         ) : null,

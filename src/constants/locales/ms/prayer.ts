@@ -114,7 +114,7 @@ export const prayer = {
       'Menghadkan Subuh dan Isyak di tempat yang malam musim panasnya sangat pendek.',
   },
   update: {
-    source: 'Setiap minggu daripada e-Solat JAKIM',
+    source: 'Daripada e-Solat JAKIM, setiap minggu',
     checkNow: 'Semak sekarang',
     checking: 'Sedang menyemak',
     checkedAt: 'Semakan terakhir: %{moment}',

@@ -16,7 +16,7 @@ export const schedule = {
   start: {
     label: 'Waktu',
     prayer: 'Selepas solat',
-    clock: 'Masa tertentu',
+    clock: 'Pilih masa',
     allDay: 'Sepanjang hari',
   },
   programmes: {
