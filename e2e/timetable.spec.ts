@@ -25,7 +25,7 @@ test('acceptance 10: a malformed time is flagged and only the other rows are sav
 
   await pressButton(phone, 'Save 4 rows');
 
-  await expect(phone.getByText('4 kuliah saved')).toBeVisible();
+  await expect(phone.getByText('4 lectures saved')).toBeVisible();
   const { items } = await adminApi.get('/kuliah-sessions', JANUARY);
   expect(
     items.map(({ date, startTime, speaker, kitab }) => [

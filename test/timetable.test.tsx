@@ -235,7 +235,7 @@ test('the result says how many rows were saved and left out', async () => {
 
   await pressButton('Save 1 row');
 
-  expect(await screen.findByText('1 kuliah saved')).toBeOnTheScreen();
+  expect(await screen.findByText('1 lecture saved')).toBeOnTheScreen();
   expect(screen.getByText('Left out')).toBeOnTheScreen();
 });
 

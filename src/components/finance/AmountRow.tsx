@@ -30,7 +30,7 @@ interface AmountRowProps {
 /** A list row that ends in an amount. The amount is part of the touch target. */
 export function AmountRow(props: AmountRowProps) {
   const { title, subtitles = [], icon, tone, badge, amountSen, format, caption, onPress } = props;
-  const isStacked = useIsSingleColumn() && Boolean(icon ?? badge);
+  const isStacked = useIsSingleColumn();
   const content = (
     <Column gap="xs" style={styles.row}>
       <Row gap="md">

@@ -45,7 +45,9 @@ export function DestinationChip({ destination, state, onPress }: ChipProps) {
   const stateIcon = fill && <Icon name={fill.icon} color={foreground} size={18} />;
   const labels = (
     <>
-      <Text variant="headline">{name}</Text>
+      <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+        {name}
+      </Text>
       <Text variant="caption" color={foreground}>
         {stateText}
       </Text>
@@ -95,6 +97,6 @@ const styles = StyleSheet.create({
   },
   icons: { justifyContent: 'space-between', marginBottom: spacing.xs },
   labels: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
-  chipInRow: { flex: 1, justifyContent: 'flex-start' },
+  chipInRow: { flex: 1, paddingHorizontal: spacing.sm, justifyContent: 'flex-start' },
   chipInColumn: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
