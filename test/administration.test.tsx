@@ -91,6 +91,7 @@ test('the change log is filtered by user', async () => {
   await renderApp(box, '/change-log');
   await screen.findByText(/Aiman changed/);
 
+  await pressButton('Filter');
   await pressButton(/^User/);
   await fireEvent.press(await screen.findByRole('radio', { name: 'Aiman' }));
 

@@ -107,7 +107,7 @@ test('the death notice template is written in the language of the notice', async
   const { box, rows } = createBox();
   await renderApp(box, '/announcements/new');
 
-  await pressButton('Use the death notice template');
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Death notice' }));
   await fillField('Name of the deceased', 'Haji Ahmad');
   await pressButton('Use this text');
   await pressButton('Show on the TV');
@@ -118,6 +118,16 @@ test('the death notice template is written in the language of the notice', async
     body: expect.stringMatching(/^Allahyarham/),
   };
   await waitFor(() => expect(rows).toMatchObject([expected]));
+});
+
+test('marking a written announcement as a death notice keeps its text', async () => {
+  const { box, rows } = createBox([buildAnnouncement({ title: 'Haji Ahmad' })]);
+  await renderApp(box, '/announcements/first');
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Death notice' }));
+  await pressButton('Save');
+
+  await waitFor(() => expect(rows).toMatchObject([{ title: 'Haji Ahmad', kind: 'death' }]));
 });
 
 async function swipeToDelete() {
@@ -151,6 +161,12 @@ test('the Committee role sees the list without add or delete', async () => {
 
   expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
   expect(screen.queryByTestId('swipe-delete', { includeHiddenElements: true })).toBeNull();
+});
+
+test('an empty list does not ask the Committee role to add anything', async () => {
+  await renderApp(createBox([], 'Committee').box, '/announcements');
+
+  expect(await screen.findByText(/filled in by the committee member/)).toBeOnTheScreen();
 });
 
 test('a change on the box refreshes the list', async () => {

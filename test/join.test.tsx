@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { parseAddress, parseInvitation } from '@/lib/invitation';
 
@@ -21,6 +21,19 @@ test('a denied camera leads to manual entry', async () => {
   await pressButton('Scan the QR code');
 
   expect(await screen.findByLabelText('TV box address')).toHaveDisplayValue('tabuh.local:8443');
+});
+
+test('a site that was set up since the last session opens at Home', async () => {
+  const box = new FakeBox();
+  const { box: site } = box.session;
+  box.session = { ...box.session, box: { ...site, name: '' } };
+  await renderApp(box, '/');
+  await screen.findByText("Let's begin");
+
+  box.session = { ...box.session, box: site };
+  await act(async () => box.emitEvent('content:changed', { entity: 'Box', id: site.id }));
+
+  expect(await screen.findByText('On the TV now')).toBeOnTheScreen();
 });
 
 test('a QR code that is not an invitation is reported', async () => {

@@ -1,20 +1,32 @@
-import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/phone';
-import { openScreen, PHONE_VARIANTS, saveScreenshot } from './capture';
+import { test } from '../support/fixtures';
+import { pressButton, swipeLeft } from '../support/phone';
+import {
+  createScreenSaver,
+  openScreen,
+  PHONE_VARIANTS,
+  saveLoadingAndError,
+  saveScreenshot,
+} from './capture';
 
-for (const { name, options, t } of PHONE_VARIANTS) {
+for (const variant of PHONE_VARIANTS) {
+  const { name, options, t } = variant;
+  const saveScreen = createScreenSaver('announcements', name);
+
   test.describe(name, () => {
     test.describe('with sample data', () => {
       test.use({ dataset: 'sample' });
 
       test('announcement list and form', async ({ openPhone }) => {
         const phone = await openPhone({ ...options, role: 'Media', path: '/announcements' });
-        await expect(phone.getByText('Bantuan banjir')).toBeVisible();
-        await saveScreenshot(phone, `announcements/list-${name}`);
+        await phone.getByText('Gotong-royong perdana').waitFor();
+        await saveScreen(phone, 'list');
 
+        await swipeLeft(phone.getByRole('button', { name: 'Gotong-royong perdana' }));
+        await saveScreenshot(phone, `announcements/swipe-${name}`);
+
+        await openScreen(phone, '/announcements');
         await phone.getByText('Bekalan air terputus').click();
-        await phone.getByLabel(t('announcements.fields.title')).waitFor();
-        await saveScreenshot(phone, `announcements/form-${name}`);
+        await saveScreen(phone, 'form', t('announcements.urgentHint'));
 
         await pressButton(phone, t('common.delete'));
         await phone.getByText(t('announcements.deleted')).waitFor();
@@ -22,39 +34,43 @@ for (const { name, options, t } of PHONE_VARIANTS) {
 
         await pressButton(phone, t('common.add'));
         await pressButton(phone, t('announcements.publish'));
-        await saveScreenshot(phone, `announcements/form-invalid-${name}`);
+        await saveScreen(phone, 'form-invalid', t('common.required'));
 
-        await pressButton(phone, t('announcements.useDeathTemplate'));
-        await phone.getByLabel(t('announcements.death.name')).fill('Haji Ahmad bin Fulan');
+        await phone.getByRole('radio', { name: t('announcements.values.death') }).click();
+        await phone.getByRole('dialog').waitFor();
         await saveScreenshot(phone, `announcements/death-template-${name}`);
-
+        await phone.getByLabel(t('announcements.death.name')).fill('Haji Ahmad bin Fulan');
         await pressButton(phone, t('announcements.death.apply'));
+        await saveScreen(phone, 'death-notice');
+
         await pressButton(phone, t('common.cancel'));
         await phone.getByText(t('common.discardTitle')).waitFor();
         await saveScreenshot(phone, `announcements/discard-${name}`);
+
+        const reader = await openPhone({ ...options, role: 'Committee', path: '/announcements' });
+        await reader.getByText('Gotong-royong perdana').click();
+        await saveScreen(reader, 'read-only', t('common.readOnly'));
       });
     });
 
     test('announcement list states', async ({ box, openPhone }) => {
+      const reader = await openPhone({ ...options, role: 'Committee', path: '/announcements' });
+      await saveScreen(reader, 'empty-read-only', t('common.emptyForReader'));
+
       const phone = await openPhone({ ...options, role: 'Media', path: '/connection' });
-      await phone.route('**/announcements?*', () => undefined);
-      await openScreen(phone, '/announcements');
-      await phone.getByRole('heading', { name: t('announcements.title') }).waitFor();
-      await saveScreenshot(phone, `announcements/loading-${name}`, { isLoading: true });
+      await saveLoadingAndError(phone, variant, {
+        name: 'announcements/list',
+        path: '/announcements',
+        apiPath: '/announcements',
+      });
+      await openScreen(phone, '/announcements/00000000-0000-4000-8000-000000000000');
+      await saveScreen(phone, 'not-found', t('common.errors.not_found'));
 
-      await phone.route('**/announcements?*', (route) => route.abort());
       await openScreen(phone, '/announcements');
-      await phone.getByText(t('common.loadFailed')).waitFor();
-      await saveScreenshot(phone, `announcements/error-${name}`);
-
-      await phone.unrouteAll();
-      await pressButton(phone, t('common.retry'));
-      await phone.getByText(t('announcements.emptyTitle')).waitFor();
-      await saveScreenshot(phone, `announcements/empty-${name}`);
+      await saveScreen(phone, 'empty', t('announcements.emptyTitle'));
 
       await box.stopService('api', 'SIGKILL');
-      await phone.getByRole('alert').getByText(t('connection.offlineBanner')).waitFor();
-      await saveScreenshot(phone, `announcements/offline-${name}`);
+      await saveScreen(phone, 'offline', t('connection.offlineBanner'));
     });
   });
 }

@@ -9,6 +9,7 @@ import { findAccessibilityFaults } from './accessibility';
 
 const MAX_PHONE_WIDTH = 480;
 const MAX_FULL_PAGE_HEIGHT = 2400;
+const BACKGROUND_JOB_TIMEOUT = { timeout: 90_000 };
 
 export interface PhoneVariant {
   name: string;
@@ -43,10 +44,14 @@ export const PHONE_VARIANTS = [
   }),
 ];
 
-/** Runs in the page. Returns the height that its tallest scroll view hides. */
+/** Runs in the page. Returns the height that the open sheet, or else the screen, hides. */
 function measureHiddenHeight(): number {
+  const dialog = document.querySelector('[role=dialog]');
   const scrollViews = [...document.querySelectorAll('div')].filter(
-    (view) => getComputedStyle(view).overflowY === 'auto' && !view.closest('[aria-hidden=true]'),
+    (view) =>
+      getComputedStyle(view).overflowY === 'auto' &&
+      !view.closest('[aria-hidden=true]') &&
+      (!dialog || view.contains(dialog)),
   );
   return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
 }
@@ -89,4 +94,32 @@ export async function saveScreenshot(
 export async function openScreen(page: Page, screenPath: string): Promise<void> {
   await page.goto(screenPath);
   await page.getByRole('heading').first().waitFor();
+}
+
+/** Returns a function that waits for expectedText, if given, and saves the whole screen. */
+export function createScreenSaver(directory: string, variantName: string) {
+  return async (page: Page, screen: string, expectedText?: string): Promise<void> => {
+    if (expectedText) await page.getByText(expectedText).last().waitFor(BACKGROUND_JOB_TIMEOUT);
+    await saveScreenshot(page, `${directory}/${screen}-${variantName}`, { isFullPage: true });
+  };
+}
+
+/** Saves screenPath while its request for apiPath is pending, and again after that has failed. */
+export async function saveLoadingAndError(
+  page: Page,
+  { name, t }: PhoneVariant,
+  screen: { name: string; path: string; apiPath: string },
+): Promise<void> {
+  const previewOrigin = new URL(page.url()).origin;
+  const isApiRequest = (url: URL) =>
+    url.pathname === screen.apiPath && url.origin !== previewOrigin;
+  await page.route(isApiRequest, () => undefined);
+  await openScreen(page, screen.path);
+  await saveScreenshot(page, `${screen.name}-loading-${name}`, { isLoading: true });
+
+  await page.route(isApiRequest, (route) => route.abort());
+  await openScreen(page, screen.path);
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await saveScreenshot(page, `${screen.name}-error-${name}`);
+  await page.unroute(isApiRequest);
 }

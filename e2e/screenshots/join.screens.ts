@@ -1,18 +1,20 @@
 import { createBoxApi } from '../../dev/box/api';
 import { test } from '../support/fixtures';
 import { enterPin, pressButton } from '../support/phone';
-import { PHONE_VARIANTS, saveScreenshot } from './capture';
+import { createScreenSaver, PHONE_VARIANTS } from './capture';
 
 test.use({ dataset: 'empty' });
 
 for (const { name, options, t } of PHONE_VARIANTS) {
+  const saveScreen = createScreenSaver('join', name);
+
   test(`join, set-up and lock, ${name}`, async ({ box, openPhone }) => {
     const { invitation } = await createBoxApi(box, 'Display').get('/display/invitation');
-    const phone = await openPhone(options);
-    const saveStep = async (step: string, expectedText: string) => {
-      await phone.getByText(expectedText).last().waitFor();
-      await saveScreenshot(phone, `join/${step}-${name}`);
-    };
+    const phone = await openPhone({
+      ...options,
+      storage: { ...options.storage, 'preview.biometrics': 'enrolled' },
+    });
+    const saveStep = (step: string, expectedText: string) => saveScreen(phone, step, expectedText);
 
     await saveStep('01-welcome', t('join.welcome'));
     await pressButton(phone, t('join.scan'));
@@ -33,6 +35,8 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await enterPin(phone, '10');
     await phone.getByText(t('lock.repeatTitle')).waitFor();
     await enterPin(phone, '246810');
+    await saveStep('06-biometrics', t('lock.biometricsOfferMessage'));
+    await pressButton(phone, t('lock.biometricsAccept'));
     await phone.getByLabel(t('join.yourName')).fill('Haji Rosli Hamid');
     await phone.getByLabel(t('join.siteName')).fill('Surau Al-Ikhlas');
     await saveStep('07-setup', t('join.setupTitle'));
@@ -48,5 +52,13 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await pressButton(phone, t('common.back'));
     await enterPin(phone, '246810');
     await saveStep('10-empty-home', t('home.onTvNow'));
+
+    await phone.reload();
+    for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
+      await phone.getByRole('img', { name: t('lock.digitCount', { entered: 0 }) }).waitFor();
+      await enterPin(phone, '000000');
+    }
+    await phone.getByRole('button', { name: '1', disabled: true }).waitFor();
+    await saveScreen(phone, '11-locked-out');
   });
 }

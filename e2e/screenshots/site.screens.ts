@@ -1,68 +1,60 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
-import { expect } from '../support/fixtures';
 import { pressButton } from '../support/phone';
 import { test } from '../support/site-fixtures';
-import { openScreen, PHONE_VARIANTS, saveScreenshot } from './capture';
+import {
+  createScreenSaver,
+  openScreen,
+  PHONE_VARIANTS,
+  saveLoadingAndError,
+  saveScreenshot,
+} from './capture';
 
-const RESTIC_TIMEOUT = { timeout: 120_000 };
-
-for (const { name, options, t } of PHONE_VARIANTS) {
-  const save = (page: Page, screen: string) => saveScreenshot(page, `site/${screen}-${name}`);
-  const saveWithText = async (page: Page, text: string, screen: string) => {
-    await page.getByText(text).last().waitFor(RESTIC_TIMEOUT);
-    await save(page, screen);
-  };
+for (const variant of PHONE_VARIANTS) {
+  const { name, options, t } = variant;
+  const saveScreen = createScreenSaver('site', name);
 
   test.describe(name, () => {
     test('cloud, TVs and health', async ({ box, openPhone, startRelay }) => {
       test.slow();
       const phone = await openPhone({ ...options, role: 'Admin', path: '/cloud' });
-      await saveWithText(phone, t('site.cloud.emptyTitle'), 'cloud-empty');
+      await saveScreen(phone, 'cloud-empty', t('site.cloud.emptyTitle'));
       await phone.getByLabel(t('site.cloud.linkCode')).fill('tabuh-relay:eyJob3N0');
       await pressButton(phone, t('site.cloud.link'));
-      await saveWithText(phone, t('site.errors.link_code_invalid'), 'cloud-error');
+      await saveScreen(phone, 'cloud-error', t('site.errors.link_code_invalid'));
       await phone.getByLabel(t('site.cloud.linkCode')).fill(await startRelay());
       await pressButton(phone, t('site.cloud.link'));
-      await saveWithText(phone, t('site.cloud.status.connected'), 'cloud-connected');
+      await saveScreen(phone, 'cloud-connected', t('site.cloud.status.connected'));
 
       await openScreen(phone, '/tvs');
-      await saveWithText(phone, t('site.tvs.emptyTitle'), 'tvs-empty');
+      await saveScreen(phone, 'tvs-empty', t('site.tvs.emptyTitle'));
       await pressButton(phone, t('site.tvs.addFirst'));
       await phone.getByLabel(t('site.tvs.name')).fill('Ruang muslimat');
+      await saveScreen(phone, 'tvs-new');
       await pressButton(phone, t('site.tvs.getCode'));
-      await saveWithText(phone, t('site.tvs.pairSteps'), 'tvs-pairing');
+      await saveScreen(phone, 'tvs-pairing', t('site.tvs.pairSteps'));
       await pressButton(phone, t('common.done'));
-      await saveWithText(phone, t('site.tvs.unpaired'), 'tvs');
+      await phone.getByRole('dialog').waitFor({ state: 'detached' });
+      await saveScreen(phone, 'tvs', t('site.tvs.unpaired'));
       await pressButton(phone, /Ruang muslimat/);
-      await saveWithText(phone, t('site.tvs.soundHint'), 'tvs-edit');
+      await saveScreen(phone, 'tvs-edit', t('site.tvs.soundHint'));
 
-      await openScreen(phone, '/more');
-      await phone.getByText(t('site.cloud.status.connected')).scrollIntoViewIfNeeded();
-      await save(phone, 'settings');
       await openScreen(phone, '/box-health');
-      await saveWithText(phone, t('site.health.about'), 'health');
-      await phone.getByText('PostgreSQL').scrollIntoViewIfNeeded();
-      await save(phone, 'health-details');
+      await saveScreen(phone, 'health', t('site.health.about'));
       await openScreen(phone, '/warning-mail');
-      await saveWithText(phone, t('site.mail.hint'), 'mail');
+      await saveScreen(phone, 'mail', t('site.mail.hint'));
 
-      const isRestoreRequest = (url: URL) =>
-        url.pathname === '/restore' && url.origin !== new URL(phone.url()).origin;
-      await phone.route(isRestoreRequest, () => undefined);
-      await openScreen(phone, '/restore');
-      await saveScreenshot(phone, `site/restore-loading-${name}`, { isLoading: true });
-      await phone.route(isRestoreRequest, (route) => route.abort());
-      await openScreen(phone, '/restore');
-      await saveWithText(phone, t('common.loadFailed'), 'restore-error');
+      await saveLoadingAndError(phone, variant, {
+        name: 'site/restore',
+        path: '/restore',
+        apiPath: '/restore',
+      });
       await openScreen(phone, '/backups');
-      await saveWithText(phone, t('site.backups.never'), 'backups-empty');
+      await saveScreen(phone, 'backups-empty', t('site.backups.never'));
       await phone.route('**/gateway/**', (route) => route.abort());
       await box.stopService('api', 'SIGKILL');
       await phone.reload();
-      await saveWithText(phone, t('connection.offlineBanner'), 'backups-offline');
+      await saveScreen(phone, 'backups-offline', t('connection.offlineBanner'));
     });
 
     test.describe('with a worker', () => {
@@ -72,37 +64,35 @@ for (const { name, options, t } of PHONE_VARIANTS) {
         test.slow();
         const phone = await openPhone({ ...options, role: 'Admin', path: '/backups' });
         await pressButton(phone, t('site.backups.backUpNow'));
-        await saveWithText(phone, t('site.backups.runningMessage'), 'backups-running');
-        await saveWithText(phone, t('site.backups.state.succeeded'), 'backups');
-        await phone.getByText(t('site.backups.result.succeeded')).last().scrollIntoViewIfNeeded();
-        await save(phone, 'backups-history');
+        await saveScreen(phone, 'backups-running', t('site.backups.runningMessage'));
+        await saveScreen(phone, 'backups', t('site.backups.state.succeeded'));
         await openScreen(phone, '/');
-        await saveWithText(phone, t('site.backups.noOffBoxBanner'), 'home-banner');
+        await saveScreen(phone, 'home-banner', t('site.backups.noOffBoxBanner'));
 
         await openScreen(phone, '/recovery-sheet');
-        await save(phone, 'recovery');
+        await saveScreen(phone, 'recovery');
         await pressButton(phone, t('site.recovery.show'));
-        await saveWithText(phone, t('site.recovery.warning'), 'recovery-sheet');
+        await saveScreen(phone, 'recovery-sheet', t('site.recovery.warning'));
         const download = phone.waitForEvent('download');
         await pressButton(phone, t('site.recovery.print'));
         await page.setViewportSize({ width: 673, height: 1002 });
         await page.setContent(await readFile(await (await download).path(), 'utf8'));
-        await save(page, 'recovery-print');
+        await saveScreen(page, 'recovery-print');
 
         await openScreen(phone, '/restore');
         await phone.getByText(t('site.restore.otherBox'), { exact: true }).click();
         await pressButton(phone, t('site.restore.find'));
-        await saveWithText(phone, t('site.restore.keyIncomplete'), 'restore-source');
+        await saveScreen(phone, 'restore-source', t('site.restore.keyIncomplete'));
         await phone.getByText(t('site.restore.thisBox'), { exact: true }).click();
         await pressButton(phone, t('site.restore.find'));
-        await saveWithText(phone, t('site.restore.chooseHint'), 'restore-snapshots');
+        await saveScreen(phone, 'restore-snapshots', t('site.restore.chooseHint'));
         await pressButton(phone, t('common.continue'));
-        await saveWithText(phone, t('site.restore.preparingMessage'), 'restore-preparing');
-        await saveWithText(phone, t('site.restore.effects'), 'restore-review');
+        await saveScreen(phone, 'restore-preparing', t('site.restore.preparingMessage'));
+        await saveScreen(phone, 'restore-review', t('site.restore.effects'));
         await pressButton(phone, t('site.restore.apply'));
+        await saveScreenshot(phone, `site/restore-confirm-${name}`);
         await pressButton(phone, t('site.restore.confirm'));
-        await expect(phone.getByText(t('site.restore.done'))).toBeVisible(RESTIC_TIMEOUT);
-        await save(phone, 'restore-done');
+        await saveScreen(phone, 'restore-done', t('site.restore.done'));
       });
     });
   });

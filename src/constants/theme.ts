@@ -11,6 +11,7 @@ export const sizes = {
   row: 56,
   iconBox: 36,
   icon: 20,
+  largeIcon: 24,
   tabBar: 60,
   /** Lifts a toast above both the tab bar and a form's footer button. */
   toastOffset: 92,

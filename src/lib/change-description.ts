@@ -81,7 +81,7 @@ export function describeChange(
   const noun = findTranslation('entities', entity, language) ?? t('changes.record');
   return t(`changes.sentences.${action}`, {
     actor,
-    subject: summary ? `${noun} “${summary}”` : noun,
+    subject: summary ? t('changes.subject', { noun, summary }) : noun,
   });
 }
 

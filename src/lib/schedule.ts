@@ -9,6 +9,7 @@ import { addDays, getSiteDate, getSiteTime, type Instant, toInstant } from '@cor
 import { createTranslator } from './i18n';
 import { withMessage } from './validation';
 
+const START_OF_DAY = '00:00';
 const END_OF_DAY = '23:59';
 
 export interface TimeContext {
@@ -36,8 +37,15 @@ export function createSchedule(dayCount: number, { now, timeZone }: TimeContext)
   };
 }
 
-/** Formats '3:41 petang' for today, and 'Jumaat, 15 Jan, 3:41 petang' for another day. */
-export function formatMoment(instant: Instant, { now, timeZone, language }: TimeContext): string {
+/**
+ * Formats '3:41 petang' for today, and 'Jumaat, 15 Jan, 3:41 petang' for another day. Another day
+ * at impliedTime is its date alone.
+ */
+export function formatMoment(
+  instant: Instant,
+  { now, timeZone, language }: TimeContext,
+  impliedTime = END_OF_DAY,
+): string {
   const date = getSiteDate(instant, timeZone);
   const today = getSiteDate(now, timeZone);
   const time = getSiteTime(instant, timeZone);
@@ -45,13 +53,20 @@ export function formatMoment(instant: Instant, { now, timeZone, language }: Time
   const style = date.slice(0, 4) === today.slice(0, 4) ? 'weekdayDayMonth' : 'dayMonthYear';
   const dateText = formatDate(date, style, language);
   const separator = language === 'ar' ? '،' : ',';
-  return time === END_OF_DAY
+  return time === impliedTime
     ? dateText
     : `${dateText}${separator} ${formatTimeOfDay(time, language)}`;
 }
 
+export function formatStart(startAt: Instant, context: TimeContext): string {
+  return formatMoment(startAt, context, START_OF_DAY);
+}
+
 export function describeSchedule(schedule: Schedule, context: TimeContext): string {
   const status = getScheduleStatus(schedule, context.now);
-  const moment = formatMoment(status === 'scheduled' ? schedule.startAt : schedule.endAt, context);
+  const moment =
+    status === 'scheduled'
+      ? formatStart(schedule.startAt, context)
+      : formatMoment(schedule.endAt, context);
   return createTranslator(context.language)(`common.schedule.caption.${status}`, { moment });
 }

@@ -8,7 +8,7 @@ import { getScheduleStatus } from '@core/time/schedule';
 import { FormChoiceChips, FormSwitchRow, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { ScheduleField } from '@/components/form/ScheduleField';
-import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Section } from '@/components/ui/Section';
 import {
   type Announcement,
@@ -27,11 +27,13 @@ import { showToast } from '@/stores/toasts';
 import { AnnouncementPreview } from './AnnouncementPreview';
 import { DeathNoticeSheet } from './DeathNoticeSheet';
 
+const KINDS = ['general', 'death'] as const;
+
 const schema = z.object({
   title: createTextSchema(fieldLimits.AnnouncementCreate.title),
   body: createTextSchema(fieldLimits.AnnouncementCreate.body),
   urgent: z.boolean(),
-  kind: z.enum(['general', 'death']),
+  kind: z.enum(KINDS),
   lang: z.enum(LANGUAGES),
   schedule: scheduleSchema,
 });
@@ -65,6 +67,12 @@ export function AnnouncementForm({ announcement }: { announcement?: Announcement
     showToast({ message: t(`announcements.saved.${getScheduleStatus(schedule, context.now)}`) });
   }
 
+  function selectKind(newKind: Announcement['kind']): void {
+    // The template replaces the text, so it is offered only while there is none.
+    if (newKind === 'death' && title === '' && body === '') setIsTemplateOpen(true);
+    else form.setValue('kind', newKind, { shouldDirty: true });
+  }
+
   function applyDeathNotice(text: { title: string; body: string }): void {
     form.reset(
       { ...form.getValues(), ...text, kind: 'death', urgent: true },
@@ -83,6 +91,15 @@ export function AnnouncementForm({ announcement }: { announcement?: Announcement
       onDelete={announcement && (() => deleteAnnouncement(announcement))}
     >
       <AnnouncementPreview title={title} body={body} urgent={urgent} kind={kind} lang={lang} />
+      {canEdit && (
+        <ChoiceChips
+          variant="segmented"
+          label={t('announcements.fields.kind')}
+          choices={KINDS.map((value) => ({ value, label: t(`announcements.values.${value}`) }))}
+          value={kind}
+          onChange={selectKind}
+        />
+      )}
       <FormTextField control={control} name="title" label={t('announcements.fields.title')} />
       <FormTextField
         control={control}
@@ -108,21 +125,6 @@ export function AnnouncementForm({ announcement }: { announcement?: Announcement
         label={t('announcements.fields.lang')}
         choices={LANGUAGE_CHOICES}
       />
-      {canEdit && kind === 'general' && (
-        <Button
-          variant="secondary"
-          icon="moon"
-          label={t('announcements.useDeathTemplate')}
-          onPress={() => setIsTemplateOpen(true)}
-        />
-      )}
-      {canEdit && kind === 'death' && (
-        <Button
-          variant="secondary"
-          label={t('announcements.makeGeneral')}
-          onPress={() => form.setValue('kind', 'general', { shouldDirty: true })}
-        />
-      )}
       {isTemplateOpen && (
         <DeathNoticeSheet
           language={lang}

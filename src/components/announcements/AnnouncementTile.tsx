@@ -7,7 +7,7 @@ import { useAnnouncements } from '@/hooks/useAnnouncements';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export function AnnouncementTile({ tone }: { tone?: Tone }) {
+export function AnnouncementTile({ tone, caption }: { tone?: Tone; caption?: string }) {
   const { t } = useTranslation();
   const now = useNow();
   const showing = useAnnouncements('current').data?.filter(
@@ -20,6 +20,7 @@ export function AnnouncementTile({ tone }: { tone?: Tone }) {
       icon="megaphone"
       tone={tone}
       label={t('announcements.title')}
+      caption={caption}
       value={showing?.length}
       badge={
         urgentCount > 0 && (

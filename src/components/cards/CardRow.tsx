@@ -22,7 +22,7 @@ export function CardRow({ card }: { card: Card }) {
     <Touchable onPress={() => router.push(`/cards/${card.id}`)} style={styles.row}>
       <Row>
         <Badge tone={KIND_TONES[card.kind]} label={t(`content.values.${card.kind}`)} />
-        <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.reference}>
+        <Text variant="subhead" color="textSecondary" style={styles.reference}>
           {card.reference}
         </Text>
         <Icon name="chevron-forward" color="textSecondary" />

@@ -41,6 +41,7 @@ export function ChangeLogScreen() {
   const renderRow = (change: Change) => (
     <ListRow
       {...ACTION_ICONS[change.action]}
+      isSentence
       title={describeChange(change, context)}
       subtitle={[
         formatTimeOfDay(getSiteTime(change.at, context.timeZone), language),
@@ -77,6 +78,8 @@ export function ChangeLogScreen() {
             {describeFields(selectedChange, context).map(({ name, label, before, after }) => (
               <ListRow
                 key={name}
+                isField
+                isSentence
                 title={label}
                 subtitle={
                   before === null

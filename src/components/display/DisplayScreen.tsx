@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 
 import { AnnouncementTile } from '@/components/announcements/AnnouncementTile';
-import { CardTiles } from '@/components/media/CardTiles';
-import { MessageTiles } from '@/components/media/MessageTiles';
 import { PrayerTile } from '@/components/prayer/PrayerTile';
 import { ScheduleSection } from '@/components/schedule/ScheduleSection';
 import { ThemeTiles } from '@/components/themes/ThemeTiles';
@@ -12,6 +10,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/Section';
 import { TileGrid } from '@/components/ui/Tile';
 import { useTranslation } from '@/hooks/useTranslation';
+
+import { CardTiles } from './CardTiles';
+import { MessageTiles } from './MessageTiles';
 
 export function DisplayScreen() {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { getScheduleStatus, type Schedule } from '@core/time/schedule';
@@ -6,11 +6,12 @@ import { getSiteDate, getSiteTime, toInstant } from '@core/time/site-time';
 
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field } from '@/components/ui/Field';
+import { ListRow } from '@/components/ui/ListRow';
 import { DateTimeRow } from '@/components/ui/PickerRow';
 import { Section } from '@/components/ui/Section';
 import { useTimeContext } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
-import { createSchedule, formatMoment } from '@/lib/schedule';
+import { createSchedule, describeSchedule, formatMoment, formatStart } from '@/lib/schedule';
 
 import { type BindingProps, useFormField } from './fields';
 
@@ -58,22 +59,33 @@ export function ScheduleField<Values extends FieldValues, Output>(
           mode="date"
           title={t(`common.schedule.${boundary}Date`)}
           value={date}
-          isDisabled={isReadOnly}
           onChange={(newDate) => setBoundary(newDate, time)}
         />
         <DateTimeRow
           mode="time"
           title={t(`common.schedule.${boundary}Time`)}
           value={time}
-          isDisabled={isReadOnly}
           onChange={(newTime) => setBoundary(date, newTime)}
         />
       </Section>
     );
   }
 
+  if (isReadOnly) {
+    return (
+      <Section>
+        <ListRow
+          isField
+          icon="calendar"
+          title={t('common.schedule.label')}
+          subtitle={describeSchedule(schedule, context)}
+        />
+      </Section>
+    );
+  }
+
   const hint = t(`common.schedule.hint.${status}`, {
-    start: formatMoment(schedule.startAt, context),
+    start: formatStart(schedule.startAt, context),
     end: formatMoment(schedule.endAt, context),
   });
   return (
@@ -82,17 +94,16 @@ export function ScheduleField<Values extends FieldValues, Output>(
         label={t('common.schedule.label')}
         value={selection}
         onChange={selectDuration}
-        isDisabled={isReadOnly}
         choices={[
           ...SHORTCUTS.map(({ dayCount, label }) => ({ value: dayCount, label: t(label) })),
           { value: 'custom', label: t('common.schedule.custom') },
         ]}
       />
       {selection === 'custom' && (
-        <Fragment>
+        <>
           {renderBoundary('startAt')}
           {renderBoundary('endAt')}
-        </Fragment>
+        </>
       )}
     </Field>
   );

@@ -89,9 +89,13 @@ export function FormChoiceChips<Values extends FieldValues, Output>({
   ...props
 }: BindingProps<Values, Output> & FormChoiceChipsProps) {
   const { value, onChange, error, isReadOnly } = useFormField({ control, name });
+  if (isReadOnly) {
+    const choice = props.choices.find((candidate) => candidate.value === value);
+    return <TextField readOnly label={props.label} value={choice?.label ?? ''} />;
+  }
   return (
     <Field label={props.label} hint={hint} error={error}>
-      <ChoiceChips value={value} onChange={onChange} isDisabled={isReadOnly} {...props} />
+      <ChoiceChips value={value} onChange={onChange} {...props} />
     </Field>
   );
 }

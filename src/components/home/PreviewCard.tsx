@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsOnline } from '@/hooks/useConnection';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { usePreviewFrame } from '@/hooks/usePreviewFrame';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -19,12 +20,14 @@ export function PreviewCard() {
   const status = usePreviewStatus(frame);
   const isOnline = useIsOnline();
   const canEdit = usePermission('editContent');
+  const isSingleColumn = useIsSingleColumn();
+  const Layout = isSingleColumn ? Column : Row;
   return (
     <Card>
       <Touchable onPress={() => router.navigate('/preview')}>
-        <Row gap="md">
-          <PreviewImage frame={frame} status={status} style={styles.thumbnail} />
-          <Column grows gap="xs">
+        <Layout gap="md">
+          <PreviewImage frame={frame} status={status} style={!isSingleColumn && styles.thumbnail} />
+          <Column grows={!isSingleColumn} gap="xs">
             <Text variant="eyebrow" color={status === 'live' ? 'success' : 'textSecondary'}>
               {t('home.onTvNow')}
             </Text>
@@ -32,7 +35,7 @@ export function PreviewCard() {
               {status === 'live' ? frame?.title : t(`home.preview.${status}`)}
             </Text>
           </Column>
-        </Row>
+        </Layout>
       </Touchable>
       {canEdit && (
         <Button
@@ -46,4 +49,4 @@ export function PreviewCard() {
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: '56%' } });
+const styles = StyleSheet.create({ thumbnail: { width: '52%' } });

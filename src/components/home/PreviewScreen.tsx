@@ -40,7 +40,7 @@ export function PreviewScreen() {
 
   return (
     <ColorSchemeOverride value="dark">
-      <ScreenFrame title={t('home.onTvNow')} action={aspectRatio > 1 && rotateButton}>
+      <ScreenFrame title={t('home.onTvNow')} action={frame && aspectRatio > 1 && rotateButton}>
         <View style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
           <PreviewImage frame={frame} status={status} style={imageStyle} />
         </View>

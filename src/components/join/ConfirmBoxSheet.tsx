@@ -26,7 +26,7 @@ export function ConfirmBoxSheet({ target, onConfirm, onClose }: ConfirmBoxSheetP
         <Text variant="eyebrow" color="textSecondary" isCentered>
           {t('join.identity')}
         </Text>
-        <Text variant="numeral" isCentered>
+        <Text variant="numeral" isCentered maxFontSizeMultiplier={1.1}>
           {isolateLeftToRight(formatFingerprint(target.fingerprint))}
         </Text>
         <Text variant="subhead" color="textSecondary" isCentered>

@@ -1,6 +1,6 @@
-import * as Linking from 'expo-linking';
 import { useMutation } from '@tanstack/react-query';
 import { getStringAsync as readClipboard } from 'expo-clipboard';
+import * as Linking from 'expo-linking';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -79,8 +79,8 @@ export function JoinScreen() {
           action={{ label: t('common.openSettings'), onPress: Linking.openSettings }}
         />
       )}
-      {join.error && <Banner tone="danger" message={describeError(join.error)} />}
       {isTyping && <JoinCodeForm isJoining={join.isPending} onResolve={setEnteredTarget} />}
+      {join.error && <Banner tone="danger" message={describeError(join.error)} />}
       <Column gap="sm">
         <Button
           icon="scan"

@@ -20,7 +20,7 @@ const schema = z.object({
   tvLang: z.enum(LANGUAGES),
 });
 
-export function SiteSetupScreen() {
+export function SiteSetupScreen({ onSubmit }: { onSubmit: () => void }) {
   const { t, language } = useTranslation();
   const { control, handleSubmit } = useZodForm(schema, {
     displayName: '',
@@ -34,7 +34,10 @@ export function SiteSetupScreen() {
       <Button
         label={t('common.continue')}
         isLoading={setup.isPending}
-        onPress={handleSubmit((values) => setup.mutate(values))}
+        onPress={handleSubmit((values) => {
+          onSubmit();
+          setup.mutate(values);
+        })}
       />
     </>
   );

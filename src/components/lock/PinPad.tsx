@@ -26,7 +26,7 @@ export function PinActionKey({
   onPress: () => void;
 }) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.key}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.key, styles.plainKey]}>
       <Icon name={icon} size={28} color="primary" />
       <Text variant="caption" color="primary" isCentered>
         {label}
@@ -136,7 +136,7 @@ export function PinPad({
           </Row>
         ))}
         <Row gap="md" style={leftToRight}>
-          {extraKey || <View style={styles.key} />}
+          {extraKey || <View style={[styles.key, styles.plainKey]} />}
           {renderDigit('0')}
           <PinActionKey
             icon="backspace-outline"
@@ -157,5 +157,7 @@ const styles = StyleSheet.create({
   dot: { width: 20, height: 20, borderRadius: radius.full, borderWidth: 2 },
   error: { minHeight: 40 },
   key: { flex: 1, minHeight: 72, alignItems: 'center' },
+  // Takes the same width as a digit key, which has a border.
+  plainKey: { paddingHorizontal: 1 },
   digit: { fontSize: 30, lineHeight: 38 },
 });

@@ -3,8 +3,7 @@ import { useEffect, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { spacing } from '@/constants/theme';
+import { MessageScreen } from '@/components/ui/MessageScreen';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useColors, useColorSchemeName } from '@/hooks/useColors';
 import { useSessionQuery } from '@/hooks/useSession';
@@ -30,7 +29,7 @@ export function UnlockScreen() {
   const { data: session } = useSessionQuery();
   const isBiometricsEnabled = useSessionStore(({ appLock }) => appLock?.isBiometricsEnabled);
   const [hasForgottenPin, setHasForgottenPin] = useState(false);
-  useBackButton(BackHandler.exitApp);
+  useBackButton(() => (hasForgottenPin ? setHasForgottenPin(false) : BackHandler.exitApp()));
   useEffect(() => {
     Keyboard.dismiss();
     if (isBiometricsEnabled) void unlockWithBiometrics();
@@ -40,20 +39,14 @@ export function UnlockScreen() {
     <View style={[StyleSheet.absoluteFill, { backgroundColor: useColors().background }]}>
       <StatusBar style={useColorSchemeName() === 'dark' ? 'light' : 'dark'} />
       {hasForgottenPin ? (
-        <View style={styles.forgotten}>
-          <EmptyState icon="key" title={t('lock.forgot')} message={t('lock.forgotMessage')}>
-            <Button
-              variant="destructive"
-              label={t('lock.forgotConfirm')}
-              onPress={eraseEnrollment}
-            />
-            <Button
-              variant="secondary"
-              label={t('common.back')}
-              onPress={() => setHasForgottenPin(false)}
-            />
-          </EmptyState>
-        </View>
+        <MessageScreen icon="key" title={t('lock.forgot')} message={t('lock.forgotMessage')}>
+          <Button variant="destructive" label={t('lock.forgotConfirm')} onPress={eraseEnrollment} />
+          <Button
+            variant="secondary"
+            label={t('common.back')}
+            onPress={() => setHasForgottenPin(false)}
+          />
+        </MessageScreen>
       ) : (
         <VerifyPinPad
           eyebrow={session?.box.name}
@@ -82,7 +75,3 @@ export function UnlockScreen() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  forgotten: { flex: 1, justifyContent: 'center', padding: spacing.lg },
-});

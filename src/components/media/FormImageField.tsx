@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type BindingProps, useFormField } from '@/components/form/fields';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +15,7 @@ import { radius } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useFilePicker } from '@/hooks/useFilePicker';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { useImageUpload } from '@/hooks/useImageUpload';
 import { useTranslation } from '@/hooks/useTranslation';
 import { UPLOADING_KEY } from '@/lib/image-key';
@@ -46,6 +48,7 @@ export function FormImageField<Values extends FieldValues, Output>(
   const { pickImages, pickSquareImage, takePhoto } = useFilePicker();
   const { value, onChange, error, isReadOnly } = useFormField(props);
   const { upload, startUpload, cancelUpload } = useImageUpload(props.purpose, value, onChange);
+  const isBesideControls = !useIsSingleColumn() && shape !== 'wide';
   const isUploading = value === UPLOADING_KEY;
   const chooseImage = async () =>
     startUpload(isCropped ? await pickSquareImage() : (await pickImages())[0]);
@@ -108,31 +111,30 @@ export function FormImageField<Values extends FieldValues, Output>(
         </Row>
       );
     }
-    const common = {
+    const buttonProps = {
       isCompact: true,
       variant: 'secondary',
       isDisabled: !isOnline,
-      style: styles.button,
     } as const;
     return (
-      <Row style={styles.buttons}>
+      <ButtonRow>
         {upload?.canRetry && (
           <Button
-            {...common}
+            {...buttonProps}
             icon="refresh"
             label={t('common.retry')}
             onPress={() => startUpload(upload.file)}
           />
         )}
         <Button
-          {...common}
+          {...buttonProps}
           icon="images"
           label={t(value ? 'media.changeImage' : 'media.chooseImage')}
           onPress={chooseImage}
         />
         {props.allowsCamera && (
           <Button
-            {...common}
+            {...buttonProps}
             icon="camera"
             label={t('media.takePhoto')}
             onPress={async () => startUpload(await takePhoto())}
@@ -140,36 +142,38 @@ export function FormImageField<Values extends FieldValues, Output>(
         )}
         {value && !props.isRequired && (
           <Button
-            {...common}
+            {...buttonProps}
             variant="plainDestructive"
             label={t('media.removeImage')}
             onPress={() => onChange(null)}
           />
         )}
-      </Row>
+      </ButtonRow>
     );
   }
 
   return (
-    <Field label={label} hint={props.hint} error={upload?.errorText ?? error}>
-      <Card role="group" aria-label={label} style={shape !== 'wide' && styles.besideControls}>
+    <Field
+      label={label}
+      hint={isReadOnly ? undefined : props.hint}
+      error={upload?.errorText ?? error}
+    >
+      <Card role="group" aria-label={label} style={isBesideControls && styles.besideControls}>
         {renderPicture()}
-        {!isReadOnly && <View style={shape !== 'wide' && styles.controls}>{renderControls()}</View>}
+        {!isReadOnly && <View style={isBesideControls && styles.controls}>{renderControls()}</View>}
       </Card>
     </Field>
   );
 }
 
-const SIDE_PICTURE_SIZE = 104;
+const SIDE_PICTURE = { width: 104, height: 104, alignSelf: 'center' } as const;
 
 const styles = StyleSheet.create({
   wide: { width: '100%', aspectRatio: 16 / 9, borderRadius: radius.sm },
-  square: { width: SIDE_PICTURE_SIZE, height: SIDE_PICTURE_SIZE, borderRadius: radius.sm },
-  circle: { width: SIDE_PICTURE_SIZE, height: SIDE_PICTURE_SIZE, borderRadius: radius.full },
+  square: { ...SIDE_PICTURE, borderRadius: radius.sm },
+  circle: { ...SIDE_PICTURE, borderRadius: radius.full },
   dimmed: { opacity: 0.6 },
   empty: { alignItems: 'center', borderWidth: 1.5, borderStyle: 'dashed' },
   besideControls: { flexDirection: 'row', alignItems: 'center' },
   controls: { flex: 1 },
-  buttons: { flexWrap: 'wrap' },
-  button: { flexGrow: 1, maxWidth: '100%' },
 });

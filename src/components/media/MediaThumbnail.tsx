@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { radius } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 
 import { MediaImage } from './MediaImage';
 
@@ -15,9 +16,10 @@ export function MediaThumbnail({
   icon?: IconName;
 }) {
   const backgroundColor = useColors().brand;
-  if (mediaKey) return <MediaImage mediaKey={mediaKey} style={styles.thumbnail} />;
+  const style = [styles.thumbnail, useIsSingleColumn() && styles.narrow];
+  if (mediaKey) return <MediaImage mediaKey={mediaKey} style={style} />;
   return (
-    <View style={[styles.thumbnail, { backgroundColor }]}>
+    <View style={[style, { backgroundColor }]}>
       <Icon name={icon} color="onHero" size={28} />
     </View>
   );
@@ -31,4 +33,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  narrow: { width: 56, height: 56 },
 });

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +10,35 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useTranslation } from '@/hooks/useTranslation';
+
+/** Screen reader users delete from the item's form instead. */
+function DeleteAction({
+  progress,
+  onPress,
+}: {
+  progress: SharedValue<number>;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const backgroundColor = useColors().dangerFill;
+  // Behind a closed row, the red would show at the card's rounded corners.
+  const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
+  return (
+    <Animated.View style={visibility}>
+      <Touchable
+        aria-hidden
+        testID="swipe-delete"
+        style={[styles.deleteAction, { backgroundColor }]}
+        onPress={onPress}
+      >
+        <Icon name="trash" color="white" />
+        <Text variant="label" color="white">
+          {t('common.delete')}
+        </Text>
+      </Touchable>
+    </Animated.View>
+  );
+}
 
 interface GroupedRowProps extends PropsWithChildren {
   /** Resets the swipe when the list recycles this row for another item. */
@@ -20,26 +50,21 @@ interface GroupedRowProps extends PropsWithChildren {
 
 /** One row of a virtualized list, drawn as part of a card, with optional swipe to delete. */
 export function GroupedRow({ itemKey, isFirst, isLast, onDelete, children }: GroupedRowProps) {
-  const { t } = useTranslation();
   const colors = useColors();
   const surface = { backgroundColor: colors.surface };
 
-  // Screen reader users delete from the item's form instead.
-  const renderDeleteAction = (_progress: unknown, _offset: unknown, row: SwipeableMethods) => (
-    <Touchable
-      aria-hidden
-      testID="swipe-delete"
-      style={[styles.deleteAction, { backgroundColor: colors.dangerFill }]}
+  const renderDeleteAction = (
+    progress: SharedValue<number>,
+    _offset: unknown,
+    row: SwipeableMethods,
+  ) => (
+    <DeleteAction
+      progress={progress}
       onPress={() => {
         row.close();
         onDelete?.();
       }}
-    >
-      <Icon name="trash" color="white" />
-      <Text variant="label" color="white">
-        {t('common.delete')}
-      </Text>
-    </Touchable>
+    />
   );
 
   return (
@@ -73,5 +98,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.md,
     marginBottom: spacing.lg,
   },
-  deleteAction: { width: 96, alignItems: 'center' },
+  deleteAction: { flex: 1, width: 96, alignItems: 'center' },
 });

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
+import { ListCell } from '@/components/ui/ListCell';
 import { QueryPlaceholder, type QueryState } from '@/components/ui/QueryView';
 import { ActiveQueryRefreshControl, ScreenFrame, useBottomPadding } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/Section';
@@ -117,6 +118,7 @@ export function RecordListScreen<Item extends { id: string | number }>(
       <FlashList
         data={query.data === undefined ? [] : flattenSections(sections)}
         renderItem={renderEntry}
+        CellRendererComponent={ListCell}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => entry.type}
         onEndReached={query.loadMore}
@@ -152,7 +154,7 @@ export function RecordListScreen<Item extends { id: string | number }>(
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: spacing.sm },
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   sectionTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   empty: { paddingBottom: spacing.lg },
 });

@@ -89,7 +89,7 @@ export function MoreScreen() {
       )}
       <PrayerSettingsSection />
       <LiveSettingsSection />
-      <SiteSettingsSection />
+      {permissions.includes('manageBox') && <SiteSettingsSection />}
       <Text variant="caption" color="textSecondary" isCentered>
         {`Tabuh ${Constants.expoConfig?.version ?? ''} · ${t('join.free')}`}
       </Text>

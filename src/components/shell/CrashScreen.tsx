@@ -1,27 +1,18 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { spacing } from '@/constants/theme';
-import { useColors } from '@/hooks/useColors';
+import { MessageScreen } from '@/components/ui/MessageScreen';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   return (
-    <View style={[styles.screen, { backgroundColor: useColors().background }]}>
-      <EmptyState
-        icon="alert-circle"
-        title={t('common.crashTitle')}
-        message={t('common.crashMessage')}
-      >
-        <Button icon="refresh" label={t('common.retry')} onPress={retry} />
-      </EmptyState>
-    </View>
+    <MessageScreen
+      icon="alert-circle"
+      title={t('common.crashTitle')}
+      message={t('common.crashMessage')}
+    >
+      <Button icon="refresh" label={t('common.retry')} onPress={retry} />
+    </MessageScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center', padding: spacing.lg },
-});

@@ -24,8 +24,8 @@ function SiteScreens() {
 }
 
 function SetupGate({ needsSetup }: { needsSetup: boolean }) {
-  const [needsLocation, setNeedsLocation] = useState(needsSetup);
-  if (needsSetup) return <SiteSetupScreen />;
+  const [needsLocation, setNeedsLocation] = useState(false);
+  if (needsSetup) return <SiteSetupScreen onSubmit={() => setNeedsLocation(true)} />;
   if (needsLocation) return <LocationSetupScreen onDone={() => setNeedsLocation(false)} />;
   return <SiteScreens />;
 }

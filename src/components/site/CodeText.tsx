@@ -15,7 +15,7 @@ export function CodeText({ label, code }: { label: string; code: string }) {
       <Text variant="eyebrow" color="textSecondary" isCentered>
         {label}
       </Text>
-      <Text variant="numeral" selectable isCentered style={styles.code}>
+      <Text variant="numeral" selectable isCentered maxFontSizeMultiplier={1.1} style={styles.code}>
         {lines.map((line) => isolateLeftToRight(formatCode(line))).join('\n')}
       </Text>
     </Column>

@@ -4,12 +4,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useBoxHealth } from '@/hooks/useBoxHealth';
 import { useTimeContext } from '@/hooks/useNow';
-import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { summarizeHealth } from './health/health-summary';
 
-function BoxRows() {
+export function SiteSettingsSection() {
   const { t } = useTranslation();
   const timeContext = useTimeContext();
   const health = useBoxHealth().data;
@@ -43,8 +42,4 @@ function BoxRows() {
       />
     </Section>
   );
-}
-
-export function SiteSettingsSection() {
-  return usePermission('manageBox') ? <BoxRows /> : null;
 }

@@ -16,6 +16,7 @@ export function TickerListScreen() {
       sections={useVisibilitySections(tickers.data)}
       renderRow={({ id, text, active }) => (
         <ListRow
+          isSentence
           title={text}
           icon={active ? 'tv' : 'eye-off'}
           tone={active ? 'success' : 'neutral'}

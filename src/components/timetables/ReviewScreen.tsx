@@ -12,6 +12,7 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { ListCell } from '@/components/ui/ListCell';
 import { ScreenFrame, useBottomPadding } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -115,6 +116,7 @@ export function ReviewScreen({ timetable, onSaved }: ReviewScreenProps) {
     <ScreenFrame title={t('timetable.review.title')}>
       <FlashList
         data={rows}
+        CellRendererComponent={ListCell}
         extraData={timetable}
         keyExtractor={(row) => row.id}
         renderItem={({ item, index }) => (

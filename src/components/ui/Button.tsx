@@ -51,7 +51,9 @@ export function Button(props: ButtonProps) {
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} color={foreground} />}
+      {!isLoading && icon && (
+        <Icon name={icon} color={foreground} size={isIconOnly ? sizes.largeIcon : sizes.icon} />
+      )}
       {!isIconOnly && (
         <Text variant="headline" color={foreground} isCentered style={styles.label}>
           {label}
@@ -71,7 +73,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
   },
-  compact: { minHeight: sizes.touchTarget },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: 14 },
   inline: { paddingHorizontal: spacing.xs, gap: spacing.xs },
   iconOnly: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },

@@ -28,7 +28,8 @@ export interface ChoiceChipsProps<Value> {
 export function ChoiceChips<Value>(props: ChoiceChipsProps<Value>) {
   const colors = useColors();
   const isSegmented = props.variant === 'segmented';
-  const segmentStyle = [styles.segment, !useIsSingleColumn() && styles.equalSegment];
+  const isSingleColumn = useIsSingleColumn();
+  const segmentStyle = [styles.segment, !isSingleColumn && styles.equalSegment];
   const barStyle = [styles.bar, { backgroundColor: colors.surfaceMuted }];
   const outlineStyle = [
     styles.outline,
@@ -50,6 +51,7 @@ export function ChoiceChips<Value>(props: ChoiceChipsProps<Value>) {
             style={[
               styles.chip,
               isSegmented ? segmentStyle : outlineStyle,
+              isSingleColumn && props.choices.length === 4 && styles.twoByTwo,
               isSelected && { backgroundColor: colors.primary, borderColor: colors.primary },
             ]}
           >
@@ -77,5 +79,6 @@ const styles = StyleSheet.create({
   outline: { flexGrow: 1, paddingHorizontal: 10, borderWidth: 1 },
   segment: { flexGrow: 1, paddingHorizontal: spacing.xs },
   equalSegment: { flexBasis: 0 },
+  twoByTwo: { minWidth: '45%' },
   label: { flexShrink: 1 },
 });

@@ -11,6 +11,8 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// A count always fits beside the title.
+const MAX_SHORT_VALUE_LENGTH = 4;
 const DETAIL_STYLE = { variant: 'subhead', color: 'textSecondary' } as const;
 
 export interface ListRowProps {
@@ -25,6 +27,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** Shows title as a small label above subtitle, as for a field and its value. */
   isField?: boolean;
+  /** Draws title in the regular weight, as suits a whole sentence. */
+  isSentence?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
@@ -34,28 +38,31 @@ export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, tone, leading, value, trailing, isDestructive, onPress } = props;
   const enabledColor = isDestructive ? 'danger' : 'text';
   const mainStyle = {
-    variant: 'headline',
+    variant: props.isSentence ? 'body' : 'headline',
     color: props.isDisabled && !props.isField ? 'textSecondary' : enabledColor,
   } as const;
   const [titleStyle, subtitleStyle] = props.isField
     ? [DETAIL_STYLE, mainStyle]
     : [mainStyle, DETAIL_STYLE];
-  const wrappingStyle = useIsSingleColumn() ? styles.fullWidth : styles.halfWidth;
+  const wrappingStyle = useIsSingleColumn() ? styles.fullWidth : styles.partialWidth;
+  const isValueShort = (value?.length ?? 0) <= MAX_SHORT_VALUE_LENGTH;
+  const valueText = value ? (
+    <Text color="textSecondary" style={!isValueShort && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <Row gap="md" style={styles.content}>
       {leading ?? (icon && <IconBox name={icon} tone={isDestructive ? 'danger' : tone} />)}
-      {/* With large text, the value moves below the title instead of breaking its words. */}
+      {/* With large text, a long value moves below the title instead of breaking its words. */}
       <View style={styles.texts}>
         <Column style={[styles.titles, Boolean(subtitle) && wrappingStyle]}>
           <Text {...titleStyle}>{title}</Text>
           {subtitle ? <Text {...subtitleStyle}>{subtitle}</Text> : null}
         </Column>
-        {value ? (
-          <Text color="textSecondary" style={styles.value}>
-            {value}
-          </Text>
-        ) : null}
+        {!isValueShort && valueText}
       </View>
+      {isValueShort && valueText}
       {onPress && !trailing && !isDestructive && !props.isDisabled && (
         <Icon name="chevron-forward" color="textSecondary" />
       )}
@@ -104,6 +111,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProp
               trackColor={{ false: colors.border, true: activeColor }}
               thumbColor={colors.white}
               ios_backgroundColor={colors.border}
+              style={isDisabled && styles.disabled}
             />
           }
         />
@@ -126,8 +134,9 @@ const styles = StyleSheet.create({
   },
   titles: { flexGrow: 1, flexShrink: 1 },
   // A subtitle wraps, so its full length must not push the value down.
-  halfWidth: { flexBasis: '50%' },
+  partialWidth: { flexBasis: '40%' },
   fullWidth: { flexBasis: '100%' },
   value: { flexShrink: 1 },
+  disabled: { opacity: 0.5 },
   inert: { pointerEvents: 'none' },
 });

@@ -68,11 +68,14 @@ export interface DateTimeRowProps extends RowProps {
   value: string | null;
   /** What the picker starts at while value is null. */
   initialValue?: string;
+  /** Shown while value is null. */
+  placeholder?: string;
   onChange: (value: string) => void;
 }
 
 /** A row that opens the platform's date or time picker. */
-export function DateTimeRow({ mode, value, initialValue, onChange, ...row }: DateTimeRowProps) {
+export function DateTimeRow(props: DateTimeRowProps) {
+  const { mode, value, initialValue, placeholder, onChange, ...row } = props;
   const { t, language } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { DateTimePicker } = getServices();
@@ -85,7 +88,7 @@ export function DateTimeRow({ mode, value, initialValue, onChange, ...row }: Dat
         icon={mode === 'date' ? 'calendar' : 'time'}
         {...row}
         isField
-        subtitle={value ? formatValue(value) : t('common.choose')}
+        subtitle={value ? formatValue(value) : (placeholder ?? t('common.choose'))}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

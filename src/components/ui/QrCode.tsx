@@ -1,15 +1,18 @@
 import { create as createQrCode } from 'qrcode';
 import { type Ref, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { lightColors } from '@/constants/colors';
+import { radius } from '@/constants/theme';
 
 // The margin that the QR standard requires, in modules.
 const QUIET_ZONE = 4;
+const SIZE = 232;
 
 interface QrCodeProps {
   value: string;
-  size: number;
+  label: string;
   ref?: Ref<Svg>;
 }
 
@@ -24,12 +27,18 @@ function traceModules(value: string): { path: string; sideLength: number } {
 }
 
 /** Dark on light in both colour schemes, since some scanners cannot read an inverted code. */
-export function QrCode({ value, size, ref }: QrCodeProps) {
+export function QrCode({ value, label, ref }: QrCodeProps) {
   const { path, sideLength } = useMemo(() => traceModules(value), [value]);
   return (
-    <Svg ref={ref} width={size} height={size} viewBox={`0 0 ${sideLength} ${sideLength}`}>
-      <Rect width={sideLength} height={sideLength} fill={lightColors.surface} />
-      <Path d={path} fill={lightColors.screenBackground} />
-    </Svg>
+    <View role="img" aria-label={label} style={styles.frame}>
+      <Svg ref={ref} width={SIZE} height={SIZE} viewBox={`0 0 ${sideLength} ${sideLength}`}>
+        <Rect width={sideLength} height={sideLength} fill={lightColors.surface} />
+        <Path d={path} fill={lightColors.screenBackground} />
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.sm },
+});

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { hasErrorCode } from '@core/api/client';
+
 import { useConnectionStatus } from '@/hooks/useConnection';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeError } from '@/lib/i18n';
@@ -28,6 +30,15 @@ export function QueryPlaceholder({ query }: { query: QueryState<unknown> }) {
     );
   }
   if (!query.error) return <ListSkeleton />;
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t('common.notFoundTitle')}
+        message={describeError(query.error)}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="alert-circle"

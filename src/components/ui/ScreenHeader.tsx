@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { useTranslation } from '@/hooks/useTranslation';
 import { navigateBack } from '@/lib/navigation';
 
 import { Button } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+
+const SIDE_WIDTH = 64;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -22,7 +23,6 @@ export interface ScreenHeaderProps {
 export function ScreenHeader(props: ScreenHeaderProps) {
   const { title, variant = 'list', action, onBack = navigateBack } = props;
   const { t } = useTranslation();
-  const isSingleColumn = useIsSingleColumn();
   const largeTitle = (
     <Text role="heading" variant="titleLarge" style={styles.largeTitle}>
       {title}
@@ -40,17 +40,23 @@ export function ScreenHeader(props: ScreenHeaderProps) {
     return (
       <Row style={styles.header}>
         <Row style={styles.side}>
-          <Button isCompact variant="plain" label={t('common.cancel')} onPress={onBack} />
+          <Button
+            isCompact
+            variant="plain"
+            label={t('common.cancel')}
+            onPress={onBack}
+            style={styles.cancel}
+          />
         </Row>
         <Text role="heading" variant="headline" isCentered style={styles.formTitle}>
           {title}
         </Text>
-        <Row style={[!isSingleColumn && styles.side, styles.end]}>{action}</Row>
+        <Row style={[styles.side, styles.end, !action && styles.spacer]}>{action}</Row>
       </Row>
     );
   }
   return (
-    <Column style={styles.header}>
+    <Column gap="xs" style={styles.header}>
       <Row style={styles.spread}>
         <Button
           isCompact
@@ -68,11 +74,14 @@ export function ScreenHeader(props: ScreenHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   root: { minHeight: 64 },
   largeTitle: { flex: 1, paddingHorizontal: spacing.xs },
-  formTitle: { flex: 1 },
-  side: { minWidth: 64 },
+  formTitle: { flexShrink: 1 },
+  side: { flexGrow: 1, minWidth: SIDE_WIDTH },
+  cancel: { minWidth: SIDE_WIDTH, justifyContent: 'flex-start' },
+  // Centres the title, and gives up its width before the title wraps.
+  spacer: { flexBasis: SIDE_WIDTH, flexShrink: 1000, minWidth: 0 },
   end: { justifyContent: 'flex-end' },
   spread: { justifyContent: 'space-between' },
   back: { marginStart: -spacing.xs },

@@ -8,7 +8,8 @@ import { createContext, type PropsWithChildren, use, useEffect, useRef } from 'r
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, spacing } from '@/constants/theme';
+import { lightColors } from '@/constants/colors';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
 import { ColorSchemeOverride, useColors } from '@/hooks/useColors';
 import { SessionContext } from '@/hooks/useSession';
@@ -22,6 +23,7 @@ export const IsInsideSheet = createContext(false);
 
 interface SheetProps extends PropsWithChildren {
   title: string;
+  subtitle?: string;
   /** Must unmount the sheet. */
   onClose: () => void;
 }
@@ -38,13 +40,14 @@ function Backdrop(props: BottomSheetBackdropProps) {
       accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.6}
+      opacity={1}
+      style={[props.style, { backgroundColor: lightColors.scrim }]}
     />
   );
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -68,7 +71,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       topInset={insets.top + spacing.lg}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.background, borderRadius: radius.xl }}
+      backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
       handleComponent={Handle}
       onDismiss={() => isMounted.current && onClose()}
     >
@@ -86,10 +89,13 @@ export function Sheet({ title, onClose, children }: SheetProps) {
                   { paddingBottom: insets.bottom + spacing.lg, backgroundColor: colors.background },
                 ]}
               >
-                <Row>
-                  <Text role="heading" variant="title" style={styles.title}>
-                    {title}
-                  </Text>
+                <Row align="flex-start">
+                  <Column grows style={styles.titles}>
+                    <Text role="heading" variant="title">
+                      {title}
+                    </Text>
+                    {subtitle && <Text color="textSecondary">{subtitle}</Text>}
+                  </Column>
                   <Button
                     isIconOnly
                     variant="plain"
@@ -109,6 +115,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
+  background: { borderRadius: 0, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   handle: {
     alignSelf: 'center',
     width: 32,
@@ -117,5 +124,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   content: { paddingHorizontal: spacing.lg },
-  title: { flex: 1, paddingHorizontal: spacing.xs },
+  titles: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

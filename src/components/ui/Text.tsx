@@ -12,6 +12,7 @@ import { arabicTypography, type TextVariant, typography } from '@/constants/them
 import { useColors } from '@/hooks/useColors';
 import { FontScaleOverride } from '@/hooks/useFontScale';
 import { useTranslation } from '@/hooks/useTranslation';
+import { appendDirectionMark } from '@/lib/direction-mark';
 
 const MAX_FONT_SCALE = 1.6;
 // Titles start large, so they grow less, as the system's own do.
@@ -54,5 +55,10 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
     ],
     props.maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant],
   );
-  return <NativeText {...props} {...scaling} />;
+  const { children } = props;
+  return (
+    <NativeText {...props} {...scaling}>
+      {typeof children === 'string' ? appendDirectionMark(children, direction) : children}
+    </NativeText>
+  );
 }

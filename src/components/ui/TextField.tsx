@@ -32,7 +32,8 @@ export function TextField({ label, hint, error, isLabelHidden, style, ...props }
   const { direction } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInsideSheet) ? SheetTextInput : TextInput;
-  const idleBorderColor = isFocused ? colors.primary : colors.border;
+  const editableBorderColor = isFocused ? colors.primary : colors.border;
+  const idleBorderColor = props.readOnly ? colors.surfaceMuted : editableBorderColor;
   const textDirection = props.value ? getTextDirection(props.value) : direction;
   const scaling = useFontScaling([
     styles.input,
@@ -46,7 +47,11 @@ export function TextField({ label, hint, error, isLabelHidden, style, ...props }
     style,
   ]);
   return (
-    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+    <Field
+      label={isLabelHidden ? undefined : label}
+      hint={props.readOnly ? undefined : hint}
+      error={error}
+    >
       <Input
         aria-label={label}
         placeholderTextColor={colors.textSecondary}

@@ -2,6 +2,8 @@ import { type Href, router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getTextDirection } from '@core/text/direction';
+
 import type { Tone } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
 import { useIsSingleColumn } from '@/hooks/useFontScale';
@@ -13,6 +15,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_SHORT_VALUE_LENGTH = 6;
+const NUMERAL_VARIANTS = { short: 'numeral', long: 'numeralSmall' } as const;
+const ARABIC_VARIANTS = { short: 'title', long: 'headline' } as const;
 
 /** Lays tiles out two to a row, or one with large text. */
 export function TileGrid({ children }: PropsWithChildren) {
@@ -28,14 +32,18 @@ interface TileProps {
   value?: string | number;
   caption?: string;
   badge?: ReactNode;
+  /** Lays the tile out as one row, for the odd tile at the end of a grid. */
+  isFullWidth?: boolean;
 }
 
-export function Tile({ label, icon, href, tone, value, caption, badge }: TileProps) {
-  const isFullWidth = useIsSingleColumn();
+export function Tile(props: TileProps) {
+  const { label, icon, href, tone, value, caption, badge } = props;
+  const isFullWidth = useIsSingleColumn() || props.isFullWidth;
+  const isValueLong = String(value).length > MAX_SHORT_VALUE_LENGTH;
+  // The numeral font has no Arabic letters.
+  const variants = getTextDirection(String(value)) === 'rtl' ? ARABIC_VARIANTS : NUMERAL_VARIANTS;
   const valueText = value !== undefined && (
-    <Text variant={String(value).length > MAX_SHORT_VALUE_LENGTH ? 'numeralSmall' : 'numeral'}>
-      {value}
-    </Text>
+    <Text variant={isValueLong ? variants.long : variants.short}>{value}</Text>
   );
   const labels = (
     <Column style={styles.labels}>
@@ -55,11 +63,12 @@ export function Tile({ label, icon, href, tone, value, caption, badge }: TilePro
       {isFullWidth ? (
         <Row gap="md">
           <IconBox name={icon} tone={tone} />
-          <Row grows style={[styles.wrapping, styles.spread]}>
+          <Column grows gap="xs" align="flex-start">
             {labels}
-            {valueText}
+            {isValueLong && valueText}
             {badge}
-          </Row>
+          </Column>
+          {!isValueLong && valueText}
         </Row>
       ) : (
         <>
@@ -86,6 +95,5 @@ const styles = StyleSheet.create({
   },
   fullWidth: { flexBasis: '100%' },
   wrapping: { flexWrap: 'wrap' },
-  spread: { justifyContent: 'space-between', rowGap: spacing.xs },
-  labels: { flexShrink: 1 },
+  labels: { alignSelf: 'stretch' },
 });

@@ -1,6 +1,6 @@
 import { setStringAsync as writeClipboard } from 'expo-clipboard';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type Svg from 'react-native-svg';
 
 import type { Schemas } from '@core/api/types';
@@ -8,13 +8,13 @@ import { formatCode, formatFingerprint } from '@core/text/codes';
 import { isolateLeftToRight } from '@core/text/direction';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { QrCode } from '@/components/ui/QrCode';
 import { Hint } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { radius } from '@/constants/theme';
 import { showErrorToast } from '@/hooks/useApi';
 import { useTimeContext } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
@@ -23,6 +23,8 @@ import { type User, useShowInvitationOnTv } from '@/hooks/useUsers';
 import { formatMoment } from '@/lib/schedule';
 import { getServices } from '@/services';
 import { showToast } from '@/stores/toasts';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 interface InvitationSheetProps {
   user: User;
@@ -57,17 +59,15 @@ export function InvitationSheet({ user, invitation, onClose }: InvitationSheetPr
   }
 
   return (
-    <Sheet title={user.displayName} onClose={onClose}>
+    <Sheet title={user.displayName} subtitle={t(`users.values.${user.role}`)} onClose={onClose}>
       <Card>
-        <View role="img" aria-label={t('users.invitation.qrCode')} style={styles.qrCode}>
-          <QrCode ref={qrCodeRef} value={invitation.link} size={220} />
-        </View>
-        <Row>
-          <Column grows>
+        <QrCode value={invitation.link} label={t('users.invitation.qrCode')} ref={qrCodeRef} />
+        <Row style={styles.codeRow}>
+          <Column>
             <Text variant="eyebrow" color="textSecondary">
               {t('join.code')}
             </Text>
-            <Text variant="numeral" selectable style={styles.code}>
+            <Text variant="numeral" selectable maxFontSizeMultiplier={1} style={styles.code}>
               {details.code}
             </Text>
           </Column>
@@ -80,22 +80,20 @@ export function InvitationSheet({ user, invitation, onClose }: InvitationSheetPr
           />
         </Row>
         <Text variant="subhead" color="textSecondary" selectable>
-          {`${t('join.address')}: ${details.address}\n${t('join.identity')}: ${details.identity}`}
+          {`${t('join.address')}: ${details.address}\n${t('join.identity')}: ${details.identity.replaceAll(' ', NO_BREAK_SPACE)}`}
         </Text>
       </Card>
-      <Hint>{t('users.invitation.validity', details)}</Hint>
       <Column gap="sm">
         <Button
           icon="share-social"
           label={t('users.invitation.shareText')}
           onPress={shareInvitation}
         />
-        <Row align="stretch">
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t('users.invitation.shareQrCode')}
             onPress={shareQrCode}
-            style={styles.half}
           />
           <Button
             variant="secondary"
@@ -106,16 +104,15 @@ export function InvitationSheet({ user, invitation, onClose }: InvitationSheetPr
                 onSuccess: () => showToast({ message: t('users.invitation.shownOnTv') }),
               })
             }
-            style={styles.half}
           />
-        </Row>
+        </ButtonRow>
       </Column>
+      <Hint>{t('users.invitation.validity', details)}</Hint>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  qrCode: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.sm },
-  code: { fontSize: 28, lineHeight: 36, letterSpacing: 1 },
-  half: { flex: 1 },
+  code: { fontSize: 26, lineHeight: 34, letterSpacing: 1 },
+  codeRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -14,12 +14,13 @@ import { ROLE_ICONS } from './UserFields';
 function DeletedUserRow({ user }: { user: User }) {
   const { t } = useTranslation();
   const restore = useRestoreUser();
-  const restoreUser = async () => {
-    await restore.mutateAsync(user.id).then(
+  // Unlike a mutate callback, the promise settles after the row has left the list.
+  // useApiMutation has already shown an error.
+  const restoreUser = () =>
+    restore.mutateAsync(user.id).then(
       () => showToast({ message: t('users.restored') }),
       () => undefined,
     );
-  };
   return (
     <ListRow
       icon="trash"

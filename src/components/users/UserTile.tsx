@@ -5,6 +5,12 @@ import { useUsers } from '@/hooks/useUsers';
 export function UserTile() {
   const { t } = useTranslation();
   return (
-    <Tile href="/users" icon="people" label={t('users.title')} value={useUsers().data?.length} />
+    <Tile
+      isFullWidth
+      href="/users"
+      icon="people"
+      label={t('users.title')}
+      value={useUsers().data?.length}
+    />
   );
 }

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Layout';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Column } from '@/components/ui/Layout';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useIsOnSiteWifi } from '@/hooks/useSiteWifi';
@@ -16,7 +17,6 @@ export function AddVideoButtons() {
     variant: 'secondary',
     isCompact: true,
     isDisabled: !useIsOnline(),
-    style: styles.button,
   } as const;
   return (
     <Column gap="sm" style={styles.group}>
@@ -27,7 +27,7 @@ export function AddVideoButtons() {
         onPress={() => router.push('/videos/upload')}
       />
       {!isOnSiteWifi && <Banner icon="wifi" message={t('videos.wifiRequired')} />}
-      <Row style={styles.buttons}>
+      <ButtonRow>
         <Button
           {...secondaryProps}
           icon="logo-youtube"
@@ -40,13 +40,11 @@ export function AddVideoButtons() {
           label={t('videos.values.clip')}
           onPress={() => router.push('/recordings?pick=clip')}
         />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   group: { paddingBottom: spacing.sm },
-  buttons: { flexWrap: 'wrap' },
-  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -66,7 +66,7 @@ export function WorldClockForm({ worldClock }: { worldClock?: WorldClock }) {
       </Section>
     );
     return (
-      <Screen title={title} variant="form">
+      <Screen title={title} variant="form" onBack={tz ? () => setIsChoosingCity(false) : undefined}>
         <CitySearch
           suggestions={suggestions}
           onSelect={(city) => selectCity(city.name, city.timeZone)}

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -9,7 +8,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QrCode } from '@/components/ui/QrCode';
 import { Screen } from '@/components/ui/Screen';
 import { Hint, Section } from '@/components/ui/Section';
-import { radius } from '@/constants/theme';
 import { showErrorToast } from '@/hooks/useApi';
 import { type RecoverySheet, useIssueRecoverySheet } from '@/hooks/useBackups';
 import { useConnectionStatus } from '@/hooks/useConnection';
@@ -55,9 +53,7 @@ function SheetPreview({ sheet }: { sheet: RecoverySheet }) {
     <>
       <Banner icon="lock-closed" message={t('site.recovery.warning')} />
       <Card>
-        <View role="img" aria-label={t('site.recovery.qrCode')} style={styles.qrCode}>
-          <QrCode value={sheet.joinLink} size={240} />
-        </View>
+        <QrCode value={sheet.joinLink} label={t('site.recovery.qrCode')} />
         <CodeText label={t('site.recovery.key')} code={sheet.recoveryKey} />
       </Card>
     </>
@@ -138,7 +134,3 @@ export function RecoverySheetScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  qrCode: { alignSelf: 'center', borderRadius: radius.md, overflow: 'hidden' },
-});

@@ -1,5 +1,4 @@
 import { getStringAsync as readClipboard } from 'expo-clipboard';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { fieldLimits } from '@core/api/generated/limits';
@@ -7,7 +6,7 @@ import { fieldLimits } from '@core/api/generated/limits';
 import { FormTextField } from '@/components/form/fields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useLinkRelay } from '@/hooks/useCloudLink';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -34,7 +33,7 @@ export function LinkCodeForm() {
         autoCorrect={false}
       />
       {linkRelay.error && <Banner tone="danger" message={describeError(linkRelay.error)} />}
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           variant="secondary"
           icon="clipboard-outline"
@@ -42,7 +41,6 @@ export function LinkCodeForm() {
           onPress={async () =>
             setValue('linkCode', await readClipboard(), { shouldValidate: true })
           }
-          style={styles.half}
         />
         <Button
           icon="link"
@@ -50,11 +48,8 @@ export function LinkCodeForm() {
           isDisabled={!isOnline}
           isLoading={linkRelay.isPending}
           onPress={handleSubmit((values) => linkRelay.mutate(values))}
-          style={styles.half}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -25,19 +25,16 @@ export function SnapshotStep({ source, snapshots, onBack }: SnapshotStepProps) {
   const [snapshotId, setSnapshotId] = useState(snapshots[0]?.id);
   const startRestore = useStartRestore();
   const isLocal = useConnectionStatus() === 'local';
-  const backButton = (
-    <Button variant="plain" label={t('site.restore.changeLocation')} onPress={onBack} />
-  );
 
   if (!snapshotId) {
     return (
-      <Screen title={t('site.restore.title')}>
+      <Screen title={t('site.restore.title')} onBack={onBack}>
         <EmptyState
           icon="archive"
           title={t('site.backups.never')}
           message={t('site.errors.backup_not_found')}
         >
-          {backButton}
+          <Button variant="secondary" label={t('site.restore.changeLocation')} onPress={onBack} />
         </EmptyState>
       </Screen>
     );
@@ -52,7 +49,7 @@ export function SnapshotStep({ source, snapshots, onBack }: SnapshotStepProps) {
     />
   );
   return (
-    <Screen title={t('site.restore.choose')} footer={footer}>
+    <Screen title={t('site.restore.choose')} footer={footer} onBack={onBack}>
       <Hint>{t('site.restore.chooseHint')}</Hint>
       <ChoiceList
         value={snapshotId}
@@ -64,7 +61,6 @@ export function SnapshotStep({ source, snapshots, onBack }: SnapshotStepProps) {
           description: isPreRestore ? t('site.values.preRestore') : undefined,
         }))}
       />
-      {backButton}
     </Screen>
   );
 }

@@ -10,8 +10,8 @@ import { InvitationScanner } from '@/components/join/InvitationScanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceList } from '@/components/ui/ChoiceList';
+import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
-import { SectionTitle } from '@/components/ui/Section';
 import { useConnectionStatus } from '@/hooks/useConnection';
 import { type RestoreSource, type Snapshot, useListSnapshots } from '@/hooks/useRestore';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -136,16 +136,17 @@ export function SourceStep({ onListed }: SourceStepProps) {
           />
         </>
       )}
-      <SectionTitle title={t('site.restore.location')} />
-      <ChoiceList
-        value={location}
-        onChange={(value) => setValue('location', value)}
-        choices={LOCATIONS.map((value) => ({
-          value,
-          icon: LOCATION_ICONS[value],
-          label: t(`site.backups.location.${value}`),
-        }))}
-      />
+      <Field label={t('site.restore.location')}>
+        <ChoiceList
+          value={location}
+          onChange={(value) => setValue('location', value)}
+          choices={LOCATIONS.map((value) => ({
+            value,
+            icon: LOCATION_ICONS[value],
+            label: t(`site.backups.location.${value}`),
+          }))}
+        />
+      </Field>
       {isOtherBox && location === 'relay' && (
         <FormTextField
           control={control}

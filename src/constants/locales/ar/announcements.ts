@@ -12,6 +12,7 @@ export const announcements: Translation<typeof source> = {
   titlePlaceholder: 'عنوان الإعلان',
   urgentHint: 'يُعرض أولًا وبلون بارز',
   urgentCount: '%{total} عاجل',
+  showingCaption: 'معروضة الآن',
   urgentNotice: 'عاجل: %{title}',
   deleted: 'حُذف الإعلان',
   saved: {
@@ -19,13 +20,11 @@ export const announcements: Translation<typeof source> = {
     scheduled: 'تمت جدولة الإعلان',
     ended: 'حُفظ، لكن مدته انتهت',
   },
-  useDeathTemplate: 'استخدم قالب إعلان الوفاة',
-  makeGeneral: 'اجعله إعلانًا عاديًا',
   death: {
     name: 'اسم المتوفى',
     gender: 'الجنس',
     funeralPrayer: 'صلاة الجنازة (اختياري)',
-    funeralPlaceholder: 'بعد الظهر في المسجد',
+    funeralPlaceholder: 'مثال: بعد الظهر في المسجد',
     funeralLine: 'صلاة الجنازة: %{details}',
     apply: 'استخدم هذا النص',
     male: {

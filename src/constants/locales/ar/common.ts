@@ -27,6 +27,7 @@ export const common: Translation<typeof source> = {
   discard: 'تجاهل',
   keepEditing: 'متابعة التعديل',
   loadFailed: 'تعذّر التحميل',
+  notFoundTitle: 'غير موجود',
   notCachedTitle: 'غير محفوظ على هذا الهاتف',
   notCachedMessage: 'اتصل بشبكة Wi-Fi في المسجد للاطلاع عليه.',
   crashTitle: 'حدث خطأ',

@@ -15,7 +15,7 @@ export const join: Translation<typeof source> = {
   nothingToPaste: 'انسخ رسالة الدعوة كاملة أولًا ثم الصقها هنا.',
   code: 'رمز الانضمام',
   codePlaceholder: 'رمز من 8 خانات',
-  codeHint: 'فُقد هاتف المدير؟ اكتب مفتاح الاسترداد هنا.',
+  codeHint: 'يظهر على الشاشة أو في الدعوة. ويمكن استخدام مفتاح الاسترداد أيضًا.',
   codeIncomplete: 'يتكون رمز الانضمام من 8 خانات.',
   address: 'عنوان جهاز الشاشة',
   addressHint: 'يظهر بجانب الرمز.',

@@ -12,6 +12,7 @@ export const announcements: Translation<typeof source> = {
   titlePlaceholder: 'Announcement title',
   urgentHint: 'Shown first and highlighted',
   urgentCount: '%{total} urgent',
+  showingCaption: 'Showing now',
   urgentNotice: 'Urgent: %{title}',
   deleted: 'Announcement deleted',
   saved: {
@@ -19,13 +20,11 @@ export const announcements: Translation<typeof source> = {
     scheduled: 'Announcement scheduled',
     ended: 'Saved, but its period has ended',
   },
-  useDeathTemplate: 'Use the death notice template',
-  makeGeneral: 'Make it an ordinary announcement',
   death: {
     name: 'Name of the deceased',
     gender: 'Gender',
     funeralPrayer: 'Funeral prayer (optional)',
-    funeralPlaceholder: 'After Dhuhr at the mosque',
+    funeralPlaceholder: 'Example: After Dhuhr',
     funeralLine: 'Funeral prayer: %{details}',
     apply: 'Use this text',
     male: {

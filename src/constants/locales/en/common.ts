@@ -27,6 +27,7 @@ export const common: Translation<typeof source> = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   loadFailed: 'Could not load',
+  notFoundTitle: 'Not found',
   notCachedTitle: 'Not on this phone yet',
   notCachedMessage: "Connect to the site's Wi-Fi to see it.",
   crashTitle: 'Something went wrong',

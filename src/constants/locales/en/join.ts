@@ -16,7 +16,7 @@ export const join: Translation<typeof source> = {
   nothingToPaste: 'Copy the whole invitation message first, then paste it here.',
   code: 'Join code',
   codePlaceholder: '8-character code',
-  codeHint: "Lost the Administrator's phone? Type the recovery key here.",
+  codeHint: 'Shown on the TV or in your invitation. The recovery key also works.',
   codeIncomplete: 'A join code has 8 characters.',
   address: 'TV box address',
   addressHint: 'Shown beside the code.',

@@ -9,6 +9,7 @@ export const announcements = {
   titlePlaceholder: 'Tajuk pengumuman',
   urgentHint: 'Didahulukan dan diserlahkan',
   urgentCount: '%{total} segera',
+  showingCaption: 'Sedang dipaparkan',
   urgentNotice: 'Segera: %{title}',
   deleted: 'Pengumuman dipadam',
   saved: {
@@ -16,13 +17,11 @@ export const announcements = {
     scheduled: 'Pengumuman dijadualkan',
     ended: 'Disimpan, tetapi tempohnya sudah tamat',
   },
-  useDeathTemplate: 'Guna templat berita kematian',
-  makeGeneral: 'Jadikan pengumuman biasa',
   death: {
     name: 'Nama si mati',
     gender: 'Jantina',
     funeralPrayer: 'Solat jenazah (jika ada)',
-    funeralPlaceholder: 'Selepas Zohor di surau',
+    funeralPlaceholder: 'Contoh: Selepas Zohor',
     funeralLine: 'Solat jenazah: %{details}',
     apply: 'Guna teks ini',
     male: {

@@ -23,7 +23,7 @@ export const connection = {
   linked: 'Dipautkan. Boleh diurus dari luar.',
   notLinked: 'Belum dipautkan',
   newAddress: 'Alamat baharu kotak TV',
-  newAddressHint: 'Jika penghala telah menukar alamatnya. Tidak perlu menyertai semula.',
+  newAddressHint: 'Isi jika alamat kotak TV sudah bertukar. Tidak perlu menyertai semula.',
   connect: 'Sambung',
   joinAgain: 'Sertai semula',
 };

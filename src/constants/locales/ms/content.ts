@@ -1,6 +1,6 @@
 export const content = {
   hiddenSection: 'Disembunyikan · %{total}',
-  activeHint: 'Matikan untuk menyimpannya tanpa dipaparkan',
+  activeHint: 'Matikan untuk sembunyikan sementara',
   characterCount: '%{length} daripada %{maxLength} aksara',
   listSeparator: ', ',
   slideOff: 'Slaid ini dimatikan, jadi ia tidak dipaparkan di TV.',
@@ -14,7 +14,7 @@ export const content = {
     emptyMessage:
       'Pilih poster daripada galeri atau WhatsApp. Ia dipaparkan penuh di TV dan tamat sendiri.',
     imageHint: 'Seluruh poster dipaparkan, tanpa dipotong.',
-    name: 'Nama poster (jika mahu)',
+    name: 'Nama poster (tidak wajib)',
     nameHint: 'Untuk senarai sahaja. Tidak dipaparkan di TV.',
     seconds: {
       other: '%{count} saat',
@@ -65,8 +65,8 @@ export const content = {
     suggestions: 'Cadangan',
     changeCity: 'Tukar bandar',
     sameTime: 'Sama dengan di sini',
-    ahead: '%{duration} di hadapan',
-    behind: '%{duration} di belakang',
+    ahead: 'Awal %{duration}',
+    behind: 'Lewat %{duration}',
     hours: {
       other: '%{count} jam',
     },

@@ -6,7 +6,7 @@ export const devices = {
   inactive: 'Tidak aktif melebihi 90 hari',
   emptyMessage: 'Telefon yang sudah menyertai disenaraikan di sini.',
   name: 'Nama telefon',
-  revoke: 'Keluarkan telefon ini',
+  revoke: 'Keluarkan telefon',
   revokeTitle: 'Keluarkan %{name}?',
   revokeMessage: 'Aksesnya ditamatkan serta-merta. Kod baharu diperlukan untuk menyertai semula.',
   revokeConfirm: 'Keluarkan',

@@ -13,7 +13,7 @@ export const join = {
   nothingToPaste: 'Salin dahulu seluruh mesej jemputan, kemudian tampal di sini.',
   code: 'Kod sertai',
   codePlaceholder: 'Kod 8 aksara',
-  codeHint: 'Telefon Pentadbir hilang? Taip kunci pemulihan di sini.',
+  codeHint: 'Tertera di TV atau dalam jemputan. Kunci pemulihan juga boleh digunakan.',
   codeIncomplete: 'Kod sertai ada 8 aksara.',
   address: 'Alamat kotak TV',
   addressHint: 'Tertera di sebelah kod.',

@@ -2,7 +2,7 @@ export const settings = {
   thisPhone: 'Telefon ini',
   committee: 'Jawatankuasa',
   language: 'Bahasa aplikasi',
-  appearance: 'Rupa',
+  appearance: 'Warna',
   colorSchemes: {
     system: 'Ikut telefon',
     light: 'Cerah',

@@ -6,7 +6,7 @@ export const siteBackups = {
     neverMessage: 'Kotak TV membuat sandaran sendiri setiap malam.',
     runningMessage: 'Anda boleh meninggalkan halaman ini.',
     state: {
-      running: 'Sedang menyandar…',
+      running: 'Sedang membuat sandaran…',
       succeeded: 'Sandaran selesai',
       partial: 'Sandaran tidak lengkap',
       failed: 'Sandaran gagal',
@@ -39,7 +39,7 @@ export const siteBackups = {
   },
   recovery: {
     title: 'Helaian pemulihan',
-    current: 'Sudah dikeluarkan',
+    current: 'Sudah disediakan',
     outdated: 'Perlu dicetak',
     banner: 'Sandaran hanya boleh dibuka dengan helaian pemulihan',
     introTitle: 'Kunci pendua anda',

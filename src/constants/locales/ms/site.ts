@@ -10,10 +10,10 @@ export const site = {
       failed: 'Pautan terputus',
     },
     since: 'Sejak %{moment}',
-    relay: 'Pelayan geganti',
-    emptyTitle: 'Urus dari mana-mana',
+    relay: 'Pelayan awan',
+    emptyTitle: 'Urus dari rumah',
     emptyMessage:
-      'Pautkan kotak TV supaya jawatankuasa boleh bekerja dari rumah, dan sandaran disimpan di luar.',
+      'Pautkan kotak TV supaya jawatankuasa boleh mengurusnya dari mana-mana, dan sandaran disimpan di luar.',
     linkCode: 'Kod pautan',
     linkCodeHint: 'Minta kod ini daripada juruteknik anda.',
     paste: 'Tampal',
@@ -23,7 +23,7 @@ export const site = {
     localOnly: 'Hanya di masjid atau surau',
     localOnlyList: 'Menyertai, muat naik video, bersiaran dan memulihkan data',
     privacy:
-      'Data disulitkan dari telefon hingga ke kotak TV. Pelayan geganti tidak boleh membacanya.',
+      'Data disulitkan dari telefon hingga ke kotak TV. Pelayan awan tidak boleh membacanya.',
     unlink: 'Putuskan pautan awan',
     unlinkTitle: 'Putuskan pautan?',
     unlinkMessage:
@@ -116,20 +116,19 @@ export const site = {
     language: 'Bahasa',
   },
   values: {
-    nightly: 'Malam',
-    manual: 'Manual',
+    nightly: 'Automatik',
+    manual: 'Dibuat sendiri',
     preRestore: 'Sebelum pemulihan',
   },
   errors: {
     link_code_invalid: 'Kod pautan ini tidak lengkap. Salin keseluruhan kod dan tampal semula.',
-    relay_unreachable:
-      'Pelayan geganti tidak dapat dihubungi. Semak internet di masjid atau surau.',
+    relay_unreachable: 'Pelayan awan tidak dapat dihubungi. Semak internet di masjid atau surau.',
     relay_host_key_changed:
-      'Identiti pelayan geganti telah berubah. Minta kod pautan baharu daripada juruteknik.',
+      'Identiti pelayan awan telah berubah. Minta kod pautan baharu daripada juruteknik.',
     relay_access_denied:
-      'Pelayan geganti menolak kod ini. Minta kod pautan baharu daripada juruteknik.',
+      'Pelayan awan menolak kod ini. Minta kod pautan baharu daripada juruteknik.',
     relay_port_unavailable:
-      'Telefon tidak dapat masuk melalui pelayan geganti. Minta juruteknik menyemak portnya.',
+      'Telefon tidak dapat masuk melalui pelayan awan. Minta juruteknik menyemak portnya.',
     backup_not_found: 'Tiada sandaran ditemui di sini. Semak tempat simpanan dan kunci pemulihan.',
     recovery_key_wrong:
       'Kunci pemulihan ini tidak membuka sandaran itu. Gunakan helaian yang terbaharu.',

@@ -3,7 +3,7 @@ export const themes = {
   choose: 'Pilih tema',
   chooseHint:
     'Tekan satu tema untuk melihatnya dahulu. TV hanya berubah selepas anda menggunakannya.',
-  active: 'Di TV sekarang',
+  active: 'Di TV',
   tvLanguage: 'Bahasa TV',
   tvLanguageHint: 'Bahasa aplikasi di telefon ini tidak berubah.',
   preview: 'Pratonton TV',

@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 
 import { Banner } from '@/components/ui/Banner';
 import { useBackupStatus } from '@/hooks/useBackups';
-import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 
-function BackupBanner() {
+export function BackupBanner() {
   const { t } = useTranslation();
   const status = useBackupStatus().data;
   // A box that has not had its first nightly backup has nothing to lose yet.
@@ -30,8 +29,4 @@ function BackupBanner() {
       }}
     />
   );
-}
-
-export function SiteBanners() {
-  return usePermission('manageBox') ? <BackupBanner /> : null;
 }
