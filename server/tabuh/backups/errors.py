@@ -49,3 +49,7 @@ class RestoreDuringBroadcastError(ApiError):
 class BoxBusyError(ApiError):
     status = 409
     code = "box_busy"
+
+
+class RepositoryLockedError(BackupFailedError):
+    """A power cut has left one of restic's locks."""

@@ -15,6 +15,7 @@ from tabuh.backups.errors import (
     BackupFailedError,
     BackupLocationFullError,
     BackupNotFoundError,
+    RepositoryLockedError,
     WrongRecoveryKeyError,
 )
 from tabuh.backups.schemas import Snapshot
@@ -34,6 +35,7 @@ RETENTION_OPTIONS = (
 ERRORS_BY_OUTPUT: dict[str, type[ApiError]] = {
     "wrong password or no key found": WrongRecoveryKeyError,
     "Is there a repository at the following location": BackupNotFoundError,
+    "repository is already locked": RepositoryLockedError,
     "no space left on device": BackupLocationFullError,
     "ciphertext verification failed": BackupDamagedError,
 }
@@ -70,6 +72,7 @@ class Repository:
         self._run("backup", *options, *paths, working_directory=base_directory)
 
     def apply_retention(self) -> None:
+        self.remove_locks()
         # Grouping by tag keeps a later backup from displacing a pre-restore snapshot.
         self._run("forget", "--group-by=tags", "--prune", *RETENTION_OPTIONS)
 

@@ -8,9 +8,15 @@ from sqlalchemy import select
 
 from tabuh.api.errors import ApiError
 from tabuh.backups.archive import Archive, assemble_archive
-from tabuh.backups.errors import BackupFailedError
+from tabuh.backups.errors import (
+    BackupFailedError,
+    BackupNotFoundError,
+    RepositoryLockedError,
+    WrongRecoveryKeyError,
+)
 from tabuh.backups.locations import list_available_locations, locate_repository, prepare_for_writing
 from tabuh.backups.models import Backup, BackupCopy, BackupKind, BackupLocation, BackupState
+from tabuh.backups.restic import Repository
 from tabuh.clients import get_current_time
 from tabuh.database import acquire_transaction_lock, db
 from tabuh.jobs.service import JobType
@@ -86,13 +92,7 @@ def store_copy(
         if location is BackupLocation.BOX:
             check_free_space(estimate_new_bytes(archive))
         with locate_repository(location, keys[0]) as repository:
-            prepare_for_writing(repository, keys[1:])
-            repository.create_snapshot(
-                archive.base_directory,
-                archive.paths,
-                get_current_time(),
-                is_pre_restore=is_pre_restore,
-            )
+            write_snapshot(repository, archive, keys[1:], is_pre_restore=is_pre_restore)
             # A restore blocks all writes meanwhile, so it leaves the check to the next backup.
             if not is_pre_restore:
                 repository.check_integrity(CHECKED_DATA_PERCENT[location])
@@ -102,6 +102,18 @@ def store_copy(
         logger.warning("Backup to %s failed: %s", location, error)
         return BackupCopy(location=location, error_code=error.code)
     return BackupCopy(location=location, error_code=None)
+
+
+def write_snapshot(
+    repository: Repository, archive: Archive, retired_keys: Sequence[str], *, is_pre_restore: bool
+) -> None:
+    """Prepare repository only after a refusal, because each command spends 0.5 s on its key."""
+    arguments = (archive.base_directory, archive.paths, get_current_time())
+    try:
+        repository.create_snapshot(*arguments, is_pre_restore=is_pre_restore)
+    except (BackupNotFoundError, RepositoryLockedError, WrongRecoveryKeyError):
+        prepare_for_writing(repository, retired_keys)
+        repository.create_snapshot(*arguments, is_pre_restore=is_pre_restore)
 
 
 def estimate_new_bytes(archive: Archive) -> int:

@@ -1,3 +1,5 @@
+import os
+import subprocess
 from datetime import UTC, datetime, timedelta
 
 from tabuh.access.permissions import Role
@@ -8,6 +10,7 @@ from tests.support.announcements import post_announcement
 from tests.support.backups import read_files, run_backup
 from tests.support.client import get_error_code
 from tests.support.media import list_stored_files, upload_media
+from tests.support.polling import wait_until
 
 
 def list_backup_kinds(admin):
@@ -56,6 +59,20 @@ def test_rotation_moves_the_repository_to_the_new_key(admin, run_jobs):
     )
     assert get_error_code(old_response) == "recovery_key_wrong"
     assert len(new_response.json["items"]) == 2
+
+
+def test_backup_succeeds_after_a_power_cut_left_a_lock(admin, run_jobs):
+    key = admin.post("/recovery-sheet").json["recoveryKey"]
+    run_backup(admin, run_jobs)
+    [repository_path] = (get_settings().data_directory / "backups").iterdir()
+    # This command holds the exclusive lock while it waits for a new password.
+    command = ["restic", "--no-cache", "--repo", repository_path, "key", "passwd"]
+    environment = os.environ | {"RESTIC_PASSWORD": key}
+    with subprocess.Popen(command, stdin=subprocess.PIPE, env=environment) as process:
+        wait_until(lambda: list(repository_path.glob(f"locks/{'?' * 64}")), "the lock")
+        process.kill()
+
+    assert run_backup(admin, run_jobs)["recentBackups"][0]["state"] == "succeeded"
 
 
 def test_repeated_request_starts_one_backup(admin):
