@@ -6,7 +6,15 @@ from itertools import takewhile
 from tabuh.timetables.entries import Entry
 from tabuh.timetables.reader.cell_text import is_calendar_word, parse_cell
 from tabuh.timetables.reader.date_order import RowDate, check_date_order
-from tabuh.timetables.reader.geometry import Box, Line, PageContent, Word, group_lines, merge_boxes
+from tabuh.timetables.reader.geometry import (
+    Box,
+    Line,
+    PageContent,
+    Word,
+    group_lines,
+    merge_boxes,
+    split_phrases,
+)
 from tabuh.timetables.reader.sessions import Layout, LocatedSession
 from tabuh.timetables.text.dates import is_full_date, parse_date
 from tabuh.timetables.text.start_times import has_clock_time
@@ -49,15 +57,19 @@ def find_items(page: PageContent) -> list[ListItem]:
     return items
 
 
+def has_several_dates(line: Line) -> bool:
+    """Such a line belongs to columns, whose sessions would all be given the first date."""
+    return sum(is_full_date(phrase.text) for phrase in split_phrases(line)) > 1
+
+
 def read_dated_list(page: PageContent) -> Layout | None:
+    if any(map(has_several_dates, group_lines(page.words))):
+        return None
     items = find_items(page)
     # If the last date has no session, the dates may follow their sessions instead.
     if len(items) < MIN_DATE_COUNT or not any(
         session.is_labeled for session in parse_cell(items[-1].words)
     ):
-        return None
-    # Several dates on one line belong to a grid that was not recognized.
-    if any(is_full_date(word.text) for item in items for word in item.words):
         return None
     check_date_order([item.date for item in items], is_from_ocr=page.is_from_ocr)
     sessions = [

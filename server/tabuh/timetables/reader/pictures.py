@@ -88,6 +88,7 @@ def rectify_orientations(image: Image.Image, corners: Corners | None) -> Iterato
         )
         if picture is None:
             continue
-        is_likely_text = turn_count == 0 and len(picture.regions) <= MAX_UNSAMPLED_REGION_COUNT
+        has_few_regions = len(picture.regions) <= MAX_UNSAMPLED_REGION_COUNT
+        is_likely_text = turn_count == 0 and (has_few_regions or corners is not None)
         if is_likely_text or is_sample_legible(picture.gray_without_rules, picture.regions):
             yield picture
