@@ -1,6 +1,5 @@
 """The files that make up a snapshot, relative to the data directory."""
 
-import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -11,7 +10,7 @@ from sqlalchemy import Connection
 from tabuh.backups.dump import export_tables
 from tabuh.box.identity import IDENTITY_DIRECTORY_NAME
 from tabuh.media.purposes import MediaKind
-from tabuh.media.storage import TEMPORARY_DIRECTORY_NAME
+from tabuh.media.storage import TEMPORARY_DIRECTORY_NAME, remove_directory
 from tabuh.settings import get_settings
 
 DUMP_DIRECTORY_NAME = "database-dump"
@@ -37,11 +36,6 @@ def measure_directory(directory: Path) -> int:
 def recreate_directory(directory: Path) -> None:
     remove_directory(directory)
     directory.mkdir(mode=0o700)
-
-
-def remove_directory(directory: Path) -> None:
-    if directory.exists():
-        shutil.rmtree(directory)
 
 
 @contextmanager

@@ -14,7 +14,6 @@ from tabuh.backups.archive import (
     DUMP_DIRECTORY_NAME,
     list_files,
     recreate_directory,
-    remove_directory,
 )
 from tabuh.backups.dump import drop_staging_schema, load_staging_schema
 from tabuh.backups.errors import (
@@ -33,7 +32,7 @@ from tabuh.box.identity import get_identity, read_identity
 from tabuh.cloud.link_code import parse_link_code
 from tabuh.database import Model, acquire_transaction_lock, db
 from tabuh.jobs.service import JobType
-from tabuh.media.storage import check_free_space, sync_to_disk
+from tabuh.media.storage import check_free_space, remove_directory, sync_to_disk
 from tabuh.realtime.events import announce_change
 from tabuh.recovery.keys import is_recovery_key, list_keys
 from tabuh.settings import get_settings

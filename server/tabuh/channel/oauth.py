@@ -5,7 +5,7 @@ from typing import Any
 
 from pydantic import BaseModel
 
-from tabuh.channel.errors import send_request
+from tabuh.channel.transport import send_request
 from tabuh.clients import get_clients
 
 OAUTH_URL = "https://oauth2.googleapis.com"

@@ -7,7 +7,8 @@ from typing import Any
 
 import httpx
 
-from tabuh.channel.errors import PlatformError, PlatformFailure, send_request
+from tabuh.channel.errors import PlatformError, PlatformFailure
+from tabuh.channel.transport import send_request
 from tabuh.clients import get_clients
 
 API_URL = "https://youtube.googleapis.com/youtube/v3"
@@ -51,7 +52,7 @@ class UploadProgress:
     video_id: str | None = None
 
 
-def build_watch_url(video_id: str) -> str:
+def build_share_url(video_id: str) -> str:
     return f"https://youtu.be/{video_id}"
 
 

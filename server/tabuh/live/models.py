@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from tabuh.access.permissions import Permission
 from tabuh.channel.errors import PlatformFailure
-from tabuh.channel.youtube import Privacy, build_watch_url
+from tabuh.channel.youtube import Privacy, build_share_url
 from tabuh.database import Model
 from tabuh.records.models import Record
 
@@ -158,7 +158,7 @@ class LiveSession(Model):
 
     @property
     def platform_url(self) -> str | None:
-        return build_watch_url(self.platform_broadcast_id) if self.platform_broadcast_id else None
+        return build_share_url(self.platform_broadcast_id) if self.platform_broadcast_id else None
 
     @property
     def is_mixed(self) -> bool:

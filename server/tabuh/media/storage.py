@@ -42,8 +42,17 @@ def remove_files(media_file: MediaFile) -> None:
     get_thumbnail_path(media_file).unlink(missing_ok=True)
 
 
+def remove_directory(directory: Path) -> None:
+    if directory.exists():
+        shutil.rmtree(directory)
+
+
+def get_free_bytes() -> int:
+    return shutil.disk_usage(get_settings().data_directory).free
+
+
 def get_available_bytes() -> int:
-    return max(0, shutil.disk_usage(get_settings().data_directory).free - MIN_FREE_BYTES)
+    return max(0, get_free_bytes() - MIN_FREE_BYTES)
 
 
 def check_free_space(required_bytes: int) -> None:

@@ -8,6 +8,7 @@ from tabuh.api.errors import InvalidRequestError
 from tabuh.api.pagination import Page, PageQuery, fetch_page
 from tabuh.api.routing import declare_route
 from tabuh.database import db
+from tabuh.media.storage import get_free_bytes
 from tabuh.recordings import service, storage, uploads
 from tabuh.recordings.models import Recording, RecordingStatus
 from tabuh.recordings.schemas import (
@@ -45,7 +46,7 @@ def list_recordings(query: PageQuery) -> Page[RecordingResponse]:
 def get_recording_storage() -> RecordingStorage:
     used_bytes = select(func.sum(Recording.size_bytes)).where(Recording.deleted_at.is_(None))
     return RecordingStorage(
-        free_bytes=storage.get_free_bytes(),
+        free_bytes=get_free_bytes(),
         used_bytes=db.session.scalar(used_bytes) or 0,
         recording_seconds_left=service.estimate_recording_seconds_left(),
     )

@@ -10,8 +10,9 @@ from tabuh.api.errors import ApiError
 from tabuh.clients import get_current_time
 from tabuh.database import db
 from tabuh.jobs.service import JobType
-from tabuh.media.ffmpeg import probe_file, run_ffmpeg
-from tabuh.media.storage import check_free_space, write_atomically
+from tabuh.media.errors import UnsupportedVideoError
+from tabuh.media.ffmpeg import FfmpegError, probe_file, run_ffmpeg
+from tabuh.media.storage import check_free_space, remove_directory, write_atomically
 from tabuh.recordings import storage
 from tabuh.recordings.joining import join_segments
 from tabuh.recordings.models import Recording, RecordingStatus
@@ -69,7 +70,7 @@ def process_recording(argument: str) -> None:
         recording.size_bytes = path.stat().st_size
         recording.file_status = RecordingStatus.READY
         db.session.commit()
-    storage.remove_directory(storage.get_segment_directory(recording_id))
+    remove_directory(storage.get_segment_directory(recording_id))
 
 
 def mark_processing_failed(argument: str) -> None:
@@ -102,4 +103,7 @@ def extract_frame(recording: Recording, position_sec: int) -> bytes:
     # duration_sec is rounded up, and the audio can outlast the video.
     start_seconds = max(0, min(position_sec, recording.duration_sec - 2))
     path = storage.get_recording_path(recording.id)
-    return run_ffmpeg(path, [*options, "-f", "mjpeg", "-"], start_seconds=start_seconds)
+    try:
+        return run_ffmpeg(path, [*options, "-f", "mjpeg", "-"], start_seconds=start_seconds)
+    except FfmpegError as error:
+        raise UnsupportedVideoError(f"Recording {recording.id} is not decodable.") from error

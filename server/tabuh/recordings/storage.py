@@ -1,9 +1,9 @@
 """File locations and free space under <data directory>/recordings."""
 
-import shutil
 from pathlib import Path
 from uuid import UUID
 
+from tabuh.media.storage import get_free_bytes, remove_directory
 from tabuh.settings import get_settings
 
 # Recording stops here, so that it cannot fill the database's disk.
@@ -31,19 +31,10 @@ def get_segment_bytes(recording_id: UUID) -> int:
     return sum(path.stat().st_size for path in list_segments(recording_id))
 
 
-def get_free_bytes() -> int:
-    return shutil.disk_usage(get_settings().data_directory).free
-
-
 def get_recordable_bytes(recording_id: UUID | None) -> int:
     """Return how much more can be recorded. Joining segments briefly doubles their size."""
     recorded_bytes = get_segment_bytes(recording_id) if recording_id else 0
     return max(0, (get_free_bytes() - MIN_FREE_BYTES - recorded_bytes) // 2)
-
-
-def remove_directory(directory: Path) -> None:
-    if directory.exists():
-        shutil.rmtree(directory)
 
 
 def remove_recording_files(recording_id: UUID) -> None:

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from tabuh.channel.errors import PlatformError, PlatformFailure
 from tabuh.channel.service import create_youtube_client
-from tabuh.channel.youtube import UploadExpiredError, UploadProgress, YouTubeClient, build_watch_url
+from tabuh.channel.youtube import UploadExpiredError, UploadProgress, YouTubeClient, build_share_url
 from tabuh.database import db
 from tabuh.jobs.celery_app import periodic_task
 from tabuh.jobs.models import Job
@@ -98,7 +98,7 @@ def save_progress(recording: Recording, url: str, progress: UploadProgress) -> N
     if progress.video_id is not None:
         recording.upload_status, recording.upload_url = UploadStatus.DONE, None
         recording.uploaded_bytes = progress.received_bytes
-        recording.platform_url = build_watch_url(progress.video_id)
+        recording.platform_url = build_share_url(progress.video_id)
     elif current_request != previous_request:
         # The user cancelled during the chunk, and may have asked again with another privacy.
         raise UploadExpiredError

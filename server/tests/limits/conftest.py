@@ -3,7 +3,8 @@ import subprocess
 
 import pytest
 
-from tests.support.capped_box import MEBIBYTE, run_capped_box
+from tabuh.media.purposes import MEBIBYTE
+from tests.support.capped_box import run_capped_box
 
 if "TABUH_LIMIT_TESTS" not in os.environ:
     collect_ignore_glob = ["test_*.py"]

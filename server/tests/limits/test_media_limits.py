@@ -5,7 +5,7 @@ import zlib
 import pytest
 from pillow_heif import register_heif_opener
 
-from tests.support.capped_box import MEBIBYTE
+from tabuh.media.purposes import MEBIBYTE
 from tests.support.media import encode_test_image, encode_test_video, encode_with_ffmpeg
 from tests.support.polling import wait_until
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.capped_box import MEBIBYTE
+from tabuh.media.purposes import MEBIBYTE
 from tests.support.prayer import (
     build_table,
     format_csv,

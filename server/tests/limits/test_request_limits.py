@@ -6,7 +6,8 @@ from itertools import repeat
 
 import pytest
 
-from tests.support.capped_box import MEBIBYTE, run_capped_box
+from tabuh.media.purposes import MEBIBYTE
+from tests.support.capped_box import run_capped_box
 from tests.support.media import encode_test_image, encode_test_video
 from tests.support.sockets import TlsSocket
 

@@ -1,12 +1,24 @@
+import io
+import zipfile
 from dataclasses import replace
+from itertools import repeat
 
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from tabuh.media.purposes import MEBIBYTE
+from tabuh.prayer.files.workbook import MAX_MEMORY_BYTES
 from tabuh.prayer.times import format_time, parse_time
 from tabuh_dev.fakes.esolat import KUALA_LUMPUR
-from tests.support.prayer import HEADER, build_table, parse_table
+from tests.support.prayer import (
+    HEADER,
+    build_table,
+    format_xlsx,
+    parse_table,
+    read_zip_members,
+    write_zip_members,
+)
 
 LONDON = replace(KUALA_LUMPUR, latitude=51.5, longitude=-0.12, time_zone="Europe/London")
 
@@ -73,6 +85,20 @@ def test_two_columns_for_one_prayer_are_ambiguous():
     table = [[*row, row[HEADER.index("asar")]] for row in build_table()]
 
     assert list_issues(parse_table(table)) == [("duplicateColumn", 1, "asar")]
+
+
+def test_workbook_that_expands_past_the_memory_cap_is_unreadable():
+    members = read_zip_members(format_xlsx(build_table()))
+    styles_xml = members.pop("xl/styles.xml")
+    output = io.BytesIO(write_zip_members(members))
+    with (
+        zipfile.ZipFile(output, "a", zipfile.ZIP_DEFLATED, compresslevel=1) as archive,
+        archive.open("xl/styles.xml", "w") as styles,
+    ):
+        styles.write(styles_xml)
+        styles.writelines(repeat(b" " * MEBIBYTE, MAX_MEMORY_BYTES // MEBIBYTE))
+
+    assert parse_table(output.getvalue()).report.issues[0].code == "unreadableFile"
 
 
 def test_damaged_workbook_is_unreadable():

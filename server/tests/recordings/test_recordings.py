@@ -115,6 +115,14 @@ def test_frame_beyond_the_end_is_the_last_picture(media, recording, add_segment,
     assert Image.open(BytesIO(response.data)).size == (480, 270)
 
 
+def test_frame_of_a_damaged_file_is_refused(media):
+    recording = insert_recording(b"damaged")
+
+    response = media.get(f"/recordings/{recording.id}/frame?positionSec=0")
+
+    assert get_error_code(response) == "unsupported_video"
+
+
 def test_clip_has_the_chosen_length(media, recording, add_segment, process, run_jobs):
     add_segment(4)
     process()

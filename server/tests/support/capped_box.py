@@ -14,12 +14,12 @@ from uuid import uuid4
 
 import httpx
 
+from tabuh.media.purposes import MEBIBYTE
 from tabuh_dev.fakes.ports import reserve_port
 from tests.support.database import create_temporary_database
 from tests.support.gunicorn import GUNICORN_COMMAND, PYTHON_PATH, is_box_listening
 from tests.support.polling import wait_until
 
-MEBIBYTE = 1024 * 1024
 # What the box's 4 GB leave beside Chromium, PostgreSQL and the other processes.
 MEMORY_CAP_BYTES = 1536 * MEBIBYTE
 REQUEST_TIMEOUT_SECONDS = 60
