@@ -21,7 +21,7 @@ test.describe('with the kiosk running', () => {
     const preview = phone.getByAltText('TV picture: Air terputus');
     await expect(preview).toBeVisible({ timeout: 60_000 });
     await expect.poll(() => preview.evaluate(measureRedFraction)).toBeGreaterThan(0.1);
-    await pressButton(phone, /Announcements$/);
+    await pressButton(phone, /Announcements\s*Showing now$/);
     await expect(phone.getByRole('button', { name: /Until/ })).toHaveText([
       /Urgent.*Air terputus/,
       /Gotong-royong/,

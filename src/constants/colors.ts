@@ -37,6 +37,7 @@ export const lightColors = {
   inverseAction: '#E6C568',
   border: '#858996',
   divider: '#E5E1D7',
+  backdrop: sharedColors.scrim,
 };
 
 export type Colors = typeof lightColors;
@@ -64,6 +65,8 @@ export const darkColors: Colors = {
   inverseAction: '#12315A',
   border: '#7482A3',
   divider: '#27365A',
+  // The scrim is the dark background's own colour, so it would hide a sheet's edge.
+  backdrop: 'rgba(0, 0, 0, 0.7)',
 };
 
 export const gradients = {

@@ -8,7 +8,6 @@ import { createContext, type PropsWithChildren, use, useEffect, useRef } from 'r
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { lightColors } from '@/constants/colors';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
 import { ColorSchemeOverride, useColors } from '@/hooks/useColors';
@@ -41,7 +40,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
-      style={[props.style, { backgroundColor: lightColors.scrim }]}
+      style={[props.style, { backgroundColor: useColors().backdrop }]}
     />
   );
 }
@@ -71,7 +70,10 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
       topInset={insets.top + spacing.lg}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
+      backgroundStyle={[
+        styles.background,
+        { backgroundColor: colors.background, borderColor: colors.divider },
+      ]}
       handleComponent={Handle}
       onDismiss={() => isMounted.current && onClose()}
     >
@@ -115,7 +117,12 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: 0, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  background: {
+    borderTopWidth: 1,
+    borderRadius: 0,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+  },
   handle: {
     alignSelf: 'center',
     width: 32,

@@ -49,7 +49,7 @@ export const announcements: Translation<typeof source> = {
     kind: 'Kind',
   },
   values: {
-    general: 'Ordinary',
+    general: 'General',
     death: 'Death notice',
   },
 };
