@@ -30,7 +30,9 @@ test.describe('an unclaimed box', () => {
     await pressButton(phone, 'Use this location');
 
     await expect(phone.getByRole('heading', { name: 'Surau An-Nur' })).toBeVisible();
-    await expect(phone.getByRole('button', { name: /^0\s*Announcements\s*Showing now$/ })).toBeVisible();
+    await expect(
+      phone.getByRole('button', { name: /^0\s*Announcements\s*Showing now$/ }),
+    ).toBeVisible();
     await expect(tv.getByText('Surau An-Nur').first()).toBeVisible();
   });
 });

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { useTranslation } from '@/hooks/useTranslation';
 import { navigateBack } from '@/lib/navigation';
 
 import { Button } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-
-const SIDE_WIDTH = 64;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -23,6 +22,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader(props: ScreenHeaderProps) {
   const { title, variant = 'list', action, onBack = navigateBack } = props;
   const { t } = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
   const largeTitle = (
     <Text role="heading" variant="titleLarge" style={styles.largeTitle}>
       {title}
@@ -40,18 +40,14 @@ export function ScreenHeader(props: ScreenHeaderProps) {
     return (
       <Row style={styles.header}>
         <Row style={styles.side}>
-          <Button
-            isCompact
-            variant="plain"
-            label={t('common.cancel')}
-            onPress={onBack}
-            style={styles.cancel}
-          />
+          <Button isCompact variant="plain" label={t('common.cancel')} onPress={onBack} />
         </Row>
         <Text role="heading" variant="headline" isCentered style={styles.formTitle}>
           {title}
         </Text>
-        <Row style={[styles.side, styles.end, !action && styles.spacer]}>{action}</Row>
+        <Row style={[styles.side, styles.end, isSingleColumn && !action && styles.collapsed]}>
+          {action}
+        </Row>
       </Row>
     );
   }
@@ -77,11 +73,10 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   root: { minHeight: 64 },
   largeTitle: { flex: 1, paddingHorizontal: spacing.xs },
-  formTitle: { flexShrink: 1 },
-  side: { flexGrow: 1, minWidth: SIDE_WIDTH },
-  cancel: { minWidth: SIDE_WIDTH, justifyContent: 'flex-start' },
-  // Centres the title, and gives up its width before the title wraps.
-  spacer: { flexBasis: SIDE_WIDTH, flexShrink: 1000, minWidth: 0 },
+  formTitle: { flex: 1 },
+  side: { minWidth: 64 },
+  // With large text the title needs the width that would centre it.
+  collapsed: { minWidth: 0 },
   end: { justifyContent: 'flex-end' },
   spread: { justifyContent: 'space-between' },
   back: { marginStart: -spacing.xs },
