@@ -72,6 +72,18 @@ def test_unknown_kitab_follows_a_name_of_two_words():
     ]
 
 
+def test_name_does_not_end_in_a_prefix():
+    assert (
+        read_fields("Ustaz Ahmad Abdul\nHalim\nMinhajul Abidin")[0][1] == "Ustaz Ahmad Abdul Halim"
+    )
+
+
+def test_shared_kitab_keeps_its_first_line():
+    entries = read_cell("Ust Ahmad Noh\nFaridatul\nFaraid\nUst Hakim Daud\nFaridatul\nFaraid")
+
+    assert [entry.kitab_title for entry in entries] == ["Faridatul Faraid"] * 2
+
+
 def test_kitab_may_precede_the_speaker():
     assert read_fields("Minhajul Abidin\nUstaz Ahmad") == [
         ("", "Ustaz Ahmad", "Minhajul Abidin", "")

@@ -116,6 +116,8 @@ def test_weekday_ordinal_is_parsed(text):
         ("UST.DR.H). AHMAD", "Ust. Dr. Hj. Ahmad"),
         ("UST.DOR.HJ. AHMAD", "Ust. Dr. Hj. Ahmad"),
         ("UST.DR.4J. AHMAD", "Ust. Dr. Hj. Ahmad"),
+        ("UST.DRH). AHMAD", "Ust. Dr. Hj. Ahmad"),
+        ("Or. Ahmad", "Dr. Ahmad"),
         ("USTAZAH NUR'AIN", "Ustazah Nur'ain"),
         ("Penceramah: Dato’ Ahmad", "Dato' Ahmad"),
     ],

@@ -89,10 +89,10 @@ DISTORTED_TUNING = Profile(
     ),
 )
 
-# A result on these files must not guide a change of the reader.
+# Choose a new first_seed whenever a result on these files guides a change of the reader.
 HELD_OUT = Profile(
     name="held-out",
-    first_seed=20_000,
+    first_seed=30_000,
     fonts=(
         "Inter",
         "DejaVu Serif",

@@ -7,7 +7,10 @@ import os
 import re
 import subprocess
 from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass, replace
+from itertools import chain
+from statistics import median
 
 import cv2
 import numpy as np
@@ -49,6 +52,11 @@ class LineScale:
 FIRST_SCALE = LineScale(height=24, aspect=0.85)
 # Tesseract makes different errors at another scale.
 RETRY_SCALE = LineScale(height=32, aspect=1)
+# The letters of a condensed font merge unless the line is widened.
+CONDENSED_FIRST_SCALE = LineScale(height=28, aspect=1.15)
+CONDENSED_RETRY_SCALE = LineScale(height=32, aspect=1.4)
+# The mean width of a character, in line heights.
+MAX_CONDENSED_WIDTH = 0.49
 
 
 def run_tesseract(image_bytes: bytes, *options: str) -> list[dict[str, str]]:
@@ -171,19 +179,31 @@ def score_reading(words: list[Word]) -> float:
     return min((word.confidence for word in words), default=-1)
 
 
+def is_condensed(words: Iterable[Word]) -> bool:
+    widths = [
+        word.box.width / word.box.height / len(word.text)
+        for word in words
+        if LEGIBLE_WORD.search(word.text)
+    ]
+    return bool(widths) and median(widths) < MAX_CONDENSED_WIDTH
+
+
 def recognize_words(gray: Pixels, regions: list[TextRegion]) -> list[Word]:
-    words_by_region = recognize_regions(gray, regions, FIRST_SCALE)
+    words_by_region, retry_scale = recognize_regions(gray, regions, FIRST_SCALE), RETRY_SCALE
+    if is_condensed(chain.from_iterable(words_by_region.values())):
+        words_by_region = recognize_regions(gray, regions, CONDENSED_FIRST_SCALE)
+        retry_scale = CONDENSED_RETRY_SCALE
     scores = {region: score_reading(words_by_region.get(region, [])) for region in regions}
     weak_regions = [
         region
         for region in regions
         if scores[region] < MIN_FIRST_CONFIDENCE and is_word_shaped(region)
     ]
-    for region, words in recognize_regions(gray, weak_regions, RETRY_SCALE).items():
+    for region, words in recognize_regions(gray, weak_regions, retry_scale).items():
         # A portrait that gave no text at first gives an unsure one now.
         is_text = region in words_by_region or any(
             word.confidence > LEGIBLE_CONFIDENCE for word in words
         )
         if is_text and score_reading(words) > scores[region]:
             words_by_region[region] = words
-    return [word for words in words_by_region.values() for word in words]
+    return list(chain.from_iterable(words_by_region.values()))

@@ -42,6 +42,7 @@ def is_name_incomplete(lines: list[Line], index: int) -> bool:
     adjacent_tokens = tokens[-1:] + split_tokens(lines[index].text)[:1]
     return (
         not tokens
+        or tokens[-1] in names.NAME_PREFIXES
         or lines[index - 1].text.endswith(("-", "&"))
         or not names.NAME_PARTICLES.isdisjoint(adjacent_tokens)
     )
@@ -118,20 +119,29 @@ class SubjectFinder:
         is_known = names.is_subject(subject) or names.is_activity(subject)
         return bool(subject) and not is_known and not self.has_separate_subjects
 
+    def find_shared_subject(self, lines: list[Line], candidates: list[int]) -> int | None:
+        """A kitab that several speakers teach follows several different words."""
+        for index in reversed(candidates):
+            if len(self.preceding_tokens[" ".join(split_tokens(join_lines(lines[index:])))]) > 1:
+                return index
+        return None
+
     def find_subject(self, session: LocatedSession) -> tuple[int, bool]:
         """Return the index of the first kitab line, and whether that index is a guess."""
         lines = session.text.main_lines
-        if (index := find_marked_subject(lines)) is not None:
-            return index, False
         candidates = prefer_full_names(lines, list_name_ends(lines))
+        shared_index = self.find_shared_subject(lines, candidates)
+        if (index := find_marked_subject(lines)) is not None:
+            # The marking word may be the second word of a wrapped title.
+            has_same_style = lines[index].words[0].style == lines[index - 1].words[-1].style
+            is_wrapped = has_same_style and shared_index == index - 1
+            return (index - 1 if is_wrapped else index), False
         if not self.has_subjects or session.text.subject_lines or not candidates:
             return len(lines), False
         if len(candidates) == 1:
             return candidates[0], False
-        # A kitab that several speakers teach follows several different words.
-        for index in reversed(candidates):
-            if len(self.preceding_tokens[" ".join(split_tokens(join_lines(lines[index:])))]) > 1:
-                return index, False
+        if shared_index is not None:
+            return shared_index, False
         for index in candidates:
             if self.is_explicit_break(session, index):
                 return index, False

@@ -19,6 +19,8 @@ AMBIGUOUS_TITLES = frozenset(
 )
 TITLES = SPEAKER_TITLES | AMBIGUOUS_TITLES
 NAME_PARTICLES = frozenset(split_tokens("bin binti bt bte b"))
+# These never end a name.
+NAME_PREFIXES = frozenset(split_tokens("md mohd muhd abd abdul abu che wan nik syed"))
 NAME_SPELLINGS = index_spellings(
     {
         "muhammad": "mohd muhd mohamad mohammad mohamed mohammed muhamad muhammed md",
@@ -49,11 +51,13 @@ SPEAKER_PREFIX = re.compile(r"^(oleh|bersama|al[- ]?fadh?il(ah)?)\s+", re.IGNORE
 # OCR drops the period of "UST.AHMAD", and confuses the thin letters of "Hj." and "Imam".
 OCR_TITLE_REPAIRS = (
     (re.compile(r"^us[l1](?=[a-z]{2}|\.)", re.IGNORECASE), "Ust. "),
+    (re.compile(r"(?<=^Ust\.) ?[OD][ra][.,]?h[j)][.,]", re.IGNORECASE), "Dr. Hj."),
     (re.compile(r"(?i:\b[OD]\w?[rt])[.,]? ?(?=H[Jj]\b)|(?<=^Ust\.) ?[OD][rtz]\b[.,]?"), "Dr. "),
     (re.compile(r"^(ust)(?!a[zd]|z[ah]?h?\b)(?=[a-z]{2})", re.IGNORECASE), r"\1. "),
     (re.compile(r"^(ustaz)(?!ah)(?=[a-z]{3})", re.IGNORECASE), r"\1 "),
     (re.compile(r"\bH(?![Jj]?[.,])[Jjil\d\])}/|]{1,2}([.,]|(?= ))"), "Hj."),
     (re.compile(r"(?<=D[Rr]\. )\w[Jj][.,]"), "Hj."),
+    (re.compile(r"^O(?=r\.)", re.IGNORECASE), "D"),
     (re.compile(r"^[l1|](?=mam\b)", re.IGNORECASE), "I"),
 )
 
