@@ -9,6 +9,9 @@ import pytest
 from hypothesis import HealthCheck, Phase, settings
 from hypothesis import strategies as st
 
+from tabuh.live.settings import get_live_settings
+from tabuh_dev.fakes.ports import reserve_port
+
 EXAMPLE_COUNT = int(os.environ.get("TABUH_FUZZ_EXAMPLES", "3"))
 NETWORK_PROGRAMS = {"ssh", "restic", "ffprobe", "ffmpeg"}
 # A route may answer these by design, when a process or a host that it needs is absent.
@@ -64,4 +67,7 @@ def isolate_network():
     with pytest.MonkeyPatch.context() as patch:
         patch.setattr(socket, "getaddrinfo", resolve_loopback_only)
         patch.setattr(subprocess, "Popen", start_offline_process)
+        # A development box's MediaMTX may be listening on the default ports.
+        for name in ("api_port", "signaling_port"):
+            patch.setattr(get_live_settings(), name, reserve_port())
         yield
