@@ -191,3 +191,11 @@ test("another phone's urgent announcement shows a notice", async () => {
 
   expect(await screen.findByText('Urgent: Air terputus')).toBeOnTheScreen();
 });
+
+test('an announcement that no longer exists offers no retry', async () => {
+  await renderApp(createBox().box, '/announcements/missing');
+
+  await screen.findByText('Not found');
+
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});

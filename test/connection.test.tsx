@@ -88,6 +88,7 @@ test('a revoked phone erases the photos that it picked', async () => {
 
 test('a failed read is retried once', async () => {
   const box = createBox();
+  box.addRoute('get', '/change-log', () => refuse('forbidden'));
   await renderApp(box, '/change-log');
   await screen.findByText('Could not load');
   box.addRoute('get', '/change-log', () => refuse('service_unavailable'));
