@@ -7,9 +7,9 @@ import { CATEGORY_LABELS, ENTRY_TYPE_LABELS } from '@core/finance/labels';
 import { attachCountSheet } from '../support/finance';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/phone';
-import { openScreen, PHONE_VARIANTS } from './capture';
+import { createScreenSaver, openScreen, PHONE_VARIANTS, saveLoadingAndError } from './capture';
 import { saveSharedDocument } from './document';
-import { createScreenSaver, saveQueryStates, stopBoxAndWait } from './states';
+import { stopBoxAndWait } from './states';
 
 const LONG_FUND_NAME = 'Tabung Pembinaan Dewan Serbaguna dan Perpustakaan';
 const LONG_NOTE =
@@ -17,7 +17,8 @@ const LONG_NOTE =
 
 const getRow = (phone: Page, name: string) => phone.getByRole('button', { name }).first();
 
-for (const { name, options, t } of PHONE_VARIANTS) {
+for (const variant of PHONE_VARIANTS) {
+  const { name, options, t } = variant;
   const language = options.language ?? 'en';
   const saveScreen = createScreenSaver('finance', name);
 
@@ -192,12 +193,10 @@ for (const { name, options, t } of PHONE_VARIANTS) {
 
     test('finance states', async ({ box, openPhone }) => {
       const phone = await openPhone({ ...options, role: 'Treasurer', path: '/connection' });
-      await saveQueryStates(phone, {
-        name: 'overview',
-        screenPath: '/finance',
+      await saveLoadingAndError(phone, variant, {
+        name: 'finance/overview',
+        path: '/finance',
         apiPath: '/finance/overview',
-        t,
-        saveScreen,
       });
       await pressButton(phone, t('common.retry'));
       await phone.getByText(t('finance.funds.emptyTitle')).waitFor();
@@ -210,12 +209,10 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       await saveScreen(phone, 'fund-new');
       await pressButton(phone, t('common.save'));
       await getRow(phone, t('finance.entry.new')).waitFor();
-      await saveQueryStates(phone, {
-        name: 'ledger',
-        screenPath: '/finance-entries',
+      await saveLoadingAndError(phone, variant, {
+        name: 'finance/ledger',
+        path: '/finance-entries',
         apiPath: '/finance-entries',
-        t,
-        saveScreen,
       });
       await pressButton(phone, t('common.retry'));
       await phone.getByText(t('finance.ledger.emptyTitle')).waitFor();

@@ -6,8 +6,14 @@ import { setBoxTimeToMorning } from '../../dev/box/temporary-box';
 import { expect, test } from '../support/fixtures';
 import { connectChannel, expectFramesToAdvance, waitForMediaServer } from '../support/live';
 import { pressButton } from '../support/phone';
-import { openScreen, PHONE_VARIANTS, saveScreenshot } from './capture';
-import { createScreenSaver, patchResponses, saveQueryStates, stopBoxAndWait } from './states';
+import {
+  createScreenSaver,
+  openScreen,
+  PHONE_VARIANTS,
+  saveLoadingAndError,
+  saveScreenshot,
+} from './capture';
+import { patchResponses, stopBoxAndWait } from './states';
 
 // TEST-NET-2. It is saved and listed, but never opened.
 const SAMPLE_CAMERA = {
@@ -30,7 +36,8 @@ const RECORDING_STATES: Record<string, Partial<Schemas['RecordingResponse']>> = 
 
 test.use({ dataset: 'sample' });
 
-for (const { name, options, t } of PHONE_VARIANTS) {
+for (const variant of PHONE_VARIANTS) {
+  const { name, options, t } = variant;
   const saveScreen = createScreenSaver('live', name);
 
   test.describe(name, () => {
@@ -126,12 +133,10 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       await openScreen(phone, '/live-now');
       await saveScreen(phone, 'live-now-empty');
 
-      await saveQueryStates(phone, {
-        name: 'studio',
-        screenPath: '/live',
+      await saveLoadingAndError(phone, variant, {
+        name: 'live/studio',
+        path: '/live',
         apiPath: '/live/overview',
-        t,
-        saveScreen,
       });
       await openScreen(phone, '/live');
       await phone.getByText(t('live.preview.denied')).waitFor();
@@ -162,16 +167,14 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       await phone.getByLabel(t('live.channel.clientSecret')).fill('secret');
       await pressButton(phone, t('live.channel.connect'));
       await phone.getByText(t('live.channel.waiting')).waitFor();
-      await saveScreen(phone, 'channel-code', true);
+      await saveScreenshot(phone, `live/channel-code-${name}`, { isLoading: true });
       await phone.getByText(t('live.channel.connectedHint')).waitFor({ timeout: 60_000 });
       await saveScreen(phone, 'channel-connected');
 
-      await saveQueryStates(phone, {
-        name: 'recordings',
-        screenPath: '/recordings',
+      await saveLoadingAndError(phone, variant, {
+        name: 'live/recordings',
+        path: '/recordings',
         apiPath: '/recordings',
-        t,
-        saveScreen,
       });
       const [recording] = (await adminApi.get('/recordings')).items;
       const recordingPath = `/recordings/${recording?.id}`;

@@ -11,9 +11,9 @@ import {
   rebootWithoutNtp,
   setSiteTime,
 } from '../support/prayer';
-import { openScreen, PHONE_VARIANTS } from './capture';
+import { createScreenSaver, openScreen, PHONE_VARIANTS, saveLoadingAndError } from './capture';
 import { saveSharedDocument } from './document';
-import { createScreenSaver, patchResponses, saveQueryStates, stopBoxAndWait } from './states';
+import { patchResponses, stopBoxAndWait } from './states';
 
 const LONDON_CITY_ID = 2643743;
 const IMPORT_FAULTS: Partial<Schemas['PrayerImportResponse']> = {
@@ -30,7 +30,8 @@ const HOME_TIMES = {
   expiring: '2027-12-11 16:49',
 };
 
-for (const { name, options, t } of PHONE_VARIANTS) {
+for (const variant of PHONE_VARIANTS) {
+  const { name, options, t } = variant;
   const saveScreen = createScreenSaver('prayer', name);
 
   test.describe(name, () => {
@@ -52,12 +53,10 @@ for (const { name, options, t } of PHONE_VARIANTS) {
 
     test('location and states', async ({ box, adminApi, openPhone }) => {
       const phone = await openPhone({ ...options, role: 'Admin', path: '/connection' });
-      await saveQueryStates(phone, {
-        name: 'today',
-        screenPath: '/prayer',
+      await saveLoadingAndError(phone, variant, {
+        name: 'prayer/today',
+        path: '/prayer',
         apiPath: '/prayer/schedule',
-        t,
-        saveScreen,
       });
       await pressButton(phone, t('common.retry'));
       await phone.getByRole('heading', { name: t('prayer.expiry.noLocation') }).waitFor();

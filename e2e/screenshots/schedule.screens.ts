@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { setBoxTime } from '../../dev/box/temporary-box';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/phone';
-import { openScreen, PHONE_VARIANTS } from './capture';
-import { createScreenSaver, stopBoxAndWait } from './states';
+import { createScreenSaver, openScreen, PHONE_VARIANTS, saveScreenshot } from './capture';
+import { stopBoxAndWait } from './states';
 
 // Each list's path, and the title of one sample row.
 const LISTS = {
@@ -156,7 +156,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
 
       await phone.route(LIST_REQUESTS, () => undefined);
       await openScreen(phone, '/calendar');
-      await saveScreen(phone, 'calendar-loading', true);
+      await saveScreenshot(phone, `schedule/calendar-loading-${name}`, { isLoading: true });
 
       await phone.route(LIST_REQUESTS, (route) => route.abort());
       await openScreen(phone, '/kuliah');

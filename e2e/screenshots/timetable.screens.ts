@@ -2,8 +2,8 @@ import { expect, test } from '../support/fixtures';
 import { chooseFile, createImageFile } from '../support/media';
 import { pressButton } from '../support/phone';
 import { READING_TIMEOUT, readTimetableFixture } from '../support/timetables';
-import { openScreen, PHONE_VARIANTS } from './capture';
-import { createScreenSaver, stopBoxAndWait } from './states';
+import { createScreenSaver, openScreen, PHONE_VARIANTS } from './capture';
+import { stopBoxAndWait } from './states';
 
 test.use({ services: ['worker'] });
 
