@@ -54,6 +54,21 @@ test('an end before the start is refused', async () => {
   expect(await screen.findByText('The end must be after the start.')).toBeOnTheScreen();
 });
 
+test('a start after the end moves the end to that day', async () => {
+  const { box } = createBox([buildAnnouncement()]);
+  await renderApp(box, '/announcements/first');
+
+  await pressButton(/Start date/);
+  await fireEvent.changeText(screen.getByTestId('date-time-picker'), '2099-03-05');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(box.findRequests('put', '/announcements/first')[0]?.body).toMatchObject({
+      endAt: '2099-03-05T15:59:59.999Z',
+    }),
+  );
+});
+
 test('a refused save shows the reason and keeps the text', async () => {
   const { box } = createBox();
   box.addRoute('post', '/announcements', () => refuse('forbidden'));

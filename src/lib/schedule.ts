@@ -4,7 +4,14 @@ import { z } from 'zod';
 import type { Language } from '@core/api/types';
 import { formatDate, formatTimeOfDay } from '@core/time/format';
 import { getScheduleStatus, type Schedule } from '@core/time/schedule';
-import { addDays, getSiteDate, getSiteTime, type Instant, toInstant } from '@core/time/site-time';
+import {
+  addDays,
+  getSiteDate,
+  getSiteTime,
+  type Instant,
+  MINUTE_MS,
+  toInstant,
+} from '@core/time/site-time';
 
 import { createTranslator } from './i18n';
 import { withMessage } from './validation';
@@ -25,16 +32,28 @@ export const scheduleSchema = z
     withMessage('common.schedule.endBeforeStart'),
   );
 
+function getEndOfDay(date: string, timeZone: string): string {
+  return new Date(toInstant(date, END_OF_DAY, timeZone) + MINUTE_MS - 1).toISOString();
+}
+
 /** Returns a schedule from now to the end of day dayCount, where today is day 1. */
 export function createSchedule(dayCount: number, { now, timeZone }: TimeContext): Schedule {
   const lastDate = addDays(getSiteDate(now, timeZone), dayCount - 1);
-  const endOfLastMinute = toInstant(lastDate, END_OF_DAY, timeZone) + 59_999;
   // The phone's estimate of the box's clock can be slightly ahead, which would delay the start.
   const startAt = now - 5_000;
   return {
     startAt: new Date(startAt).toISOString(),
-    endAt: new Date(endOfLastMinute).toISOString(),
+    endAt: getEndOfDay(lastDate, timeZone),
   };
+}
+
+/** Sets the start. An end that it passes moves to the end of the start's day. */
+export function moveStart(schedule: Schedule, startAt: string, timeZone: string): Schedule {
+  const isEndPassed = Date.parse(startAt) > Date.parse(schedule.endAt);
+  const endAt = isEndPassed
+    ? getEndOfDay(getSiteDate(startAt, timeZone), timeZone)
+    : schedule.endAt;
+  return { startAt, endAt };
 }
 
 /**

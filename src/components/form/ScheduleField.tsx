@@ -11,7 +11,13 @@ import { DateTimeRow } from '@/components/ui/PickerRow';
 import { Section } from '@/components/ui/Section';
 import { useTimeContext } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
-import { createSchedule, describeSchedule, formatMoment, formatStart } from '@/lib/schedule';
+import {
+  createSchedule,
+  describeSchedule,
+  formatMoment,
+  formatStart,
+  moveStart,
+} from '@/lib/schedule';
 
 import { type BindingProps, useFormField } from './fields';
 
@@ -48,11 +54,14 @@ export function ScheduleField<Values extends FieldValues, Output>(
   function renderBoundary(boundary: keyof Schedule) {
     const date = getSiteDate(schedule[boundary], timeZone);
     const time = getSiteTime(schedule[boundary], timeZone);
-    const setBoundary = (newDate: string, newTime: string) =>
-      onChange({
-        ...schedule,
-        [boundary]: new Date(toInstant(newDate, newTime, timeZone)).toISOString(),
-      });
+    function setBoundary(newDate: string, newTime: string): void {
+      const instant = new Date(toInstant(newDate, newTime, timeZone)).toISOString();
+      onChange(
+        boundary === 'startAt'
+          ? moveStart(schedule, instant, timeZone)
+          : { ...schedule, endAt: instant },
+      );
+    }
     return (
       <Section>
         <DateTimeRow
