@@ -105,6 +105,23 @@ test("a change is a sentence in the app's language", () => {
 });
 
 test.each([
+  ['FinanceEntry', '2026-12-25 · Jumaat', '“25 Dis 2026 · Jumaat”'],
+  ['KuliahSuspension', '2027-02-08 - 2027-03-09', '“8 Feb 2027 - 9 Mac 2027”'],
+  ['MonthClose', '2026-12', '“Disember 2026”'],
+  ['Announcement', '2027-02-31', '“2027-02-31”'],
+])('the %s summary %s is shown as %s', (entity, summary, expected) => {
+  expect(describeChange({ ...CHANGE, entity, summary }, CONTEXT)).toContain(expected);
+});
+
+test('a join is described as the use of its code', () => {
+  const changes = { used: { before: false, after: true } };
+
+  expect(describeChange({ ...CHANGE, entity: 'JoinCode', changes }, CONTEXT)).toBe(
+    'Aiman menggunakan kod sertai',
+  );
+});
+
+test.each([
   ['urgent', false, true, { label: 'Segera', before: 'Tidak', after: 'Ya' }],
   ['title', 'Admin', '', { label: 'Tajuk', before: 'Admin', after: '(kosong)' }],
   ['role', 'Media', 'Treasurer', { label: 'Peranan', before: 'Media', after: 'Bendahari' }],

@@ -1,5 +1,8 @@
 /** Turns a change log row into sentences in the app's language. */
-import type { Schemas } from '@core/api/types';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Language, Schemas } from '@core/api/types';
 import { getCurrency } from '@core/finance/currencies';
 import { formatMoney } from '@core/finance/money';
 import { formatDate, formatTimeOfDay } from '@core/time/format';
@@ -24,6 +27,8 @@ export interface FieldDescription {
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
+// The summary of a dated record starts with its date, or with its first and last dates.
+const LEADING_DATES_PATTERN = /^\d{4}-\d\d-\d\d( - \d{4}-\d\d-\d\d)?/;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 // Text that users type in these fields is never an enum value or a date, whatever it looks like.
 const FREE_TEXT_FIELD = /(title|name|body|note|text|topic|label|reason|location)$/i;
@@ -72,12 +77,23 @@ function formatValue(
   return parts.join(', ') || t('changes.empty');
 }
 
-export function describeChange(
-  { action, entity, summary, userName }: Change,
-  { language }: ChangeContext,
-): string {
+function formatSummary({ entity, summary }: Change, language: Language): string {
+  if (entity === 'MonthClose') return formatDate(summary, 'monthYear', language);
+  return summary.replace(LEADING_DATES_PATTERN, (dates) =>
+    dates
+      .split(' - ')
+      .map((date) => (isValid(parseISO(date)) ? formatDate(date, 'dayMonthYear', language) : date))
+      .join(' - '),
+  );
+}
+
+export function describeChange(change: Change, { language }: ChangeContext): string {
+  const { action, entity, userName } = change;
   const t = createTranslator(language);
   const actor = userName === null ? t('changes.box') : userName || t('changes.firstAdmin');
+  if (entity === 'JoinCode' && 'used' in change.changes && action === 'update')
+    return t('changes.usedJoinCode', { actor });
+  const summary = formatSummary(change, language);
   const noun = findTranslation('entities', entity, language) ?? t('changes.record');
   return t(`changes.sentences.${action}`, {
     actor,

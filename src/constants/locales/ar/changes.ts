@@ -22,6 +22,7 @@ export const changes: Translation<typeof source> = {
   yes: 'نعم',
   no: 'لا',
   reference: '(محدد)',
+  usedJoinCode: 'استخدم %{actor} رمز الانضمام',
   sentences: {
     create: 'أضاف %{actor} %{subject}',
     update: 'عدّل %{actor} %{subject}',

@@ -22,6 +22,7 @@ export const changes: Translation<typeof source> = {
   yes: 'Yes',
   no: 'No',
   reference: '(selected)',
+  usedJoinCode: '%{actor} used a join code',
   sentences: {
     create: '%{actor} added %{subject}',
     update: '%{actor} changed %{subject}',

@@ -19,6 +19,7 @@ export const changes = {
   yes: 'Ya',
   no: 'Tidak',
   reference: '(dipilih)',
+  usedJoinCode: '%{actor} menggunakan kod sertai',
   sentences: {
     create: '%{actor} menambah %{subject}',
     update: '%{actor} mengubah %{subject}',
