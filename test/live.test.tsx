@@ -129,6 +129,20 @@ test('sharing sends the still, the edited text and the link', async () => {
   );
 });
 
+test('WhatsApp opens with the edited text and the link', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const session = buildSession({ platformUrl: 'https://youtu.be/abc' });
+  await renderApp(createLiveBox('Live', { session }).box, '/live');
+
+  await pressButton('Share');
+  await fillField('Message', 'Soal & jawab');
+  await pressButton('Send only the link by WhatsApp');
+
+  expect(openUrl).toHaveBeenCalledWith(
+    'https://wa.me/?text=Soal%20%26%20jawab%0A%0Ahttps%3A%2F%2Fyoutu.be%2Fabc',
+  );
+});
+
 test('the extra volume is sent when the slider is released', async () => {
   const session = buildSession({ extraAudio: 'stream', audioSourceId: 'mixer' });
   const { box, overview } = createLiveBox('Live', { session });

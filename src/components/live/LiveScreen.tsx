@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatDate } from '@core/time/format';
+
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { Column, Row } from '@/components/ui/Layout';
 import { Screen, ScreenFrame } from '@/components/ui/Screen';
@@ -9,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import { ColorSchemeOverride } from '@/hooks/useColors';
 import { type BroadcastDetails, useKuliahDetails } from '@/hooks/useLive';
 import { useStudio } from '@/hooks/useStudio';
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { BroadcastButtons } from './BroadcastButtons';
@@ -21,7 +24,8 @@ import { SoundCard } from './SoundCard';
 const SIDE_PANEL_WIDTH = 380;
 
 function StudioLayout() {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
+  const date = formatDate(useToday(), 'dayMonthYear', language);
   const { width, height } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const studio = useStudio();
@@ -29,7 +33,7 @@ function StudioLayout() {
   const [typedDetails, setTypedDetails] = useState<BroadcastDetails>();
   const details = studio.session ??
     typedDetails ??
-    kuliahDetails ?? { title: t('live.defaultTitle'), speakerName: '' };
+    kuliahDetails ?? { title: t('live.defaultTitle', { date }), speakerName: '' };
 
   const header = <LiveHeader studio={studio} details={details} onEdit={setTypedDetails} />;
   const controls = (

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import * as Linking from 'expo-linking';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -35,6 +36,11 @@ export function ShareSheet({ session, onClose }: { session: LiveSession; onClose
     share(appendLink(text, platformUrl), image).then(onClose, showErrorToast);
   }
 
+  function openWhatsApp(): void {
+    const message = encodeURIComponent(appendLink(text, platformUrl));
+    Linking.openURL(`https://wa.me/?text=${message}`).then(onClose, showErrorToast);
+  }
+
   return (
     <Sheet title={t('live.share.title')} onClose={onClose}>
       <Column gap="sm" align="center">
@@ -66,6 +72,14 @@ export function ShareSheet({ session, onClose }: { session: LiveSession; onClose
         isLoading={still.isLoading}
         onPress={shareBroadcast}
       />
+      {platformUrl && (
+        <Button
+          variant="secondary"
+          icon="logo-whatsapp"
+          label={t('live.share.sendByWhatsApp')}
+          onPress={openWhatsApp}
+        />
+      )}
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { clips, recordings, uploads } from './recordings';
 
 export const live: Translation<typeof source.live> = {
   title: 'البث المباشر',
-  defaultTitle: 'بث مباشر',
+  defaultTitle: 'بث %{date}',
   start: 'بدء البث',
   liveNow: 'مباشر الآن',
   notice: 'مباشر الآن: %{title}',
@@ -139,6 +139,7 @@ export const live: Translation<typeof source.live> = {
     title: 'مشاركة البث',
     link: 'مشاركة الرابط',
     send: 'إرسال',
+    sendByWhatsApp: 'إرسال الرابط فقط عبر واتساب',
     message: 'الرسالة',
     still: 'صورة من البث',
     text: 'السلام عليكم. بث مباشر الآن من %{site}:',

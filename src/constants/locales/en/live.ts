@@ -6,7 +6,7 @@ import { clips, recordings, uploads } from './recordings';
 
 export const live: Translation<typeof source.live> = {
   title: 'Live broadcast',
-  defaultTitle: 'Live broadcast',
+  defaultTitle: 'Broadcast of %{date}',
   start: 'Start broadcast',
   liveNow: 'Live now',
   notice: 'Live now: %{title}',
@@ -140,6 +140,7 @@ export const live: Translation<typeof source.live> = {
     title: 'Share the broadcast',
     link: 'Share the link',
     send: 'Send',
+    sendByWhatsApp: 'Send only the link by WhatsApp',
     message: 'Message',
     still: 'Picture from the broadcast',
     text: 'Assalamu alaikum. Live now from %{site}:',

@@ -4,7 +4,7 @@ import { clips, recordings, uploads } from './recordings';
 
 export const live = {
   title: 'Siaran langsung',
-  defaultTitle: 'Siaran langsung',
+  defaultTitle: 'Siaran %{date}',
   start: 'Mula siaran',
   liveNow: 'Sedang bersiaran',
   notice: 'Sedang bersiaran: %{title}',
@@ -139,6 +139,7 @@ export const live = {
     title: 'Kongsi siaran',
     link: 'Kongsi pautan',
     send: 'Hantar',
+    sendByWhatsApp: 'Hantar pautan sahaja ke WhatsApp',
     message: 'Mesej',
     still: 'Gambar daripada siaran',
     text: 'Assalamualaikum. Siaran langsung dari %{site}:',
