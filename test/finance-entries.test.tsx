@@ -18,6 +18,14 @@ async function openNewEntry() {
   return { ...context, services: await renderApp(context.box, '/finance-entries/new') };
 }
 
+test("the Treasurer's Home opens a new entry in one tap", async () => {
+  await renderApp(createFinanceBox('Treasurer').box, '/');
+
+  await pressButton('New entry');
+
+  expect(await screen.findByLabelText(AMOUNT_LABEL)).toBeOnTheScreen();
+});
+
 test('a Friday collection takes only the amount and Save', async () => {
   const { entries } = await openNewEntry();
 

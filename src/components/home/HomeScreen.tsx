@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AnnouncementTile } from '@/components/announcements/AnnouncementTile';
 import { FinanceTile } from '@/components/finance/FinanceTile';
+import { TreasurerTiles } from '@/components/finance/TreasurerTiles';
 import { LiveTile } from '@/components/live/LiveTile';
 import { PrayerBanners } from '@/components/prayer/PrayerBanners';
 import { PrayerHero } from '@/components/prayer/PrayerHero';
@@ -10,7 +11,7 @@ import { BackupBanner } from '@/components/site/backups/BackupBanner';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { TileGrid } from '@/components/ui/Tile';
+import { Tile, TileGrid } from '@/components/ui/Tile';
 import { SecondAdminBanner } from '@/components/users/SecondAdminBanner';
 import { UserTile } from '@/components/users/UserTile';
 import { useSession } from '@/hooks/useSession';
@@ -21,7 +22,7 @@ import { PreviewCard } from './PreviewCard';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const { box, permissions } = useSession();
+  const { box, permissions, user } = useSession();
   const hero = (
     <PrayerHero>
       <Row style={styles.heading}>
@@ -41,8 +42,12 @@ export function HomeScreen() {
           <AnnouncementTile caption={t('announcements.showingCaption')} />
         )}
         {permissions.includes('readFinanceSummary') && <FinanceTile />}
+        {user.role === 'Treasurer' && <TreasurerTiles />}
         {permissions.includes('readContent') && <KuliahTile />}
         <LiveTile />
+        {user.role === 'Live' && (
+          <Tile href="/recordings" icon="film" label={t('live.recordings.title')} />
+        )}
         {permissions.includes('manageUsers') && <UserTile />}
       </TileGrid>
       {permissions.includes('manageBox') && <BackupBanner />}
