@@ -23,7 +23,6 @@ import {
   LANGUAGES,
   PORTRAIT,
   setTvTime,
-  showOnlyKinds,
   updateBox,
 } from './support/tv-control';
 
@@ -131,8 +130,6 @@ test('no text is clipped or overlaps with the longest allowed content', async ({
 });
 
 test('no text is clipped or overlaps on a site without content', async ({ adminApi, openTv }) => {
-  // The calendar would list public holidays.
-  await showOnlyKinds(adminApi, ['announcements']);
   const tv = await openTv();
   await expect(tv.getByRole('heading', { name: 'Selamat datang' })).toBeVisible();
 

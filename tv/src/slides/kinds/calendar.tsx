@@ -33,6 +33,7 @@ export function useCalendarSlides(): Slide[] {
   const calendar = useDisplayData('/display/calendar', CALENDAR_ENTITIES);
   const lastDate = addDays(today, LOOKAHEAD_DAYS);
   const events = calendar?.events.filter(({ date }) => date >= today && date <= lastDate) ?? [];
-  if (events.length === 0) return [];
+  // Public holidays accompany the site's own events. Alone they are not news of the mosque.
+  if (events.every(({ source }) => source === 'holiday')) return [];
   return [{ key: 'calendar', title: text.calendar, content: <CalendarSlide events={events} /> }];
 }
