@@ -19,7 +19,7 @@ export const media: Translation<typeof source> = {
     unsupported_sound: 'This file is damaged or has no sound. Choose an MP3, M4A or WAV file.',
     unsupported_video: 'This file is damaged or is not a video. Please choose another video.',
     file_too_large: 'This file is over %{maxMegabytes} MB. Please choose a smaller one.',
-    image_too_large: 'This picture is over 110 megapixels. Take it again at normal resolution.',
+    image_too_large: 'This picture is too large. Take it again at normal resolution.',
     sound_too_long: 'This sound is longer than 10 minutes. Please choose a shorter one.',
     media_missing: 'That file is no longer on the TV box. Please upload it again.',
     file_unreadable: 'That file is no longer on this phone. Please choose it again.',

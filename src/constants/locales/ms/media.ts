@@ -17,7 +17,7 @@ export const media = {
     unsupported_sound: 'Fail ini rosak atau tiada bunyi. Pilih fail MP3, M4A atau WAV.',
     unsupported_video: 'Fail ini rosak atau bukan video. Sila pilih video lain.',
     file_too_large: 'Fail ini melebihi %{maxMegabytes} MB. Sila pilih yang lebih kecil.',
-    image_too_large: 'Gambar ini melebihi 110 megapiksel. Ambil semula dengan resolusi biasa.',
+    image_too_large: 'Gambar ini terlalu besar. Ambil semula dengan resolusi biasa.',
     sound_too_long: 'Bunyi ini melebihi 10 minit. Sila pilih yang lebih pendek.',
     media_missing: 'Fail itu sudah tiada di kotak TV. Sila muat naik semula.',
     file_unreadable: 'Fail itu sudah tiada dalam telefon ini. Sila pilih semula.',
