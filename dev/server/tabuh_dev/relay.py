@@ -18,6 +18,7 @@ from pathlib import Path
 from tabuh.box.files import replace_file
 from tabuh.cloud.link_code import format_link_code, generate_relay_access
 from tabuh.settings import SERVER_DIRECTORY
+from tabuh_dev.fakes.ports import reserve_port
 
 DEPLOYED_CONFIG_PATH = SERVER_DIRECTORY.parent / "deploy" / "relay" / "sshd_config.conf"
 # sshd uses the first value of each keyword. These replace the ones that need root or the internet.
@@ -34,12 +35,6 @@ Match User *
 """
 
 
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port: int = listener.getsockname()[1]
-        return port
-
-
 class LoopbackRelay:
     """Runs one `sshd -i` per connection, so that stop() can end every session."""
 
@@ -54,9 +49,9 @@ class LoopbackRelay:
         self._server: socketserver.TCPServer | None = None
         self.access = generate_relay_access(
             "127.0.0.1",
-            find_free_port(),
+            reserve_port(),
             getpass.getuser(),
-            find_free_port(),
+            reserve_port(),
             self.replace_host_key(),
         )
         self.link_code = format_link_code(self.access)
