@@ -13,11 +13,12 @@ from tabuh.backups.service import BACKUP_JOB, take_pre_restore_backup
 from tabuh.backups.staging import claim_backup_lock, get_staging_directory, list_source_keys
 from tabuh.backups.tables import lock_all_tables, replace_content_rows
 from tabuh.backups.takeover import take_over_box
+from tabuh.box.files import sync_to_disk
 from tabuh.changes.models import ChangeAction
 from tabuh.changes.recording import record_change
 from tabuh.database import Model, db, run_after_commit
 from tabuh.live.status import find_open_session
-from tabuh.media.storage import get_media_directory, remove_directory, sync_to_disk
+from tabuh.media.storage import get_media_directory, remove_directory
 from tabuh.realtime.events import announce_change
 
 

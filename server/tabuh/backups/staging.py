@@ -28,11 +28,12 @@ from tabuh.backups.restic import Repository
 from tabuh.backups.schemas import RestoredDevice, RestoreRequest, RestoreSource, Snapshot
 from tabuh.backups.service import BACKUP_LOCK_NAME
 from tabuh.backups.tables import get_staged_table
+from tabuh.box.files import sync_to_disk
 from tabuh.box.identity import get_identity, read_identity
 from tabuh.cloud.link_code import parse_link_code
 from tabuh.database import Model, acquire_transaction_lock, db
 from tabuh.jobs.service import JobType
-from tabuh.media.storage import check_free_space, remove_directory, sync_to_disk
+from tabuh.media.storage import check_free_space, remove_directory
 from tabuh.realtime.events import announce_change
 from tabuh.recovery.keys import is_recovery_key, list_keys
 from tabuh.settings import get_settings

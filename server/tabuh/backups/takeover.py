@@ -12,6 +12,7 @@ from tabuh.backups.archive import list_files
 from tabuh.backups.models import Restore
 from tabuh.backups.staging import get_staging_directory
 from tabuh.backups.tables import replace_all_rows
+from tabuh.box.files import sync_to_disk
 from tabuh.box.identity import (
     IDENTITY_DIRECTORY_NAME,
     read_identity,
@@ -22,7 +23,7 @@ from tabuh.cloud.link_code import parse_link_code
 from tabuh.cloud.service import find_relay_access, save_link
 from tabuh.database import db, run_after_commit
 from tabuh.jobs.service import JobType
-from tabuh.media.storage import remove_directory, sync_to_disk
+from tabuh.media.storage import remove_directory
 from tabuh.recovery.keys import set_current_key
 from tabuh.settings import get_settings
 from tabuh.tvs.models import Tv

@@ -13,12 +13,12 @@ def replace_file(path: Path, content: bytes) -> None:
         file.flush()
         os.fsync(file.fileno())
     temporary_path.replace(path)
-    sync_directory(path.parent)
+    sync_to_disk(path.parent)
 
 
-def sync_directory(directory: Path) -> None:
-    """A rename is durable only once its directory is."""
-    descriptor = os.open(directory, os.O_RDONLY)
+def sync_to_disk(path: Path) -> None:
+    """Flush a file or a directory. A rename is durable only once its directory is flushed."""
+    descriptor = os.open(path, os.O_RDONLY)
     try:
         os.fsync(descriptor)
     finally:

@@ -12,7 +12,7 @@ from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 from flask import current_app
 
-from tabuh.box.files import replace_file, sync_directory
+from tabuh.box.files import replace_file, sync_to_disk
 from tabuh.settings import get_settings
 
 IDENTITY_DIRECTORY_NAME = "identity"
@@ -98,7 +98,7 @@ def create_identity_directory(directory: Path) -> None:
         # Another process that started at the same time may have created the identity first.
         if not directory.exists():
             raise
-    sync_directory(directory.parent)
+    sync_to_disk(directory.parent)
 
 
 def create_certificate(private_key: ec.EllipticCurvePrivateKey) -> x509.Certificate:

@@ -1,6 +1,5 @@
 """File locations, free space and atomic writes under <data directory>/media."""
 
-import os
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -8,6 +7,7 @@ from pathlib import Path
 from uuid import uuid4
 
 from tabuh.api.errors import DiskFullError
+from tabuh.box.files import sync_to_disk
 from tabuh.media.models import MediaFile
 from tabuh.media.purposes import MEBIBYTE, PURPOSE_RULES
 from tabuh.settings import get_settings
@@ -73,11 +73,3 @@ def write_atomically(path: Path) -> Iterator[Path]:
         sync_to_disk(path.parent)
     finally:
         temporary_path.unlink(missing_ok=True)
-
-
-def sync_to_disk(path: Path) -> None:
-    descriptor = os.open(path, os.O_RDONLY)
-    try:
-        os.fsync(descriptor)
-    finally:
-        os.close(descriptor)
