@@ -58,7 +58,7 @@ test('restore is disabled with the reason in cloud mode', async () => {
   await renderApp(box, '/backups', { services });
 
   expect(await screen.findByRole('button', { name: /^Restore/ })).toBeDisabled();
-  expect(screen.getByText("This can be done only on the site's Wi-Fi.")).toBeOnTheScreen();
+  expect(screen.getByText("This can be done only on the mosque's Wi-Fi.")).toBeOnTheScreen();
 });
 
 test('the printed sheet has the key and shows the site name as text', async () => {

@@ -14,7 +14,7 @@ export function FinanceTile() {
       icon="wallet"
       tone="success"
       label={t('finance.title')}
-      caption={data?.funds.length ? formatAmountText(data.totalSen) : undefined}
+      value={data?.funds.length ? formatAmountText(data.totalSen) : undefined}
     />
   );
 }

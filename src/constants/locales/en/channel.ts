@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const channel: Translation<typeof source.channel> = {
   title: 'YouTube channel',
-  introduction: "Connect the site's channel to broadcast to YouTube and to upload recordings.",
+  introduction: "Connect the mosque's channel to broadcast to YouTube and to upload recordings.",
   clientSecret: 'Client secret',
   secretHint: 'Leave it empty to use the saved secret.',
   connect: 'Connect the channel',
@@ -26,7 +26,7 @@ export const channel: Translation<typeof source.channel> = {
   enterCode: 'Enter this code at %{address}',
   waiting: 'Waiting for Google',
   codeHint:
-    "Sign in with the account that owns the site's channel, allow access, then come back here.",
+    "Sign in with the account that owns the mosque's channel, allow access, then come back here.",
   openGoogle: 'Copy the code and open Google',
   connected: 'Connected',
   connectedHint: 'Turn on YouTube in the Live tab to broadcast to this channel.',
@@ -35,7 +35,7 @@ export const channel: Translation<typeof source.channel> = {
   disconnectMessage: 'Broadcasts and uploads to YouTube will stop. Existing videos stay.',
   disconnectConfirm: 'Disconnect',
   failures: {
-    unreachable: "YouTube cannot be reached. Check the site's internet.",
+    unreachable: "YouTube cannot be reached. Check the mosque's internet.",
     notConnected: 'No YouTube channel is connected. Ask the Administrator to connect one.',
     consentExpired:
       "Google's permission has ended. The Administrator needs to connect the channel again.",

@@ -29,7 +29,7 @@ export const common: Translation<typeof source> = {
   loadFailed: 'Could not load',
   notFoundTitle: 'Not found',
   notCachedTitle: 'Not on this phone yet',
-  notCachedMessage: "Connect to the site's Wi-Fi to see it.",
+  notCachedMessage: "Connect to the mosque's Wi-Fi to see it.",
   crashTitle: 'Something went wrong',
   crashMessage: 'The data on the TV box is not affected. Please try again.',
   schedule: {
@@ -66,12 +66,12 @@ export const common: Translation<typeof source> = {
   },
   errors: {
     unreachable:
-      "The TV box cannot be reached. Check that it is on and that this phone is on the site's Wi-Fi.",
+      "The TV box cannot be reached. Check that it is on and that this phone is on the mosque's Wi-Fi.",
     identity_changed:
       'Box identity changed. The device at this address is not the expected TV box, so nothing was sent.',
     unauthenticated: 'The TV box does not recognise this phone. Please join again.',
     forbidden: 'Your role does not allow this.',
-    local_only: "This can be done only on the site's Wi-Fi.",
+    local_only: "This can be done only on the mosque's Wi-Fi.",
     not_found: 'This no longer exists. It may have been deleted.',
     invalid_request: 'Some details were not accepted. Please check them and try again.',
     version_conflict: 'Someone else has just changed this. Save again to replace their change.',

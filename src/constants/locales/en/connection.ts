@@ -14,8 +14,8 @@ export const connection: Translation<typeof source> = {
     connecting: 'Looking for the TV box.',
     local: 'This phone is connected directly to the TV box over Wi-Fi.',
     cloud:
-      "You can manage the display and finance. Video uploads and broadcasts need the site's Wi-Fi.",
-    offline: "Check that the TV box is on and that this phone is on the site's Wi-Fi.",
+      "You can manage the display and finance. Video uploads and broadcasts need the mosque's Wi-Fi.",
+    offline: "Check that the TV box is on and that this phone is on the mosque's Wi-Fi.",
     identityChanged:
       "Another device answers at the TV box's address, so nothing was sent. If you are on another Wi-Fi, ignore this. If the box was replaced, join again.",
   },

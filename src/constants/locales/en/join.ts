@@ -37,7 +37,7 @@ export const join: Translation<typeof source> = {
   siteNameHint: 'Shown on the TV.',
   tvLanguage: 'TV language',
   entities: {
-    Box: 'the site details',
+    Box: 'the mosque details',
     JoinCode: 'the join code',
   },
   fields: {

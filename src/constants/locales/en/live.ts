@@ -19,7 +19,7 @@ export const live: Translation<typeof source.live> = {
   hours: { one: '%{count} hour', other: '%{count} hours' },
   minutes: { one: '%{count} minute', other: '%{count} minutes' },
   recordingTimeLeft: 'Room to record: %{time}',
-  needsSiteWifi: "Connect to the site's Wi-Fi to broadcast.",
+  needsSiteWifi: "Connect to the mosque's Wi-Fi to broadcast.",
   reconnecting: 'The picture is interrupted. The broadcast resumes by itself, with the same link.',
   platformFailed: 'Not live on YouTube',
   diskLow:
@@ -67,7 +67,7 @@ export const live: Translation<typeof source.live> = {
   preview: {
     ipCamera: 'The picture appears here once you start. After that, this phone is free to leave.',
     waiting: 'Waiting for the picture',
-    awayFromSite: "The picture shows only on the site's Wi-Fi.",
+    awayFromSite: "The picture shows only on the mosque's Wi-Fi.",
     denied: 'Allow the camera and the microphone to broadcast.',
     failed: 'The camera did not open. Close other apps that use it.',
     useLandscape: 'Film sideways',

@@ -29,10 +29,10 @@ export const uploads: Translation<typeof source.uploads> = {
   queue: 'Add to the queue',
   retry: 'The upload failed. Try again',
   cancel: 'Cancel the upload',
-  wifiHint: "The upload starts when you open Tabuh on the site's Wi-Fi.",
+  wifiHint: "The upload starts when you open Tabuh on the mosque's Wi-Fi.",
   boxHint: 'The TV box does the upload, so you can close the app. It pauses during a broadcast.',
   status: {
-    waitingForWifi: "Waiting for the site's Wi-Fi",
+    waitingForWifi: "Waiting for the mosque's Wi-Fi",
     queued: 'Queued for upload',
     uploading: 'Uploading %{percent}%',
     done: 'On YouTube',

@@ -67,7 +67,7 @@ export const siteBackups: Translation<typeof source> = {
     rotated: 'Key changed. Print this new sheet.',
     sheet: {
       lostPhoneSteps:
-        "Install Tabuh on a new phone, connect to the site's Wi-Fi and scan the QR code above. Then remove the old phone in More › Phones.",
+        "Install Tabuh on a new phone, connect to the mosque's Wi-Fi and scan the QR code above. Then remove the old phone in More › Phones.",
       steps: {
         install:
           'Have a technician set up a new box. Switch the old one off. Plug in the backup USB drive, if you have one.',

@@ -22,13 +22,13 @@ export const site: Translation<typeof source> = {
     link: 'Link',
     anywhere: 'From anywhere',
     anywhereList: 'Announcements, posters, kuliah, finance and the TV preview',
-    localOnly: "Only on the site's Wi-Fi",
+    localOnly: "Only on the mosque's Wi-Fi",
     localOnlyList: 'Joining, video uploads, broadcasting and restoring',
     privacy: 'Data is encrypted from the phone to the TV box. The relay cannot read it.',
     unlink: 'Unlink the cloud',
     unlinkTitle: 'Unlink the cloud?',
     unlinkMessage:
-      'Phones away from the site lose their connection, and cloud backups stop. You will need the link code to link again.',
+      'Phones away from the mosque lose their connection, and cloud backups stop. You will need the link code to link again.',
     unlinkConfirm: 'Unlink',
   },
   tvs: {
@@ -123,7 +123,7 @@ export const site: Translation<typeof source> = {
   },
   errors: {
     link_code_invalid: 'This link code is incomplete. Copy the whole code and paste it again.',
-    relay_unreachable: "The relay cannot be reached. Check the site's internet.",
+    relay_unreachable: "The relay cannot be reached. Check the mosque's internet.",
     relay_host_key_changed:
       "The relay's identity has changed. Ask your technician for a new link code.",
     relay_access_denied: 'The relay refused this code. Ask your technician for a new link code.',

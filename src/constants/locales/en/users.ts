@@ -26,7 +26,7 @@ export const users: Translation<typeof source> = {
   },
   invitation: {
     qrCode: 'Invitation QR code',
-    validity: "Single use, valid until %{expiry}. They must be on the site's Wi-Fi to join.",
+    validity: "Single use, valid until %{expiry}. They must be on the mosque's Wi-Fi to join.",
     shareText: 'Send the invitation',
     shareQrCode: 'Share QR code',
     showOnTv: 'Show on the TV',
