@@ -20,6 +20,8 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.screens.ts',
       timeout: 600_000,
+      // Partial raster can leave pixels of an earlier frame in a screenshot.
+      use: { launchOptions: getLaunchOptions(['--disable-partial-raster']) },
     },
   ],
 });

@@ -11,7 +11,7 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxAimPopup',
 ];
 
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
   const executable = process.env.TABUH_CHROMIUM_EXECUTABLE ?? 'chromium';
   return {
     executablePath: execFileSync('which', [executable], { encoding: 'utf8' }).trim(),
@@ -22,6 +22,7 @@ export function getLaunchOptions(): LaunchOptions {
       '--use-fake-ui-for-media-stream',
       '--allow-loopback-in-peer-connection',
       `--disable-features=${DISABLED_FEATURES}`,
+      ...extraArguments,
     ],
   };
 }
