@@ -1,7 +1,7 @@
 import { ar } from '@/constants/locales/ar';
 import { en } from '@/constants/locales/en';
 import { ms } from '@/constants/locales/ms';
-import { createTranslator, findTranslation } from '@/lib/i18n';
+import { createTranslator, findTranslation } from '@/lib/translator';
 
 import openApi from '../server/openapi.json';
 

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
-import { createTranslator, type Translate } from '../support/translation';
+import { createTranslator, type Translate } from '@/lib/translator';
 import { ROOT_DIRECTORY } from '../../dev/box/paths';
 import type { PhoneOptions } from '../support/phone-context';
 import { findAccessibilityFaults } from './accessibility';

@@ -2,7 +2,7 @@
 import type { Page } from '@playwright/test';
 
 import type { RunningBox } from '../../dev/box/box';
-import type { Translate } from '../support/translation';
+import type { Translate } from '@/lib/translator';
 
 /** The preview's pages have the same paths as the API, on another origin. */
 export function createApiMatcher(phone: Page, apiPath: string): (url: URL) => boolean {

@@ -7,8 +7,9 @@ import { hasErrorCode } from '@core/api/client';
 import type { ApiPath, EntityName, RequestBody, ResponseBody } from '@core/api/types';
 
 import { api } from '@/lib/api';
-import { translate, type TranslationKey } from '@/lib/i18n';
+import { translate } from '@/lib/i18n';
 import { queryClient } from '@/lib/query-client';
+import type { TranslationKey } from '@/lib/translator';
 import { showToast } from '@/stores/toasts';
 
 import { type Page, useApiMutation } from './useApi';

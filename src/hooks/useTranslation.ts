@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { getLanguageDirection } from '@core/text/direction';
 
-import { createTranslator } from '@/lib/i18n';
+import { createTranslator } from '@/lib/translator';
 import { usePreferences } from '@/stores/preferences';
 
 export function useTranslation() {

@@ -7,8 +7,8 @@ import { getCurrency } from '@core/finance/currencies';
 import { formatMoney } from '@core/finance/money';
 import { formatDate, formatTimeOfDay } from '@core/time/format';
 
-import { createTranslator, findTranslation } from './i18n';
 import { formatMoment, type TimeContext } from './schedule';
+import { createTranslator, findTranslation } from './translator';
 
 export type Change = Schemas['ChangeLogResponse'];
 

@@ -1,57 +1,20 @@
-import { I18n, type TranslateOptions, useMakePlural as createPluralizer } from 'i18n-js';
-import { ar as pluralizeArabic } from 'make-plural/plurals';
-
+/** Translation into the language that the app is set to. */
 import { ApiError } from '@core/api/client';
-import type { Language } from '@core/api/types';
 
-import { ar } from '@/constants/locales/ar';
-import { en } from '@/constants/locales/en';
-import { ms } from '@/constants/locales/ms';
-import type { KeyPath } from '@/constants/locales/types';
 import { usePreferences } from '@/stores/preferences';
 
-export type TranslationKey = KeyPath<typeof ms>;
-export type Translate = (key: TranslationKey, options?: TranslateOptions) => string;
-/** Sections that each domain's locale file may define, looked up by a name from the server. */
-export type LookupSection = 'errors' | 'entities' | 'fields' | 'values';
-
-const translations = { ms, en, ar };
-const i18n = new I18n(translations);
-i18n.pluralization.register('ms', () => ['other']);
-i18n.pluralization.register('ar', (instance, count) => [
-  ...createPluralizer({ pluralizer: pluralizeArabic })(instance, count),
-  'other',
-]);
-
-export function createTranslator(language: Language): Translate {
-  return (key, options) => i18n.t(key, { ...options, locale: language });
-}
+import { createTranslator, fillPlaceholders, findTranslation, type Translate } from './translator';
 
 /** For code outside components. Components use useTranslation, which follows a language change. */
 export const translate: Translate = (key, options) =>
   createTranslator(usePreferences.getState().language)(key, options);
-
-/** Searches every domain, starting with the one that names entity. */
-export function findTranslation(
-  section: LookupSection,
-  name: string,
-  language: Language,
-  entity = '',
-): string | undefined {
-  const domains: Partial<Record<LookupSection, Record<string, string>>>[] = Object.values(
-    translations[language] as object,
-  );
-  return [...domains.filter((domain) => domain.entities?.[entity]), ...domains]
-    .map((domain) => domain[section]?.[name])
-    .find((text) => typeof text === 'string');
-}
 
 /** Returns the user's text for an error. The error's details fill its placeholders. */
 export function describeError(error: unknown): string {
   const { language } = usePreferences.getState();
   if (error instanceof ApiError) {
     const text = findTranslation('errors', error.code, language);
-    if (text) return i18n.interpolate(i18n, text, error.details);
+    if (text) return fillPlaceholders(text, error.details);
   }
   return translate('common.errors.internal_error');
 }

@@ -8,7 +8,7 @@ import type { KuliahSession, RepeatRule } from '@core/schedule/types';
 import { formatDate } from '@core/time/format';
 
 import { dateSchema, isEndAfterStart, startSchema } from './activities';
-import { createTranslator } from './i18n';
+import { createTranslator } from './translator';
 import { createTextSchema, withMessage } from './validation';
 
 const ORDINAL_KEYS = ['first', 'second', 'third', 'fourth', 'fifth'] as const;

@@ -4,7 +4,8 @@ import type { Schemas } from '@core/api/types';
 
 import type { BroadcastSetup } from '@/stores/live-setup';
 
-import { describeError, type Translate, translate } from './i18n';
+import { describeError, translate } from './i18n';
+import type { Translate } from './translator';
 
 export type LiveSession = Schemas['LiveSessionResponse'];
 export type LiveOverview = Schemas['LiveOverview'];

@@ -1,6 +1,6 @@
 import type { Schemas } from '@core/api/types';
 
-import type { Translate } from './i18n';
+import type { Translate } from './translator';
 
 export type ClipRange = Pick<Schemas['RecordingClipCreate'], 'clipStart' | 'clipEnd'>;
 export type ClipEdge = keyof ClipRange;

@@ -8,7 +8,7 @@ import { getLanguageDirection } from '@core/text/direction';
 import { formatDate } from '@core/time/format';
 import { getSiteDate } from '@core/time/site-time';
 
-import { createTranslator } from './i18n';
+import { createTranslator } from './translator';
 
 const STYLES = `
   @page { size: A4; margin: 16mm; }

@@ -13,7 +13,7 @@ import {
   toInstant,
 } from '@core/time/site-time';
 
-import { createTranslator } from './i18n';
+import { createTranslator } from './translator';
 import { withMessage } from './validation';
 
 const START_OF_DAY = '00:00';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { TranslationKey } from './i18n';
 import { parseAddress } from './invitation';
+import type { TranslationKey } from './translator';
 
 /** Form schemas use a translation key as each error message. */
 export function withMessage(key: TranslationKey): { error: string } {

@@ -1,8 +1,8 @@
 import { formatDate, formatTimeOfDay } from '@core/time/format';
 import { getSiteDate, getSiteTime, MINUTE_MS } from '@core/time/site-time';
 
-import { createTranslator } from './i18n';
 import type { TimeContext } from './schedule';
+import { createTranslator } from './translator';
 
 const DAYLIGHT_HOURS = { start: '06:00', end: '19:00' };
 

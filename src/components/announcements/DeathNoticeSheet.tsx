@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useZodForm } from '@/hooks/useZodForm';
-import { createTranslator } from '@/lib/i18n';
+import { createTranslator } from '@/lib/translator';
 import { createTextSchema } from '@/lib/validation';
 
 const GENDERS = ['male', 'female'] as const;

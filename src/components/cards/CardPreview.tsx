@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { Card } from '@/hooks/useCards';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
-import { createTranslator } from '@/lib/i18n';
+import { createTranslator } from '@/lib/translator';
 
 import { ArabicText } from './ArabicText';
 

@@ -8,7 +8,7 @@ import { SwitchRow, type SwitchRowProps } from '@/components/ui/ListRow';
 import { DateTimeRow, type DateTimeRowProps } from '@/components/ui/PickerRow';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { TranslationKey } from '@/lib/i18n';
+import type { TranslationKey } from '@/lib/translator';
 
 export const IsFormReadOnly = createContext(false);
 

@@ -13,7 +13,7 @@ import { useDeleteKuliahSession, useKuliahSessions, useSuspensions } from '@/hoo
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDateRange } from '@/lib/activities';
-import type { Translate } from '@/lib/i18n';
+import type { Translate } from '@/lib/translator';
 
 import { KuliahShortcuts } from './KuliahShortcuts';
 import { SessionRow } from './SessionRow';

@@ -24,8 +24,8 @@ import { useSpeakers } from '@/hooks/useSpeakers';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useZodForm } from '@/hooks/useZodForm';
 import { joinDetails } from '@/lib/activities';
-import type { TranslationKey } from '@/lib/i18n';
 import { sessionFormSchema, type SessionFormValues, toKuliahDetails } from '@/lib/kuliah-form';
+import type { TranslationKey } from '@/lib/translator';
 import { showToast } from '@/stores/toasts';
 
 import { ReferenceFields } from './ReferenceFields';

@@ -17,7 +17,7 @@ import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useZodForm } from '@/hooks/useZodForm';
 import { dateSchema, formatDateRange } from '@/lib/activities';
-import { createTranslator } from '@/lib/i18n';
+import { createTranslator } from '@/lib/translator';
 import { createTextSchema, withMessage } from '@/lib/validation';
 
 const schema = z

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { QueryState } from '@/components/ui/QueryView';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { TranslationKey } from '@/lib/i18n';
+import type { TranslationKey } from '@/lib/translator';
 
 import { RecordLoader } from './RecordLoader';
 

@@ -6,8 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useColors } from '@/hooks/useColors';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Video } from '@/hooks/useVideos';
-import type { Translate } from '@/lib/i18n';
 import { formatDuration } from '@/lib/media-format';
+import type { Translate } from '@/lib/translator';
 
 function describeVideo(video: Video, t: Translate): string {
   if (video.failure) return t(`videos.failures.${video.failure}`);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Currency } from '@core/finance/currencies';
 import { parseAmount } from '@core/finance/parse-amount';
 
-import type { TranslationKey } from '@/lib/i18n';
+import type { TranslationKey } from '@/lib/translator';
 
 /** Typed text to integer sen. When limits.minimum is 0, an empty field means 0. */
 export function createAmountSchema(

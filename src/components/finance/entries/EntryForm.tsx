@@ -30,7 +30,7 @@ import {
   type EntryOutput,
   getDefaultDate,
 } from '@/lib/finance/entry-form';
-import type { TranslationKey } from '@/lib/i18n';
+import type { TranslationKey } from '@/lib/translator';
 import { showToast } from '@/stores/toasts';
 
 import { useAmountFormatter } from '../Amount';

@@ -3,9 +3,9 @@ import { formatDate } from '@core/time/format';
 import { addDays, getSiteDate } from '@core/time/site-time';
 
 import type { BoxHealth } from '@/hooks/useBoxHealth';
-import type { Translate } from '@/lib/i18n';
 import { formatFileSize } from '@/lib/media-format';
 import { formatMoment, type TimeContext } from '@/lib/schedule';
+import type { Translate } from '@/lib/translator';
 
 function describePrayerData(health: BoxHealth, t: Translate, context: TimeContext): string {
   const { firstMissingPrayerDate: missingDate, prayerUpdatedAt } = health;

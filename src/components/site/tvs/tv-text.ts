@@ -1,6 +1,6 @@
 import type { Tv } from '@/hooks/useTvs';
-import type { Translate } from '@/lib/i18n';
 import { formatMoment, type TimeContext } from '@/lib/schedule';
+import type { Translate } from '@/lib/translator';
 
 export function getTvName(tv: Tv, t: Translate): string {
   return tv.name || t(tv.isMain ? 'site.tvs.main' : 'site.tvs.follower');
