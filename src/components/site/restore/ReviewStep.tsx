@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { showErrorToast } from '@/hooks/useApi';
 import { useConnectionStatus } from '@/hooks/useConnection';
-import { useTimeContext } from '@/hooks/useNow';
+import { useInstantFormatter } from '@/hooks/useInstantFormatter';
 import { type Restore, useCancelRestore, useConfirmRestore } from '@/hooks/useRestore';
 import { useTranslation } from '@/hooks/useTranslation';
 import { translate } from '@/lib/i18n';
@@ -18,7 +18,6 @@ import { requestConfirmation } from '@/stores/confirmation';
 import { showToast } from '@/stores/toasts';
 
 import { StatusCard } from '../StatusCard';
-import { formatSnapshotTime } from './snapshot-time';
 
 /** A takeover replaces the box's identity, so this phone joins again with the recovery key. */
 async function finishRestore(joinLink: string | null): Promise<void> {
@@ -31,12 +30,12 @@ async function finishRestore(joinLink: string | null): Promise<void> {
 
 export function ReviewStep({ restore }: { restore: Restore }) {
   const { t } = useTranslation();
-  const timeContext = useTimeContext();
+  const formatInstant = useInstantFormatter();
   const [keptDeviceIds, setKeptDeviceIds] = useState(() => restore.devices.map(({ id }) => id));
   const confirmRestore = useConfirmRestore(restore.id);
   const cancelRestore = useCancelRestore();
   const isLocal = useConnectionStatus() === 'local';
-  const moment = formatSnapshotTime(restore.snapshotCreatedAt ?? '', timeContext);
+  const moment = formatInstant(restore.snapshotCreatedAt ?? '');
 
   async function applyRestore(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -6,11 +6,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Hint } from '@/components/ui/Section';
 import { useConnectionStatus } from '@/hooks/useConnection';
-import { useTimeContext } from '@/hooks/useNow';
+import { useInstantFormatter } from '@/hooks/useInstantFormatter';
 import { type RestoreSource, type Snapshot, useStartRestore } from '@/hooks/useRestore';
 import { useTranslation } from '@/hooks/useTranslation';
-
-import { formatSnapshotTime } from './snapshot-time';
 
 interface SnapshotStepProps {
   source: RestoreSource;
@@ -21,7 +19,7 @@ interface SnapshotStepProps {
 
 export function SnapshotStep({ source, snapshots, onBack }: SnapshotStepProps) {
   const { t } = useTranslation();
-  const timeContext = useTimeContext();
+  const formatInstant = useInstantFormatter();
   const [snapshotId, setSnapshotId] = useState(snapshots[0]?.id);
   const startRestore = useStartRestore();
   const isLocal = useConnectionStatus() === 'local';
@@ -57,7 +55,7 @@ export function SnapshotStep({ source, snapshots, onBack }: SnapshotStepProps) {
         choices={snapshots.map(({ id, createdAt, isPreRestore }) => ({
           value: id,
           icon: isPreRestore ? 'arrow-undo' : 'archive',
-          label: formatSnapshotTime(createdAt, timeContext),
+          label: formatInstant(createdAt),
           description: isPreRestore ? t('site.values.preRestore') : undefined,
         }))}
       />
