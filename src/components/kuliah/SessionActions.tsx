@@ -60,6 +60,7 @@ export function SessionActions({ session, onChangeSpeaker, onClose }: SessionAct
             icon="time"
             tone="accent"
             title={t('kuliah.actions.postpone')}
+            isImmediate
             onPress={() => setStatus('postponed')}
           />
         ) : (
@@ -67,6 +68,7 @@ export function SessionActions({ session, onChangeSpeaker, onClose }: SessionAct
             icon="play"
             tone="success"
             title={t('kuliah.actions.resume')}
+            isImmediate
             onPress={() => setStatus('scheduled', { ignoresSuspension })}
           />
         )}
@@ -82,6 +84,7 @@ export function SessionActions({ session, onChangeSpeaker, onClose }: SessionAct
             icon="close-circle"
             tone="danger"
             title={t('kuliah.actions.cancel')}
+            isImmediate
             onPress={() => setStatus('cancelled')}
           />
         )}

@@ -29,6 +29,8 @@ export interface ListRowProps {
   isField?: boolean;
   /** Draws title in the regular weight, as suits a whole sentence. */
   isSentence?: boolean;
+  /** The row acts when pressed and opens nothing, so it has no chevron. */
+  isImmediate?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
@@ -63,7 +65,7 @@ export function ListRow(props: ListRowProps) {
         {!isValueShort && valueText}
       </View>
       {isValueShort && valueText}
-      {onPress && !trailing && !isDestructive && !props.isDisabled && (
+      {onPress && !trailing && !isDestructive && !props.isImmediate && !props.isDisabled && (
         <Icon name="chevron-forward" color="textSecondary" />
       )}
     </Row>
