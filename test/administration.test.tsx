@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { type Change, describeChange, describeFields } from '@/lib/change-description';
 
-import { FakeBox, refuse } from './fakes/box';
+import { FakeBox, refuseRequest } from './fakes/box';
 import { fillField, pressButton, renderApp } from './support/render';
 
 const CONTEXT = {
@@ -54,7 +54,7 @@ test('a user is given another role', async () => {
 
 test('the refusal to demote the last Administrator is explained', async () => {
   const { box } = createBox();
-  box.addRoute('put', '/users/{id}', () => refuse('last_admin'));
+  box.addRoute('put', '/users/{id}', () => refuseRequest('last_admin'));
   await renderApp(box, '/users/aiman');
 
   await pressButton('Save');

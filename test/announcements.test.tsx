@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '@core/time/site-time';
 
-import { FakeBox, type JsonObject, refuse } from './fakes/box';
+import { FakeBox, type JsonObject, refuseRequest } from './fakes/box';
 import { fillField, pressButton, renderApp } from './support/render';
 
 function buildAnnouncement(fields: JsonObject = {}, startDay = -1, endDay = 1) {
@@ -71,7 +71,7 @@ test('a start after the end moves the end to that day', async () => {
 
 test('a refused save shows the reason and keeps the text', async () => {
   const { box } = createBox();
-  box.addRoute('post', '/announcements', () => refuse('forbidden'));
+  box.addRoute('post', '/announcements', () => refuseRequest('forbidden'));
   await renderApp(box, '/announcements/new');
 
   await fillField('Title', 'Air terputus');
@@ -83,7 +83,7 @@ test('a refused save shows the reason and keeps the text', async () => {
 
 test('saving again after a failure repeats the same request', async () => {
   const { box } = createBox();
-  box.addRoute('post', '/announcements', () => refuse('service_unavailable'));
+  box.addRoute('post', '/announcements', () => refuseRequest('service_unavailable'));
   await renderApp(box, '/announcements/new');
   await fillField('Title', 'Air terputus');
 

@@ -7,7 +7,7 @@ import {
   restoreCache,
   startPersistingCache,
 } from '@/lib/cache-persistence';
-import { enroll } from '@/lib/enrollment';
+import { enrollDevice } from '@/lib/enrollment';
 import { queryClient, SESSION_QUERY_KEY } from '@/lib/query-client';
 import { installServices } from '@/services';
 
@@ -22,7 +22,7 @@ jest.useFakeTimers();
 let cacheStorage;
 let stopPersisting;
 
-const joinBox = () => enroll({ ...new FakeBox().session, token: 'token' }, BOX_ADDRESS);
+const joinBox = () => enrollDevice({ ...new FakeBox().session, token: 'token' }, BOX_ADDRESS);
 const waitForWrite = () => jest.advanceTimersByTimeAsync(2_000);
 
 async function storeData(name, data) {

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Channel } from '@/hooks/useChannel';
 
-import { FakeBox, refuse } from './fakes/box';
+import { FakeBox, refuseRequest } from './fakes/box';
 import { fillField, pressButton, renderApp } from './support/render';
 
 function createBox(fields: Partial<Channel> = {}) {
@@ -32,7 +32,7 @@ test('connecting shows the code and polls for consent', async () => {
 test('a client that Google refuses is explained', async () => {
   const box = createBox({ clientId: 'typo' });
   box.addRoute('post', '/channel/authorization', () =>
-    refuse('platform_failed', { failure: 'invalidClient' }),
+    refuseRequest('platform_failed', { failure: 'invalidClient' }),
   );
   await renderApp(box, '/channel');
 

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { BOX_ADDRESS, BOX_FINGERPRINT, FakeBox, refuse } from './fakes/box';
+import { BOX_ADDRESS, BOX_FINGERPRINT, FakeBox, refuseRequest } from './fakes/box';
 import { closeApp, createFakeServices, fillField, pressButton, renderApp } from './support/render';
 
 const RELAY_ADDRESS = 'relay.example.org:20001';
@@ -66,7 +66,7 @@ test('the stored cache holds no plaintext', async () => {
 test('a revoked phone erases its cache and says why', async () => {
   const box = createBox();
   const services = await openUsersAndPersist(box);
-  box.addRoute('get', '/users', () => refuse('device_revoked'));
+  box.addRoute('get', '/users', () => refuseRequest('device_revoked'));
 
   await act(async () => box.emitEvent('content:changed', { entity: 'User', id: 'user' }));
 
@@ -79,7 +79,7 @@ test('a revoked phone erases the photos that it picked', async () => {
   const box = createBox();
   const { filePicker } = await openUsersAndPersist(box);
   filePicker.removePickedFiles.mockClear();
-  box.addRoute('get', '/users', () => refuse('device_revoked'));
+  box.addRoute('get', '/users', () => refuseRequest('device_revoked'));
 
   await act(async () => box.emitEvent('content:changed', { entity: 'User', id: 'user' }));
 
@@ -88,10 +88,10 @@ test('a revoked phone erases the photos that it picked', async () => {
 
 test('a failed read is retried once', async () => {
   const box = createBox();
-  box.addRoute('get', '/change-log', () => refuse('forbidden'));
+  box.addRoute('get', '/change-log', () => refuseRequest('forbidden'));
   await renderApp(box, '/change-log');
   await screen.findByText('Could not load');
-  box.addRoute('get', '/change-log', () => refuse('service_unavailable'));
+  box.addRoute('get', '/change-log', () => refuseRequest('service_unavailable'));
   box.requests.length = 0;
 
   await pressButton('Try again');

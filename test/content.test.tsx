@@ -4,7 +4,7 @@ import { DAY_MS } from '@core/time/site-time';
 
 import { describeWorldTime } from '@/lib/world-time';
 
-import { FakeBox, refuse } from './fakes/box';
+import { FakeBox, refuseRequest } from './fakes/box';
 import { buildLocalFile, stallUpload } from './fakes/media';
 import { fillField, pressButton, renderApp } from './support/render';
 
@@ -65,7 +65,7 @@ describe('posters', () => {
 
   test('a refused upload shows the reason and keeps the earlier picture', async () => {
     const box = createBox();
-    box.addRoute('post', '/media', () => refuse('unsupported_image'));
+    box.addRoute('post', '/media', () => refuseRequest('unsupported_image'));
     const { rows } = await openPosterForm(box);
 
     await pressButton('Change picture');

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getWeekday } from '@core/time/site-time';
 
-import { refuse } from './fakes/box';
+import { refuseRequest } from './fakes/box';
 import { buildLocalFile, stallUpload } from './fakes/media';
 import { buildEntry, CLOSED_MONTH, createFinanceBox, TODAY } from './support/finance';
 import { createFakeServices, fillField, pressButton, renderApp } from './support/render';
@@ -130,7 +130,7 @@ test('an entry is saved while its photo is still in transit', async () => {
 
 test('a failed photo is sent again under the same key', async () => {
   const { box } = await openNewEntry();
-  box.addRoute('post', '/media', () => refuse('service_unavailable'));
+  box.addRoute('post', '/media', () => refuseRequest('service_unavailable'));
   await pressButton('Gallery');
   await pressButton('Photo 1: Not sent');
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { parseAddress, parseInvitation } from '@/lib/invitation';
 
-import { BOX_ADDRESS, BOX_FINGERPRINT, FakeBox, refuse } from './fakes/box';
+import { BOX_ADDRESS, BOX_FINGERPRINT, FakeBox, refuseRequest } from './fakes/box';
 import { createFakeServices, pressButton, renderApp } from './support/render';
 
 const LINK = `tabuh://join?address=${encodeURIComponent(BOX_ADDRESS)}&code=K7M4Q9XD&fingerprint=${BOX_FINGERPRINT}`;
@@ -49,7 +49,7 @@ test.each([
   ['join_code_used', /already been used/],
 ] as const)('%s is explained', async (code, expectedText) => {
   const box = new FakeBox();
-  box.addRoute('post', '/join', () => refuse(code));
+  box.addRoute('post', '/join', () => refuseRequest(code));
   await renderApp(box, '/', { enrolls: false });
 
   await scanCode(LINK);
@@ -69,7 +69,7 @@ test("an unreachable box asks for the site's Wi-Fi", async () => {
 
 test('a retried join sends the same nonce', async () => {
   const box = new FakeBox();
-  box.addRoute('post', '/join', () => refuse('service_unavailable'));
+  box.addRoute('post', '/join', () => refuseRequest('service_unavailable'));
   await renderApp(box, '/', { enrolls: false });
   await scanCode(LINK);
   await screen.findByText(/not ready/);

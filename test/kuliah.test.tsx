@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { type JsonObject, refuse } from './fakes/box';
+import { type JsonObject, refuseRequest } from './fakes/box';
 import { fillField, pressButton, renderApp } from './support/render';
 import { chooseOption, createScheduleBox, pickDateTime } from './support/schedule';
 
@@ -183,7 +183,9 @@ test("one tap fills a suspension with Ramadan's dates, in the TV's language", as
 
 test('a speaker with upcoming sessions is not deleted, and the reason is shown', async () => {
   const { box } = createBox();
-  box.addRoute('delete', '/speakers/{id}', () => refuse('used_by_kuliah', { sessionCount: 4 }));
+  box.addRoute('delete', '/speakers/{id}', () =>
+    refuseRequest('used_by_kuliah', { sessionCount: 4 }),
+  );
   await renderApp(box, '/speakers/hakim');
 
   await pressButton('Delete');

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { notifyOfBroadcast } from '@/lib/live-notice';
 import { useLiveSetup } from '@/stores/live-setup';
 
-import { refuse } from './fakes/box';
+import { refuseRequest } from './fakes/box';
 import { buildSession, createLiveBox } from './support/live';
 import { closeApp, createFakeServices, fillField, pressButton, renderApp } from './support/render';
 
@@ -168,7 +168,7 @@ test('an IP camera broadcast leaves the phone’s camera closed', async () => {
 test('a failed camera test names the cause', async () => {
   const { box } = createLiveBox('Live');
   box.addRoute('post', '/live-sources/test', () =>
-    refuse('source_failed', { failure: 'unauthorized' }),
+    refuseRequest('source_failed', { failure: 'unauthorized' }),
   );
   await renderApp(box, '/live-sources/new');
 

@@ -7,7 +7,7 @@ import { HOUR_MS } from '@core/time/site-time';
 
 import { searchDistricts } from '@/lib/district-search';
 
-import { FakeBox, refuse } from './fakes/box';
+import { FakeBox, refuseRequest } from './fakes/box';
 import { fillField, pressButton, renderApp } from './support/render';
 
 const DISTRICTS = [
@@ -103,7 +103,7 @@ test("saving an iqamah offset keeps another person's change to another setting",
 
 test('a failed save is shown and keeps the change', async () => {
   const { box } = createBox();
-  box.addRoute('put', '/prayer/settings', () => refuse('service_unavailable'));
+  box.addRoute('put', '/prayer/settings', () => refuseRequest('service_unavailable'));
   await renderApp(box, '/prayer/iqamah');
   await pressButton('Increase: Asr');
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeBox, refuse } from './fakes/box';
+import { FakeBox, refuseRequest } from './fakes/box';
 import { fillField, pressButton, renderApp } from './support/render';
 
 const OWN_COLOURS = { background: null, text: null, accent: null };
@@ -86,7 +86,7 @@ test('a malformed colour on another tab is shown beside its field', async () => 
 
 test('a refused theme keeps the choice', async () => {
   const box = createBox();
-  box.addRoute('put', '/themes/{id}', () => refuse('forbidden'));
+  box.addRoute('put', '/themes/{id}', () => refuseRequest('forbidden'));
   await renderApp(box, '/themes/bar');
 
   await chooseOption('Green');

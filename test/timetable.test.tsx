@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { TimetableImport, TimetableRow } from '@/lib/timetable';
 import { moveCorner } from '@/lib/timetable-corners';
 
-import { FakeBox, refuse } from './fakes/box';
+import { FakeBox, refuseRequest } from './fakes/box';
 import { buildLocalFile, stallUpload } from './fakes/media';
 import { createFakeServices, fillField, pressButton, renderApp } from './support/render';
 
@@ -99,7 +99,7 @@ test('a picked picture opens its review', async () => {
 
 test('a locked PDF gets a message that says what to do', async () => {
   const { box } = createBox();
-  box.addRoute('post', '/kuliah/imports', () => refuse('encrypted_pdf'));
+  box.addRoute('post', '/kuliah/imports', () => refuseRequest('encrypted_pdf'));
   await renderApp(box, '/kuliah/import');
 
   await pressButton(/Choose a PDF/);

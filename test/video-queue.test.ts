@@ -14,7 +14,7 @@ import { useConnectionStore } from '@/stores/connection';
 import { type Enrollment, useSessionStore } from '@/stores/session';
 import { useVideoQueue } from '@/stores/video-queue';
 
-import { FakeBox, refuse } from './fakes/box';
+import { FakeBox, refuseRequest } from './fakes/box';
 import { createFakeDeviceServices } from './fakes/device';
 import { buildLocalFile, createFakeMediaServices, stallUpload } from './fakes/media';
 
@@ -161,7 +161,7 @@ test.each([
   ['media_missing', 2],
 ] as const)('after %s, a retry makes %d transfers in total', async (errorCode, transferCount) => {
   const { box, upload } = await startQueue();
-  box.addRoute('post', '/videos', () => refuse(errorCode));
+  box.addRoute('post', '/videos', () => refuseRequest(errorCode));
   const id = await addVideo();
   const rows = box.addCollection('/videos');
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { FakeBox, type JsonObject, refuse } from './fakes/box';
+import { FakeBox, type JsonObject, refuseRequest } from './fakes/box';
 import { buildLocalFile, stallUpload } from './fakes/media';
 import { fillField, pressButton, renderApp } from './support/render';
 
@@ -69,7 +69,7 @@ describe('links', () => {
 
   test('a private video is not saved', async () => {
     const { box, rows } = createBox();
-    box.addRoute('get', '/video-link', () => refuse('video_unavailable'));
+    box.addRoute('get', '/video-link', () => refuseRequest('video_unavailable'));
     await renderApp(box, '/videos/link');
 
     await fillField('Link', LINK.url);

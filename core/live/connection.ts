@@ -27,7 +27,10 @@ function sleep(durationMs: number): Promise<void> {
 }
 
 /** The offer has no candidates: the box learns the client's address from its ICE checks. */
-async function negotiate(peer: RTCPeerConnection, options: ConnectionOptions): Promise<void> {
+async function negotiateSession(
+  peer: RTCPeerConnection,
+  options: ConnectionOptions,
+): Promise<void> {
   const offer = await peer.createOffer();
   await peer.setLocalDescription(offer);
   const sdp = await options.exchangeSdp(offer.sdp ?? '');
@@ -39,7 +42,7 @@ export function maintainConnection(options: ConnectionOptions): () => void {
   let isClosed = false;
   let peer: RTCPeerConnection | undefined;
 
-  async function monitor(connectedPeer: RTCPeerConnection): Promise<void> {
+  async function monitorPeer(connectedPeer: RTCPeerConnection): Promise<void> {
     let receivedBytes = 0;
     let silentMs = 0;
     while (silentMs < (receivedBytes > 0 ? SILENCE_TIMEOUT_MS : CONNECT_TIMEOUT_MS)) {
@@ -64,8 +67,8 @@ export function maintainConnection(options: ConnectionOptions): () => void {
       try {
         const newPeer = await options.createPeer();
         peer = newPeer;
-        if (!isClosed) await negotiate(newPeer, options);
-        await monitor(newPeer);
+        if (!isClosed) await negotiateSession(newPeer, options);
+        await monitorPeer(newPeer);
       } catch (cause) {
         if (!isClosed) options.onDisconnect(cause);
       }

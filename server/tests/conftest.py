@@ -83,7 +83,7 @@ def anonymous(app):
 
 
 @pytest.fixture
-def login(app):
+def enroll_client(app):
     """Return a function that enrolls a new phone for a role and returns its client."""
 
     def create_client(role):
@@ -99,13 +99,13 @@ def login(app):
 
 
 @pytest.fixture
-def admin(login):
-    return login(Role.ADMIN)
+def admin(enroll_client):
+    return enroll_client(Role.ADMIN)
 
 
 @pytest.fixture
-def media(login):
-    return login(Role.MEDIA)
+def media(enroll_client):
+    return enroll_client(Role.MEDIA)
 
 
 @pytest.fixture

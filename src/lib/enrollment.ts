@@ -26,7 +26,7 @@ function mergeAddresses(...addressLists: string[][]): string[] {
 }
 
 /** Replaces any earlier enrollment. address is the one that answered the join request. */
-export async function enroll(
+export async function enrollDevice(
   { token, ...session }: Schemas['JoinResponse'],
   address: string,
 ): Promise<void> {

@@ -9,7 +9,7 @@ import { getServices } from '@/services';
 import { findBoxAddress } from './box-discovery';
 import { connectToBox, disconnectFromBox } from './connection';
 import { createSecret } from './crypto';
-import { enroll } from './enrollment';
+import { enrollDevice } from './enrollment';
 import type { JoinTarget } from './invitation';
 
 // One nonce for the app's lifetime, so a retry after a lost reply does not spend the code.
@@ -30,7 +30,7 @@ export async function joinBox({ code, fingerprint, addresses }: JoinTarget): Pro
     joinNonce ??= createSecret();
     const body = { code, nonce: joinNonce, ...describeDevice() };
     const reply = await createApiClient(() => createHttpClient(baseUrl)).post('/join', { body });
-    await enroll(reply, target.address);
+    await enrollDevice(reply, target.address);
   } finally {
     void connectToBox();
   }

@@ -115,7 +115,7 @@ export class FakeBox {
     });
     const rows: JsonObject[] = initialRows.map(createRow);
     const findRow = (request: FakeRequest) =>
-      rows.find((row) => row.id === request.path.id) ?? refuse('not_found');
+      rows.find((row) => row.id === request.path.id) ?? refuseRequest('not_found');
     const isListed = (row: JsonObject, { period, deleted = false }: JsonObject) =>
       Boolean(row.deletedAt) === deleted &&
       (!period || Date.parse(String(row.endAt)) <= Date.now() === (period === 'ended'));
@@ -130,7 +130,7 @@ export class FakeBox {
     addRoute('get', '/{id}', findRow);
     addRoute('put', '/{id}', (request) => {
       const row = findRow(request);
-      if (row.version !== request.body.version) refuse('version_conflict');
+      if (row.version !== request.body.version) refuseRequest('version_conflict');
       return Object.assign(row, request.body, { version: Number(row.version) + 1 });
     });
     addRoute(
@@ -173,7 +173,7 @@ export class FakeBox {
     if (!this.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const response = { config, headers: {}, statusText: '' };
     try {
-      const result = route ? await route.handler(request) : refuse('not_found');
+      const result = route ? await route.handler(request) : refuseRequest('not_found');
       return { ...response, status: 200, data: JSON.stringify(result) };
     } catch (error) {
       if (!(error instanceof FakeBoxError)) throw error;
@@ -187,6 +187,6 @@ export class FakeBox {
   };
 }
 
-export function refuse(code: Schemas['ErrorCode'], details?: JsonObject): never {
+export function refuseRequest(code: Schemas['ErrorCode'], details?: JsonObject): never {
   throw new FakeBoxError(code, details);
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeBox, refuse } from '../fakes/box';
+import { FakeBox, refuseRequest } from '../fakes/box';
 import { fillField, pressButton, renderApp } from '../support/render';
 import { BACKUP_TIME } from './fixtures';
 
@@ -18,7 +18,7 @@ const FOLLOWER = {
 test('a refused link code is explained and kept', async () => {
   const box = new FakeBox();
   box.addRoute('get', '/cloud-link', () => ({ link: null }));
-  box.addRoute('put', '/cloud-link', () => refuse('relay_host_key_changed'));
+  box.addRoute('put', '/cloud-link', () => refuseRequest('relay_host_key_changed'));
   await renderApp(box, '/cloud');
 
   await fillField('Link code', 'tabuh-relay:abc');

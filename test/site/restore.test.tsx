@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@core/api/types';
 
-import { FakeBox, refuse } from '../fakes/box';
+import { FakeBox, refuseRequest } from '../fakes/box';
 import { fillField, pressButton, renderApp } from '../support/render';
 import { BACKUP_TIME, JOIN_LINK, RECOVERY_KEY } from './fixtures';
 
@@ -56,7 +56,7 @@ test('one scan of the sheet supplies the key and the relay', async () => {
 
 test('a wrong key is explained and stays in its field', async () => {
   const box = createRestoreBox();
-  box.addRoute('post', '/restore/snapshots', () => refuse('recovery_key_wrong'));
+  box.addRoute('post', '/restore/snapshots', () => refuseRequest('recovery_key_wrong'));
   await renderApp(box, '/restore');
 
   await chooseOldBox();

@@ -4,7 +4,7 @@ import axios from 'axios';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { savePin, updateAppLock } from '@/lib/app-lock';
-import { enroll } from '@/lib/enrollment';
+import { enrollDevice } from '@/lib/enrollment';
 import { queryClient } from '@/lib/query-client';
 import { installServices } from '@/services';
 import { useConfirmation } from '@/stores/confirmation';
@@ -49,7 +49,7 @@ export async function renderApp(
   installServices(services);
   axios.defaults.adapter = box.adapter;
   if (enrolls) {
-    await enroll({ ...box.session, token: 'token' }, BOX_ADDRESS);
+    await enrollDevice({ ...box.session, token: 'token' }, BOX_ADDRESS);
     await savePin(TEST_PIN);
     await updateAppLock({ timeoutMinutes: null });
   }

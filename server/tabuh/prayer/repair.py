@@ -81,7 +81,8 @@ def repair_column(name: TimeField, published_days: list[PublishedDay]) -> dict[d
     interpolated = {
         day.date: minutes
         for day in published_days
-        if day.date not in column and (minutes := interpolate(name, column, day.date)) is not None
+        if day.date not in column
+        and (minutes := interpolate_time(name, column, day.date)) is not None
     }
     return column | interpolated
 
@@ -98,7 +99,7 @@ def is_plausible_in_malaysia(field: TimeField, minutes: int) -> bool:
     return earliest_hour * 60 <= minutes <= latest_hour * 60
 
 
-def interpolate(name: TimeField, column: dict[date, int], day: date) -> int | None:
+def interpolate_time(name: TimeField, column: dict[date, int], day: date) -> int | None:
     previous, following = (column.get(day + timedelta(days)) for days in (-1, 1))
     if previous is None or following is None:
         return None

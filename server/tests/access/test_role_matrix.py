@@ -57,8 +57,8 @@ def test_view_without_a_declaration_is_refused(app, admin, monkeypatch):
 
 
 @pytest.mark.parametrize("role", Role)
-def test_every_route_follows_the_matrix(app, login, role):
-    assert find_wrong_decisions(app, login(role).token, ROLE_PERMISSIONS[role]) == []
+def test_every_route_follows_the_matrix(app, enroll_client, role):
+    assert find_wrong_decisions(app, enroll_client(role).token, ROLE_PERMISSIONS[role]) == []
 
 
 def test_display_token_opens_display_routes_only(app, display):
@@ -82,8 +82,8 @@ def test_every_protected_route_refuses_an_anonymous_request(app):
         ("GET", "/display/invitation", set()),
     ],
 )
-def test_route_admits_exactly_these_roles(login, method, path, expected_roles):
-    statuses = {role: login(role).open(path, method=method).status_code for role in Role}
+def test_route_admits_exactly_these_roles(enroll_client, method, path, expected_roles):
+    statuses = {role: enroll_client(role).open(path, method=method).status_code for role in Role}
 
     assert {role for role, status in statuses.items() if status != 403} == expected_roles
 

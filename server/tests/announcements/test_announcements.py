@@ -47,8 +47,8 @@ def test_display_receives_current_and_scheduled_announcements_only(media, displa
     assert list_titles(display, "/display/announcements") == ["current", "scheduled"]
 
 
-def test_urgent_announcement_notifies_every_role(media, login, connect_socket):
-    listener = connect_socket(login(Role.TREASURER))
+def test_urgent_announcement_notifies_every_role(media, enroll_client, connect_socket):
+    listener = connect_socket(enroll_client(Role.TREASURER))
 
     post_announcement(media, title="Air terputus", urgent=True)
 

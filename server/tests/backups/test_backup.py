@@ -95,10 +95,10 @@ def test_nightly_backup_starts_once_a_night(admin, clock, monkeypatch, run_jobs)
     assert list_backup_kinds(admin) == ["nightly", "nightly"]
 
 
-def test_unclaimed_box_takes_no_nightly_backup(app, login):
+def test_unclaimed_box_takes_no_nightly_backup(app, enroll_client):
     start_nightly_backup()
 
-    assert list_backup_kinds(login(Role.ADMIN)) == []
+    assert list_backup_kinds(enroll_client(Role.ADMIN)) == []
 
 
 def test_retention_drops_old_snapshots_but_keeps_pre_restore_ones(app, tmp_path, monkeypatch):

@@ -61,9 +61,9 @@ def test_revoked_device_stays_revoked(admin, media, export_dump, restore_dump):
     assert get_error_code(media.get("/session")) == "device_revoked"
 
 
-def test_device_enrolled_after_the_backup_keeps_working(login, export_dump, restore_dump):
+def test_device_enrolled_after_the_backup_keeps_working(enroll_client, export_dump, restore_dump):
     export_dump()
-    treasurer = login(Role.TREASURER)
+    treasurer = enroll_client(Role.TREASURER)
 
     restore_dump()
 

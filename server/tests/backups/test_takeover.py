@@ -40,7 +40,7 @@ def read_images():
 
 
 def test_new_box_gets_identical_rows_and_images(
-    admin, login, run_jobs, usb_directory, select_location, tmp_path
+    admin, enroll_client, run_jobs, usb_directory, select_location, tmp_path
 ):
     usb_directory.mkdir()
     select_location(BackupLocation.USB)
@@ -52,7 +52,7 @@ def test_new_box_gets_identical_rows_and_images(
     expected_rows, expected_images = read_all_rows(), read_images()
     run_jobs()
     become_new_box(tmp_path / "new-box")
-    new_admin = login(Role.ADMIN)
+    new_admin = enroll_client(Role.ADMIN)
     restore = stage_latest_snapshot(new_admin, run_jobs, location="usb", recoveryKey=key)
 
     confirm_restore(new_admin, restore, [device["id"] for device in restore["devices"]])
@@ -67,7 +67,7 @@ def test_new_box_gets_identical_rows_and_images(
 
 
 def test_new_box_takes_over_from_the_relay_with_reviewed_phones_only(
-    admin, media, login, anonymous, run_jobs, select_location, relay, tmp_path
+    admin, media, enroll_client, anonymous, run_jobs, select_location, relay, tmp_path
 ):
     select_location(BackupLocation.RELAY)
     admin.put("/cloud-link", json={"linkCode": relay.link_code})
@@ -75,7 +75,7 @@ def test_new_box_takes_over_from_the_relay_with_reviewed_phones_only(
     run_backup(admin, run_jobs)
     become_new_box(tmp_path / "new-box")
     select_location(BackupLocation.BOX)
-    new_admin = login(Role.ADMIN)
+    new_admin = enroll_client(Role.ADMIN)
     source = {
         "recoveryKey": sheet["recoveryKey"],
         "linkCode": read_parameter(sheet["joinLink"], "relay"),

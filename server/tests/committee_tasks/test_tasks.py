@@ -35,8 +35,8 @@ def test_done_tasks_list_the_latest_completion_first(media):
     assert list_values(media, "/tasks?done=true", "title") == ["first", "second"]
 
 
-def test_committee_sees_the_assignees_name(media, login):
-    committee = login(Role.COMMITTEE)
+def test_committee_sees_the_assignees_name(media, enroll_client):
+    committee = enroll_client(Role.COMMITTEE)
     post_task(media, assigneeId=committee.user_id)
 
     expected_name = committee.get("/session").json["user"]["displayName"]

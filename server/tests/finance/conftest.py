@@ -12,8 +12,8 @@ def set_site_date(clock):
 
 
 @pytest.fixture
-def treasurer(login):
-    return login(Role.TREASURER)
+def treasurer(enroll_client):
+    return enroll_client(Role.TREASURER)
 
 
 @pytest.fixture

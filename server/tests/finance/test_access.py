@@ -25,8 +25,8 @@ EDITOR_ROLES = {Role.ADMIN, Role.TREASURER}
         ("POST", "/months/2026-12/reopen", {Role.ADMIN}),
     ],
 )
-def test_finance_route_admits_exactly_these_roles(login, method, path, expected_roles):
-    statuses = {role: login(role).open(path, method=method).status_code for role in Role}
+def test_finance_route_admits_exactly_these_roles(enroll_client, method, path, expected_roles):
+    statuses = {role: enroll_client(role).open(path, method=method).status_code for role in Role}
 
     assert {role for role, status in statuses.items() if status != 403} == expected_roles
 
@@ -35,10 +35,10 @@ def test_finance_route_admits_exactly_these_roles(login, method, path, expected_
     "path",
     ["/finance/overview", "/months", "/finance/statement?firstMonth=2026-12&lastMonth=2026-12"],
 )
-def test_summary_holds_no_note_or_witness(login, treasurer, fund, path):
+def test_summary_holds_no_note_or_witness(enroll_client, treasurer, fund, path):
     post_entry(treasurer, fund, note="Sulit", witnesses=["Sulit"])
 
-    response = login(Role.COMMITTEE).get(path)
+    response = enroll_client(Role.COMMITTEE).get(path)
 
     assert response.status_code == 200
     assert "Sulit" not in response.text
@@ -46,9 +46,9 @@ def test_summary_holds_no_note_or_witness(login, treasurer, fund, path):
 
 @pytest.mark.parametrize("role", [Role.MEDIA, Role.LIVE])
 def test_socket_without_finance_access_receives_no_finance_event(
-    login, admin, connect_socket, role
+    enroll_client, admin, connect_socket, role
 ):
-    listener = connect_socket(login(role))
+    listener = connect_socket(enroll_client(role))
     post_entry(admin, post_fund(admin))
     admin.post("/months/2026-12/close")
     # Events arrive in order, so this public one marks the end of the finance events.

@@ -7,7 +7,7 @@ from hypothesis import given
 
 from tabuh.api.rate_limits import limiter
 from tabuh.cloud.link_code import LINK_CODE_PREFIX, RelayAccess, format_link_code
-from tests.support.fuzzing import isolate_network, limit_examples, mutate
+from tests.support.fuzzing import isolate_network, limit_examples, mutate_content
 from tests.support.tvs import create_pairing_code
 
 RELAY_ACCESS = RelayAccess(
@@ -51,7 +51,7 @@ def collect_error_codes(texts, send_request):
 )
 def test_video_link_is_saved_or_refused(media, link):
     error_codes = collect_error_codes(
-        mutate(link), lambda url: media.post("/videos", json={"source": "link", "url": url})
+        mutate_content(link), lambda url: media.post("/videos", json={"source": "link", "url": url})
     )
 
     assert error_codes == {"invalid_video_link"}
@@ -65,17 +65,17 @@ def test_camera_address_is_accepted_or_refused(admin, path, address):
     body = {"name": "Dewan", "kind": "camera", "password": "p@ss"}
 
     error_codes = collect_error_codes(
-        mutate(address), lambda url: admin.post(path, json=body | {"url": url})
+        mutate_content(address), lambda url: admin.post(path, json=body | {"url": url})
     )
 
     assert error_codes == {"source_failed"}
 
 
 def test_link_code_is_refused_with_its_cause(admin):
-    damaged_payloads = mutate(RELAY_ACCESS.model_dump_json()).map(encode_link_code)
+    damaged_payloads = mutate_content(RELAY_ACCESS.model_dump_json()).map(encode_link_code)
 
     error_codes = collect_error_codes(
-        mutate(format_link_code(RELAY_ACCESS)) | damaged_payloads,
+        mutate_content(format_link_code(RELAY_ACCESS)) | damaged_payloads,
         lambda code: admin.put("/cloud-link", json={"linkCode": code}),
     )
 
@@ -87,7 +87,7 @@ def test_recovery_key_joins_or_is_refused(admin, anonymous):
     body = {"deviceName": "A", "platform": "ios"}
 
     error_codes = collect_error_codes(
-        mutate(key), lambda code: anonymous.post("/join", json=body | {"code": code})
+        mutate_content(key), lambda code: anonymous.post("/join", json=body | {"code": code})
     )
 
     assert error_codes == {"join_code_invalid"}
@@ -97,7 +97,7 @@ def test_recovery_key_of_a_restore_is_refused_with_its_cause(admin):
     key = admin.post("/recovery-sheet").json["recoveryKey"]
 
     error_codes = collect_error_codes(
-        mutate(key),
+        mutate_content(key),
         lambda text: admin.post(
             "/restore/snapshots", json={"location": "box", "recoveryKey": text}
         ),
@@ -110,7 +110,7 @@ def test_pairing_code_pairs_or_is_refused(admin, anonymous):
     _tv_id, pairing_code = create_pairing_code(admin)
 
     error_codes = collect_error_codes(
-        mutate(pairing_code), lambda code: anonymous.post("/tvs/pair", json={"code": code})
+        mutate_content(pairing_code), lambda code: anonymous.post("/tvs/pair", json={"code": code})
     )
 
     assert error_codes == {"join_code_invalid"}

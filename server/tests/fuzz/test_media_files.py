@@ -7,7 +7,7 @@ from hypothesis import given
 from PIL import ExifTags, Image, ImageCms
 
 from tabuh.videos.tasks import PROCESS_VIDEO
-from tests.support.fuzzing import limit_examples, mutate
+from tests.support.fuzzing import limit_examples, mutate_content
 from tests.support.media import encode_test_video, encode_with_ffmpeg, list_stored_files, post_media
 from tests.support.youtube import advance_clock
 
@@ -45,7 +45,7 @@ def upload_or_refuse(client, purpose, content):
 )
 def test_damaged_image_is_stored_or_refused(media, image_format, mode):
     @limit_examples(5)
-    @given(mutate(encode_photo(image_format, mode)))
+    @given(mutate_content(encode_photo(image_format, mode)))
     def upload_image(content):
         if media_key := upload_or_refuse(media, "poster", content):
             Image.open(BytesIO(media.get(f"/media/{media_key}").data)).load()
@@ -58,7 +58,7 @@ def test_damaged_sound_is_stored_or_refused(admin, tmp_path, extension):
     original = encode_with_ffmpeg(tmp_path / f"a.{extension}", "-f", "lavfi", "-i", "sine=d=0.3")
 
     @limit_examples()
-    @given(mutate(original))
+    @given(mutate_content(original))
     def upload_sound(content):
         upload_or_refuse(admin, "prayerSound", content)
 
@@ -73,7 +73,7 @@ def test_damaged_video_is_refused_or_never_stays_pending(
     monkeypatch.setattr("tabuh.videos.encoding.TIMEOUT_SECONDS", 5)
 
     @limit_examples()
-    @given(mutate(encode_test_video(tmp_path / f"a.{extension}")))
+    @given(mutate_content(encode_test_video(tmp_path / f"a.{extension}")))
     def upload_video(content):
         if media_key := upload_or_refuse(media, "video", content):
             video = media.post("/videos", json={"source": "upload", "mediaKey": media_key}).json

@@ -11,7 +11,7 @@ from tabuh.prayer.outliers import MAX_REVISION_MINUTES
 from tabuh.prayer.times import parse_time
 from tabuh.prayer.uploads import AZAN_FIELDS
 from tabuh_dev.fakes.esolat import build_reply
-from tests.support.fuzzing import limit_examples, mutate
+from tests.support.fuzzing import limit_examples, mutate_content
 from tests.support.media import list_stored_files
 from tests.support.prayer import (
     build_table,
@@ -27,7 +27,7 @@ from tests.support.prayer import (
 
 TABLE = build_table()
 JSON_VALUES = st.recursive(
-    st.none() | st.booleans() | st.integers() | st.text() | mutate("01-Jan-2027 06:04:00"),
+    st.none() | st.booleans() | st.integers() | st.text() | mutate_content("01-Jan-2027 06:04:00"),
     lambda values: st.lists(values, max_size=2) | st.dictionaries(st.text(), values, max_size=2),
     max_leaves=2,
 )
@@ -38,7 +38,7 @@ def mutate_cell(draw):
     table = [list(row) for row in TABLE]
     row = draw(st.sampled_from(table))
     index = draw(st.integers(0, len(row) - 1))
-    row[index] = draw(mutate(row[index]))
+    row[index] = draw(mutate_content(row[index]))
     return format_csv(table).encode()
 
 
@@ -46,7 +46,7 @@ def mutate_cell(draw):
 def mutate_zip_member(draw, content):
     members = read_zip_members(content)
     name = draw(st.sampled_from([name for name in members if name.startswith("xl/")]))
-    return write_zip_members(members | {name: draw(mutate(members[name]))})
+    return write_zip_members(members | {name: draw(mutate_content(members[name]))})
 
 
 @st.composite
@@ -66,9 +66,9 @@ def read_azan_minutes(client):
     "create_strategy",
     [
         mutate_cell,
-        lambda: mutate(format_csv(TABLE).encode()),
-        lambda: mutate(format_csv(TABLE, ";").encode("utf-16")),
-        lambda: mutate(format_xlsx(TABLE)),
+        lambda: mutate_content(format_csv(TABLE).encode()),
+        lambda: mutate_content(format_csv(TABLE, ";").encode("utf-16")),
+        lambda: mutate_content(format_xlsx(TABLE)),
         lambda: mutate_zip_member(format_xlsx(TABLE)),
     ],
     ids=["cell", "csv", "utf-16", "zip", "xml"],
@@ -93,7 +93,7 @@ def test_damaged_reply_puts_no_wrong_time_in_force(admin):
     expected_times = read_azan_minutes(admin)
 
     @limit_examples(3)
-    @given(mutate_reply_value() | mutate(json.dumps(reply).encode()))
+    @given(mutate_reply_value() | mutate_content(json.dumps(reply).encode()))
     def apply_reply(content):
         write_esolat_file("WLY01_2027.json", content)
 

@@ -67,9 +67,9 @@ def test_update_returns_the_new_speaker(media):
     assert updated["speaker"] == substitute
 
 
-def test_live_role_reads_sessions_but_cannot_write(media, login):
+def test_live_role_reads_sessions_but_cannot_write(media, enroll_client):
     post_session(media)
-    live = login(Role.LIVE)
+    live = enroll_client(Role.LIVE)
 
     assert len(list_sessions(live)) == 1
     assert live.post("/kuliah-sessions", json=build_session()).status_code == 403

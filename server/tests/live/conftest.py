@@ -16,8 +16,8 @@ from tests.support.youtube import connect_channel, edit_youtube
 
 
 @pytest.fixture
-def operator(login):
-    return login(Role.LIVE)
+def operator(enroll_client):
+    return enroll_client(Role.LIVE)
 
 
 @pytest.fixture
@@ -63,7 +63,7 @@ def supervisor(start_supervisor):
 
 
 @pytest.fixture
-def publish():
+def publish_stream():
     """Return a function that sends a test signal to an RTSP URL until the test ends."""
     processes = []
 
@@ -78,9 +78,9 @@ def publish():
 
 
 @pytest.fixture
-def publish_phone(publish, live_settings):
+def publish_phone(publish_stream, live_settings):
     """Send what a phone would, without WebRTC. The end-to-end tests cover WHIP."""
-    return lambda path=mediamtx.PROGRAM_PATH, **signal: publish(
+    return lambda path=mediamtx.PROGRAM_PATH, **signal: publish_stream(
         mediamtx.get_rtsp_url(path), **signal
     )
 
@@ -95,13 +95,13 @@ def stream_host(tmp_path_factory):
 
 
 @pytest.fixture
-def start_camera(stream_host, publish, live_settings, monkeypatch):
+def start_camera(stream_host, publish_stream, live_settings, monkeypatch):
     """Return a function that starts a network source, and returns its URL and its process."""
     monkeypatch.setattr(live_settings, "local_source_ports", [stream_host.rtsp_port])
 
     def start_source(directory="open", **signal):
         path = f"{directory}/{uuid4().hex}"
-        process = publish(f"{stream_host.rtsp_url}/{path}", **signal)
+        process = publish_stream(f"{stream_host.rtsp_url}/{path}", **signal)
         wait_until(lambda: path in list_published_paths(stream_host), "the camera")
         return f"{stream_host.rtsp_url}/{path}", process
 

@@ -16,7 +16,7 @@ from tabuh.live.models import LiveSession
 from tabuh.recordings import storage
 from tests.support.live import get_session, start_broadcast, wait_for_session
 from tests.support.polling import wait_until
-from tests.support.streams import get_decoding_errors, list_codecs, probe, start_publisher
+from tests.support.streams import get_decoding_errors, list_codecs, probe_media, start_publisher
 from tests.support.youtube import advance_clock
 
 pytestmark = pytest.mark.usefixtures("supervisor")
@@ -90,7 +90,7 @@ def test_recording_survives_kill_9_of_mediamtx(operator, supervisor, publish_pho
     supervisor.media_server.process.kill()
 
     path = finish_recording(operator, run_jobs, session_path)
-    assert float(probe(path)["format"]["duration"]) >= 1
+    assert float(probe_media(path)["format"]["duration"]) >= 1
 
 
 def test_broadcast_resumes_after_the_supervisor_restarts(operator, start_supervisor, publish_phone):
@@ -177,7 +177,7 @@ def test_mediamtx_refuses_a_publisher_without_the_password(live_settings):
 
 def test_mediamtx_refuses_a_viewer_without_the_password(live_settings):
     with pytest.raises(subprocess.CalledProcessError) as error:
-        probe(f"rtsp://127.0.0.1:{live_settings.rtsp_port}/program")
+        probe_media(f"rtsp://127.0.0.1:{live_settings.rtsp_port}/program")
 
     assert b"401" in error.value.stderr
 

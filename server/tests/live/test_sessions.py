@@ -69,10 +69,10 @@ def test_stopped_session_refuses_a_publisher(operator):
 
 
 @pytest.mark.parametrize("role", [Role.MEDIA, Role.TREASURER, Role.COMMITTEE])
-def test_other_roles_cannot_view_the_stream(operator, login, role):
+def test_other_roles_cannot_view_the_stream(operator, enroll_client, role):
     session_path = start_broadcast(operator)
 
-    assert login(role).post(f"{session_path}/whep", json=OFFER).status_code == 403
+    assert enroll_client(role).post(f"{session_path}/whep", json=OFFER).status_code == 403
 
 
 def test_tv_cannot_view_a_broadcast_that_is_not_for_the_screen(operator, display):

@@ -6,7 +6,14 @@ from tabuh.live.mediamtx import PHONE_PATH, PROGRAM_PATH, fetch_published_paths,
 from tabuh_dev.fakes.stream_host import CAMERA_PASSWORD, CAMERA_USERNAME
 from tests.support.live import check_source, create_source, start_broadcast, wait_for_session
 from tests.support.polling import wait_until
-from tests.support.streams import G711, H264, H264_WITH_B_FRAMES, H265, find_steady_level_db, probe
+from tests.support.streams import (
+    G711,
+    H264,
+    H264_WITH_B_FRAMES,
+    H265,
+    find_steady_level_db,
+    probe_media,
+)
 
 
 def wait_for_program_level(minimum_db, maximum_db):
@@ -26,7 +33,7 @@ def test_camera_becomes_a_stream_that_webrtc_can_carry(operator, supervisor, sta
     start_broadcast(operator, cameraId=create_source(operator, url))
 
     wait_for_session(operator, status="live")
-    video_stream, audio_stream = probe(get_rtsp_url(PROGRAM_PATH))["streams"]
+    video_stream, audio_stream = probe_media(get_rtsp_url(PROGRAM_PATH))["streams"]
     assert (video_stream["codec_name"], video_stream["has_b_frames"]) == ("h264", 0)
     assert audio_stream["codec_name"] == "opus"
 

@@ -40,8 +40,8 @@ def post_incomplete_body(client, purpose, sent_bytes, declared_bytes):
         ("prayerSound", {Role.ADMIN}),
     ],
 )
-def test_purpose_decides_who_may_upload(login, purpose, expected_roles):
-    statuses = {role: post_media(login(role), purpose, b"").status_code for role in Role}
+def test_purpose_decides_who_may_upload(enroll_client, purpose, expected_roles):
+    statuses = {role: post_media(enroll_client(role), purpose, b"").status_code for role in Role}
 
     assert {role for role, status in statuses.items() if status != 403} == expected_roles
 
@@ -55,9 +55,11 @@ def test_purpose_decides_who_may_upload(login, purpose, expected_roles):
         ("financePhoto", {Role.ADMIN, Role.TREASURER}),
     ],
 )
-def test_purpose_decides_who_may_read(admin, login, display, purpose, expected_readers, suffix):
+def test_purpose_decides_who_may_read(
+    admin, enroll_client, display, purpose, expected_readers, suffix
+):
     path = f"/media/{upload_media(admin, purpose)}{suffix}"
-    clients = {"tv": display, **{role: login(role) for role in Role}}
+    clients = {"tv": display, **{role: enroll_client(role) for role in Role}}
 
     readers = {name for name, client in clients.items() if client.get(path).status_code == 200}
 

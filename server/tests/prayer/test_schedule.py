@@ -42,8 +42,10 @@ def test_schedule_covers_this_month_and_two_more(display, uploaded_year):
     assert schedule["firstMissingDate"] == "2028-01-01"
 
 
-def test_every_role_reads_the_schedule_and_only_the_administrator_edits(login, uploaded_year):
-    clients = {role: login(role) for role in Role}
+def test_every_role_reads_the_schedule_and_only_the_administrator_edits(
+    enroll_client, uploaded_year
+):
+    clients = {role: enroll_client(role) for role in Role}
 
     assert all(client.get("/prayer/schedule").json["days"] for client in clients.values())
     editors = [role for role, client in clients.items() if select_district(client).json.get("zone")]

@@ -36,8 +36,8 @@ def test_change_event_carries_only_the_entity_and_id(media, display, connect_soc
     }
 
 
-def test_change_event_skips_roles_that_cannot_read_the_entity(media, login, connect_socket):
-    listener = connect_socket(login(Role.TREASURER))
+def test_change_event_skips_roles_that_cannot_read_the_entity(media, enroll_client, connect_socket):
+    listener = connect_socket(enroll_client(Role.TREASURER))
 
     post_announcement(media, urgent=True)
 

@@ -9,7 +9,7 @@ from tabuh.recordings.service import finish_recording, start_processing
 from tabuh.records.tasks import purge_deleted_records
 from tests.support.client import get_error_code
 from tests.support.live import insert_recording, insert_session
-from tests.support.streams import get_decoding_errors, probe, write_segment
+from tests.support.streams import get_decoding_errors, probe_media, write_segment
 from tests.support.youtube import advance_clock
 
 AUDIO_FIRST = ["-map", "1:a", "-map", "0:v"]
@@ -32,7 +32,7 @@ def add_segment(recording):
 
 
 @pytest.fixture
-def process(recording, run_jobs):
+def process_segments(recording, run_jobs):
     def process_segments():
         start_processing(recording)
         db.session.commit()
@@ -45,43 +45,43 @@ def process(recording, run_jobs):
 
 
 def get_durations(path):
-    return [float(stream["duration"]) for stream in probe(path)["streams"]]
+    return [float(stream["duration"]) for stream in probe_media(path)["streams"]]
 
 
-def test_segments_are_joined_whatever_their_track_order(add_segment, process):
+def test_segments_are_joined_whatever_their_track_order(add_segment, process_segments):
     add_segment()
     add_segment(extra_arguments=AUDIO_FIRST)
 
-    path = process()
+    path = process_segments()
 
     assert get_durations(path) == pytest.approx([4, 4], abs=0.3)
     assert get_decoding_errors(path) == ""
 
 
-def test_longest_resolution_wins(add_segment, process):
+def test_longest_resolution_wins(add_segment, process_segments):
     add_segment(1, size="180x320")
     add_segment(2, size="320x180")
 
-    path = process()
+    path = process_segments()
 
-    video = probe(path)["streams"][0]
+    video = probe_media(path)["streams"][0]
     assert (video["width"], video["height"]) == (320, 180)
     assert get_durations(path) == pytest.approx([3, 3], abs=0.3)
 
 
-def test_power_cut_loses_only_the_end_of_a_segment(add_segment, process):
+def test_power_cut_loses_only_the_end_of_a_segment(add_segment, process_segments):
     truncated = add_segment(4)
     truncated.write_bytes(truncated.read_bytes()[:-3000])
     add_segment().write_bytes(b"")
     add_segment(2)
 
-    assert min(get_durations(process())) > 5
+    assert min(get_durations(process_segments())) > 5
 
 
-def test_segments_are_removed_once_joined(recording, add_segment, process):
+def test_segments_are_removed_once_joined(recording, add_segment, process_segments):
     add_segment()
 
-    process()
+    process_segments()
 
     assert storage.list_segments(recording.id) == []
 
@@ -97,18 +97,18 @@ def test_segments_without_a_row_become_a_recording(admin, run_jobs):
     assert admin.get(f"/recordings/{session.id}").json["status"] == "ready"
 
 
-def test_failed_join_keeps_the_segments(admin, recording, add_segment, process):
+def test_failed_join_keeps_the_segments(admin, recording, add_segment, process_segments):
     add_segment(video=None)
 
-    process()
+    process_segments()
 
     assert admin.get(f"/recordings/{recording.id}").json["status"] == "failed"
     assert len(storage.list_segments(recording.id)) == 1
 
 
-def test_frame_beyond_the_end_is_the_last_picture(media, recording, add_segment, process):
+def test_frame_beyond_the_end_is_the_last_picture(media, recording, add_segment, process_segments):
     add_segment()
-    process()
+    process_segments()
 
     response = media.get(f"/recordings/{recording.id}/frame?positionSec=999")
 
@@ -123,9 +123,9 @@ def test_frame_of_a_damaged_file_is_refused(media):
     assert get_error_code(response) == "unsupported_video"
 
 
-def test_clip_has_the_chosen_length(media, recording, add_segment, process, run_jobs):
+def test_clip_has_the_chosen_length(media, recording, add_segment, process_segments, run_jobs):
     add_segment(4)
-    process()
+    process_segments()
 
     body = {"title": "Petikan", "clipStart": 1, "clipEnd": 3}
     video_id = media.post(f"/recordings/{recording.id}/clips", json=body).json["id"]

@@ -29,7 +29,7 @@ def recording_path(admin, monkeypatch):
 
 
 @pytest.fixture
-def upload(admin, recording_path, run_jobs):
+def upload_recording(admin, recording_path, run_jobs):
     """Return a function that requests the upload, runs the jobs and returns the recording."""
 
     def request_upload(**fields):
@@ -55,29 +55,29 @@ def interrupt_third_chunk(**fields):
     inject_failure(CHUNK_OPERATION, skip_count=3, remaining_count=1, **fields)
 
 
-def test_youtube_receives_the_whole_file(upload):
-    assert upload()["uploadStatus"] == "done"
+def test_youtube_receives_the_whole_file(upload_recording):
+    assert upload_recording()["uploadStatus"] == "done"
     assert get_only_upload().crc32 == zlib.crc32(CONTENT)
 
 
-def test_upload_is_unlisted_by_default(upload):
-    upload()
+def test_upload_is_unlisted_by_default(upload_recording):
+    upload_recording()
 
     assert get_only_upload().resource["status"] == {"privacyStatus": "unlisted"}
 
 
-def test_interrupted_upload_shows_its_progress(upload):
+def test_interrupted_upload_shows_its_progress(upload_recording):
     interrupt_third_chunk()
 
-    recording = upload()
+    recording = upload_recording()
 
     assert (recording["uploadStatus"], recording["uploadedBytes"]) == ("uploading", 2 * CHUNK_BYTES)
 
 
 @pytest.mark.parametrize("failure", [{}, {"status": 503}, {"is_processed": True}])
-def test_interrupted_upload_resumes_without_resending(upload, retry_jobs, failure):
+def test_interrupted_upload_resumes_without_resending(upload_recording, retry_jobs, failure):
     interrupt_third_chunk(**failure)
-    upload()
+    upload_recording()
 
     retry_jobs()
 
@@ -85,9 +85,9 @@ def test_interrupted_upload_resumes_without_resending(upload, retry_jobs, failur
     assert get_only_upload().transferred_bytes == len(CONTENT)
 
 
-def test_expired_upload_starts_again(upload, retry_jobs):
+def test_expired_upload_starts_again(upload_recording, retry_jobs):
     interrupt_third_chunk()
-    upload()
+    upload_recording()
     with edit_youtube() as state:
         state.uploads = {}
     retry_jobs()
@@ -97,9 +97,9 @@ def test_expired_upload_starts_again(upload, retry_jobs):
     assert get_only_upload().crc32 == zlib.crc32(CONTENT)
 
 
-def test_cancelled_upload_sends_nothing_more(admin, recording_path, upload, retry_jobs):
+def test_cancelled_upload_sends_nothing_more(admin, recording_path, upload_recording, retry_jobs):
     interrupt_third_chunk()
-    upload()
+    upload_recording()
 
     admin.delete(f"{recording_path}/upload")
     retry_jobs()
@@ -107,36 +107,36 @@ def test_cancelled_upload_sends_nothing_more(admin, recording_path, upload, retr
     assert get_only_upload().received_bytes == 2 * CHUNK_BYTES
 
 
-def test_quota_error_fails_with_its_reason(upload):
+def test_quota_error_fails_with_its_reason(upload_recording):
     inject_failure("POST /upload", status=403, reason="quotaExceeded")
 
-    recording = upload()
+    recording = upload_recording()
 
     assert (recording["uploadStatus"], recording["uploadFailure"]) == ("failed", "quotaExceeded")
 
 
-def test_long_recording_needs_a_verified_channel(upload):
+def test_long_recording_needs_a_verified_channel(upload_recording):
     with edit_youtube() as state:
         state.long_uploads_status = "eligible"
 
-    assert upload()["uploadFailure"] == "longUploadNotAllowed"
+    assert upload_recording()["uploadFailure"] == "longUploadNotAllowed"
 
 
-def test_upload_requested_away_from_the_site_waits(upload, enter_cloud_mode):
+def test_upload_requested_away_from_the_site_waits(upload_recording, enter_cloud_mode):
     enter_cloud_mode()
 
-    recording = upload()
+    recording = upload_recording()
     upload_tasks.resume_uploads()
 
     assert (recording["uploadStatus"], recording["isWaitingForWifi"]) == ("queued", True)
-    assert upload()["uploadedBytes"] == 0
+    assert upload_recording()["uploadedBytes"] == 0
 
 
 def test_waiting_upload_starts_on_site_wifi(
-    admin, recording_path, upload, enter_cloud_mode, run_jobs
+    admin, recording_path, upload_recording, enter_cloud_mode, run_jobs
 ):
     enter_cloud_mode()
-    upload()
+    upload_recording()
     get_settings().mode = ConnectionMode.LOCAL
 
     admin.post("/recordings/release-uploads")
@@ -145,9 +145,9 @@ def test_waiting_upload_starts_on_site_wifi(
     assert admin.get(recording_path).json["uploadStatus"] == "done"
 
 
-def test_upload_waits_for_the_end_of_a_broadcast(admin, recording_path, upload, run_jobs):
+def test_upload_waits_for_the_end_of_a_broadcast(admin, recording_path, upload_recording, run_jobs):
     session = insert_session(status=LiveStatus.LIVE, ended_at=None)
-    assert upload()["uploadStatus"] == "queued"
+    assert upload_recording()["uploadStatus"] == "queued"
 
     session.ended_at = session.created_at
     db.session.commit()

@@ -34,7 +34,7 @@ def limit_examples(multiplier=1):
 
 
 @st.composite
-def mutate(draw, original):
+def mutate_content(draw, original):
     """Overwrite, insert or delete a few short runs of original, which is bytes or text."""
     if isinstance(original, bytes):
         fragments = st.sampled_from(BOUNDARY_BYTES) | st.binary(max_size=4)

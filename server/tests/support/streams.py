@@ -51,14 +51,14 @@ def get_transport_arguments(source):
     return ["-rtsp_transport", "tcp"] if str(source).startswith("rtsp") else []
 
 
-def probe(source):
+def probe_media(source):
     arguments = ["-fpsprobesize", "0", "-show_streams", "-show_format", "-of", "json", source]
     command = ["ffprobe", "-v", "error", *get_transport_arguments(source), *arguments]
     return json.loads(subprocess.run(command, capture_output=True, check=True).stdout)
 
 
 def list_codecs(source):
-    return [stream["codec_name"] for stream in probe(source)["streams"]]
+    return [stream["codec_name"] for stream in probe_media(source)["streams"]]
 
 
 def record_window_levels_db(url):

@@ -153,8 +153,10 @@ def test_unusable_file_is_refused_and_not_stored(media, create_content, code):
     assert not get_imports_directory().exists()
 
 
-def test_committee_cannot_import(login):
-    assert upload_timetable(login(Role.COMMITTEE), create_blank_picture()).status_code == 403
+def test_committee_cannot_import(enroll_client):
+    assert (
+        upload_timetable(enroll_client(Role.COMMITTEE), create_blank_picture()).status_code == 403
+    )
 
 
 @pytest.mark.parametrize(("age", "expected_count"), [(RETENTION / 2, 1), (RETENTION * 2, 0)])

@@ -55,8 +55,8 @@ def test_administrator_who_has_not_joined_does_not_count(admin):
     assert get_error_code(admin.delete(f"/users/{admin.user_id}")) == "last_admin"
 
 
-def test_two_administrator_phones_cannot_revoke_each_other_at_once(login):
-    first, second = login(Role.ADMIN), login(Role.ADMIN)
+def test_two_administrator_phones_cannot_revoke_each_other_at_once(enroll_client):
+    first, second = enroll_client(Role.ADMIN), enroll_client(Role.ADMIN)
 
     run_concurrently(
         lambda: first.delete(f"/devices/{second.device_id}"),
@@ -72,9 +72,9 @@ def test_device_can_be_renamed(admin):
     assert admin.get("/devices").json["items"][0]["name"] == "Telefon pejabat"
 
 
-def test_remove_inactive_revokes_devices_unseen_for_90_days(admin, media, login, clock):
+def test_remove_inactive_revokes_devices_unseen_for_90_days(admin, media, enroll_client, clock):
     clock.set_time(clock.get_time() + timedelta(days=2))
-    recent_phone = login(Role.LIVE)
+    recent_phone = enroll_client(Role.LIVE)
     clock.set_time(clock.get_time() + timedelta(days=89))
 
     assert admin.post("/devices/remove-inactive").json == {"revokedCount": 1}

@@ -13,7 +13,7 @@ function drawBox(x: number, y: number, width: number, height: number): string {
   return `M${x},${y}h${width}v${height}h${-width}Z`;
 }
 
-function repeat(count: number, draw: (index: number) => string): string {
+function drawSeries(count: number, draw: (index: number) => string): string {
   return Array.from({ length: count }, (_, index) => draw(index)).join('');
 }
 
@@ -24,11 +24,14 @@ function drawDiamond(x: number, y: number): string {
 export const MINIATURES: Record<ThemeBase, Miniature> = {
   mihrab: {
     shapes: [
-      ['surface', repeat(60, (i) => drawDiamond(58 + (i % 12) * 9, 5 + Math.floor(i / 12) * 9))],
+      [
+        'surface',
+        drawSeries(60, (i) => drawDiamond(58 + (i % 12) * 9, 5 + Math.floor(i / 12) * 9)),
+      ],
       ['ornament', 'M58,90V42C58,18 92,17 106,3C120,17 154,18 154,42V90Z'],
       ['highlight', 'M60,90V42C60,20 93,19 106,6C119,19 152,20 152,42V90Z'],
       ['text', drawDiamond(106, 22) + drawBox(78, 38, 56, 7) + drawBox(86, 49, 40, 7)],
-      ['textMuted', drawBox(82, 64, 48, 3) + repeat(5, (i) => drawBox(7, 37 + i * 10, 38, 3))],
+      ['textMuted', drawBox(82, 64, 48, 3) + drawSeries(5, (i) => drawBox(7, 37 + i * 10, 38, 3))],
       ['accent', drawBox(3, 63, 46, 10)],
     ],
     clock: { x: 26, y: 25, size: 18 },
@@ -37,19 +40,19 @@ export const MINIATURES: Record<ThemeBase, Miniature> = {
     shapes: [
       ['highlight', drawBox(0, 0, 160, 62)],
       ['text', drawBox(10, 15, 92, 10) + drawBox(10, 29, 64, 10)],
-      ['textMuted', drawBox(10, 46, 80, 3) + repeat(6, (i) => drawBox(54 + i * 18, 74, 11, 6))],
+      ['textMuted', drawBox(10, 46, 80, 3) + drawSeries(6, (i) => drawBox(54 + i * 18, 74, 11, 6))],
       ['accent', drawBox(104, 62, 19, 28)],
     ],
     clock: { x: 26, y: 83, size: 18 },
   },
   flipboard: {
     shapes: [
-      ['highlight', repeat(8, (i) => drawBox(6 + i * 18.7, 27, 17, 16))],
+      ['highlight', drawSeries(8, (i) => drawBox(6 + i * 18.7, 27, 17, 16))],
       [
         'highlight',
-        repeat(84, (i) => drawBox(6 + (i % 21) * 7.1, 49 + Math.floor(i / 21) * 9, 6, 8)),
+        drawSeries(84, (i) => drawBox(6 + (i % 21) * 7.1, 49 + Math.floor(i / 21) * 9, 6, 8)),
       ],
-      ['text', drawBox(6, 10, 54, 7) + repeat(8, (i) => drawBox(10 + i * 18.7, 33, 9, 5))],
+      ['text', drawBox(6, 10, 54, 7) + drawSeries(8, (i) => drawBox(10 + i * 18.7, 33, 9, 5))],
       ['accent', drawBox(80.8, 27, 17, 16)],
     ],
     clock: { x: 131, y: 21, size: 20 },
@@ -62,19 +65,19 @@ export const MINIATURES: Record<ThemeBase, Miniature> = {
         'background',
         'M0,68H68V54l2,-4l2,4V68h3V61h5C76,55 84,53 86,48C88,53 96,55 92,61h5v7h3V54l2,-4l2,4V68H160V90H0Z',
       ],
-      ['textMuted', repeat(8, (i) => drawBox(8 + i * 19, 77, 11, 5))],
+      ['textMuted', drawSeries(8, (i) => drawBox(8 + i * 19, 77, 11, 5))],
       ['accent', drawBox(119, 73, 17, 13)],
     ],
     clock: { x: 131, y: 25, size: 20 },
   },
   songket: {
     shapes: [
-      ['ornament', repeat(40, (i) => drawDiamond(4 + (i % 20) * 8, i < 20 ? 4 : 86))],
+      ['ornament', drawSeries(40, (i) => drawDiamond(4 + (i % 20) * 8, i < 20 ? 4 : 86))],
       [
         'ornament',
-        repeat(8, (i) => `M0,${9 + i * 9}l9,4.5l-9,4.5ZM160,${9 + i * 9}l-9,4.5l9,4.5Z`),
+        drawSeries(8, (i) => `M0,${9 + i * 9}l9,4.5l-9,4.5ZM160,${9 + i * 9}l-9,4.5l9,4.5Z`),
       ],
-      ['highlight', repeat(8, (i) => drawBox(i < 4 ? 12 : 128, 10 + (i % 4) * 18, 20, 16))],
+      ['highlight', drawSeries(8, (i) => drawBox(i < 4 ? 12 : 128, 10 + (i % 4) * 18, 20, 16))],
       ['highlight', drawBox(35, 32, 90, 48)],
       ['text', drawBox(50, 44, 60, 7) + drawBox(60, 55, 40, 7) + drawBox(37, 18, 36, 5)],
       ['accent', drawBox(128, 46, 20, 16)],
@@ -85,7 +88,7 @@ export const MINIATURES: Record<ThemeBase, Miniature> = {
     shapes: [
       ['text', drawBox(8, 8, 40, 4) + drawBox(8, 16, 94, 1) + drawBox(107, 6, 0.6, 72)],
       ['text', drawBox(8, 28, 80, 9) + drawBox(8, 41, 56, 9)],
-      ['textMuted', drawBox(8, 58, 84, 3) + repeat(5, (i) => drawBox(114, 33 + i * 10, 38, 3))],
+      ['textMuted', drawBox(8, 58, 84, 3) + drawSeries(5, (i) => drawBox(114, 33 + i * 10, 38, 3))],
       ['highlight', drawBox(0, 82, 160, 8)],
       ['accent', drawBox(111, 59, 44, 10)],
     ],

@@ -183,7 +183,7 @@ def take_failure(state: YouTubeState, operation: str) -> InjectedFailure | None:
     return None
 
 
-def respond(state: YouTubeState, request: Request) -> Response | None:
+def route_request(state: YouTubeState, request: Request) -> Response | None:
     """Return None for a connection error."""
     operation = f"{request.method} {request.url.path}"
     is_authorized = request.headers.get("Authorization") == f"Bearer {ACCESS_TOKEN}"
@@ -200,7 +200,7 @@ def respond(state: YouTubeState, request: Request) -> Response | None:
 def create_youtube_transport(state_directory: Path) -> httpx.BaseTransport:
     def handle_request(request: Request) -> Response:
         with edit_youtube_state(state_directory) as state:
-            response = respond(state, request)
+            response = route_request(state, request)
         if response is None:
             raise httpx.ConnectError("Injected connection error.", request=request)
         return response
