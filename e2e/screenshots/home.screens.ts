@@ -36,7 +36,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await phone.getByRole('dialog').waitFor();
     await saveScreenshot(phone, `home/language-${name}`);
 
-    for (const role of ['Committee', 'Live'] as const) {
+    for (const role of ['Committee', 'Live', 'Treasurer'] as const) {
       const memberPhone = await openHome(role);
       await saveScreen(memberPhone, `home-${role.toLowerCase()}`, t('home.onTvNow'));
       await memberPhone.close();
