@@ -9,6 +9,7 @@ import { expect, type Page, test as base } from '@playwright/test';
 
 import { DAY_MS } from '@core/time/site-time';
 
+import { createBoxApi } from '../../dev/box/api';
 import type { RunningBox } from '../../dev/box/box';
 import type { ServiceName } from '../../dev/box/box-services';
 import { executeSql } from '../../dev/box/database';
@@ -77,6 +78,14 @@ async function waitForMoreWrites({ workload }: Site): Promise<void> {
       intervals: [20],
     })
     .toBeGreaterThan(targetCount);
+}
+
+/** A conversion that meets a full disk keeps its upload, and the phone offers Retry. */
+async function retryVideosRefusedForSpace(box: RunningBox): Promise<void> {
+  const api = createBoxApi(box, 'Media');
+  for (const { id, failure } of (await api.get('/videos')).items) {
+    if (failure === 'diskFull') await api.post('/videos/{id}/retry', { path: { id } });
+  }
 }
 
 async function expectNothingLost(site: Site): Promise<void> {
@@ -152,6 +161,8 @@ test.describe('long checks', { tag: '@long' }, () => {
       await expect.poll(countRefusals, { timeout: RECOVERY_TIMEOUT_MS }).toBeGreaterThan(30);
       rmSync(fillerPath);
       await site.postgres.crash();
+      await waitForMoreWrites(site);
+      await retryVideosRefusedForSpace(site.box);
 
       await expectNothingLost(site);
     });

@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 from celery import shared_task
 from sqlalchemy import delete, func, select
 
+from tabuh.api.errors import DATABASE_OUTAGE_ERRORS
 from tabuh.clients import get_current_time
 from tabuh.database import db, run_after_commit
 from tabuh.jobs.celery_app import RUN_JOB_TASK_NAME, QueueName
@@ -25,7 +26,8 @@ class JobType:
     """run and on_failure receive the job's argument, normally a row id.
 
     run must be safe to repeat, because a power cut restarts it. It may commit progress.
-    on_failure runs once, after max_attempts attempts have raised or been interrupted.
+    on_failure runs once, after max_attempts attempts. If a crash or a database outage interrupted
+    the last of them, the job starts again, at most max_restarts times.
     """
 
     name: str
@@ -33,6 +35,7 @@ class JobType:
     on_failure: Callable[[str], None]
     queue: QueueName = "default"
     max_attempts: int = 3
+    max_restarts: int = 0
     retry_delay: timedelta = timedelta(seconds=30)
 
     def __post_init__(self) -> None:
@@ -72,7 +75,8 @@ def run_job(job_id: UUID) -> None:
         if job is None or not is_job_due(job):
             return
         job_type = JOB_TYPES[job.name]
-        if job.attempt_count < job_type.max_attempts and attempt_job(job, job_type):
+        can_start = job.attempt_count < job_type.max_attempts + job_type.max_restarts
+        if can_start and attempt_job(job, job_type):
             finish_job(job)
         elif job.attempt_count >= job_type.max_attempts:
             job_type.on_failure(job.argument)
@@ -85,8 +89,11 @@ def attempt_job(job: Job, job_type: JobType) -> bool:
     try:
         job_type.run(job.argument)
         db.session.flush()
+    except DATABASE_OUTAGE_ERRORS:
+        # An interruption, not a fault of the job. The sweep starts it again.
+        raise
     except Exception:
-        # Any error counts as a failed attempt; otherwise the sweep would repeat it at once.
+        # Any other error counts as a failed attempt; otherwise the sweep would repeat it at once.
         db.session.rollback()
         logger.exception("Job %s(%s) failed attempt %d", job.name, job.argument, job.attempt_count)
         job.retry_at = get_current_time() + job_type.retry_delay

@@ -77,7 +77,10 @@ def mark_conversion_failed(video_id: str) -> None:
         set_status(video, VideoStatus.FAILED, VideoFailure.CONVERSION_FAILED)
 
 
-PROCESS_VIDEO = JobType("process_video", process_video, mark_conversion_failed, queue="video")
+# A conversion can take hours, so repeated power cuts are no sign of a faulty video.
+PROCESS_VIDEO = JobType(
+    "process_video", process_video, mark_conversion_failed, queue="video", max_restarts=20
+)
 
 
 @periodic_task(timedelta(minutes=1))

@@ -3,6 +3,7 @@ from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import select
+from sqlalchemy.exc import OperationalError
 
 from tabuh.database import db
 from tabuh.jobs import service
@@ -12,7 +13,7 @@ from tabuh.jobs.service import JobType, run_job, try_lock_job
 
 @pytest.fixture
 def job_type(app):
-    yield JobType("test_job", run=Mock(), on_failure=Mock(), max_attempts=2)
+    yield JobType("test_job", run=Mock(), on_failure=Mock(), max_attempts=2, max_restarts=2)
     del service.JOB_TYPES["test_job"]
 
 
@@ -68,4 +69,32 @@ def test_failing_job_is_retried_then_reported(job_type, run_jobs, clock, clock_c
     run_jobs()
 
     assert job_type.run.call_count == 2
+    job_type.on_failure.assert_called_once_with("argument")
+
+
+def interrupt_job(job_type, job, interruption_count):
+    job_type.run.side_effect = OperationalError("SELECT 1", None, ConnectionError())
+    for _ in range(interruption_count):
+        with pytest.raises(OperationalError):
+            run_job(job.id)
+    job_type.run.side_effect = None
+
+
+def test_interrupted_job_starts_again_after_its_attempts(job_type):
+    job = enqueue_job(job_type)
+    interrupt_job(job_type, job, 3)
+
+    run_job(job.id)
+
+    assert job_type.run.call_count == 4
+    job_type.on_failure.assert_not_called()
+
+
+def test_job_that_is_always_interrupted_is_reported(job_type):
+    job = enqueue_job(job_type)
+    interrupt_job(job_type, job, 4)
+
+    run_job(job.id)
+
+    assert job_type.run.call_count == 4
     job_type.on_failure.assert_called_once_with("argument")
