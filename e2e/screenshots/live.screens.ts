@@ -65,7 +65,9 @@ for (const variant of PHONE_VARIANTS) {
         await tv.close();
 
         await pressButton(phone, t('live.share.action'));
-        await expect(phone.getByRole('button', { name: t('live.share.send'), exact: true })).toBeEnabled();
+        await expect(
+          phone.getByRole('button', { name: t('live.share.send'), exact: true }),
+        ).toBeEnabled();
         await saveScreen(phone, 'share');
         await pressButton(phone, t('common.close'));
 

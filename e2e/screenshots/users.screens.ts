@@ -34,6 +34,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await saveSheet('delete');
     await phone.getByRole('dialog').getByText(t('common.delete'), { exact: true }).click();
     await phone.getByText(t('users.deleted')).waitFor();
+    await phone.waitForURL('**/users');
     await openScreen(phone, '/users');
     await saveScreen(phone, 'list', LONG_USER_NAME);
 
