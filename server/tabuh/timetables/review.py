@@ -37,10 +37,12 @@ class RowReviewer:
             rows = [
                 row for row in draft.rows if row.is_checked == is_checked and not row.is_excluded
             ]
-            rows.sort(key=lambda row: row.is_name_uncertain)
-            self.speakers.add_new_names(
-                (row.speaker_name for row in rows), merges_similar=not is_checked
-            )
+            # A clear reading takes precedence over a more frequent unsure one.
+            for is_uncertain in (False, True):
+                self.speakers.add_new_names(
+                    (row.speaker_name for row in rows if row.is_name_uncertain == is_uncertain),
+                    merges_similar=not is_checked,
+                )
             self.kitabs.add_new_names(
                 (row.kitab_title for row in rows), merges_similar=not is_checked
             )

@@ -1,19 +1,20 @@
+from dataclasses import replace
+
 import pytest
 
 from tabuh.timetables.entries import Entry
 from tabuh.timetables.reader.cell_text import parse_cell
 from tabuh.timetables.reader.consensus import correct_words
-from tabuh.timetables.reader.geometry import Box, Word
+from tabuh.timetables.reader.geometry import TEXT_LAYER_CONFIDENCE, Box, Word
 from tabuh.timetables.reader.sessions import Layout, LocatedSession, create_entries
 from tests.support.timetables import create_words
 
 CELL = Box(0, 0, 200, 200)
 
 
-def read_cell(text):
-    sessions = [
-        LocatedSession(Entry(), session, CELL) for session in parse_cell(create_words(text))
-    ]
+def read_cell(text, confidence=TEXT_LAYER_CONFIDENCE):
+    words = [replace(word, confidence=confidence) for word in create_words(text)]
+    sessions = [LocatedSession(Entry(), session, CELL) for session in parse_cell(words)]
     return create_entries(Layout(0, sessions), CELL, 0)
 
 
@@ -138,3 +139,18 @@ def test_cell_that_announces_no_kuliah_gives_no_entry():
 
 def test_name_that_ends_in_bin_is_uncertain():
     assert read_cell("Ustaz Ahmad bin")[0].is_name_uncertain
+
+
+def test_name_that_ends_in_a_prefix_is_uncertain():
+    assert read_cell("Ustaz Ahmad Che")[0].is_name_uncertain
+
+
+@pytest.mark.parametrize(("confidence", "expected"), [(95, True), (TEXT_LAYER_CONFIDENCE, False)])
+def test_unknown_short_word_is_uncertain_only_from_ocr(confidence, expected):
+    assert read_cell("Ustaz Ahmad Mo Zin", confidence)[0].is_name_uncertain == expected
+
+
+def test_name_does_not_end_in_an_arabic_construct():
+    assert read_fields("Ustaz Ahmad Noh\nHidayatus\nSalikin") == [
+        ("", "Ustaz Ahmad Noh", "Hidayatus Salikin", "")
+    ]

@@ -245,3 +245,20 @@ def test_generated_form_is_read(tmp_path, name):
     sessions = list_read_sessions(timetable.path, count_pages(timetable.path))
 
     assert sessions == list_expected_sessions(timetable.sessions)
+
+
+def test_last_days_of_an_existing_row_need_no_printed_number(tmp_path):
+    def format_number(day):
+        return "" if day == 29 else str(day)
+
+    path = tmp_path / "grid.pdf"
+    print_pdf(render_grid(MALAY_WEEKDAYS, "", format_number), "Liberation Sans", path)
+
+    entries = read_timetable(path, 1).entries
+
+    assert [entry.is_uncertain for entry in entries if entry.day == 29] == [False]
+
+
+def test_generator_rejects_a_missing_font(tmp_path):
+    with pytest.raises(LookupError, match="Missing Font"):
+        print_pdf("", "Missing Font", tmp_path / "page.pdf")

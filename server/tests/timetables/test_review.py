@@ -93,6 +93,14 @@ def test_rare_spelling_joins_the_frequent_one():
     assert {row.speaker.name for row in rows} == {"Ust. Hakim Daud"}
 
 
+def test_clear_spelling_outweighs_a_more_frequent_unsure_one():
+    unsure_rows = [
+        create_row(speaker_name="Ust. Hakim Daua", is_name_uncertain=True) for _ in range(2)
+    ]
+
+    assert {row.speaker.name for row in review(*unsure_rows, create_row())} == {"Ust. Hakim Daud"}
+
+
 def test_kitab_matches_despite_spelling():
     [row] = review(create_row(kitab_title="Kitab Riyadus Salihin"), kitabs=["Riyadhus Salihin"])
 

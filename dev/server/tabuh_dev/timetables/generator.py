@@ -58,6 +58,12 @@ class GeneratedTimetable:
     corners: list[tuple[float, float]]
 
 
+def require_font(font: str) -> None:
+    """Chromium substitutes a missing font silently, which would change what is measured."""
+    if not (FONT_DIRECTORY / font).is_dir() and not subprocess.check_output(["fc-list", font]):
+        raise LookupError(f"font {font!r} is neither a @fontsource package nor a system font.")
+
+
 def create_font_style(font: str) -> str:
     files = {
         weight: FONT_DIRECTORY / font / "files" / f"{font}-latin-{weight}-normal.woff2"
@@ -72,6 +78,7 @@ def create_font_style(font: str) -> str:
 
 
 def print_pdf(body: str, font: str, output_path: Path) -> None:
+    require_font(font)
     with TemporaryDirectory() as directory:
         page_path = Path(directory) / "timetable.html"
         style = layouts.BASE_STYLE + create_font_style(font)

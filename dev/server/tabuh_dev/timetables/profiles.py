@@ -1,6 +1,6 @@
 """Disjoint inputs for tuning the reader and for measuring it."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 
 @dataclass(frozen=True)
@@ -89,9 +89,8 @@ DISTORTED_TUNING = Profile(
     ),
 )
 
-# Choose a new first_seed whenever a result on these files guides a change of the reader.
-HELD_OUT = Profile(
-    name="held-out",
+CONDENSED_TUNING = Profile(
+    name="condensed-tuning",
     first_seed=30_000,
     fonts=(
         "Inter",
@@ -125,4 +124,39 @@ HELD_OUT = Profile(
     ),
 )
 
-PROFILES = {profile.name: profile for profile in (TUNING, DISTORTED_TUNING, HELD_OUT)}
+# Define a new profile whenever a result on these files guides a change of the reader.
+HELD_OUT = Profile(
+    name="held-out",
+    first_seed=40_000,
+    fonts=(
+        "DejaVu Sans Condensed",
+        "Inter Display",
+        "DejaVu Serif Condensed",
+        "DejaVu Sans Mono",
+        "scheherazade-new",
+    ),
+    given_names=split_list(
+        "Asyraf, Tengku Firdaus, Dzulkarnain, Ehsan, Fauzi, Habibullah, Imran, Juhari, Kamil,"
+        "Lutfi, Muaz, Nik Nasrul, Rafiq, Shukor, Abdul Thalib, Wildan, Mohd Yazid, Zubair"
+    ),
+    family_names=split_list(
+        "Arifin, bin Bidin, Che Din, Dahalan, Endut, Ghani, bin Harun, Jamil, Khalid, Latif,"
+        "Md Nawi, Musa, Al-Qadri, Razali, Sidek, Yunus"
+    ),
+    kitab_titles=split_list(
+        "Matlaul Badrain, Ihya Ulumuddin, Ayyuhal Walad, Tafsir Jalalain, Al-Muwatta,"
+        "Syamail Muhammadiyah, Nasaihul Ibad, Kisah Para Nabi, Bekalan Ke Akhirat, Fiqh Puasa"
+    ),
+    colors=("#1b4965", "#6a2c20", "#1e5631", "#3d2c6d", "#0f5e7a"),
+    distortions=CONDENSED_TUNING.distortions,
+)
+
+# The project does not install these fonts, which are narrower than any of HELD_OUT.
+CONDENSED_HELD_OUT = replace(
+    HELD_OUT, name="condensed-held-out", first_seed=50_000, fonts=("Oswald", "Roboto Condensed")
+)
+
+PROFILES = {
+    profile.name: profile
+    for profile in (TUNING, DISTORTED_TUNING, CONDENSED_TUNING, HELD_OUT, CONDENSED_HELD_OUT)
+}

@@ -123,7 +123,9 @@ def create_numbered_entry(cell: Cell, first_day: int) -> Entry | None:
     is_session = any(session.is_labeled for _, session in cell.sessions)
     if is_other_month or cell.has_overflowing_text or not is_session:
         return None
-    return Entry(day=day, weekday=cell.column.weekday, is_uncertain=True)
+    # A sixth row may be absent, in which case its cells hold the page's footer.
+    is_uncertain = is_wrapped or first_day > SHORTEST_MONTH_DAY_COUNT
+    return Entry(day=day, weekday=cell.column.weekday, is_uncertain=is_uncertain)
 
 
 def create_unnumbered_entry(cell: Cell, first_offset: int) -> Entry | None:

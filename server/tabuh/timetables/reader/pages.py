@@ -15,6 +15,8 @@ from tabuh.timetables.reader.recognition import recognize_words
 from tabuh.timetables.reader.row_table import read_row_table
 from tabuh.timetables.reader.separators import analyze_page
 from tabuh.timetables.reader.sessions import create_entries
+from tabuh.timetables.reader.spelling_votes import vote_on_spellings
+from tabuh.timetables.reader.title_repair import repair_titles
 
 
 @dataclass(frozen=True)
@@ -62,7 +64,8 @@ def read_picture(
     image: Image.Image, page_index: int, corners: Corners | None
 ) -> PageReading | None:
     for picture in rectify_orientations(image, corners):
-        words = correct_words(recognize_words(picture.gray_without_rules, picture.regions))
+        words = recognize_words(picture.gray_without_rules, picture.regions)
+        words = correct_words(vote_on_spellings(repair_titles(words)))
         if reading := interpret_words(
             picture.image, picture.gray, words, page_index, picture.marked_region
         ):

@@ -16,6 +16,7 @@ import cv2
 import numpy as np
 
 from tabuh.timetables.reader.geometry import Box, Pixels, Word
+from tabuh.timetables.reader.readings import is_clear, merge_readings
 from tabuh.timetables.reader.text_detection import GLYPH_HEIGHT, TextRegion
 
 # The Malay model also reads English headers, while the English one turns "Luqman" into "Lugman".
@@ -23,16 +24,19 @@ LANGUAGE = "msa"
 SINGLE_LINE_OPTIONS = ("--psm", "7", "--dpi", "300", "-c", "tessedit_do_invert=0")
 TIMEOUT_SECONDS = 180
 MARGIN = 10
-# An unsharp mask separates the thin strokes that blur merges. The sigma is in line heights.
-SHARPENING_SIGMA = 1 / 12
-SHARPENING_AMOUNT = 1.5
+# The quantiles of a line's pixels that become black and white.
+INK_QUANTILE, PAPER_QUANTILE = 0.005, 0.6
+# Darkens the gray pixels of thin strokes.
+GAMMA = 1.4
 SAMPLE_SIZE, MIN_LEGIBLE_COUNT = 24, 3
 LEGIBLE_WORD = re.compile(r"\w{4}")
 LEGIBLE_CONFIDENCE = 80
 # The only meaningful texts of one or two characters.
 SHORT_TEXT = re.compile(r"\d+|dr|hj|bt|pg|am|pm|no|al|hb", re.IGNORECASE)
-# A region is read again if one of its words has less confidence.
-MIN_FIRST_CONFIDENCE = 60
+# The edge of a panel or a portrait reads as a thin letter before a capitalized word.
+LEADING_EDGE = re.compile(r"^[Il|!](?=[A-HJ-Z][a-z]|ust\b)")
+# Sans-serif fonts draw "I" and "l" alike, as in "Ilyas".
+INITIAL_I = re.compile(r"\bl(?=[bdfhklmnqrsz][a-z]{2})")
 # In line heights.
 MAX_UNREAD_GAP = 1.4
 
@@ -42,6 +46,10 @@ class LineScale:
     height: int
     # The horizontal scale relative to the vertical one.
     aspect: float
+    # An unsharp mask separates strokes that blur merges, but amplifies noise and JPEG artifacts.
+    sharpening_amount: float
+    # In line heights.
+    sharpening_sigma: float = 1 / 7
 
     def compute_factors(self, region: TextRegion) -> tuple[float, float]:
         vertical_factor = self.height / region.box.height
@@ -49,14 +57,14 @@ class LineScale:
 
 
 # Tesseract's time grows with the width of a line, and slightly narrowed text reads as accurately.
-FIRST_SCALE = LineScale(height=24, aspect=0.85)
+FIRST_SCALE = LineScale(height=24, aspect=0.88, sharpening_amount=0.5)
 # Tesseract makes different errors at another scale.
-RETRY_SCALE = LineScale(height=32, aspect=1)
-# The letters of a condensed font merge unless the line is widened.
-CONDENSED_FIRST_SCALE = LineScale(height=28, aspect=1.15)
-CONDENSED_RETRY_SCALE = LineScale(height=32, aspect=1.4)
-# The mean width of a character, in line heights.
-MAX_CONDENSED_WIDTH = 0.49
+RETRY_SCALE = LineScale(height=30, aspect=1.05, sharpening_amount=0)
+# Tesseract skips a day number unless its digits are wide and well separated.
+NUMBER_SCALE = LineScale(height=30, aspect=1.3, sharpening_amount=2.5, sharpening_sigma=1 / 12)
+# The retry widens a condensed font to this mean character width, in line heights.
+MIN_CHARACTER_WIDTH = 0.55
+MAX_RETRY_ASPECT = 1.5
 
 
 def run_tesseract(image_bytes: bytes, *options: str) -> list[dict[str, str]]:
@@ -100,19 +108,21 @@ def create_line_image(gray: Pixels, region: TextRegion, scale: LineScale) -> Pix
         fy=y_factor,
         interpolation=cv2.INTER_CUBIC,
     ).astype(np.float32)
-    blurred = cv2.GaussianBlur(line, (0, 0), SHARPENING_SIGMA * scale.height)
-    sharpened = line + SHARPENING_AMOUNT * (line - blurred)
+    blurred = cv2.GaussianBlur(line, (0, 0), scale.sharpening_sigma * scale.height)
+    sharpened = line + scale.sharpening_amount * (line - blurred)
     levels = np.sort(sharpened, axis=None)
-    ink_level, paper_level = levels[int(0.02 * levels.size)], levels[int(0.6 * levels.size)]
-    stretched = (sharpened - ink_level) * (255 / max(paper_level - ink_level, 1))
-    return np.pad(stretched.clip(0, 255).astype(np.uint8), MARGIN, constant_values=255)
+    ink_level = levels[int(INK_QUANTILE * levels.size)]
+    paper_level = levels[int(PAPER_QUANTILE * levels.size)]
+    brightness = ((sharpened - ink_level) / max(paper_level - ink_level, 1)).clip(0, 1)
+    return np.pad((255 * brightness**GAMMA).astype(np.uint8), MARGIN, constant_values=255)
 
 
 def convert_word(row: dict[str, str], region: TextRegion, scale: LineScale) -> Word:
     x_factor, _ = scale.compute_factors(region)
     left = pad_region(region).left + (int(row["left"]) - MARGIN) / x_factor
     box = Box(left, region.box.top, left + int(row["width"]) / x_factor, region.box.bottom)
-    return Word(row["text"], box, float(row["conf"]), "light" if region.is_light else "dark")
+    text = INITIAL_I.sub("I", LEADING_EDGE.sub("", row["text"]))
+    return Word(text, box, float(row["conf"]), "light" if region.is_light else "dark")
 
 
 def is_noise(words: list[Word]) -> bool:
@@ -135,21 +145,26 @@ def reduce_confidence(words: list[Word]) -> list[Word]:
     return [replace(word, confidence=word.confidence / 2) for word in words]
 
 
+def is_short(region: TextRegion) -> bool:
+    return region.box.width <= 2 * region.box.height
+
+
 def recognize_regions(
     gray: Pixels, regions: list[TextRegion], scale: LineScale
 ) -> dict[TextRegion, list[Word]]:
     """Return the words of each region in which Tesseract read text."""
     if not regions:
         return {}
+    scales = {region: NUMBER_SCALE if is_short(region) else scale for region in regions}
     _, tiff = cv2.imencodemulti(
         ".tiff",
-        [create_line_image(gray, region, scale) for region in regions],
+        [create_line_image(gray, region, scales[region]) for region in regions],
         [cv2.IMWRITE_TIFF_COMPRESSION, cv2.IMWRITE_TIFF_COMPRESSION_NONE],
     )
     words_by_region = defaultdict(list)
     for row in run_tesseract(tiff.tobytes(), *SINGLE_LINE_OPTIONS):
         region = regions[int(row["page_num"]) - 1]
-        words_by_region[region].append(convert_word(row, region, scale))
+        words_by_region[region].append(convert_word(row, region, scales[region]))
     return {
         region: reduce_confidence(words) if has_omission(region, words) else words
         for region, words in words_by_region.items()
@@ -158,7 +173,7 @@ def recognize_regions(
 
 
 def is_word_shaped(region: TextRegion) -> bool:
-    return region.box.height < 1.7 * GLYPH_HEIGHT and region.box.width > 2 * region.box.height
+    return region.box.height < 1.7 * GLYPH_HEIGHT and not is_short(region)
 
 
 def is_sample_legible(gray: Pixels, regions: list[TextRegion]) -> bool:
@@ -175,35 +190,41 @@ def is_sample_legible(gray: Pixels, regions: list[TextRegion]) -> bool:
     return legible_count >= MIN_LEGIBLE_COUNT
 
 
-def score_reading(words: list[Word]) -> float:
-    return min((word.confidence for word in words), default=-1)
-
-
-def is_condensed(words: Iterable[Word]) -> bool:
+def choose_retry_scale(words: Iterable[Word]) -> LineScale:
     widths = [
         word.box.width / word.box.height / len(word.text)
         for word in words
-        if LEGIBLE_WORD.search(word.text)
+        if LEGIBLE_WORD.search(word.text) and word.box.width > 0
     ]
-    return bool(widths) and median(widths) < MAX_CONDENSED_WIDTH
+    width = median(widths) if widths else MIN_CHARACTER_WIDTH
+    aspect = max(MIN_CHARACTER_WIDTH / width, RETRY_SCALE.aspect)
+    return replace(RETRY_SCALE, aspect=min(aspect, MAX_RETRY_ASPECT))
+
+
+def list_weak_regions(
+    regions: list[TextRegion], words_by_region: dict[TextRegion, list[Word]]
+) -> list[TextRegion]:
+    """Return the regions that are unread, or hold an unsure word that no other region confirms."""
+    clear_texts = {
+        word.text for word in chain.from_iterable(words_by_region.values()) if is_clear(word)
+    }
+
+    def is_weak(region: TextRegion) -> bool:
+        words = words_by_region.get(region, [])
+        is_confirmed = all(word.text in clear_texts for word in words)
+        return not words or not is_confirmed or has_omission(region, words)
+
+    return [region for region in regions if is_word_shaped(region) and is_weak(region)]
 
 
 def recognize_words(gray: Pixels, regions: list[TextRegion]) -> list[Word]:
-    words_by_region, retry_scale = recognize_regions(gray, regions, FIRST_SCALE), RETRY_SCALE
-    if is_condensed(chain.from_iterable(words_by_region.values())):
-        words_by_region = recognize_regions(gray, regions, CONDENSED_FIRST_SCALE)
-        retry_scale = CONDENSED_RETRY_SCALE
-    scores = {region: score_reading(words_by_region.get(region, [])) for region in regions}
-    weak_regions = [
-        region
-        for region in regions
-        if scores[region] < MIN_FIRST_CONFIDENCE and is_word_shaped(region)
-    ]
+    words_by_region = recognize_regions(gray, regions, FIRST_SCALE)
+    retry_scale = choose_retry_scale(chain.from_iterable(words_by_region.values()))
+    weak_regions = list_weak_regions(regions, words_by_region)
     for region, words in recognize_regions(gray, weak_regions, retry_scale).items():
+        if region in words_by_region:
+            words_by_region[region] = merge_readings(words_by_region[region], words)
         # A portrait that gave no text at first gives an unsure one now.
-        is_text = region in words_by_region or any(
-            word.confidence > LEGIBLE_CONFIDENCE for word in words
-        )
-        if is_text and score_reading(words) > scores[region]:
+        elif any(word.confidence > LEGIBLE_CONFIDENCE for word in words):
             words_by_region[region] = words
     return list(chain.from_iterable(words_by_region.values()))

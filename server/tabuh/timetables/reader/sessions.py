@@ -6,7 +6,8 @@ from dataclasses import dataclass
 
 from tabuh.timetables.entries import Entry, Region
 from tabuh.timetables.reader.cell_text import SessionText
-from tabuh.timetables.reader.geometry import Box, Line, join_lines
+from tabuh.timetables.reader.geometry import TEXT_LAYER_CONFIDENCE, Box, Line, join_lines
+from tabuh.timetables.reader.kitab_titles import find_clear_title
 from tabuh.timetables.text import names
 from tabuh.timetables.text.vocabulary import split_tokens
 
@@ -43,6 +44,7 @@ def is_name_incomplete(lines: list[Line], index: int) -> bool:
     return (
         not tokens
         or tokens[-1] in names.NAME_PREFIXES
+        or names.ARABIC_CONSTRUCT.fullmatch(tokens[-1]) is not None
         or lines[index - 1].text.endswith(("-", "&"))
         or not names.NAME_PARTICLES.isdisjoint(adjacent_tokens)
     )
@@ -156,6 +158,14 @@ def has_low_confidence(lines: list[Line], min_confidence: float) -> bool:
     )
 
 
+def has_short_misreading(lines: list[Line]) -> bool:
+    is_from_ocr = has_low_confidence(lines, TEXT_LAYER_CONFIDENCE)
+    tokens = names.strip_titles(join_lines(lines))
+    return is_from_ocr and any(
+        len(token) <= 2 and token not in names.SHORT_NAME_TOKENS for token in tokens
+    )
+
+
 def is_stray_mark(line: Line) -> bool:
     """Return whether line is a short misreading of a portrait."""
     return (
@@ -167,7 +177,7 @@ def is_plausible_name(name: str, expects_title: bool) -> bool:
     tokens = names.strip_titles(name)
     return (
         1 <= len(tokens) <= MAX_NAME_TOKEN_COUNT + 1
-        and tokens[-1] not in names.NAME_PARTICLES
+        and tokens[-1] not in names.NAME_PARTICLES | names.NAME_PREFIXES
         and not re.search(r"[^\w .'@/()-]|\d|[a-z][A-Z]", name)
         and (not expects_title or names.get_leading_title(name) is not None)
     )
@@ -180,7 +190,10 @@ def describes_activity(text: str) -> bool:
     return names.is_activity(text)
 
 
-def create_entry(session: LocatedSession, finder: SubjectFinder, expects_title: bool) -> Entry:
+def create_entry(
+    session: LocatedSession, finder: SubjectFinder, expects_title: bool
+) -> tuple[Entry, bool]:
+    """Return the entry, and whether OCR was unsure of its kitab title."""
     text = session.text
     entry = session.entry.model_copy(update={"start_text": text.start_text})
     main_text, subject_lines = join_lines(text.main_lines), text.subject_lines
@@ -192,9 +205,11 @@ def create_entry(session: LocatedSession, finder: SubjectFinder, expects_title: 
         index, is_guess = finder.find_subject(session)
         name_lines, subject_lines = text.main_lines[:index], subject_lines + text.main_lines[index:]
         entry.speaker_name = names.format_speaker_name(join_lines(name_lines))
-        entry.is_name_uncertain = has_low_confidence(
-            name_lines, MIN_CONFIDENCE
-        ) or not is_plausible_name(entry.speaker_name, expects_title)
+        entry.is_name_uncertain = (
+            has_low_confidence(name_lines, MIN_CONFIDENCE)
+            or has_short_misreading(name_lines)
+            or not is_plausible_name(entry.speaker_name, expects_title)
+        )
         entry.is_uncertain |= is_guess or finder.has_unexplained_text(text)
     subject_lines = [line for line in subject_lines if not is_stray_mark(line)]
     subject = names.clean_text(join_lines(subject_lines))
@@ -202,9 +217,9 @@ def create_entry(session: LocatedSession, finder: SubjectFinder, expects_title: 
         entry.topic = subject
     elif len(subject) >= MIN_TEXT_LENGTH:
         entry.kitab_title = subject
-        entry.is_uncertain |= has_low_confidence(subject_lines, MIN_KITAB_CONFIDENCE)
     entry.topic = ": ".join(filter(None, (entry.topic, text.topic)))
-    return entry
+    is_kitab_unsure = has_low_confidence(subject_lines, MIN_KITAB_CONFIDENCE)
+    return entry, bool(entry.kitab_title) and is_kitab_unsure
 
 
 def create_region(box: Box, page_box: Box, page_index: int) -> Region:
@@ -225,13 +240,23 @@ def create_entries(layout: Layout, page_box: Box, page_index: int) -> list[Entry
         for session in layout.sessions
     )
     expects_title = title_count > MIN_TITLE_FRACTION * len(layout.sessions)
-    entries = []
+    entries, unsure_entries, clear_titles = [], [], []
     for session in layout.sessions:
         lines = session.text.main_lines + session.text.subject_lines
         text = f"{session.text.topic} {join_lines(lines)}"
         if not names.NO_SESSION.search(text) and (
             session.text.start_text or len(text.strip()) >= MIN_TEXT_LENGTH
         ):
-            entries.append(create_entry(session, finder, expects_title))
-            entries[-1].region = create_region(session.box, page_box, page_index)
+            entry, is_kitab_unsure = create_entry(session, finder, expects_title)
+            entry.region = create_region(session.box, page_box, page_index)
+            entries.append(entry)
+            if is_kitab_unsure:
+                unsure_entries.append(entry)
+            elif entry.kitab_title:
+                clear_titles.append(entry.kitab_title)
+    for entry in unsure_entries:
+        if title := find_clear_title(entry.kitab_title, clear_titles):
+            entry.kitab_title = title
+        else:
+            entry.is_uncertain = True
     return entries

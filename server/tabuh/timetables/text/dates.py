@@ -56,8 +56,9 @@ def parse_day_number(text: str) -> int | None:
     return int(match[1]) if match and 1 <= int(match[1]) <= 31 else None
 
 
-def repair_month_initial(text: str) -> str:
-    """OCR reads "1 Ogos" as "10gos", and "OKT" as "O0KT"."""
+def repair_month_zeros(text: str) -> str:
+    """OCR reads "1 Ogos" as "10gos", "OKT" as "O0KT", and "OGOS" as "0G0S"."""
+    text = re.sub(r"(?<=[gn])(?:o?0o?)(?=[sv])", "O", text, flags=re.IGNORECASE)
     return re.sub(r"o?0(?=go|kt|ct)", " O", text, flags=re.IGNORECASE)
 
 
@@ -71,7 +72,7 @@ def remove_weekdays(text: str) -> str:
 
 def parse_date(text: str) -> PartialDate | None:
     """Parse a date with a day. A numeric date is day first, unless it starts with the year."""
-    text = repair_month_initial(text)
+    text = repair_month_zeros(text)
     if match := ISO_DATE.search(text):
         return PartialDate(int(match[3]), int(match[2]), int(match[1]))
     if match := NUMERIC_DATE.search(text):
@@ -93,7 +94,7 @@ def is_full_date(text: str) -> bool:
 def parse_title_month(lines: list[str]) -> PartialDate:
     """Return the month and year of a title. A line that has both takes precedence."""
     month = year = None
-    for line in map(repair_month_initial, lines):
+    for line in map(repair_month_zeros, lines):
         numeric_month, year_match = NUMERIC_MONTH.search(line), YEAR.search(line)
         line_year = int(year_match[0]) if year_match else None
         if numeric_month:

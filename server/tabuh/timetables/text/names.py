@@ -15,12 +15,16 @@ SPEAKER_TITLES = frozenset(
 )
 # These also occur inside a name or a kitab title, as in "Hadis 40 Imam Nawawi".
 AMBIGUOUS_TITLES = frozenset(
-    split_tokens("imam syeikh sheikh syaikh hj haji hjh hajah guru madya seri ir ts")
+    split_tokens("imam syeikh sheikh syaikh hj haji hjh hajah datu guru madya seri ir ts")
 )
 TITLES = SPEAKER_TITLES | AMBIGUOUS_TITLES
 NAME_PARTICLES = frozenset(split_tokens("bin binti bt bte b"))
 # These never end a name.
 NAME_PREFIXES = frozenset(split_tokens("md mohd muhd abd abdul abu che wan nik syed"))
+# A word such as "Hidayatus" or "Faridatul" is always followed by another.
+ARABIC_CONSTRUCT = re.compile(r"\w{4,}atu[lsnrt]")
+# Any other word of one or two letters is more often a misreading than a name.
+SHORT_NAME_TOKENS = frozenset(split_tokens("al el md ab hj bt b a m ku"))
 NAME_SPELLINGS = index_spellings(
     {
         "muhammad": "mohd muhd mohamad mohammad mohamed mohammed muhamad muhammed md",
@@ -56,7 +60,8 @@ OCR_TITLE_REPAIRS = (
     (re.compile(r"^(ust)(?!a[zd]|z[ah]?h?\b)(?=[a-z]{2})", re.IGNORECASE), r"\1. "),
     (re.compile(r"^(ustaz)(?!ah)(?=[a-z]{3})", re.IGNORECASE), r"\1 "),
     (re.compile(r"\bH(?![Jj]?[.,])[Jjil\d\])}/|]{1,2}([.,]|(?= ))"), "Hj."),
-    (re.compile(r"(?<=D[Rr]\. )\w[Jj][.,]"), "Hj."),
+    (re.compile(r"(?<=D[Rr]\.) +\w[Jj][.,]"), " Hj."),
+    (re.compile(r"^dato['’!\"”*]+", re.IGNORECASE), "Dato' "),
     (re.compile(r"^O(?=r\.)", re.IGNORECASE), "D"),
     (re.compile(r"^[l1|](?=mam\b)", re.IGNORECASE), "I"),
 )
