@@ -6,7 +6,7 @@ from tabuh.timetables.entries import Entry
 from tabuh.timetables.reader.cell_text import parse_cell
 from tabuh.timetables.reader.consensus import correct_words
 from tabuh.timetables.reader.geometry import TEXT_LAYER_CONFIDENCE, Box, Word
-from tabuh.timetables.reader.sessions import Layout, LocatedSession, create_entries
+from tabuh.timetables.reader.sessions import MIN_CONFIDENCE, Layout, LocatedSession, create_entries
 from tests.support.timetables import create_words
 
 CELL = Box(0, 0, 200, 200)
@@ -55,6 +55,12 @@ def test_reading_with_more_detail_outweighs_a_more_frequent_one(misread, expecte
     assert {word.text for word in correct_words(words)} == {expected}
 
 
+def test_spelling_chosen_against_the_majority_is_unsure():
+    words = [Word("Jazlan", CELL, 93), Word("Jazlan", CELL, 90), Word("Jazian", CELL, 88)]
+
+    assert all(word.confidence < MIN_CONFIDENCE for word in correct_words(words))
+
+
 def test_unsure_word_keeps_its_details():
     words = [Word("Tajuddin", CELL, 70), Word("Tojuddin", CELL, 90)]
 
@@ -71,6 +77,12 @@ def test_unknown_kitab_follows_a_name_of_two_words():
     assert read_fields("Ustaz Ahmad Noh\nMinhajul Abidin") == [
         ("", "Ustaz Ahmad Noh", "Minhajul Abidin", "")
     ]
+
+
+def test_single_word_after_a_single_name_is_an_uncertain_kitab():
+    entries = read_cell("Ustaz Ahmad Noh\nFiqh Solat\nUstaz Hakim\nDaud")
+
+    assert [entry.is_uncertain for entry in entries] == [False, True]
 
 
 def test_name_does_not_end_in_a_prefix():

@@ -122,6 +122,10 @@ def test_name_that_resembles_a_title_is_kept(text, confidences):
     assert join_words(repair_titles(create_reading(text, *confidences))) == text
 
 
+def test_portrait_that_reads_as_a_rare_title_is_removed():
+    assert join_words(repair_titles(create_reading("En Daud", 12, 90))) == "Daud"
+
+
 def test_portrait_edge_before_a_title_is_removed():
     assert join_words(repair_titles(create_reading("PE Ustaz Hakim", 9, 90, 90))) == "Ustaz Hakim"
 

@@ -1,7 +1,7 @@
 """Corrects a misread word from clearer readings of the same word on the page."""
 
 import re
-from collections import defaultdict
+from collections import Counter, defaultdict
 from dataclasses import replace
 
 from tabuh.timetables.reader.geometry import Word
@@ -40,10 +40,23 @@ def correct_words(words: list[Word]) -> list[Word]:
         and not any(map(str.isdigit, word.text))
     }
 
+    clear_counts = Counter(
+        word.text.casefold() for word in words if word.confidence >= MIN_CONFIDENCE
+    )
+    # Detail chose these spellings against a majority of clear readings.
+    disputed_shapes = {
+        shape
+        for text, count in clear_counts.items()
+        if (shape := create_shape_key(text)) in clearest_by_shape
+        and count > clear_counts[clearest_by_shape[shape].text.casefold()]
+    }
+
     def correct_word(word: Word) -> Word:
         clearest = clearest_by_shape.get(create_shape_key(word.text), word)
         if clearest.text.casefold() == word.text.casefold():
-            return replace(word, confidence=clearest.confidence)
+            is_disputed = create_shape_key(word.text) in disputed_shapes
+            confidence = MIN_CONFIDENCE - 1 if is_disputed else clearest.confidence
+            return replace(word, confidence=confidence)
         detail_gain = count_details(clearest.text) - count_details(word.text)
         if detail_gain < 0 or (detail_gain == 0 and word.confidence >= TRUSTED_CONFIDENCE):
             return word

@@ -141,7 +141,8 @@ class SubjectFinder:
         if not self.has_subjects or session.text.subject_lines or not candidates:
             return len(lines), False
         if len(candidates) == 1:
-            return candidates[0], False
+            # Two words in all may be a wrapped name whose kitab was not read.
+            return candidates[0], len(names.strip_titles(join_lines(lines))) == 2
         if shared_index is not None:
             return shared_index, False
         for index in candidates:

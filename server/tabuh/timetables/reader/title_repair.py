@@ -14,6 +14,7 @@ from tabuh.timetables.text.start_times import find_prayer
 from tabuh.timetables.text.vocabulary import split_tokens
 
 COMMON_TITLES = ("Ust.", "Ustaz", "Ust.Dr.", "Ust.Hj.", "Ust.Dr.Hj.", "Dr.", "Dato'", "Imam")
+RARE_SHORT_TITLES = ("en", "ir", "pn", "ss", "tn", "ts")
 
 
 def measure_distance(word: Word, title: str) -> int:
@@ -49,9 +50,15 @@ def is_mark_before_title(phrase: Line) -> bool:
     return is_mark and has_title and not any(map(str.isdigit, first.text))
 
 
+def is_false_title(word: Word) -> bool:
+    """A portrait may read as a rare title, which would start a session of its own."""
+    return word.text.casefold() in RARE_SHORT_TITLES and word.confidence < POOR_CONFIDENCE
+
+
 def repair_titles(words: list[Word]) -> list[Word]:
     phrases = [phrase for line in group_lines(words) for phrase in split_phrases(line)]
     marks = {phrase.words[0] for phrase in phrases if is_mark_before_title(phrase)}
+    marks.update(filter(is_false_title, words))
     first_words = set(map(find_first_word, phrases))
     return [
         repair_title(word) if word in first_words else word for word in words if word not in marks
