@@ -97,6 +97,21 @@ def test_shared_kitab_keeps_its_first_line():
     assert [entry.kitab_title for entry in entries] == ["Faridatul Faraid"] * 2
 
 
+def test_misread_first_line_of_a_shared_kitab_stays_with_it():
+    entries = read_cell(
+        "Ust Ahmad Noh\nFaridatul\nFaraid\nUst Hakim Daud\nFarldatul\nFaraid\n"
+        "Ust Zaidi Omar\nFaridatul\nFaraid"
+    )
+
+    assert entries[0].kitab_title == "Faridatul Faraid"
+
+
+def test_stroke_in_a_portrait_is_not_read_as_a_name_of_thin_letters():
+    words = [Word("|", CELL, 30), Word("Lutfi", CELL, 96)]
+
+    assert [word.text for word in correct_words(words)] == ["|", "Lutfi"]
+
+
 def test_kitab_may_precede_the_speaker():
     assert read_fields("Minhajul Abidin\nUstaz Ahmad") == [
         ("", "Ustaz Ahmad", "Minhajul Abidin", "")

@@ -3,7 +3,7 @@ from dataclasses import asdict
 import pytest
 
 from tabuh.timetables.entries import Entry
-from tabuh.timetables.reader.date_order import RowDate, check_date_order
+from tabuh.timetables.reader.date_order import RowDate, check_date_order, repair_years
 from tabuh.timetables.text.dates import PartialDate, parse_date
 
 
@@ -92,3 +92,20 @@ def test_column_is_repaired_as_a_whole(column):
 )
 def test_correct_column_is_unchanged(column):
     assert repair_column(column.split()) == column.split()
+
+
+@pytest.mark.parametrize(("year", "expected_year"), [(2021, 2027), (2026, 2026), (2028, 2028)])
+def test_only_a_year_long_before_the_title_is_replaced(year, expected_year):
+    entry = Entry(day=2, month=7, year=year, weekday=4)
+
+    repair_years([entry], 2027)
+
+    assert entry.year == expected_year
+
+
+def test_replaced_year_without_a_weekday_is_uncertain():
+    entry = Entry(day=2, month=7, year=2021)
+
+    repair_years([entry], 2027)
+
+    assert entry.is_uncertain

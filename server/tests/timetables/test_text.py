@@ -94,6 +94,7 @@ def test_date_is_parsed(text, expected):
         (["Masjid Taman Mei Oktober 2026"], (10, 2026)),
         (["O0KT 2026"], (10, 2026)),
         (["BULAN 0G0S 2026"], (8, 2026)),
+        (["BULAN 0G0 2026"], (8, 2026)),
         (["N0V 2026"], (11, 2026)),
         (["Bulan 3", "Tahun 2027"], (3, 2027)),
         (["Jadual Kuliah Rejab 1448H"], (None, None)),

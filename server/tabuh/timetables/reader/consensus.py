@@ -10,6 +10,8 @@ from tabuh.timetables.reader.sessions import MIN_CONFIDENCE
 # A word with at least this confidence is replaced only by a reading with more detail.
 TRUSTED_CONFIDENCE = 92
 MIN_WORD_LENGTH = 4
+# "Lutfi" has the shape of a single stroke, as any mark in a portrait does.
+MIN_SHAPE_LENGTH = 2
 # OCR loses a detail more often than it invents one.
 DETAIL_WEIGHT = 4
 ROUND_SHAPES = str.maketrans("aq", "og")
@@ -36,6 +38,7 @@ def correct_words(words: list[Word]) -> list[Word]:
         create_shape_key(word.text): word
         for word in ranked_words
         if len(word.text) >= MIN_WORD_LENGTH
+        and len(create_shape_key(word.text)) >= MIN_SHAPE_LENGTH
         and word.confidence >= MIN_CONFIDENCE
         and not any(map(str.isdigit, word.text))
     }

@@ -152,3 +152,15 @@ def check_date_order(rows: list[RowDate], *, is_from_ocr: bool) -> None:
         for entry in pair:
             # A printed weekday exposes a misread date by itself.
             entry.is_uncertain |= step < 0 and entry.weekday is None
+
+
+def repair_years(entries: list[Entry], title_year: int | None) -> None:
+    """OCR can read 2027 as 2021 in every row, and those two years have the same weekdays.
+
+    A table may start in the year before its title's, but no earlier. The review still checks each
+    printed weekday against the repaired date, and a row without one is uncertain.
+    """
+    for entry in entries:
+        if entry.year and title_year and entry.year < title_year - 1:
+            entry.year = title_year
+            entry.is_uncertain |= entry.weekday is None

@@ -122,11 +122,16 @@ class SubjectFinder:
         return bool(subject) and not is_known and not self.has_separate_subjects
 
     def find_shared_subject(self, lines: list[Line], candidates: list[int]) -> int | None:
-        """A kitab that several speakers teach follows several different words."""
-        for index in reversed(candidates):
-            if len(self.preceding_tokens[" ".join(split_tokens(join_lines(lines[index:])))]) > 1:
-                return index
-        return None
+        """A kitab that several speakers teach follows several different words.
+
+        So does its second line if OCR misread the first, hence the index with the most words.
+        """
+
+        def count_preceding_tokens(index: int) -> int:
+            return len(self.preceding_tokens[" ".join(split_tokens(join_lines(lines[index:])))])
+
+        shared_indices = [index for index in candidates if count_preceding_tokens(index) > 1]
+        return max(reversed(shared_indices), key=count_preceding_tokens, default=None)
 
     def find_subject(self, session: LocatedSession) -> tuple[int, bool]:
         """Return the index of the first kitab line, and whether that index is a guess."""

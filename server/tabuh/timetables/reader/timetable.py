@@ -8,6 +8,7 @@ from PIL import Image
 from tabuh.records.dates import PrayerAnchor
 from tabuh.timetables.documents import is_pdf, render_page
 from tabuh.timetables.entries import Timetable
+from tabuh.timetables.reader.date_order import repair_years
 from tabuh.timetables.reader.pages import PageReading, read_picture, read_text_page
 from tabuh.timetables.reader.pictures import Corners
 from tabuh.timetables.reader.text_layer import extract_words
@@ -45,6 +46,7 @@ def read_timetable(
             continue
         title = parse_title_month(reading.title_lines)
         page_month, page_year = title.month or page_month, title.year or page_year
+        repair_years(reading.entries, page_year)
         if not timetable.entries:
             timetable.month, timetable.year = page_month, page_year
             timetable.prayer = find_title_prayer(reading.title_lines)

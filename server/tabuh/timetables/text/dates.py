@@ -58,7 +58,7 @@ def parse_day_number(text: str) -> int | None:
 
 def repair_month_zeros(text: str) -> str:
     """OCR reads "1 Ogos" as "10gos", "OKT" as "O0KT", and "OGOS" as "0G0S"."""
-    text = re.sub(r"(?<=[gn])(?:o?0o?)(?=[sv])", "O", text, flags=re.IGNORECASE)
+    text = re.sub(r"(?<=[gn])(?:o?0o?)(?=[sv]|\b)", "O", text, flags=re.IGNORECASE)
     return re.sub(r"o?0(?=go|kt|ct)", " O", text, flags=re.IGNORECASE)
 
 
