@@ -1,6 +1,6 @@
 """Disjoint inputs for tuning the reader and for measuring it."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 
 @dataclass(frozen=True)
@@ -124,9 +124,8 @@ CONDENSED_TUNING = Profile(
     ),
 )
 
-# Define a new profile whenever a result on these files guides a change of the reader.
-HELD_OUT = Profile(
-    name="held-out",
+MIXED_TUNING = Profile(
+    name="mixed-tuning",
     first_seed=40_000,
     fonts=(
         "DejaVu Sans Condensed",
@@ -151,12 +150,28 @@ HELD_OUT = Profile(
     distortions=CONDENSED_TUNING.distortions,
 )
 
-# The project does not install these fonts, which are narrower than any of HELD_OUT.
-CONDENSED_HELD_OUT = replace(
-    HELD_OUT, name="condensed-held-out", first_seed=50_000, fonts=("Oswald", "Roboto Condensed")
+# Define a new profile whenever a result on these files guides a change of the reader.
+HELD_OUT = Profile(
+    name="held-out",
+    first_seed=60_000,
+    fonts=("Carlito", "Lato", "Open Sans", "PT Sans Narrow", "Caladea"),
+    given_names=split_list(
+        "Anuar, Wan Basyir, Dahlan, Ezry, Farid, Ghazi, Hanif, Iskandar, Jefri, Khairuddin, Latiff,"
+        "Mohd Mazlan, Nasir, Qusyairi, Abdul Rauf, Syed Salim, Tajul, Zahid"
+    ),
+    family_names=split_list(
+        "Adnan, bin Bakar, Che Wan, Darus, Elias, Fadzil, bin Hamid, Jantan, Kadir, Mahmud,"
+        "Md Said, Nayan, Al-Hadi, Ramli, Saad, Zainal"
+    ),
+    kitab_titles=split_list(
+        "Umdatul Ahkam, Minhajut Talibin, Tafsir Nurul Ihsan, Durrus Samin, Al-Arbain,"
+        "Kasyful Ghummah, Wasiat Luqman, Hidayatus Sibyan, Persiapan Hari Tua, Fiqh Zakat"
+    ),
+    colors=("#21466e", "#70341f", "#175c48", "#4a2b5e", "#125a78"),
+    distortions=CONDENSED_TUNING.distortions,
 )
 
 PROFILES = {
     profile.name: profile
-    for profile in (TUNING, DISTORTED_TUNING, CONDENSED_TUNING, HELD_OUT, CONDENSED_HELD_OUT)
+    for profile in (TUNING, DISTORTED_TUNING, CONDENSED_TUNING, MIXED_TUNING, HELD_OUT)
 }
