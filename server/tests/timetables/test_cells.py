@@ -112,6 +112,18 @@ def test_stroke_in_a_portrait_is_not_read_as_a_name_of_thin_letters():
     assert [word.text for word in correct_words(words)] == ["|", "Lutfi"]
 
 
+def test_name_may_end_in_two_prefixes():
+    assert read_fields("Ust Zahid Che Wan\nFiqh Zakat") == [
+        ("", "Ust Zahid Che Wan", "Fiqh Zakat", "")
+    ]
+
+
+def test_two_prefixes_alone_do_not_end_a_name():
+    assert read_fields("Ust Wan Mohd\nFaiz\nFiqh Zakat") == [
+        ("", "Ust Wan Mohd Faiz", "Fiqh Zakat", "")
+    ]
+
+
 def test_kitab_may_precede_the_speaker():
     assert read_fields("Minhajul Abidin\nUstaz Ahmad") == [
         ("", "Ustaz Ahmad", "Minhajul Abidin", "")

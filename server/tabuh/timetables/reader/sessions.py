@@ -37,13 +37,20 @@ class Layout:
     sessions: list[LocatedSession]
 
 
+def ends_with_prefix(tokens: list[str]) -> bool:
+    """After a given name, two prefixes can be a whole patronym, as in "Zahid Che Wan"."""
+    is_prefix = [token in names.NAME_PREFIXES for token in tokens]
+    is_patronym = is_prefix[-2:] == [True, True] and not all(is_prefix)
+    return is_prefix[-1] and not is_patronym
+
+
 def is_name_incomplete(lines: list[Line], index: int) -> bool:
     """Return whether the name cannot end before lines[index]."""
     tokens = names.strip_titles(join_lines(lines[:index]))
     adjacent_tokens = tokens[-1:] + split_tokens(lines[index].text)[:1]
     return (
         not tokens
-        or tokens[-1] in names.NAME_PREFIXES
+        or ends_with_prefix(tokens)
         or names.ARABIC_CONSTRUCT.fullmatch(tokens[-1]) is not None
         or lines[index - 1].text.endswith(("-", "&"))
         or not names.NAME_PARTICLES.isdisjoint(adjacent_tokens)
@@ -143,8 +150,11 @@ class SubjectFinder:
             has_same_style = lines[index].words[0].style == lines[index - 1].words[-1].style
             is_wrapped = has_same_style and shared_index == index - 1
             return (index - 1 if is_wrapped else index), False
-        if not self.has_subjects or session.text.subject_lines or not candidates:
+        if not self.has_subjects or session.text.subject_lines:
             return len(lines), False
+        if not candidates:
+            # Other cells have a kitab, so a long name may hide one.
+            return len(lines), len(lines) > 1 and is_longer_than_name(lines)
         if len(candidates) == 1:
             # Two words in all may be a wrapped name whose kitab was not read.
             return candidates[0], len(names.strip_titles(join_lines(lines))) == 2
