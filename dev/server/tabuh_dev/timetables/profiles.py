@@ -1,6 +1,6 @@
 """Disjoint inputs for tuning the reader and for measuring it."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 
 @dataclass(frozen=True)
@@ -150,9 +150,8 @@ MIXED_TUNING = Profile(
     distortions=CONDENSED_TUNING.distortions,
 )
 
-# Define a new profile whenever a result on these files guides a change of the reader.
-HELD_OUT = Profile(
-    name="held-out",
+NAME_TUNING = Profile(
+    name="name-tuning",
     first_seed=60_000,
     fonts=("Carlito", "Lato", "Open Sans", "PT Sans Narrow", "Caladea"),
     given_names=split_list(
@@ -171,7 +170,27 @@ HELD_OUT = Profile(
     distortions=CONDENSED_TUNING.distortions,
 )
 
+# Define a new profile whenever a result on these files guides a change of the reader.
+# No change of the reader was guided by these fonts; NAME_TUNING guided only the rules for names.
+HELD_OUT = replace(
+    NAME_TUNING,
+    name="held-out",
+    first_seed=70_000,
+    given_names=split_list(
+        "Adzhar, Che Ku Bakri, Dusuki, Engku Fadhil, Fathi, Hasbullah, Idham, Jamaluddin, Kamal,"
+        "Lokman, Mohd Muhaimin, Nik Nazri, Raihan, Abdul Samad, Syed Thahir, Wafiy, Yusuf, Zaharin"
+    ),
+    family_names=split_list(
+        "Ariffin, bin Basri, Che Soh, Dollah, Fauzan, bin Ghafar, Husin, Ibrahim, Kamis, Mat Nor,"
+        "Md Isa, Nawawi, Al-Idrus, Rahim, Wan Teh, Yaacob"
+    ),
+    kitab_titles=split_list(
+        "Bughyatut Tullab, Fathul Muin, Tafsir Ibnu Kathir, Idaman Penuntut, Al-Azim,"
+        "Lubabul Hadis, Mukasyafatul Qulub, Pelita Hati, Mengenal Diri Sendiri, Fiqh Jenazah"
+    ),
+)
+
 PROFILES = {
     profile.name: profile
-    for profile in (TUNING, DISTORTED_TUNING, CONDENSED_TUNING, MIXED_TUNING, HELD_OUT)
+    for profile in (TUNING, DISTORTED_TUNING, CONDENSED_TUNING, MIXED_TUNING, NAME_TUNING, HELD_OUT)
 }
