@@ -1,22 +1,15 @@
 /** The command line of each process that runs on a box, with fakes handed in. */
 
-const GUNICORN = ['-m', 'gunicorn', '-c', 'python:tabuh.gunicorn_config', 'tabuh_dev.wsgi:app'];
-
-function buildWorkerCommand(celeryApp: string, ...options: string[]): string[] {
-  return ['-m', 'celery', '-A', celeryApp, 'worker', '--loglevel=info', ...options];
-}
+const SERVE = ['-m', 'tabuh_dev.serve'];
 
 /** Arguments for the server's Python interpreter. */
 export const BOX_SERVICES = {
-  api: GUNICORN,
-  worker: buildWorkerCommand(
-    'tabuh_dev.wsgi:celery',
-    '--queues=default',
-    '--pool=threads',
-    '--concurrency=4',
-  ),
-  videoWorker: buildWorkerCommand('tabuh.jobs.video_worker', '--queues=video', '--pool=solo'),
-  live: ['-m', 'tabuh_dev.live'],
+  /** Forks the next four, as on a real box. A test starts only those that it needs. */
+  server: SERVE,
+  api: [...SERVE, 'api'],
+  worker: [...SERVE, 'worker'],
+  videoWorker: [...SERVE, 'video-worker'],
+  live: [...SERVE, 'live'],
   kiosk: ['-m', 'tabuh.kiosk'],
 } satisfies Record<string, string[]>;
 

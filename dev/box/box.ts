@@ -47,7 +47,6 @@ function buildEnvironment(config: BoxConfig): Record<string, string> {
   return {
     PYTHONPATH: [SERVER_DIRECTORY, path.join(DEV_DIRECTORY, 'server')].join(path.delimiter),
     PYTHONUNBUFFERED: '1',
-    FLASK_APP: 'tabuh_dev.wsgi',
     DATABASE_URL: getDatabaseUrl(config.databaseName),
     TABUH_REDIS_PREFIX: config.databaseName,
     TABUH_DATA_DIRECTORY: config.dataDirectory,
@@ -88,7 +87,7 @@ export async function startBox(
     const command = [getPythonPath(), ...BOX_SERVICES[name]];
     const service = startProcess({ command, directory: SERVER_DIRECTORY, environment, logPath });
     processes.set(name, service);
-    if (name !== 'api') return;
+    if (name !== 'api' && name !== 'server') return;
     await Promise.race([
       retryUntilSuccess(() => readFingerprint(config.port)),
       service.exited.then(() => Promise.reject(new Error(`The API exited. See ${logPath}.`))),

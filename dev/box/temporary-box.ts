@@ -25,7 +25,7 @@ export interface BoxTemplate {
 }
 
 export interface TemporaryBoxOptions {
-  /** Processes besides the API. */
+  /** The API always runs. */
   services?: ServiceName[];
   environment?: Record<string, string>;
 }
@@ -38,6 +38,7 @@ async function createTemporaryConfig(environment?: Record<string, string>): Prom
     environment: {
       TABUH_BIND_HOST: LOOPBACK_HOST,
       TABUH_ADVERTISED_HOST: LOOPBACK_HOST,
+      TABUH_CLOUD_PORT: String(await findFreePort()),
       TABUH_LIVE_RTSP_PORT: String(await findFreePort()),
       TABUH_LIVE_SIGNALING_PORT: String(await findFreePort()),
       TABUH_LIVE_API_PORT: String(await findFreePort()),
@@ -65,7 +66,8 @@ export async function startBoxFromTemplate(
   const config = await createTemporaryConfig(environment);
   await ensureDatabase(config.databaseName, template.config.databaseName);
   cpSync(template.config.dataDirectory, config.dataDirectory, { recursive: true });
-  const box = await startBox(config, template.credentials, ['api', ...services]);
+  const serviceNames: ServiceName[] = services.includes('server') ? services : ['api', ...services];
+  const box = await startBox(config, template.credentials, serviceNames);
   return { ...box, stop: () => box.stop().finally(() => deleteBoxData(config)) };
 }
 

@@ -8,8 +8,7 @@ import QRCode from 'qrcode';
 import { formatCode } from '@core/text/codes';
 
 import { type BoxConfig, prepareBox, type RunningBox, startBox } from '../box/box';
-import { BOX_SERVICES, type ServiceName } from '../box/box-services';
-import { retryUntilSuccess } from '../box/network';
+import { findFreePort, retryUntilSuccess } from '../box/network';
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from '../box/paths';
 import { startPreviewGateway } from '../box/preview-gateway';
 import { type RunningProcess, startProcess } from '../box/processes';
@@ -79,6 +78,7 @@ async function runDevelopmentBox(): Promise<void> {
     databaseName: `tabuh_dev_${dataset}`,
     dataDirectory: path.join(DATA_DIRECTORY, dataset),
     port: Number(process.env.TABUH_PORT ?? 8443),
+    environment: { TABUH_CLOUD_PORT: String(await findFreePort()) },
   };
   // Rows without their media files and signing key are unusable, as after a fresh clone.
   if (dataset === 'empty' || !existsSync(config.dataDirectory)) await deleteBoxData(config);
@@ -87,8 +87,7 @@ async function runDevelopmentBox(): Promise<void> {
 
   console.log('Building the TV page and preparing the database…');
   execFileSync('npm', ['run', '--silent', 'build:tv'], { cwd: ROOT_DIRECTORY, stdio: 'inherit' });
-  const serviceNames = Object.keys(BOX_SERVICES) as ServiceName[];
-  const box = await startBox(config, await prepareBox(config, dataset), serviceNames);
+  const box = await startBox(config, await prepareBox(config, dataset), ['server', 'kiosk']);
   const gateway = await startPreviewGateway();
   const processes = new Map<string, RunningProcess>([
     ...box.processes,

@@ -1,14 +1,12 @@
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import type { RunningBox } from '../../dev/box/box';
-import { BOX_SERVICES } from '../../dev/box/box-services';
 import { findFreePort, LOOPBACK_HOST, retryUntilSuccess } from '../../dev/box/network';
 import { getPythonPath, SERVER_DIRECTORY } from '../../dev/box/paths';
-import { readFingerprint } from '../../dev/box/pinned-proxy';
 import { type RunningProcess, startProcess } from '../../dev/box/processes';
+import { startRelay } from '../../dev/box/relay';
 import { startBoxFromTemplate } from '../../dev/box/temporary-box';
 import { test as base } from './fixtures';
 
@@ -18,15 +16,14 @@ interface SiteFixtures {
   insertUsbDrive: () => void;
   startReplacementBox: () => Promise<RunningBox>;
   startPython: (name: string, command: string[], environment?: Record<string, string>) => void;
-  /** Starts an sshd and the box's cloud-mode process, and returns the link code. */
+  /** Starts an sshd and returns the link code. */
   startRelay: () => Promise<string>;
   startFollower: () => Promise<{ pageUrl: string; dataDirectory: string }>;
 }
 
-async function buildEnvironment(siteDirectory: string): Promise<Record<string, string>> {
+function buildEnvironment(siteDirectory: string): Record<string, string> {
   return {
     TABUH_BACKUP_USB_DIRECTORY: path.join(siteDirectory, 'usb'),
-    TABUH_CLOUD_PORT: String(await findFreePort()),
     // A follower also tries this name, and resolving a .local name would send multicast.
     TABUH_MDNS_NAME: LOOPBACK_HOST,
   };
@@ -40,7 +37,7 @@ export const test = base.extend<SiteFixtures>({
   },
 
   box: async ({ dataset, services, getTemplate, siteDirectory }, provide) => {
-    const environment = await buildEnvironment(siteDirectory);
+    const environment = buildEnvironment(siteDirectory);
     const box = await startBoxFromTemplate(await getTemplate(dataset), { services, environment });
     await provide(box);
     await box.stop();
@@ -52,7 +49,7 @@ export const test = base.extend<SiteFixtures>({
   startReplacementBox: async ({ getTemplate, siteDirectory }, provide) => {
     const boxes: RunningBox[] = [];
     await provide(async () => {
-      const environment = await buildEnvironment(siteDirectory);
+      const environment = buildEnvironment(siteDirectory);
       const template = await getTemplate('empty');
       const box = await startBoxFromTemplate(template, { services: ['worker'], environment });
       boxes.push(box);
@@ -76,14 +73,15 @@ export const test = base.extend<SiteFixtures>({
     await Promise.all(processes.map((process) => process.stop()));
   },
 
-  startRelay: ({ box, siteDirectory, startPython }, provide) =>
-    provide(async () => {
-      const directory = path.join(siteDirectory, 'relay');
-      startPython('relay', ['-m', 'tabuh_dev.relay', directory]);
-      startPython('cloud', BOX_SERVICES.api, { TABUH_MODE: 'cloud' });
-      await retryUntilSuccess(() => readFingerprint(Number(box.environment.TABUH_CLOUD_PORT)));
-      return retryUntilSuccess(() => readFile(path.join(directory, 'link-code'), 'utf8'));
-    }),
+  startRelay: async ({ box, siteDirectory }, provide) => {
+    const relays: RunningProcess[] = [];
+    await provide(async () => {
+      const relay = await startRelay(box, siteDirectory);
+      relays.push(relay);
+      return relay.linkCode;
+    });
+    await Promise.all(relays.map((relay) => relay.stop()));
+  },
 
   startFollower: ({ siteDirectory, startPython }, provide) =>
     provide(async () => {

@@ -1,6 +1,7 @@
 """The application factories."""
 
 from flask import Flask
+from sqlalchemy.orm import configure_mappers
 
 from tabuh.api.errors import register_error_handlers
 from tabuh.api.rate_limits import limiter
@@ -15,13 +16,21 @@ from tabuh.realtime.connections import init_sockets
 from tabuh.settings import Settings
 
 
+def import_application() -> None:
+    """Load the code of every domain, without opening a connection or starting a thread."""
+    for kind in ("models", "handlers", "tasks", "routes", "commands"):
+        import_domain_modules(kind)
+    configure_mappers()
+
+
 def create_base_app(settings: Settings, clients: ExternalClients) -> Flask:
-    """Return an application that can write, emit and enqueue, but has no routes or tasks."""
+    """Return an application that can write, emit and enqueue, but has no routes."""
+    # Socket handlers must be declared before init_sockets runs.
+    import_application()
     app = Flask("tabuh", static_folder=None)
     app.extensions["settings"] = settings
     app.extensions["clients"] = clients
     app.extensions["identity"] = load_identity(settings.data_directory)
-    import_domain_modules("models")
     init_database(app, settings)
     init_celery(app, settings)
     init_sockets(app, settings)
@@ -30,11 +39,8 @@ def create_base_app(settings: Settings, clients: ExternalClients) -> Flask:
 
 
 def create_app(settings: Settings, clients: ExternalClients) -> Flask:
-    # Socket handlers must be declared before init_sockets runs.
-    import_domain_modules("handlers")
     app = create_base_app(settings, clients)
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BYTES
-    import_domain_modules("tasks")
     for module in [*import_domain_modules("routes"), *import_domain_modules("commands")]:
         app.register_blueprint(module.blueprint)
     limiter.init_app(app)

@@ -24,6 +24,7 @@ class Settings(BaseSettings):
     redis_prefix: str = "tabuh"
     data_directory: Path = Path("/var/lib/tabuh")
     tv_directory: Path = SERVER_DIRECTORY.parent / "tv" / "dist"
+    # Set for each gunicorn worker, from the port that it serves.
     mode: ConnectionMode = ConnectionMode.LOCAL
     bind_host: str = "0.0.0.0"
     port: int = 8443
@@ -38,7 +39,7 @@ class Settings(BaseSettings):
 
 
 def get_settings() -> Settings:
-    # Imported here because the video worker and the mDNS announcer need Settings without Flask.
+    # Imported here because the mDNS announcer needs Settings without Flask.
     from flask import current_app
 
     settings: Settings = current_app.extensions["settings"]

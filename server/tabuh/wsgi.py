@@ -1,8 +1,7 @@
-"""The production entry point for gunicorn, Celery and the flask command."""
+"""The production entry point for the flask command."""
 
 from tabuh.app import create_app
 from tabuh.clients import create_clients
 from tabuh.settings import Settings
 
 app = create_app(Settings(), create_clients())
-celery = app.extensions["celery"]

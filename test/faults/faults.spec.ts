@@ -11,8 +11,8 @@ import { DAY_MS } from '@core/time/site-time';
 
 import { createBoxApi } from '../../dev/box/api';
 import type { RunningBox } from '../../dev/box/box';
-import type { ServiceName } from '../../dev/box/box-services';
 import { executeSql } from '../../dev/box/database';
+import { readServerPid, type ServerProcessName } from '../../dev/box/server-processes';
 import { setBoxTime, setBoxTimeToMorning, startTemporaryBox } from '../../dev/box/temporary-box';
 import { startPrivateServices } from './private-services';
 import { startWorkload } from './workload';
@@ -48,7 +48,7 @@ const test = base.extend<{ site: Site; usesSmallDisk: boolean }>({
     mkdirSync(logDirectory, { recursive: true });
     const services = await startPrivateServices(directory, logDirectory);
     process.env.TMPDIR = directory;
-    const box = await startTemporaryBox('sample', { services: ['worker', 'videoWorker', 'live'] });
+    const box = await startTemporaryBox('sample', { services: ['server'] });
     setBoxTimeToMorning(box);
     await tv.goto(box.tvUrl);
     await tv.getByRole('timer').first().waitFor();
@@ -116,16 +116,17 @@ async function expectNothingLost(site: Site): Promise<void> {
 }
 
 test(`${FAULT_COUNT} kills lose no acknowledged write and leave no job stuck`, async ({ site }) => {
-  const crashService = (name: ServiceName) => async () => {
-    await site.box.stopService(name, 'SIGKILL');
-    await site.box.startService(name);
+  const crashService = (name: ServerProcessName) => async () => {
+    const pid = readServerPid(site.box, name);
+    process.kill(-pid, 'SIGKILL');
+    await expect.poll(() => readServerPid(site.box, name), { intervals: [100] }).not.toBe(pid);
   };
   const faults = [
     crashService('api'),
     site.postgres.crash,
     crashService('worker'),
     site.redis.crash,
-    crashService('videoWorker'),
+    crashService('video-worker'),
     crashService('live'),
   ];
 

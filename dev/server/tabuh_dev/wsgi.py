@@ -6,4 +6,3 @@ from tabuh_dev.clients import create_fake_clients
 
 settings = Settings()
 app = create_app(settings, create_fake_clients(settings.data_directory))
-celery = app.extensions["celery"]

@@ -2,24 +2,17 @@
 
 from collections.abc import Callable
 from datetime import timedelta
-from typing import TYPE_CHECKING, Any, Literal
+from typing import Any, Literal
 
 from celery import Celery, Task, shared_task
-from celery.signals import worker_ready
+from flask import Flask
 
-from tabuh.jobs.scheduler import start_scheduler
 from tabuh.settings import Settings
-
-# The video worker imports this module, and does not load Flask.
-if TYPE_CHECKING:
-    from celery.worker.consumer import Consumer
-    from flask import Flask
 
 PeriodicFunction = Callable[[], None]
 # Long ffmpeg and upload work uses "video", which has its own worker.
 QueueName = Literal["default", "video"]
 
-RUN_JOB_TASK_NAME = "tabuh.run_job"
 PERIODIC_INTERVALS: dict[str, timedelta] = {}
 
 
@@ -33,11 +26,6 @@ def periodic_task(interval: timedelta) -> Callable[[PeriodicFunction], PeriodicF
         return function
 
     return register_task
-
-
-@worker_ready.connect
-def start_periodic_tasks(sender: "Consumer", **_signal_arguments: object) -> None:
-    start_scheduler(sender.app, PERIODIC_INTERVALS)
 
 
 def configure_celery(celery: "Celery[Any]", settings: Settings) -> None:
@@ -57,7 +45,7 @@ def configure_celery(celery: "Celery[Any]", settings: Settings) -> None:
     )
 
 
-def init_celery(app: "Flask", settings: Settings) -> None:
+def init_celery(app: Flask, settings: Settings) -> None:
     class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
         def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():

@@ -13,7 +13,7 @@ from sqlalchemy import delete, func, select
 from tabuh.api.errors import DATABASE_OUTAGE_ERRORS
 from tabuh.clients import get_current_time
 from tabuh.database import db, run_after_commit
-from tabuh.jobs.celery_app import RUN_JOB_TASK_NAME, QueueName
+from tabuh.jobs.celery_app import QueueName
 from tabuh.jobs.models import Job
 
 logger = logging.getLogger(__name__)
@@ -52,7 +52,7 @@ def dispatch_job(job: Job) -> None:
     run_job_task.apply_async((str(job.id),), queue=JOB_TYPES[job.name].queue)
 
 
-@shared_task(name=RUN_JOB_TASK_NAME)
+@shared_task(name="tabuh.run_job")
 def run_job_task(job_id: str) -> None:
     run_job(UUID(job_id))
 

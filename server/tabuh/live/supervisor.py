@@ -111,7 +111,6 @@ def report_signal_loss(session: LiveSession) -> None:
 
 def run_supervisor(app: Flask) -> None:
     """Supervise until SIGTERM or SIGINT. An open broadcast resumes at the next start."""
-    logging.basicConfig(level=logging.WARNING)
     supervisor = Supervisor(app)
     for signal_number in (signal.SIGTERM, signal.SIGINT):
         signal.signal(signal_number, lambda *_: supervisor.stop_requested.set())

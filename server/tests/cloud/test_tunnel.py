@@ -1,18 +1,12 @@
-import ssl
 from contextlib import closing
 
-import httpx
 import pytest
 
-from tabuh.box.identity import get_identity
-from tabuh.cloud.tunnel import TunnelSupervisor
 from tabuh.database import db
 from tabuh.live.models import LiveStatus
 from tabuh.live.status import announce_status
-from tabuh.settings import get_settings
-from tabuh_dev.fakes.ports import reserve_port
 from tests.support.announcements import build_announcement, list_titles
-from tests.support.gunicorn import is_box_listening, run_cloud_process
+from tests.support.gunicorn import is_box_listening, open_https_client, run_api_process
 from tests.support.live import insert_session
 from tests.support.polling import wait_until
 from tests.support.sockets import TlsSocket
@@ -26,32 +20,13 @@ LOCAL_CLIENT_HEADERS = {
 }
 
 
-@pytest.fixture(scope="module")
-def cloud_process(session_app):
-    with session_app.app_context(), pytest.MonkeyPatch.context() as patch:
-        patch.setattr(get_settings(), "cloud_port", reserve_port())
-        with run_cloud_process():
-            yield
-
-
 @pytest.fixture
-def remote_admin(cloud_process, app, admin, relay):
+def remote_admin(admin, relay):
     """The Administrator's phone away from the site, connected through the relay."""
     admin.put("/cloud-link", json={"linkCode": relay.link_code})
-    supervisor = TunnelSupervisor(app)
-    supervisor.start()
-    wait_for_status(admin, "connected")
-    context = ssl.create_default_context(cafile=get_identity().certificate_path)
-    context.check_hostname = False
-    with httpx.Client(
-        base_url=f"https://{relay.access.public_address}",
-        headers={"Authorization": f"Bearer {admin.token}", "Connection": "close"},
-        verify=context,
-        trust_env=False,
-        timeout=60,
-    ) as client:
+    with run_api_process(), open_https_client(relay.access.public_address, admin.token) as client:
+        wait_for_status(admin, "connected")
         yield client
-    supervisor.stop()
 
 
 def wait_for_status(admin, expected_status):
@@ -83,7 +58,7 @@ def test_live_notice_reaches_a_phone_through_the_relay(remote_admin, media):
     phone = TlsSocket(str(remote_admin.base_url), media.token)
     session = insert_session(status=LiveStatus.LIVE, ended_at=None)
 
-    # The cloud process subscribes to Redis in the background, after its first socket connects.
+    # The cloud worker subscribes to Redis in the background, after its first socket connects.
     def announce_and_receive():
         announce_status(session)
         db.session.commit()

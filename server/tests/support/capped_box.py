@@ -17,17 +17,13 @@ import httpx
 from tabuh.media.purposes import MEBIBYTE
 from tabuh_dev.fakes.ports import reserve_port
 from tests.support.database import create_temporary_database
-from tests.support.gunicorn import GUNICORN_COMMAND, PYTHON_PATH, is_box_listening
+from tests.support.gunicorn import PYTHON_PATH, SERVE_COMMAND, is_box_listening
 from tests.support.polling import wait_until
 
 # What the box's 4 GB leave beside Chromium, PostgreSQL and the other processes.
 MEMORY_CAP_BYTES = 1536 * MEBIBYTE
 REQUEST_TIMEOUT_SECONDS = 60
 SAMPLE_INTERVAL_SECONDS = 0.02
-WORKER_COMMAND = [
-    *(sys.executable, "-m", "celery", "--quiet", "-A", "tabuh_dev.wsgi:celery"),
-    *("worker", "--queues=video", "--pool=solo"),
-]
 
 
 def measure_resident_bytes(process_id):
@@ -110,12 +106,13 @@ def run_capped_box(data_directory):
             "TABUH_BIND_HOST": "127.0.0.1",
             "TABUH_ADVERTISED_HOST": "127.0.0.1",
             "TABUH_PORT": str(port),
+            "TABUH_CLOUD_PORT": str(reserve_port()),
         }
         prepare_command = [sys.executable, "-m", "tabuh_dev.prepare", "blank"]
         credentials = json.loads(subprocess.check_output(prepare_command, env=environment))
         process_ids = [
-            stack.enter_context(run_capped_process(command, environment))
-            for command in (GUNICORN_COMMAND, WORKER_COMMAND)
+            stack.enter_context(run_capped_process([*SERVE_COMMAND, service], environment))
+            for service in ("api", "video-worker")
         ]
         address, token = f"127.0.0.1:{port}", credentials["deviceTokens"]["Admin"]
         wait_until(lambda: is_box_listening(address, credentials["certFingerprint"]), "gunicorn")

@@ -1,0 +1,1 @@
+"""The long-running server processes, and the parent that forks them."""
