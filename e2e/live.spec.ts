@@ -2,7 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { createBoxApi } from '../dev/box/api';
 import { expect as baseExpect, test } from './support/fixtures';
-import { expectFramesToAdvance, listRecordedCodecs, waitForMediaServer } from './support/live';
+import {
+  enableLiveSound,
+  expectFramesToAdvance,
+  listRecordedCodecs,
+  waitForMediaServer,
+} from './support/live';
 import { FUNERAL_PRAYER_TEXT, startFuneralPrayer } from './support/manual-prayer';
 import { pressButton } from './support/phone';
 
@@ -41,6 +46,27 @@ test('acceptance 9: without a channel, the TV shows the feed and it is recorded'
   await expect(tv.locator('video')).toHaveCount(0);
   await Promise.all([tv.close(), phone.close()]);
   expect(await listRecordedCodecs(box, adminApi)).toEqual(['h264', 'aac']);
+});
+
+test('the TV plays the feed without sound until its setting is turned on', async ({
+  adminApi,
+  openPhone,
+  openTv,
+}) => {
+  const tv = await openTv({ width: 960, height: 540 });
+  const isAudible = () =>
+    tv.evaluate(() => {
+      const video = document.querySelector('video');
+      const stream = video?.srcObject as MediaStream | undefined;
+      return !video?.muted && stream?.getAudioTracks()[0]?.muted === false;
+    });
+  await pressButton(await openPhone({ role: 'Live', path: '/live' }), 'Start broadcast');
+  await expectFramesToAdvance(tv);
+  expect(await isAudible()).toBe(false);
+
+  await enableLiveSound(adminApi);
+
+  await expect.poll(isAudible).toBe(true);
 });
 
 test('the feed yields to a prayer phase and returns afterwards', async ({

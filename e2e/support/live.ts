@@ -45,3 +45,9 @@ export async function connectChannel(adminApi: ApiClient): Promise<void> {
     .poll(() => adminApi.post('/channel/authorization/poll'), { timeout: 60_000 })
     .toMatchObject({ isConnected: true });
 }
+
+export async function enableLiveSound(adminApi: ApiClient): Promise<void> {
+  const mainTv = (await adminApi.get('/tvs')).items.find(({ isMain }) => isMain)!;
+  const body = { ...mainTv, liveSoundEnabled: true };
+  await adminApi.put('/tvs/{id}', { path: { id: mainTv.id }, body });
+}
