@@ -5,8 +5,9 @@ import logging
 from typing import Any, ClassVar
 
 from flask import Flask, Response, jsonify
+from psycopg import OperationalError as DriverOperationalError
 from pydantic import ValidationError
-from sqlalchemy.exc import DataError, OperationalError, SQLAlchemyError
+from sqlalchemy.exc import DataError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.exceptions import HTTPException
@@ -14,7 +15,8 @@ from werkzeug.exceptions import HTTPException
 logger = logging.getLogger(__name__)
 
 # PostgreSQL is down or a lock wait timed out, or every pooled connection stayed in use.
-DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
+# COPY bypasses SQLAlchemy, so it raises the driver's own error.
+DATABASE_OUTAGE_ERRORS = (OperationalError, DriverOperationalError, PoolTimeoutError)
 
 
 class ApiError(Exception):
@@ -100,14 +102,31 @@ def create_error_response(error: ApiError) -> Response:
     return response
 
 
-def handle_database_outage(error: SQLAlchemyError) -> Response:
-    # str(error) would add the statement's parameters, which can hold secrets.
-    logger.error("Database operation failed: %s", error.args[0])
+def create_outage_response(reason: str) -> Response:
+    # The later lines quote the statement's parameters, which can hold secrets.
+    logger.error("Database operation failed: %s", reason.partition("\n")[0])
     return create_error_response(ServiceUnavailableError("The database is unavailable."))
+
+
+def handle_database_outage(error: Exception) -> Response:
+    return create_outage_response(str(error))
+
+
+def handle_validation_error(error: ValidationError) -> Response:
+    """Detect an outage in a lazy load, of which Pydantic keeps only "<class name>: <message>"."""
+    outage_prefixes = tuple(f"{error_class.__name__}:" for error_class in DATABASE_OUTAGE_ERRORS)
+    for item in error.errors():
+        if item["type"] == "get_attribute_error":
+            reason = item["ctx"]["error"]
+            if reason.startswith(outage_prefixes):
+                return create_outage_response(reason)
+    # Invalid input is an InvalidRequestError by now, so this is a fault of the server.
+    raise error
 
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, create_error_response)
+    app.register_error_handler(ValidationError, handle_validation_error)
     for error_class in DATABASE_OUTAGE_ERRORS:
         app.register_error_handler(error_class, handle_database_outage)
 

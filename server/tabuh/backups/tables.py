@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from psycopg.errors import DeadlockDetected, LockNotAvailable
 from sqlalchemy import (
     ColumnElement,
     Connection,
@@ -55,9 +56,11 @@ def lock_all_tables() -> None:
                 connection.execute(text(f"SET LOCAL lock_timeout = '{LOCK_TIMEOUT}'"))
                 connection.execute(text(f"LOCK TABLE {names} IN EXCLUSIVE MODE"))
                 connection.execute(text("RESET lock_timeout"))
-        except OperationalError:
-            continue
-        return
+        except OperationalError as error:
+            if not isinstance(error.orig, LockNotAvailable | DeadlockDetected):
+                raise
+        else:
+            return
     raise BoxBusyError(f"Tables were still in use after {LOCK_ATTEMPT_COUNT} attempts.")
 
 

@@ -1,6 +1,9 @@
 from uuid import uuid4
 
+from sqlalchemy import event
+
 from tabuh.backups.models import BackupLocation
+from tabuh.database import db
 from tabuh.live.models import LiveStatus
 from tabuh.settings import get_settings
 from tests.support.announcements import list_titles, post_announcement
@@ -12,6 +15,7 @@ from tests.support.backups import (
     stage_latest_snapshot,
 )
 from tests.support.client import get_error_code
+from tests.support.database import terminate_session_connection
 from tests.support.live import insert_session
 
 
@@ -80,6 +84,20 @@ def test_restore_is_refused_during_a_broadcast(admin):
     insert_session(status=LiveStatus.LIVE, ended_at=None)
 
     assert get_error_code(confirm_restore(admin, {"id": uuid4()})) == "restore_during_broadcast"
+
+
+def test_outage_while_locking_the_tables_is_reported(admin):
+    def lose_connection_before_lock(_connection, _cursor, statement, *_arguments):
+        if statement.startswith("LOCK TABLE"):
+            terminate_session_connection()
+
+    event.listen(db.engine, "before_cursor_execute", lose_connection_before_lock)
+    try:
+        response = confirm_restore(admin, {"id": uuid4()})
+    finally:
+        event.remove(db.engine, "before_cursor_execute", lose_connection_before_lock)
+
+    assert get_error_code(response) == "service_unavailable"
 
 
 def test_absent_usb_drive_is_named(admin):

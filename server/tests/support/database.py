@@ -3,7 +3,9 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 import psycopg
-from sqlalchemy import make_url
+from sqlalchemy import func, make_url, select
+
+from tabuh.database import db
 
 DEFAULT_DATABASE_URL = "postgresql:///postgres"
 
@@ -21,3 +23,10 @@ def create_temporary_database():
     finally:
         with psycopg.connect(server_url, autocommit=True) as connection:
             connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+def terminate_session_connection():
+    """Make PostgreSQL close the connection of db.session, as it does when it stops."""
+    process_id = db.session.scalar(select(func.pg_backend_pid()))
+    with db.engine.connect() as connection:
+        connection.execute(select(func.pg_terminate_backend(process_id, 20_000)))
