@@ -1,27 +1,28 @@
 """Replacement of the live rows by the staged rows, inside the caller's transaction."""
 
 from collections.abc import Sequence
+from typing import Any, Literal
 
 from psycopg.errors import DeadlockDetected, LockNotAvailable
 from sqlalchemy import (
+    Column,
     ColumnElement,
     Connection,
+    MetaData,
+    Select,
     Table,
-    TableClause,
-    column,
     func,
     literal,
     select,
-    table,
     text,
 )
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.exc import OperationalError
 
 from tabuh.backups.dump import STAGING_SCHEMA, list_stored_columns
 from tabuh.backups.errors import BoxBusyError
 from tabuh.clients import get_current_time
-from tabuh.database import Model, db
+from tabuh.database import DerivedModel, Model, db
 
 # A restore on the same box leaves these as they are now, so that it cannot undo a revocation, a
 # demotion or a key rotation, and cannot erase the audit trail.
@@ -30,6 +31,7 @@ PRESERVED_TABLE_NAMES = frozenset(
         "backup",
         "backup_copy",
         "change_log",
+        "channel",
         "clock_confirmation",
         "cloud_link",
         "device",
@@ -71,36 +73,56 @@ def replace_all_rows(connection: Connection) -> None:
 def replace_content_rows(connection: Connection) -> None:
     """Restored rows can reference users purged since. Those return deleted, without access."""
     tables = Model.metadata.tables
-    insert_staged_rows(connection, tables["user"], deleted_at=literal(get_current_time()))
-    insert_staged_rows(connection, tables["device"], revoked=literal(True))
+    insert_missing_rows(connection, tables["user"], deleted_at=literal(get_current_time()))
+    insert_missing_rows(connection, tables["device"], revoked=literal(True))
     replace_rows(
         connection,
         [item for item in Model.metadata.sorted_tables if item.name not in PRESERVED_TABLE_NAMES],
     )
 
 
-def replace_rows(connection: Connection, live_tables: Sequence[Table]) -> None:
-    for live_table in reversed(live_tables):
-        connection.execute(live_table.delete())
-    for live_table in live_tables:
-        insert_staged_rows(connection, live_table)
-        advance_sequences(connection, live_table)
-
-
-def get_staged_table(live_table: Table) -> TableClause:
-    columns = (column(item.name, item.type) for item in live_table.columns)
-    return table(live_table.name, *columns, schema=STAGING_SCHEMA)
-
-
-def insert_staged_rows(
+def insert_missing_rows(
     connection: Connection, live_table: Table, **overrides: ColumnElement[object]
 ) -> None:
-    """Insert the staged rows that live_table lacks. overrides replaces values by column name."""
-    staged_table = get_staged_table(live_table)
-    names = list_stored_columns(live_table)
-    rows = select(*(overrides.get(name, staged_table.c[name]) for name in names))
-    statement = insert(live_table).from_select(names, rows, include_defaults=False)
-    connection.execute(statement.on_conflict_do_nothing() if overrides else statement)
+    rows = select_stored_rows(get_staged_table(live_table), **overrides)
+    connection.execute(build_insert(live_table, rows).on_conflict_do_nothing())
+
+
+def replace_rows(connection: Connection, live_tables: Sequence[Table]) -> None:
+    """Derived tables are copied too, because their triggers would run twice for each row."""
+    all_tables = [*live_tables, *DerivedModel.metadata.sorted_tables]
+    set_triggers(connection, live_tables, "DISABLE")
+    for live_table in reversed(all_tables):
+        connection.execute(live_table.delete())
+    for live_table in all_tables:
+        rows = select_stored_rows(get_staged_table(live_table))
+        connection.execute(build_insert(live_table, rows))
+        advance_sequences(connection, live_table)
+    set_triggers(connection, live_tables, "ENABLE")
+
+
+def set_triggers(
+    connection: Connection, live_tables: Sequence[Table], action: Literal["ENABLE", "DISABLE"]
+) -> None:
+    """USER excludes the triggers of foreign keys. A rollback undoes this, and it blocks no read."""
+    for live_table in live_tables:
+        name = connection.dialect.identifier_preparer.quote(live_table.name)
+        connection.execute(text(f"ALTER TABLE {name} {action} TRIGGER USER"))
+
+
+def get_staged_table(live_table: Table) -> Table:
+    columns = (Column(name, live_table.c[name].type) for name in list_stored_columns(live_table))
+    return Table(live_table.name, MetaData(), *columns, schema=STAGING_SCHEMA)
+
+
+def select_stored_rows(source: Table, **overrides: ColumnElement[object]) -> Select[Any]:
+    """overrides replaces values by column name."""
+    names = list_stored_columns(source)
+    return select(*(overrides.get(name, source.c[name]) for name in names))
+
+
+def build_insert(target: Table, rows: Select[Any]) -> Insert:
+    return insert(target).from_select(list_stored_columns(target), rows, include_defaults=False)
 
 
 def advance_sequences(connection: Connection, live_table: Table) -> None:

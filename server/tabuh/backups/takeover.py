@@ -23,6 +23,9 @@ from tabuh.cloud.link_code import parse_link_code
 from tabuh.cloud.service import find_relay_access, save_link
 from tabuh.database import db, run_after_commit
 from tabuh.jobs.service import JobType
+from tabuh.live.models import EndReason
+from tabuh.live.service import request_stop
+from tabuh.live.status import find_open_session
 from tabuh.media.storage import remove_directory
 from tabuh.recovery.keys import set_current_key
 from tabuh.settings import get_settings
@@ -37,6 +40,9 @@ def take_over_box(restore: Restore, key: str, kept_device_ids: Collection[UUID])
     replace_all_rows(db.session.connection())
     db.session.expunge_all()
     revoke_unreviewed_access(kept_device_ids)
+    # Otherwise a broadcast that ran during the backup would go on air again.
+    if session := find_open_session():
+        request_stop(session, EndReason.ABANDONED)
     # The snapshot can predate the key and the relay on the recovery sheet.
     set_current_key(key)
     if restore.link_code and (access := parse_link_code(restore.link_code)) != find_relay_access():

@@ -17,11 +17,14 @@ from tabuh.media.storage import (
     get_media_directory,
     remove_files,
 )
+from tabuh.users.models import Device
 
 # How long an upload may wait for its form to be saved.
 UNATTACHED_RETENTION = timedelta(days=1)
 STRAY_FILE_RETENTION = timedelta(days=1)
-DIRECTORY_NAMES = (*MediaKind, THUMBNAIL_DIRECTORY_NAME, TEMPORARY_DIRECTORY_NAME)
+# A new database can replace a lost one, whose videos exist nowhere else and await a restore.
+MIN_DATABASE_AGE = timedelta(days=30)
+STORED_DIRECTORY_NAMES = (*MediaKind, THUMBNAIL_DIRECTORY_NAME)
 
 
 def build_unreferenced_filters() -> list[ColumnElement[bool]]:
@@ -59,7 +62,13 @@ def purge_stray_files() -> None:
     # Unlike st_mtime, st_ctime is recent for a file that a restore has just written.
     cutoff = time.time() - STRAY_FILE_RETENTION.total_seconds()
     known_names = {str(media_key) for media_key in db.session.scalars(select(MediaFile.id))}
-    for directory_name in DIRECTORY_NAMES:
+    stored_directory_names = () if is_database_new() else STORED_DIRECTORY_NAMES
+    for directory_name in (TEMPORARY_DIRECTORY_NAME, *stored_directory_names):
         for path in get_media_directory(directory_name).iterdir():
             if path.stem not in known_names and path.stat().st_ctime < cutoff:
                 path.unlink()
+
+
+def is_database_new() -> bool:
+    has_old_device = exists().where(Device.enrolled_at < get_current_time() - MIN_DATABASE_AGE)
+    return not db.session.scalar(select(has_old_device))

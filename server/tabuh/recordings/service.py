@@ -62,9 +62,11 @@ def process_recording(argument: str) -> None:
     if db.session.get_one(Recording, recording_id).file_status is RecordingStatus.PROCESSING:
         db.session.commit()
         path = storage.get_recording_path(recording_id)
-        check_free_space(storage.get_segment_bytes(recording_id))
-        with write_atomically(path) as output_path:
-            join_segments(storage.list_segments(recording_id), output_path)
+        # The file is written atomically, so it is complete even if its segments no longer are.
+        if not path.exists():
+            check_free_space(storage.get_segment_bytes(recording_id))
+            with write_atomically(path) as output_path:
+                join_segments(storage.list_segments(recording_id), output_path)
         recording = get_record(Recording, recording_id, lock=True)
         recording.duration_sec = math.ceil(probe_file(path).format.duration or 0)
         recording.size_bytes = path.stat().st_size

@@ -1,5 +1,6 @@
 """File locations and free space under <data directory>/recordings."""
 
+import re
 from pathlib import Path
 from uuid import UUID
 
@@ -8,10 +9,24 @@ from tabuh.settings import get_settings
 
 # Recording stops here, so that it cannot fill the database's disk.
 MIN_FREE_BYTES = 2 * 1024**3
+ID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+
+
+def get_root_directory() -> Path:
+    return get_settings().data_directory.absolute() / "recordings"
 
 
 def get_recording_directory(recording_id: UUID) -> Path:
-    return get_settings().data_directory.absolute() / "recordings" / str(recording_id)
+    return get_root_directory() / str(recording_id)
+
+
+def list_stored_ids() -> set[UUID]:
+    """Return the id of each recording that has a joined file or a segment."""
+    return {
+        UUID(directory.name)
+        for directory in get_root_directory().glob("*")
+        if ID_PATTERN.fullmatch(directory.name) and any(directory.rglob("*.mp4"))
+    }
 
 
 def get_recording_path(recording_id: UUID) -> Path:

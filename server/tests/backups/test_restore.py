@@ -16,7 +16,7 @@ from tests.support.backups import (
 )
 from tests.support.client import get_error_code
 from tests.support.database import terminate_session_connection
-from tests.support.live import insert_session
+from tests.support.live import insert_recording, insert_session
 
 
 def test_restore_can_be_undone_from_its_pre_restore_snapshot(admin, run_jobs):
@@ -29,6 +29,15 @@ def test_restore_can_be_undone_from_its_pre_restore_snapshot(admin, run_jobs):
     confirm_restore(admin, stage_latest_snapshot(admin, run_jobs, location="box"))
 
     assert (restored_titles, list_titles(admin)) == (["Lama"], ["Lama", "Baharu"])
+
+
+def test_recording_made_after_the_backup_still_plays(admin, run_jobs):
+    run_backup(admin, run_jobs)
+    recording = insert_recording(b"kuliah")
+
+    confirm_restore(admin, stage_latest_snapshot(admin, run_jobs, location="box"))
+
+    assert admin.get(f"/recordings/{recording.id}/file").data == b"kuliah"
 
 
 def test_failure_during_the_restore_changes_nothing(admin, run_jobs, monkeypatch):

@@ -5,19 +5,16 @@ import shutil
 import pytest
 
 from tabuh.access.permissions import Role
-from tabuh.backups.dump import (
-    MANIFEST_FILE,
-    drop_staging_schema,
-    export_tables,
-    load_staging_schema,
-)
+from tabuh.backups.dump import MANIFEST_FILE
 from tabuh.backups.errors import BackupTooNewError
-from tabuh.backups.tables import PRESERVED_TABLE_NAMES, lock_all_tables, replace_content_rows
+from tabuh.backups.tables import PRESERVED_TABLE_NAMES
 from tabuh.database import Model, db
 from tabuh.settings import SERVER_DIRECTORY
 from tabuh.users.models import User
 from tests.support.announcements import list_titles, post_announcement
 from tests.support.client import get_error_code
+from tests.support.finance import get_balances, post_entry, post_fund
+from tests.support.youtube import connect_channel
 
 LATER_MIGRATION = """
 from alembic import op
@@ -28,28 +25,6 @@ revision, down_revision = "later", "{head}"
 def upgrade():
     op.execute("UPDATE announcement SET title = upper(title)")
 """
-
-
-@pytest.fixture
-def export_dump(app, tmp_path):
-    def write_dump():
-        with db.engine.connect() as connection:
-            export_tables(connection, tmp_path)
-
-    return write_dump
-
-
-@pytest.fixture
-def restore_dump(app, tmp_path):
-    def replace_from_dump():
-        with db.engine.begin() as connection:
-            load_staging_schema(connection, tmp_path)
-        lock_all_tables()
-        replace_content_rows(db.session.connection())
-        drop_staging_schema(db.session.connection())
-        db.session.commit()
-
-    return replace_from_dump
 
 
 def test_revoked_device_stays_revoked(admin, media, export_dump, restore_dump):
@@ -88,6 +63,27 @@ def test_purged_user_returns_without_access(admin, media, export_dump, restore_d
     restore_dump()
 
     assert get_error_code(media.get("/session")) == "device_revoked"
+
+
+def test_disconnected_channel_stays_disconnected(admin, export_dump, restore_dump):
+    connect_channel(admin)
+    export_dump()
+    admin.delete("/channel")
+
+    restore_dump()
+
+    assert not admin.get("/channel").json["isConnected"]
+
+
+def test_entry_after_a_restore_changes_the_balance(admin, export_dump, restore_dump):
+    fund = post_fund(admin)
+    post_entry(admin, fund, amountSen=100)
+    export_dump()
+    restore_dump()
+
+    post_entry(admin, fund, amountSen=20, date="2026-11-06")
+
+    assert get_balances(admin) == {"Am": 120}
 
 
 def test_change_log_keeps_rows_newer_than_the_backup(admin, export_dump, restore_dump):

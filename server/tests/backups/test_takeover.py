@@ -6,6 +6,7 @@ from tabuh.access.permissions import Role
 from tabuh.backups.models import BackupLocation
 from tabuh.box.identity import get_identity
 from tabuh.database import db
+from tabuh.live.models import LiveStatus
 from tabuh.settings import get_settings
 from tabuh_dev import seeds
 from tabuh_dev.logins import enroll_sample_device
@@ -18,6 +19,7 @@ from tests.support.backups import (
     stage_latest_snapshot,
 )
 from tests.support.client import get_error_code
+from tests.support.live import get_session, insert_session
 from tests.support.media import post_poster
 
 
@@ -90,3 +92,20 @@ def test_new_box_takes_over_from_the_relay_with_reviewed_phones_only(
     code = read_parameter(join_link, "code")
     session = anonymous.post("/join", json={"code": code, "deviceName": "A", "platform": "ios"})
     assert session.json["user"]["id"] == admin.user_id
+
+
+def test_broadcast_that_ran_during_the_backup_is_stopped(
+    admin, enroll_client, run_jobs, usb_directory, select_location, tmp_path
+):
+    usb_directory.mkdir()
+    select_location(BackupLocation.USB)
+    key = admin.post("/recovery-sheet").json["recoveryKey"]
+    insert_session(status=LiveStatus.LIVE, ended_at=None)
+    run_backup(admin, run_jobs)
+    become_new_box(tmp_path / "new-box")
+    new_admin = enroll_client(Role.ADMIN)
+    restore = stage_latest_snapshot(new_admin, run_jobs, location="usb", recoveryKey=key)
+
+    confirm_restore(new_admin, restore, [admin.device_id])
+
+    assert get_session(admin)["status"] == "stopping"

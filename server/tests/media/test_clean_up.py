@@ -1,5 +1,6 @@
 import time
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -103,3 +104,17 @@ def test_file_without_a_row_is_removed_after_a_day(media, monkeypatch, age_hours
 
     assert stray_path.exists() == is_kept
     assert is_served(media, media_key)
+
+
+@pytest.mark.parametrize(("database_age_days", "is_kept"), [(29, True), (31, False)])
+def test_new_database_leaves_the_videos_of_a_lost_one(
+    media, clock, monkeypatch, database_age_days, is_kept
+):
+    video_path = get_media_directory("video") / str(uuid4())
+    video_path.touch()
+    monkeypatch.setattr("tabuh.media.tasks.STRAY_FILE_RETENTION", timedelta(days=-1))
+    clock.set_time(clock.get_time() + timedelta(days=database_age_days))
+
+    purge_stray_files()
+
+    assert video_path.exists() == is_kept

@@ -59,3 +59,8 @@ def post_poster(client, **fields):
     response = client.post("/posters", json=build_poster(upload_media(client), **fields))
     assert response.status_code == 201, response.json
     return response.json
+
+
+def post_video(client, content):
+    body = {"source": "upload", "mediaKey": upload_media(client, "video", content)}
+    return client.post("/videos", json=body).json

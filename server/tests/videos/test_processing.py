@@ -17,7 +17,7 @@ from tests.support.media import (
     encode_test_video,
     encode_with_ffmpeg,
     list_stored_files,
-    upload_media,
+    post_video,
 )
 
 HDR_OPTIONS = (
@@ -42,11 +42,6 @@ def pending_video(media, playable_path):
 def ready_video(media, pending_video, run_jobs):
     run_jobs()
     return refetch_video(media, pending_video)
-
-
-def post_video(client, content):
-    body = {"source": "upload", "mediaKey": upload_media(client, "video", content)}
-    return client.post("/videos", json=body).json
 
 
 def refetch_video(client, video):
