@@ -8,6 +8,7 @@ from pathlib import Path
 from sqlalchemy import Connection
 
 from tabuh.backups.dump import export_tables
+from tabuh.box.files import sync_to_disk
 from tabuh.box.identity import IDENTITY_DIRECTORY_NAME
 from tabuh.media.purposes import MediaKind
 from tabuh.media.storage import TEMPORARY_DIRECTORY_NAME, remove_directory
@@ -31,6 +32,11 @@ def list_files(directory: Path) -> list[Path]:
 
 def measure_directory(directory: Path) -> int:
     return sum(path.stat().st_size for path in list_files(directory))
+
+
+def sync_files(directory: Path) -> None:
+    for path in list_files(directory):
+        sync_to_disk(path)
 
 
 def recreate_directory(directory: Path) -> None:

@@ -67,8 +67,9 @@ def load_staging_schema(connection: Connection, dump_directory: Path) -> None:
     connection.execute(text(f"SET LOCAL search_path = {STAGING_SCHEMA}"))
     command.upgrade(config, manifest.revision)
     cursor = get_driver_connection(connection).cursor()
-    # The dump also holds any rows that the migrations inserted.
-    cursor.execute(SQL("TRUNCATE {}").format(SQL(", ").join(map(Identifier, manifest.tables))))
+    # The dump also holds any rows that the migrations inserted. TRUNCATE would rebuild each index.
+    for table_name in reversed(manifest.tables):
+        cursor.execute(SQL("DELETE FROM {}").format(Identifier(table_name)))
     for table_name, column_names in manifest.tables.items():
         statement = format_copy_target(table_name, column_names) + SQL(" FROM STDIN")
         with (dump_directory / table_name).open("rb") as file, cursor.copy(statement) as copy:

@@ -2,20 +2,22 @@
 
 import os
 import shlex
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import replace
+from typing import TypeVar
 
 from tabuh.backups.errors import BackupNotFoundError, UsbDriveAbsentError, WrongRecoveryKeyError
 from tabuh.backups.models import BackupLocation
 from tabuh.backups.restic import Repository
-from tabuh.backups.schemas import Snapshot
 from tabuh.backups.settings import BackupSettings
 from tabuh.cloud.link_code import RelayAccess
 from tabuh.cloud.service import find_cloud_link, find_relay_access
 from tabuh.cloud.ssh import RELAY_ALIAS, prepare_sftp_command
 from tabuh.recovery.keys import get_repository_id
 from tabuh.settings import get_settings
+
+ResultT = TypeVar("ResultT")
 
 
 def is_location_available(location: BackupLocation) -> bool:
@@ -51,13 +53,13 @@ def locate_repository(
 
 
 def open_with_any_key(
-    repository: Repository, keys: Sequence[str]
-) -> tuple[Repository, list[Snapshot]]:
-    """Return repository with the first of keys that opens it, and its snapshots."""
+    repository: Repository, keys: Sequence[str], read: Callable[[Repository], ResultT]
+) -> tuple[Repository, ResultT]:
+    """Return repository with the first of keys that opens it, and the result of read on it."""
     for key in keys:
         candidate = replace(repository, key=key)
         try:
-            return candidate, candidate.list_snapshots()
+            return candidate, read(candidate)
         except WrongRecoveryKeyError:
             continue
     raise WrongRecoveryKeyError(f"None of {len(keys)} recovery keys opens {repository.url}.")
@@ -70,6 +72,8 @@ def prepare_for_writing(repository: Repository, retired_keys: Sequence[str]) -> 
     except BackupNotFoundError:
         repository.initialize()
     except WrongRecoveryKeyError:
-        outdated_repository, _ = open_with_any_key(repository, retired_keys)
+        outdated_repository, _ = open_with_any_key(
+            repository, retired_keys, Repository.list_snapshots
+        )
         outdated_repository.remove_locks()
         outdated_repository.change_key(repository.key)

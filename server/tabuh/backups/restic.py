@@ -43,6 +43,13 @@ SSH_FAILURE_OUTPUT = "unable to start the sftp session"
 
 
 @dataclass(frozen=True)
+class SnapshotSummary:
+    created_at: datetime
+    # The size of the extracted files.
+    size_bytes: int
+
+
+@dataclass(frozen=True)
 class Repository:
     """Callers hold the backup lock for every write, so restic's own locks are redundant."""
 
@@ -93,10 +100,15 @@ class Repository:
         ]
         return sorted(snapshots, key=lambda snapshot: snapshot.created_at, reverse=True)
 
-    def measure_snapshot(self, snapshot_id: str) -> int:
-        arguments = ("stats", "--no-lock", "--json", snapshot_id)
-        return int(
-            json.loads(self._run(*arguments, default_error=BackupDamagedError))["total_size"]
+    def inspect_snapshot(self, snapshot_id: str) -> SnapshotSummary:
+        arguments = ("ls", "--no-lock", "--json", snapshot_id)
+        output = self._run(*arguments, default_error=BackupDamagedError)
+        if not output:
+            raise BackupNotFoundError(f"Snapshot {snapshot_id} does not exist.")
+        snapshot, *nodes = map(json.loads, output.splitlines())
+        return SnapshotSummary(
+            created_at=datetime.fromisoformat(snapshot["time"]),
+            size_bytes=sum(node.get("size", 0) for node in nodes),
         )
 
     def extract_snapshot(self, snapshot_id: str, output_directory: Path) -> None:

@@ -37,8 +37,7 @@ def create_backup() -> BackupResponse:
 # POST keeps the recovery key out of URLs and logs.
 @declare_route(blueprint, "POST", "/restore/snapshots", Permission.MANAGE_BOX, local_only=True)
 def list_snapshots(body: RestoreSource) -> SnapshotList:
-    with staging.open_source(body) as (_, snapshots):
-        return SnapshotList(items=snapshots)
+    return SnapshotList(items=staging.list_snapshots(body))
 
 
 @declare_route(blueprint, "POST", "/restore", Permission.MANAGE_BOX, status=202, local_only=True)

@@ -1,8 +1,10 @@
 """The first step of a restore: download, verify and migrate a snapshot beside the live data."""
 
 import logging
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from functools import partial
 from pathlib import Path
 from uuid import UUID
 
@@ -12,23 +14,21 @@ from tabuh.access.codes import CODE_ALPHABET, normalize_code
 from tabuh.api.errors import ApiError
 from tabuh.backups.archive import (
     DUMP_DIRECTORY_NAME,
-    list_files,
     recreate_directory,
+    sync_files,
 )
 from tabuh.backups.dump import drop_staging_schema, load_staging_schema
 from tabuh.backups.errors import (
     BackupFailedError,
-    BackupNotFoundError,
     BoxBusyError,
     WrongRecoveryKeyError,
 )
-from tabuh.backups.locations import locate_repository, open_with_any_key
+from tabuh.backups.locations import ResultT, locate_repository, open_with_any_key
 from tabuh.backups.models import Restore, RestoreState
 from tabuh.backups.restic import Repository
 from tabuh.backups.schemas import RestoredDevice, RestoreRequest, RestoreSource, Snapshot
 from tabuh.backups.service import BACKUP_LOCK_NAME
 from tabuh.backups.tables import get_staged_table
-from tabuh.box.files import sync_to_disk
 from tabuh.box.identity import get_identity, read_identity
 from tabuh.cloud.link_code import parse_link_code
 from tabuh.database import Model, acquire_transaction_lock, db
@@ -66,11 +66,19 @@ def list_source_keys(recovery_key: str | None) -> list[str]:
 
 
 @contextmanager
-def open_source(source: RestoreSource) -> Iterator[tuple[Repository, list[Snapshot]]]:
+def open_source(
+    source: RestoreSource, read: Callable[[Repository], ResultT]
+) -> Iterator[tuple[Repository, ResultT]]:
+    """read is the command that tests each key, since a separate one would derive it again."""
     keys = list_source_keys(source.recovery_key)
     relay_access = parse_link_code(source.link_code) if source.link_code else None
     with locate_repository(source.location, keys[0], relay_access) as repository:
-        yield open_with_any_key(repository, keys)
+        yield open_with_any_key(repository, keys, read)
+
+
+def list_snapshots(source: RestoreSource) -> list[Snapshot]:
+    with open_source(source, Repository.list_snapshots) as (_, snapshots):
+        return snapshots
 
 
 def start_restore(body: RestoreRequest) -> Restore:
@@ -112,16 +120,15 @@ def run_staging(restore_id: str) -> None:
 def stage_snapshot(restore: Restore) -> None:
     directory = get_staging_directory()
     recreate_directory(directory)
-    with open_source(RestoreSource.model_validate(restore)) as (repository, snapshots):
-        snapshot = next((item for item in snapshots if item.id == restore.snapshot_id), None)
-        if snapshot is None:
-            raise BackupNotFoundError(f"Snapshot {restore.snapshot_id} does not exist.")
-        check_free_space(repository.measure_snapshot(snapshot.id))
-        repository.extract_snapshot(snapshot.id, directory)
-    for path in list_files(directory):
-        sync_to_disk(path)
-    with db.engine.begin() as connection:
+    inspect_snapshot = partial(Repository.inspect_snapshot, snapshot_id=restore.snapshot_id)
+    source = RestoreSource.model_validate(restore)
+    with open_source(source, inspect_snapshot) as (repository, snapshot):
+        check_free_space(snapshot.size_bytes)
+        repository.extract_snapshot(restore.snapshot_id, directory)
+    with ThreadPoolExecutor() as executor, db.engine.begin() as connection:
+        synchronization = executor.submit(sync_files, directory)
         load_staging_schema(connection, directory / DUMP_DIRECTORY_NAME)
+        synchronization.result()
     restore.snapshot_created_at = snapshot.created_at
     # A box that lost only its database still has the identity, but has a new key.
     is_own_key = repository.key in list_keys()

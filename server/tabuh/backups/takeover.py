@@ -8,11 +8,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from tabuh.backups.archive import list_files
+from tabuh.backups.archive import sync_files
 from tabuh.backups.models import Restore
 from tabuh.backups.staging import get_staging_directory
 from tabuh.backups.tables import replace_all_rows
-from tabuh.box.files import sync_to_disk
 from tabuh.box.identity import (
     IDENTITY_DIRECTORY_NAME,
     read_identity,
@@ -74,8 +73,7 @@ def schedule_identity_replacement() -> None:
     shutil.copytree(
         get_staging_directory() / IDENTITY_DIRECTORY_NAME, directory / IDENTITY_DIRECTORY_NAME
     )
-    for path in list_files(directory):
-        sync_to_disk(path)
+    sync_files(directory)
     # The callback runs before the response, and the job covers a power cut in between.
     run_after_commit(install_pending_identity)
     IDENTITY_JOB.enqueue()

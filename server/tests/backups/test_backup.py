@@ -113,3 +113,17 @@ def test_retention_drops_old_snapshots_but_keeps_pre_restore_ones(app, tmp_path,
     repository.apply_retention()
 
     assert [snapshot.created_at.day for snapshot in repository.list_snapshots()] == [3, 1]
+
+
+def test_snapshot_is_inspected_for_its_time_and_size(tmp_path):
+    (tmp_path / "media").mkdir()
+    (tmp_path / "media/first").write_bytes(b"123")
+    (tmp_path / "second").write_bytes(b"45")
+    repository = Repository(str(tmp_path / "repository"), "key")
+    repository.initialize()
+    time = datetime(2027, 3, 1, tzinfo=UTC)
+    repository.create_snapshot(tmp_path, ["media", "second"], time, is_pre_restore=False)
+
+    summary = repository.inspect_snapshot(repository.list_snapshots()[0].id)
+
+    assert (summary.created_at, summary.size_bytes) == (time, 5)

@@ -89,6 +89,15 @@ def test_wrong_key_changes_nothing(admin, run_jobs):
     assert read_all_rows() | {"restore": []} == expected_rows
 
 
+def test_unknown_snapshot_is_named(admin, run_jobs):
+    run_backup(admin, run_jobs)
+
+    admin.post("/restore", json={"location": "box", "snapshotId": "0" * 64})
+    run_jobs()
+
+    assert admin.get("/restore").json["restore"]["errorCode"] == "backup_not_found"
+
+
 def test_restore_is_refused_during_a_broadcast(admin):
     insert_session(status=LiveStatus.LIVE, ended_at=None)
 
