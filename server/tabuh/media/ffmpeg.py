@@ -23,6 +23,10 @@ class FfmpegError(Exception):
     pass
 
 
+class FfmpegInterruptedError(FfmpegError):
+    """The program timed out or was killed, which says nothing about its input."""
+
+
 class ProbedStream(BaseModel):
     index: int
     codec_type: str = ""
@@ -70,7 +74,10 @@ def run_program(arguments: Sequence[str | Path], timeout_seconds: float) -> byte
             arguments, stdin=subprocess.DEVNULL, capture_output=True, timeout=timeout_seconds
         )
     except subprocess.TimeoutExpired as error:
-        raise FfmpegError(f"{arguments[0]} timed out after {timeout_seconds} s.") from error
+        message = f"{arguments[0]} timed out after {timeout_seconds} s."
+        raise FfmpegInterruptedError(message) from error
+    if result.returncode < 0:
+        raise FfmpegInterruptedError(f"{arguments[0]} received signal {-result.returncode}.")
     if result.returncode != 0:
         raise FfmpegError(result.stderr[-1000:].decode(errors="replace"))
     return result.stdout

@@ -5,7 +5,14 @@ from collections import Counter
 from dataclasses import dataclass
 from pathlib import Path
 
-from tabuh.media.ffmpeg import FfmpegError, ProbedStream, ProbeResult, run_ffmpeg, run_program
+from tabuh.media.ffmpeg import (
+    FfmpegError,
+    FfmpegInterruptedError,
+    ProbedStream,
+    ProbeResult,
+    run_ffmpeg,
+    run_program,
+)
 from tabuh.media.storage import write_atomically
 
 logger = logging.getLogger(__name__)
@@ -45,6 +52,9 @@ def prepare_segment(path: Path) -> Segment | None:
     options = ["-v", "error", "-show_streams", "-show_format", "-show_data_hash", "md5"]
     try:
         output = run_program(["ffprobe", *options, "-of", "json", path], PROBE_TIMEOUT_SECONDS)
+    except FfmpegInterruptedError:
+        # A skipped segment is deleted after the join, and this one may be intact.
+        raise
     except FfmpegError as error:
         logger.warning("Segment %s is unreadable: %s", path, error)
         return None

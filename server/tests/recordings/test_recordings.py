@@ -4,6 +4,7 @@ import pytest
 from PIL import Image
 
 from tabuh.database import db
+from tabuh.media.ffmpeg import run_program
 from tabuh.recordings import storage
 from tabuh.recordings.service import finish_recording, start_processing
 from tabuh.records.tasks import purge_deleted_records
@@ -104,6 +105,23 @@ def test_failed_join_keeps_the_segments(admin, recording, add_segment, process_s
 
     assert admin.get(f"/recordings/{recording.id}").json["status"] == "failed"
     assert len(storage.list_segments(recording.id)) == 1
+
+
+def test_segment_whose_probe_was_killed_is_not_dropped(
+    recording, add_segment, process_segments, monkeypatch
+):
+    add_segment()
+    affected_path = add_segment()
+
+    def run_or_kill_program(arguments, timeout_seconds):
+        is_killed = affected_path in arguments
+        return run_program(["sh", "-c", "kill -9 $$"] if is_killed else arguments, timeout_seconds)
+
+    monkeypatch.setattr("tabuh.recordings.joining.run_program", run_or_kill_program)
+
+    process_segments()
+
+    assert len(storage.list_segments(recording.id)) == 2
 
 
 def test_frame_beyond_the_end_is_the_last_picture(media, recording, add_segment, process_segments):
