@@ -15,7 +15,7 @@ from tabuh.jobs.models import Job
 from tabuh.jobs.service import JobType
 from tabuh.live.status import find_open_session
 from tabuh.realtime.events import announce_change
-from tabuh.recordings.models import Recording, UploadStatus
+from tabuh.recordings.models import Recording, RecordingStatus, UploadStatus
 from tabuh.recordings.storage import get_recording_path
 from tabuh.records.service import select_records
 
@@ -29,7 +29,8 @@ MAX_UNVERIFIED_DURATION_SECONDS = 15 * 60
 def can_upload(recording: Recording) -> bool:
     """An upload pauses during a broadcast, which needs the site's bandwidth."""
     is_released = recording.is_upload_pending and not recording.is_waiting_for_wifi
-    return is_released and recording.deleted_at is None and find_open_session() is None
+    has_file = recording.deleted_at is None and recording.status is RecordingStatus.READY
+    return is_released and has_file and find_open_session() is None
 
 
 def enqueue_upload(recording: Recording) -> None:

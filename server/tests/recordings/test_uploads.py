@@ -6,6 +6,7 @@ import pytest
 from tabuh.database import db
 from tabuh.live.models import LiveStatus
 from tabuh.recordings import upload_tasks
+from tabuh.recordings.models import RecordingStatus, UploadStatus
 from tabuh.settings import ConnectionMode, get_settings
 from tests.support.live import insert_recording, insert_session
 from tests.support.youtube import (
@@ -163,3 +164,18 @@ def test_upload_needs_a_channel(admin, recording_path):
     response = admin.post(f"{recording_path}/upload", json={"title": "Kuliah"})
 
     assert response.json["details"] == {"failure": "notConnected"}
+
+
+def test_queued_recording_without_its_file_starts_no_upload(admin, run_jobs):
+    connect_channel(admin)
+    insert_recording(
+        file_status=RecordingStatus.READY,
+        size_bytes=1000,
+        upload_status=UploadStatus.QUEUED,
+        upload_title="Kuliah",
+    )
+
+    upload_tasks.resume_uploads()
+    run_jobs()
+
+    assert read_youtube().uploads == {}
