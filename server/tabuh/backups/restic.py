@@ -23,7 +23,7 @@ from tabuh.cloud.ssh import convert_ssh_output
 
 COMMAND_TIMEOUT_SECONDS = 6 * 3600
 PRE_RESTORE_TAG = "pre-restore"
-# Each rule counts periods that have a snapshot, so a long outage or a wrong clock drops nothing.
+# Each rule counts periods that have a snapshot, so a long outage drops nothing.
 RETENTION_OPTIONS = (
     "--keep-last=5",
     "--keep-daily=14",

@@ -18,6 +18,7 @@ from tabuh.backups.locations import list_available_locations, locate_repository,
 from tabuh.backups.models import Backup, BackupCopy, BackupKind, BackupLocation, BackupState
 from tabuh.backups.restic import Repository
 from tabuh.clients import get_current_time
+from tabuh.clock.service import is_clock_trusted
 from tabuh.database import acquire_transaction_lock, db
 from tabuh.jobs.service import JobType
 from tabuh.media.storage import check_free_space
@@ -96,7 +97,8 @@ def store_copy(
             # A restore blocks all writes meanwhile, so it leaves the check to the next backup.
             if not is_pre_restore:
                 repository.check_integrity(CHECKED_DATA_PERCENT[location])
-            if kind is BackupKind.NIGHTLY:
+            # Under a clock that is behind, the newest snapshot would count as an old one.
+            if kind is BackupKind.NIGHTLY and is_clock_trusted():
                 repository.apply_retention()
     except ApiError as error:
         logger.warning("Backup to %s failed: %s", location, error)

@@ -95,6 +95,18 @@ def test_nightly_backup_starts_once_a_night(admin, clock, monkeypatch, run_jobs)
     assert list_backup_kinds(admin) == ["nightly", "nightly"]
 
 
+def test_nightly_backup_under_an_untrusted_clock_is_kept(admin, clock, monkeypatch, run_jobs):
+    monkeypatch.setattr("tabuh.backups.restic.RETENTION_OPTIONS", ["--keep-last=1"])
+    run_backup(admin, run_jobs)
+    clock.reboot_without_ntp()
+    clock.set_time(clock.get_time() - timedelta(days=90))
+
+    start_nightly_backup()
+    run_jobs()
+
+    assert len(admin.post("/restore/snapshots", json={"location": "box"}).json["items"]) == 2
+
+
 def test_unclaimed_box_takes_no_nightly_backup(app, enroll_client):
     start_nightly_backup()
 
