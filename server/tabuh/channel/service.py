@@ -3,7 +3,7 @@
 import logging
 from datetime import timedelta
 
-from tabuh.api.errors import InvalidRequestError
+from tabuh.api.errors import create_field_error
 from tabuh.channel import oauth
 from tabuh.channel.errors import PlatformError, PlatformFailure
 from tabuh.channel.models import Channel
@@ -47,8 +47,7 @@ def start_authorization(channel: Channel, body: ChannelAuthorizationCreate) -> N
     if channel.is_connected:
         return
     if not body.client_secret and body.client_id != channel.client_id:
-        reason = "required for a new clientId"
-        raise InvalidRequestError(f"clientSecret: {reason}", {"fields": {"clientSecret": reason}})
+        raise create_field_error("clientSecret", "required for a new clientId")
     channel.client_id = body.client_id
     channel.client_secret = body.client_secret or channel.client_secret
     code = oauth.request_device_code(get_oauth_client(channel))

@@ -1,6 +1,5 @@
 import platform
 import shutil
-from datetime import date, timedelta
 from importlib.metadata import version
 
 from sqlalchemy import func, select
@@ -10,7 +9,6 @@ from tabuh.backups.schemas import BackupStatus
 from tabuh.backups.status import build_backup_status
 from tabuh.box.identity import get_identity
 from tabuh.box.network import get_local_address
-from tabuh.box.service import get_site_date
 from tabuh.clients import get_current_time
 from tabuh.clock.service import is_clock_trusted
 from tabuh.cloud.models import TunnelStatus
@@ -18,13 +16,12 @@ from tabuh.cloud.service import find_cloud_link
 from tabuh.database import db
 from tabuh.health.schemas import BoxHealth, HealthWarning, SoftwareVersion
 from tabuh.prayer.models import PrayerImport
-from tabuh.prayer.service import build_schedule
+from tabuh.prayer.service import build_schedule, is_prayer_data_ending
 from tabuh.settings import get_settings
 from tabuh.tvs.service import list_tvs
 
 # Above the 2 GB at which recording stops, so that the warning comes first.
 LOW_DISK_BYTES = 5 * 1024**3
-PRAYER_WARNING_PERIOD = timedelta(days=30)
 
 
 def build_box_health() -> BoxHealth:
@@ -61,13 +58,6 @@ def build_box_health() -> BoxHealth:
         cert_fingerprint=get_identity().fingerprint,
         versions=list_versions(),
     )
-
-
-def is_prayer_data_ending(first_missing_date: date | None) -> bool:
-    if first_missing_date is None:
-        return False
-    last_date = first_missing_date - timedelta(days=1)
-    return last_date - get_site_date() < PRAYER_WARNING_PERIOD
 
 
 def has_last_backup_failed(status: BackupStatus) -> bool:

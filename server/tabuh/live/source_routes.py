@@ -3,8 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 from flask import Blueprint
 
 from tabuh.access.permissions import Permission
-from tabuh.api.errors import InvalidRequestError
-from tabuh.api.pagination import Page, PageQuery, fetch_page
+from tabuh.api.errors import create_field_error
 from tabuh.api.routing import declare_route
 from tabuh.live.addresses import SourceError, check_source_url
 from tabuh.live.models import LiveSource, SourceFailure, SourceKind
@@ -17,16 +16,13 @@ from tabuh.live.source_schemas import (
     LiveSourceTestResult,
 )
 from tabuh.live.status import find_open_session
+from tabuh.records.lists import declare_list_route
 from tabuh.records.resource import Resource, WriteRules, declare_resource_routes
-from tabuh.records.service import get_record, select_records
+from tabuh.records.service import get_record
 
 blueprint = Blueprint("live_sources", __name__)
 
 ACCESS = Permission.BROADCAST
-
-
-def create_missing_url_error() -> InvalidRequestError:
-    return InvalidRequestError("url: required", {"fields": {"url": "required"}})
 
 
 class LiveSourceRules(WriteRules[LiveSource]):
@@ -37,7 +33,7 @@ class LiveSourceRules(WriteRules[LiveSource]):
 
     def before_save(self, record: LiveSource) -> None:
         if not record.url:
-            raise create_missing_url_error()
+            raise create_field_error("url", "required")
         try:
             check_source_url(record.url)
         except SourceError as error:
@@ -46,31 +42,24 @@ class LiveSourceRules(WriteRules[LiveSource]):
                 raise
 
 
-declare_resource_routes(
-    blueprint,
-    Resource(
-        path="/live-sources",
-        model=LiveSource,
-        fields_schema=LiveSourceFields,
-        response_schema=LiveSourceResponse,
-        read_access=ACCESS,
-        write_access=ACCESS,
-        rules=LiveSourceRules(),
-    ),
+LIVE_SOURCES = Resource(
+    path="/live-sources",
+    model=LiveSource,
+    fields_schema=LiveSourceFields,
+    response_schema=LiveSourceResponse,
+    read_access=ACCESS,
+    write_access=ACCESS,
+    rules=LiveSourceRules(),
 )
-
-
-@declare_route(blueprint, "GET", "/live-sources", ACCESS)
-def list_live_sources(query: PageQuery) -> Page[LiveSourceResponse]:
-    sort_keys = (LiveSource.name, LiveSource.id)
-    return fetch_page(select_records(LiveSource), query, LiveSourceResponse, sort_keys)
+declare_resource_routes(blueprint, LIVE_SOURCES)
+declare_list_route(blueprint, LIVE_SOURCES, (LiveSource.name, LiveSource.id))
 
 
 @declare_route(blueprint, "POST", "/live-sources/test", ACCESS)
 def test_live_source(body: LiveSourceTest) -> LiveSourceTestResult:
     url = body.url or (get_record(LiveSource, body.id).url if body.id else "")
     if not url:
-        raise create_missing_url_error()
+        raise create_field_error("url", "required")
     check_source_url(url)
     if body.kind is SourceKind.AUDIO:
         return LiveSourceTestResult(has_audio=probe_stream(url, body.kind).has_audio)

@@ -5,13 +5,13 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from tabuh.api.errors import ApiError
-from tabuh.database import acquire_transaction_lock, db
+from tabuh.database import db
 from tabuh.media.conversion import store_image, store_sound, store_video
 from tabuh.media.models import MediaFile
 from tabuh.media.purposes import PURPOSE_RULES, MediaKind, MediaPurpose
 from tabuh.media.storage import remove_files
 from tabuh.realtime.events import announce_change
-from tabuh.records.service import IdConflictError
+from tabuh.records.service import IdConflictError, find_created_row
 
 STORE_FUNCTIONS = {
     MediaKind.IMAGE: store_image,
@@ -46,8 +46,7 @@ def store_media_file_once(purpose: MediaPurpose, source_path: Path, media_key: U
     """Like store_media_file, but a repeated call returns the first result."""
     with source_path.open("rb") as source:
         request_hash = hashlib.file_digest(source, "sha256").hexdigest()
-    acquire_transaction_lock(f"create:{media_key}")
-    media_file = db.session.get(MediaFile, media_key)
+    media_file = find_created_row(MediaFile, media_key)
     if media_file is None:
         media_file = store_media_file(purpose, source_path, media_key)
         media_file.request_hash = request_hash

@@ -16,7 +16,7 @@ from tabuh.prayer.import_schemas import PrayerUpdateStatus, PrayerYearOutcome
 from tabuh.prayer.imports import hash_days, list_year_imports, lock_imports, store_import
 from tabuh.prayer.models import PrayerImport, PrayerImportSource, PrayerUpdateState
 from tabuh.prayer.repair import RepairedYear, repair_year
-from tabuh.prayer.service import build_schedule
+from tabuh.prayer.service import build_schedule, is_prayer_data_ending
 from tabuh.prayer.settings import get_prayer_settings
 from tabuh.prayer.times import list_year_dates
 from tabuh.prayer.zones import is_malaysian_zone
@@ -29,7 +29,6 @@ FAILURE_OUTCOMES = frozenset({Outcome.UNREACHABLE, Outcome.REFUSED, Outcome.INVA
 UPDATE_INTERVAL = timedelta(days=7)
 EXPIRING_UPDATE_INTERVAL = timedelta(hours=6)
 RETRY_INTERVAL = timedelta(minutes=30)
-EXPIRY_PERIOD = timedelta(days=30)
 
 
 class UpdateFailedError(Exception):
@@ -130,7 +129,6 @@ def is_update_due() -> bool:
 def get_update_interval(status: PrayerUpdateStatus) -> timedelta:
     if has_failure(status.outcomes):
         return RETRY_INTERVAL
-    first_missing_date = build_schedule().first_missing_date
-    if first_missing_date and first_missing_date - get_site_date() <= EXPIRY_PERIOD:
+    if is_prayer_data_ending(build_schedule().first_missing_date):
         return EXPIRING_UPDATE_INTERVAL
     return UPDATE_INTERVAL

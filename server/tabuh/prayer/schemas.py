@@ -13,12 +13,12 @@ from tabuh.prayer.models import (
     ManualPrayerKind,
 )
 from tabuh.prayer.zones import District
+from tabuh.records.dates import ClockTime
 from tabuh.records.schedule import ScheduleFields
 
 MAX_RANGE_DAYS = 731
 MAX_MANUAL_PRAYER_DURATION = dt.timedelta(hours=4)
 
-ClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 IqamahOffset = Annotated[int, Field(ge=0, le=60)]
 # A UUID is the id of a PrayerSound.
 SoundId = BuiltInSound | UUID

@@ -12,10 +12,11 @@ from tabuh.prayer.schemas import PrayerDayResponse, PrayerSchedule
 from tabuh.prayer.settings import get_prayer_settings, is_international
 from tabuh.prayer.stored_days import select_days_in_force
 from tabuh.prayer.times import TIME_FIELDS, DayTimes, Times, format_time, list_dates, parse_time
-from tabuh.records.schedule import SchedulePeriod, build_period_filter
+from tabuh.records.schedule import SchedulePeriod, select_scheduled
 from tabuh.records.service import select_records
 
 SCHEDULE_FUTURE_DAYS = 62
+EXPIRY_PERIOD = timedelta(days=30)
 
 
 def list_prayer_days(first_date: date, last_date: date) -> list[PrayerDayResponse]:
@@ -87,16 +88,19 @@ def find_first_missing_date(today: date, days: list[PrayerDayResponse]) -> date 
     return day if day <= last_date else None
 
 
+def is_prayer_data_ending(first_missing_date: date | None) -> bool:
+    """True if the last day with times is less than EXPIRY_PERIOD away."""
+    return first_missing_date is not None and first_missing_date - get_site_date() <= EXPIRY_PERIOD
+
+
 def build_schedule() -> PrayerSchedule:
     settings = get_prayer_settings()
     today = get_site_date()
     # The whole month serves a phone's month view offline. Yesterday's Isyak may still be ahead.
     first_date = today.replace(day=1) - timedelta(days=1)
     days = list_prayer_days(first_date, today + timedelta(days=SCHEDULE_FUTURE_DAYS))
-    manual_prayers = (
-        select_records(ManualPrayer)
-        .where(build_period_filter(ManualPrayer, SchedulePeriod.CURRENT))
-        .order_by(ManualPrayer.start_at)
+    manual_prayers = select_scheduled(ManualPrayer, SchedulePeriod.CURRENT).order_by(
+        ManualPrayer.start_at
     )
     sounds = select_records(PrayerSound).order_by(PrayerSound.name)
     return PrayerSchedule.model_validate(

@@ -3,7 +3,7 @@
 from datetime import date
 from zoneinfo import ZoneInfo
 
-from tabuh.api.errors import ApiError, InvalidRequestError
+from tabuh.api.errors import ApiError, create_field_error
 from tabuh.box.service import get_site_time_zone
 from tabuh.prayer.files.year import ParsedYear, parse_year_file
 from tabuh.prayer.import_schemas import PrayerFileForm, PrayerFilePreview, PrayerFileReport
@@ -34,8 +34,7 @@ def resolve_zone(form: PrayerFileForm) -> str:
     site_zone = get_prayer_settings().zone
     zone = form.zone or site_zone
     if zone is None or not (zone == site_zone or is_malaysian_zone(zone)):
-        reason = f"{zone!r} is neither a JAKIM zone nor the site's zone"
-        raise InvalidRequestError(f"zone: {reason}", {"fields": {"zone": reason}})
+        raise create_field_error("zone", f"{zone!r} is neither a JAKIM zone nor the site's zone")
     return zone
 
 

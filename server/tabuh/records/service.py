@@ -10,9 +10,10 @@ from sqlalchemy.dialects.postgresql import insert
 from tabuh.api.errors import ApiError, NotFoundError, VersionConflictError, create_field_error
 from tabuh.api.schemas import CreateRequest, Schema, UpdateRequest
 from tabuh.clients import get_current_time
-from tabuh.database import acquire_transaction_lock, db
+from tabuh.database import Model, acquire_transaction_lock, db
 from tabuh.records.models import SINGLETON_ID, Record, VersionedModel
 
+ModelT = TypeVar("ModelT", bound=Model)
 RecordT = TypeVar("RecordT", bound=Record)
 VersionedT = TypeVar("VersionedT", bound=VersionedModel)
 
@@ -57,12 +58,17 @@ def get_singleton(model: type[VersionedT], *, lock: bool = False) -> VersionedT:
     return get_singleton(model, lock=lock)
 
 
+def find_created_row(model: type[ModelT], row_id: UUID) -> ModelT | None:
+    """Return the row with a client's row_id. A concurrent create of it waits for the commit."""
+    acquire_transaction_lock(f"create:{row_id}")
+    return db.session.get(model, row_id)
+
+
 def find_repeated_create(model: type[RecordT], body: CreateRequest) -> RecordT | None:
     """Return the row that an identical earlier request created, if any."""
     if body.id is None:
         return None
-    acquire_transaction_lock(f"create:{body.id}")
-    record = db.session.get(model, body.id)
+    record = find_created_row(model, body.id)
     if record is not None and record.request_hash != hash_request(body):
         raise IdConflictError(f"{model.__name__} {body.id} was created with a different body.")
     return record

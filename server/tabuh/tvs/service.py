@@ -12,7 +12,7 @@ from tabuh.clients import get_current_time
 from tabuh.database import db
 from tabuh.realtime.events import announce_change
 from tabuh.records.models import SINGLETON_ID
-from tabuh.records.service import IdConflictError, get_singleton
+from tabuh.records.service import IdConflictError, find_created_row, get_singleton
 from tabuh.settings import get_settings
 from tabuh.tvs.models import Tv
 from tabuh.tvs.pairing_code import SECRET_LENGTH, format_pairing_code
@@ -73,7 +73,7 @@ def update_current_tv_last_seen() -> None:
 
 
 def create_follower(body: TvCreate) -> Tv:
-    tv = db.session.get(Tv, body.id) if body.id else None
+    tv = find_created_row(Tv, body.id) if body.id else None
     if tv is None:
         tv = Tv(id=body.id or uuid4(), name=body.name, live_sound_enabled=True)
         db.session.add(tv)

@@ -3,9 +3,9 @@ from uuid import UUID
 from flask import Blueprint
 
 from tabuh.access.permissions import Permission
-from tabuh.api.pagination import Page, PageQuery, fetch_page
+from tabuh.api.pagination import fetch_all_items
 from tabuh.api.routing import declare_route
-from tabuh.database import db
+from tabuh.records.lists import declare_list_route
 from tabuh.records.resource import Resource, declare_resource_routes
 from tabuh.records.service import get_record, select_records
 from tabuh.videos.links import inspect_link
@@ -23,24 +23,17 @@ blueprint = Blueprint("videos", __name__)
 
 SORT_KEYS = (Video.created_at, Video.id)
 
-declare_resource_routes(
-    blueprint,
-    Resource(
-        path="/videos",
-        model=Video,
-        fields_schema=VideoFields,
-        response_schema=VideoResponse,
-        read_access=Permission.READ_CONTENT,
-        write_access=Permission.EDIT_CONTENT,
-        rules=VideoRules(),
-    ),
+VIDEOS = Resource(
+    path="/videos",
+    model=Video,
+    fields_schema=VideoFields,
+    response_schema=VideoResponse,
+    read_access=Permission.READ_CONTENT,
+    write_access=Permission.EDIT_CONTENT,
+    rules=VideoRules(),
 )
-
-
-@declare_route(blueprint, "GET", "/videos", Permission.READ_CONTENT)
-def list_videos(query: PageQuery) -> Page[VideoResponse]:
-    sort_keys = (Video.active, *SORT_KEYS)
-    return fetch_page(select_records(Video), query, VideoResponse, sort_keys, descending=True)
+declare_resource_routes(blueprint, VIDEOS)
+declare_list_route(blueprint, VIDEOS, (Video.active, *SORT_KEYS), descending=True)
 
 
 @declare_route(blueprint, "POST", "/videos/<uuid:id>/retry", Permission.EDIT_CONTENT)
@@ -58,5 +51,4 @@ def inspect_video_link(query: VideoLinkQuery) -> VideoLink:
 @declare_route(blueprint, "GET", "/display/videos", Permission.DISPLAY)
 def list_display_videos() -> DisplayVideos:
     statement = select_records(Video).where(Video.active, Video.status == VideoStatus.READY)
-    videos = db.session.scalars(statement.order_by(*SORT_KEYS)).all()
-    return DisplayVideos.model_validate({"items": videos})
+    return fetch_all_items(statement.order_by(*SORT_KEYS), DisplayVideos)

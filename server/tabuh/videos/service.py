@@ -4,11 +4,11 @@ from uuid import UUID, uuid4
 from sqlalchemy import inspect
 
 from tabuh.api.errors import InvalidRequestError
-from tabuh.database import acquire_transaction_lock, db
+from tabuh.database import db
 from tabuh.media.purposes import MediaPurpose
 from tabuh.media.service import attach_media_file, store_media_file
 from tabuh.records.resource import WriteRules
-from tabuh.records.service import IdConflictError
+from tabuh.records.service import IdConflictError, find_created_row
 from tabuh.videos.links import build_watch_url, parse_youtube_id
 from tabuh.videos.models import Video, VideoSource, VideoStatus
 from tabuh.videos.tasks import PROCESS_VIDEO, set_status
@@ -64,8 +64,7 @@ def create_clip(
     source_path is hard-linked, so it may be deleted before the job has cut the clip.
     """
     video_id = video_id or uuid4()
-    acquire_transaction_lock(f"create:{video_id}")
-    if video := db.session.get(Video, video_id):
+    if video := find_created_row(Video, video_id):
         if (video.recording_id, video.get_clip_range()) != (recording_id, (start_sec, end_sec)):
             raise IdConflictError(f"Video {video_id} was created with a different body.")
         return video

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 from tests.support.announcements import list_titles, post_announcement
 from tests.support.client import get_error_code
+from tests.support.concurrency import run_concurrently
 from tests.support.tvs import create_pairing_code, pair_follower
 
 
@@ -94,3 +95,11 @@ def test_paired_follower_gets_no_second_code(app, admin):
     tv_id, _ = pair_follower(app, admin)
 
     assert get_error_code(admin.post(f"/tvs/{tv_id}/pairing-codes")) == "tv_already_paired"
+
+
+def test_concurrent_repeats_of_a_create_all_succeed(admin):
+    body = {"id": str(uuid4()), "name": "Dewan Muslimat"}
+
+    responses = run_concurrently(*[lambda: admin.post("/tvs", json=body)] * 4)
+
+    assert [response.status_code for response in responses] == [201] * 4
