@@ -18,7 +18,7 @@ from tabuh.backups.locations import list_available_locations, locate_repository,
 from tabuh.backups.models import Backup, BackupCopy, BackupKind, BackupLocation, BackupState
 from tabuh.backups.restic import Repository
 from tabuh.clients import get_current_time
-from tabuh.clock.service import is_clock_trusted
+from tabuh.clock.trust import is_clock_trusted
 from tabuh.database import acquire_transaction_lock, db
 from tabuh.jobs.service import JobType
 from tabuh.media.storage import check_free_space

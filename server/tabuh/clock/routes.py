@@ -4,7 +4,8 @@ from tabuh.access.permissions import Permission
 from tabuh.api.routing import declare_route
 from tabuh.clients import get_current_time
 from tabuh.clock.schemas import ClockStatus, ClockUpdate
-from tabuh.clock.service import confirm_time, is_clock_trusted
+from tabuh.clock.service import confirm_time
+from tabuh.clock.trust import is_clock_trusted
 
 blueprint = Blueprint("clock", __name__)
 

@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 
 from tabuh.changes.models import ChangeLog
 from tabuh.clients import get_current_time
-from tabuh.clock.service import is_clock_trusted
+from tabuh.clock.trust import is_clock_trusted
 from tabuh.database import db
 from tabuh.display.schemas import DisplayStatus
 from tabuh.settings import get_settings

@@ -9,7 +9,7 @@ from tabuh.box.service import get_site_date
 from tabuh.changes.models import ChangeAction
 from tabuh.changes.recording import set_change_action
 from tabuh.clients import get_current_time
-from tabuh.clock.service import is_clock_trusted
+from tabuh.clock.trust import is_clock_trusted
 from tabuh.database import db
 from tabuh.finance.balances import LEDGER_ORDER, list_funds
 from tabuh.finance.entry_schemas import FinanceEntryResponse

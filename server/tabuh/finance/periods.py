@@ -5,7 +5,7 @@ from datetime import date
 from sqlalchemy import Select, func, select
 
 from tabuh.box.service import get_site_date
-from tabuh.clock.service import is_clock_trusted
+from tabuh.clock.trust import is_clock_trusted
 from tabuh.database import db
 from tabuh.finance.errors import FutureDateError, MonthClosedError
 from tabuh.finance.models import FinanceEntry, Fund, MonthClose

@@ -10,7 +10,7 @@ from tabuh.backups.status import build_backup_status
 from tabuh.box.identity import get_identity
 from tabuh.box.network import get_local_address
 from tabuh.clients import get_current_time
-from tabuh.clock.service import is_clock_trusted
+from tabuh.clock.trust import is_clock_trusted
 from tabuh.cloud.models import TunnelStatus
 from tabuh.cloud.service import find_cloud_link
 from tabuh.database import db

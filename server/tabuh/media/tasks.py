@@ -6,7 +6,7 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, exists, or_, select
 
 from tabuh.clients import get_current_time
-from tabuh.clock.service import is_clock_trusted
+from tabuh.clock.trust import is_clock_trusted
 from tabuh.database import Model, db
 from tabuh.jobs.celery_app import periodic_task
 from tabuh.media.models import MediaFile

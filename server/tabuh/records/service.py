@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tabuh.api.errors import ApiError, NotFoundError, VersionConflictError, create_field_error
 from tabuh.api.schemas import CreateRequest, Schema, UpdateRequest
-from tabuh.clients import get_current_time
+from tabuh.clock.trust import estimate_real_time
 from tabuh.database import Model, acquire_transaction_lock, db
 from tabuh.records.models import SINGLETON_ID, Record, VersionedModel
 
@@ -98,7 +98,8 @@ def flush_record(record: Record) -> None:
 
 
 def mark_deleted(record: Record) -> None:
-    record.deleted_at = get_current_time()
+    # With the time of a clock that is behind, its correction would end the retention at once.
+    record.deleted_at = estimate_real_time()
 
 
 def dump_fields(body: Schema) -> dict[str, Any]:

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from tabuh.clients import get_current_time
-from tabuh.clock.service import is_clock_trusted
+from tabuh.clock.trust import is_clock_trusted
 from tabuh.database import db, list_models
 from tabuh.jobs.celery_app import periodic_task
 from tabuh.records.models import Record

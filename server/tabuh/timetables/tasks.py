@@ -9,7 +9,7 @@ from sqlalchemy import select
 from tabuh.changes.models import ChangeAction
 from tabuh.changes.recording import set_change_action
 from tabuh.clients import get_current_time
-from tabuh.clock.service import is_clock_trusted
+from tabuh.clock.trust import is_clock_trusted
 from tabuh.database import acquire_transaction_lock, db
 from tabuh.jobs.celery_app import periodic_task
 from tabuh.timetables.models import TimetableImport

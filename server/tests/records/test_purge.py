@@ -26,3 +26,16 @@ def test_purge_waits_for_a_trusted_clock(media, clock):
     purge_deleted_records()
 
     assert media.post(f"{path}/restore").status_code == 200
+
+
+def test_row_deleted_while_the_clock_is_behind_outlasts_its_correction(admin, clock):
+    path = f"/announcements/{post_announcement(admin)['id']}"
+    real_time = clock.get_time()
+    clock.reboot_without_ntp()
+    clock.set_time(real_time - timedelta(days=365))
+    admin.delete(path)
+    assert admin.put("/clock", json={"time": real_time.isoformat()}).json["isTrusted"]
+
+    purge_deleted_records()
+
+    assert admin.post(f"{path}/restore").status_code == 200
