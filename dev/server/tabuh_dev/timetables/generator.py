@@ -21,7 +21,9 @@ from tabuh_dev.timetables.layouts import GRID_BOX, PAGE_HEIGHT, PAGE_WIDTH, Layo
 from tabuh_dev.timetables.profiles import Distortions, Profile
 from tabuh_dev.timetables.row_layout import ROWS_PER_PAGE, render_row_table
 
-FONT_DIRECTORY = Path(__file__).resolve().parents[4] / "node_modules" / "@fontsource"
+NODE_MODULES = Path(__file__).resolve().parents[4] / "node_modules"
+FONT_DIRECTORY = NODE_MODULES / "@fontsource"
+PRINT_SCRIPT_PATH = Path(__file__).with_name("print-pdf.ts")
 POSTER_WIDTH = 980
 # A finger places a corner within this fraction of the image size.
 CORNER_ERROR = 0.008
@@ -83,9 +85,8 @@ def print_pdf(body: str, font: str, output_path: Path) -> None:
         page_path = Path(directory) / "timetable.html"
         style = layouts.BASE_STYLE + create_font_style(font)
         page_path.write_text(f"<!doctype html><meta charset=utf-8><style>{style}</style>{body}")
-        options = ["--headless", "--no-sandbox", "--disable-background-networking"]
-        paths = [f"--user-data-dir={directory}", f"--print-to-pdf={output_path}", str(page_path)]
-        subprocess.run(["chromium", *options, *paths], check=True, capture_output=True)
+        command = [NODE_MODULES / ".bin" / "tsx", PRINT_SCRIPT_PATH, page_path, output_path]
+        subprocess.run(command, check=True)
 
 
 def render_first_page(pdf_path: Path, width: int) -> Image.Image:
