@@ -1,7 +1,6 @@
 """Shared parts of content that belongs to a calendar date."""
 
 from datetime import date, timedelta
-from enum import StrEnum
 from typing import Annotated, Self
 
 from pydantic import Field, model_validator
@@ -10,22 +9,12 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func, tru
 from tabuh.api.pagination import PageQuery
 from tabuh.api.schemas import CalendarDate
 from tabuh.box.service import get_site_date
+from tabuh.prayer.anchors import PrayerAnchor as PrayerAnchor
 
 # How far ahead the TV receives dated content, so that it keeps running while the server is down.
 DISPLAY_LOOKAHEAD = timedelta(days=35)
 
 ClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
-
-
-class PrayerAnchor(StrEnum):
-    """A prayer after which an activity starts."""
-
-    SUBUH = "subuh"
-    DHUHA = "dhuha"
-    ZOHOR = "zohor"
-    ASAR = "asar"
-    MAGHRIB = "maghrib"
-    ISYAK = "isyak"
 
 
 # Orders activities within a day and is never shown. Clients resolve the real prayer times.

@@ -6,9 +6,10 @@ from datetime import date
 from tabuh.database import db
 from tabuh.kuliah.models import KuliahSession, SessionStatus
 from tabuh.kuliah.schemas import KuliahSessionResponse
+from tabuh.prayer.anchors import PrayerAnchor
 from tabuh.prayer.service import list_prayer_days
 from tabuh.prayer.times import parse_time
-from tabuh.records.dates import NOMINAL_START_TIMES, PrayerAnchor
+from tabuh.records.dates import NOMINAL_START_TIMES
 from tabuh.records.service import select_records
 from tabuh.timetables.draft import DraftRow
 from tabuh.timetables.schemas import (

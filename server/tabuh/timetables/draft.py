@@ -4,8 +4,9 @@ from uuid import UUID, uuid4
 
 from pydantic import BaseModel, Field
 
-from tabuh.records.dates import PrayerAnchor
+from tabuh.prayer.anchors import PrayerAnchor
 from tabuh.timetables.entries import Entry
+from tabuh.timetables.reader_messages import Corners
 
 
 class DraftRow(Entry):
@@ -25,4 +26,4 @@ class Draft(BaseModel):
     year: int | None = None
     default_prayer: PrayerAnchor = PrayerAnchor.MAGHRIB
     # Points that the user marked, by page index.
-    corners: dict[int, list[tuple[float, float]]] = {}
+    corners: dict[int, Corners] = {}

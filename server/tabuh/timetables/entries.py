@@ -2,7 +2,7 @@
 
 from pydantic import BaseModel
 
-from tabuh.records.dates import PrayerAnchor
+from tabuh.prayer.anchors import PrayerAnchor
 
 
 class Region(BaseModel):

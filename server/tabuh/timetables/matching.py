@@ -7,6 +7,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
 from tabuh.timetables.schemas import TimetableNameMatch
+from tabuh.timetables.text.names import list_digits
 
 # A key may differ by one edit for each run of this many letters, up to MAX_EDIT_COUNT.
 LETTERS_PER_EDIT = 7
@@ -70,7 +71,3 @@ class NameMatcher:
             or self.find_similar(name)
             or TimetableNameMatch(id=None, name=name)
         )
-
-
-def list_digits(text: str) -> list[str]:
-    return [character for character in text if character.isdigit()]

@@ -3,14 +3,14 @@
 from datetime import timedelta
 from uuid import UUID
 
-from PIL import Image
-
 from tabuh.database import db
 from tabuh.jobs.service import JobType
 from tabuh.realtime.events import announce_change
 from tabuh.timetables.draft import DraftRow
 from tabuh.timetables.models import TimetableFailure, TimetableImport, TimetableImportStatus
-from tabuh.timetables.storage import PageVariant, get_page_path, get_upload_path, store_page
+from tabuh.timetables.reader_messages import PageImages, ReadingRequest
+from tabuh.timetables.reader_process import run_reader
+from tabuh.timetables.storage import PageVariant, get_upload_path, store_page
 
 
 def set_status(
@@ -21,9 +21,6 @@ def set_status(
 
 
 def read_import(import_id: str) -> None:
-    # Importing OpenCV here keeps it out of the web process.
-    from tabuh.timetables.reader.timetable import read_timetable
-
     record = db.session.get(TimetableImport, UUID(import_id))
     if record is None:
         return
@@ -31,20 +28,16 @@ def read_import(import_id: str) -> None:
     record.read_page_count = 0
     db.session.commit()
 
-    def store_progress(
-        page_index: int, original: Image.Image, rectified: Image.Image | None
-    ) -> None:
-        store_page(record.id, page_index, PageVariant.ORIGINAL, original)
-        if rectified:
-            store_page(record.id, page_index, PageVariant.RECTIFIED, rectified)
-        else:
-            get_page_path(record.id, page_index, PageVariant.RECTIFIED).unlink(missing_ok=True)
-        record.read_page_count = page_index + 1
+    def store_progress(images: PageImages) -> None:
+        store_page(record.id, images.page_index, PageVariant.ORIGINAL, images.original_jpeg)
+        store_page(record.id, images.page_index, PageVariant.RECTIFIED, images.rectified_jpeg)
+        record.read_page_count = images.page_index + 1
         db.session.commit()
 
-    timetable = read_timetable(
-        get_upload_path(record.id), record.page_count, record.load_draft().corners, store_progress
+    request = ReadingRequest(
+        path=get_upload_path(record.id).resolve(), corners_by_page=record.load_draft().corners
     )
+    timetable = run_reader(request, store_progress)
 
     db.session.refresh(record, with_for_update=True)
     draft = record.load_draft()

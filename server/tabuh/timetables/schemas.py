@@ -8,7 +8,7 @@ from pydantic import Field, field_validator, model_validator
 from tabuh.api.schemas import CalendarDate, Schema, UploadedFile
 from tabuh.finance.months import YearMonth
 from tabuh.kuliah.schemas import KuliahSessionResponse
-from tabuh.records.dates import PrayerAnchor
+from tabuh.prayer.anchors import PrayerAnchor
 from tabuh.timetables.models import TimetableFailure, TimetableImportStatus
 from tabuh.timetables.storage import PageVariant
 from tabuh.timetables.text.start_times import parse_start

@@ -1,7 +1,6 @@
 """Creates an import and applies the user's corrections to its draft."""
 
 import hashlib
-import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -14,7 +13,6 @@ from tabuh.box.service import get_site_date
 from tabuh.clients import get_current_time
 from tabuh.database import acquire_transaction_lock, db
 from tabuh.media.storage import write_atomically
-from tabuh.timetables.documents import count_pages
 from tabuh.timetables.draft import Draft, DraftRow
 from tabuh.timetables.errors import ImportNotEditableError
 from tabuh.timetables.models import TimetableImport, TimetableImportStatus
@@ -28,6 +26,7 @@ from tabuh.timetables.schemas import (
     TimetableRowFields,
 )
 from tabuh.timetables.storage import get_upload_path
+from tabuh.timetables.uploads import open_upload
 
 IMPORTS_LOCK = "timetable:imports"
 MAX_FILE_NAME_LENGTH = 120
@@ -46,7 +45,7 @@ def get_import(import_id: UUID, *, lock: bool = False) -> TimetableImport:
 
 def open_import(source_path: Path, file_name: str, year_month: str | None) -> TimetableImport:
     """Start reading a new file, or return the import of an identical one."""
-    page_count = count_pages(source_path)
+    upload = open_upload(source_path)
     with source_path.open("rb") as file:
         file_hash = hashlib.file_digest(file, "sha256").hexdigest()
     acquire_transaction_lock(IMPORTS_LOCK)
@@ -59,7 +58,7 @@ def open_import(source_path: Path, file_name: str, year_month: str | None) -> Ti
             id=uuid4(),
             file_name=file_name[:MAX_FILE_NAME_LENGTH],
             file_hash=file_hash,
-            page_count=page_count,
+            page_count=upload.page_count,
         )
         db.session.add(record)
     record.opened_at = get_current_time()
@@ -73,7 +72,7 @@ def open_import(source_path: Path, file_name: str, year_month: str | None) -> Ti
     if is_new or record.status is TimetableImportStatus.FAILED or not upload_path.exists():
         upload_path.parent.mkdir(parents=True, exist_ok=True)
         with write_atomically(upload_path) as temporary_path:
-            shutil.copyfile(source_path, temporary_path)
+            upload.save(temporary_path)
         enqueue_reading(record)
     db.session.flush()
     return record

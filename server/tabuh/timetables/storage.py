@@ -6,7 +6,6 @@ from uuid import UUID
 
 from PIL import Image
 
-from tabuh.media.images import encode_image
 from tabuh.media.storage import write_atomically
 from tabuh.settings import get_settings
 
@@ -28,9 +27,14 @@ def get_page_path(import_id: UUID, page_index: int, variant: PageVariant) -> Pat
     return get_upload_path(import_id).with_name(f"{page_index}-{variant}.jpg")
 
 
-def store_page(import_id: UUID, page_index: int, variant: PageVariant, image: Image.Image) -> None:
-    with write_atomically(get_page_path(import_id, page_index, variant)) as temporary_path:
-        encode_image(image, temporary_path, is_lossless=False)
+def store_page(import_id: UUID, page_index: int, variant: PageVariant, jpeg: bytes | None) -> None:
+    """None removes the image of an earlier reading."""
+    path = get_page_path(import_id, page_index, variant)
+    if jpeg is None:
+        path.unlink(missing_ok=True)
+        return
+    with write_atomically(path) as temporary_path:
+        temporary_path.write_bytes(jpeg)
 
 
 def find_aspect_ratio(import_id: UUID, page_index: int, variant: PageVariant) -> float | None:

@@ -1,5 +1,6 @@
 """Timetable files, and imports whose reading is replaced by given entries."""
 
+import os
 from datetime import date
 from io import BytesIO
 from pathlib import Path
@@ -20,6 +21,14 @@ def upload_timetable(client, content, **fields):
 
 def read_fixture(name):
     return (FIXTURE_DIRECTORY / name).read_bytes()
+
+
+def create_fake_tesseract(directory, script):
+    """Return a value for PATH with which the tesseract command runs a shell script."""
+    executable_path = directory / "tesseract"
+    executable_path.write_text(f"#!/bin/sh\n{script}\n")
+    executable_path.chmod(0o755)
+    return f"{directory}{os.pathsep}{os.environ['PATH']}"
 
 
 def create_row(**fields):

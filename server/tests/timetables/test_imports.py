@@ -1,17 +1,20 @@
 from datetime import timedelta
 from io import BytesIO
-from unittest.mock import Mock
 
 import pypdfium2
 import pytest
 from PIL import Image
 
 from tabuh.access.permissions import Role
-from tabuh.timetables.reader import timetable
 from tabuh.timetables.storage import get_imports_directory
 from tabuh.timetables.tasks import RETENTION, purge_timetable_imports
 from tests.support.client import get_error_code
-from tests.support.timetables import list_sessions, read_fixture, upload_timetable
+from tests.support.timetables import (
+    create_fake_tesseract,
+    list_sessions,
+    read_fixture,
+    upload_timetable,
+)
 
 FULL_PAGE = [{"x": 0, "y": 0}, {"x": 1, "y": 0}, {"x": 1, "y": 1}, {"x": 0, "y": 1}]
 
@@ -70,6 +73,21 @@ def test_pdf_without_a_text_layer_is_read_by_ocr(media, import_file):
     assert len(media.get(import_file(output.getvalue())).json["rows"]) == 5
 
 
+def test_each_page_of_a_pdf_is_counted_and_stored(media, import_file):
+    body = media.get(import_file(create_blank_pdf(2))).json
+
+    assert body["readPageCount"] == 2
+    assert [page["original"]["aspectRatio"] for page in body["pages"]] == [1, 1]
+
+
+def test_transparent_background_becomes_white(media, import_file):
+    body = media.get(import_file(encode_png(Image.new("RGBA", (400, 300))))).json
+
+    page = Image.open(BytesIO(media.get(body["pages"][0]["original"]["url"]).data))
+
+    assert page.getpixel((0, 0)) == (255, 255, 255)
+
+
 def test_same_file_returns_the_same_import(import_file):
     assert import_file(read_fixture("malformed-time.jpg")) == import_file(
         read_fixture("malformed-time.jpg")
@@ -111,11 +129,12 @@ def test_picture_without_a_timetable_fails_with_its_page_available(media, import
     assert media.get(body["pages"][0]["original"]["url"]).mimetype == "image/jpeg"
 
 
-def test_reader_error_fails_the_import(media, import_file, run_jobs, clock, monkeypatch):
-    monkeypatch.setattr(
-        timetable, "read_timetable", Mock(side_effect=FileNotFoundError("tesseract"))
-    )
-    url = import_file(create_blank_picture())
+@pytest.mark.parametrize("script", ["exit 1", "kill -KILL $PPID"], ids=["error", "killed"])
+def test_reader_error_fails_the_import(
+    media, import_file, run_jobs, clock, monkeypatch, tmp_path, script
+):
+    monkeypatch.setenv("PATH", create_fake_tesseract(tmp_path, script))
+    url = import_file(read_fixture("malformed-time.jpg"))
     clock.set_time(clock.get_time() + timedelta(minutes=1))
 
     run_jobs()

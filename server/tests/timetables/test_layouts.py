@@ -8,7 +8,6 @@ from random import Random
 import pypdfium2
 import pytest
 
-from tabuh.timetables.documents import count_pages
 from tabuh.timetables.draft import Draft
 from tabuh.timetables.reader.timetable import read_timetable
 from tabuh.timetables.row_dates import resolve_date
@@ -27,8 +26,8 @@ PRAYERS = ("subuh", "maghrib")
 WEEKS = calendar.Calendar().monthdayscalendar(MONTH.year, MONTH.month)
 
 
-def list_read_sessions(path, page_count=1):
-    timetable = read_timetable(path, page_count)
+def list_read_sessions(path):
+    timetable = read_timetable(path)
     draft = Draft(month=timetable.month, year=timetable.year)
     return sorted(
         (resolve_date(entry, draft, MONTH), create_speaker_key(entry.speaker_name))
@@ -221,7 +220,7 @@ def test_ruling_line_divides_two_speakers_without_titles(tmp_path):
     style = "tr + tr td { height: 110px; vertical-align: top; padding: 0 }"
     print_pdf(render_table([MALAY_WEEKDAYS, *weeks], style), "Liberation Sans", tmp_path / "a.pdf")
 
-    entries = read_timetable(tmp_path / "a.pdf", 1).entries
+    entries = read_timetable(tmp_path / "a.pdf").entries
 
     assert [entry.speaker_name for entry in entries if entry.day == 9] == [
         "Hakim Daud",
@@ -233,7 +232,7 @@ def test_topic_column_is_not_a_kitab(tmp_path):
     rows = [["Tarikh", "Penceramah", "Kitab", "Tajuk"], ["3/8", "Ust Noh", "Fiqh Solat", "Wuduk"]]
     print_pdf(render_table(rows), "Liberation Sans", tmp_path / "table.pdf")
 
-    [entry] = read_timetable(tmp_path / "table.pdf", 1).entries
+    [entry] = read_timetable(tmp_path / "table.pdf").entries
 
     assert (entry.kitab_title, entry.topic) == ("Fiqh Solat", "Wuduk")
 
@@ -242,7 +241,7 @@ def test_topic_column_is_not_a_kitab(tmp_path):
 def test_generated_form_is_read(tmp_path, name):
     timetable = generate_timetable(FORMS[name], TUNING, 0, tmp_path)
 
-    sessions = list_read_sessions(timetable.path, count_pages(timetable.path))
+    sessions = list_read_sessions(timetable.path)
 
     assert sessions == list_expected_sessions(timetable.sessions)
 
@@ -254,7 +253,7 @@ def test_last_days_of_an_existing_row_need_no_printed_number(tmp_path):
     path = tmp_path / "grid.pdf"
     print_pdf(render_grid(MALAY_WEEKDAYS, "", format_number), "Liberation Sans", path)
 
-    entries = read_timetable(path, 1).entries
+    entries = read_timetable(path).entries
 
     assert [entry.is_uncertain for entry in entries if entry.day == 29] == [False]
 

@@ -1,1 +1,1 @@
-"""Extracts entries from a picture or PDF. Imports OpenCV, so only the worker loads it."""
+"""Extracts entries from a picture or PDF, in a process without Flask, SQLAlchemy or Celery."""

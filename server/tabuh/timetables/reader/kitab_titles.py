@@ -4,8 +4,7 @@ from collections import Counter
 
 from rapidfuzz.distance import Levenshtein
 
-from tabuh.timetables.matching import list_digits
-from tabuh.timetables.text.names import create_kitab_key
+from tabuh.timetables.text.names import create_kitab_key, list_digits
 
 MIN_SIMILARITY = 0.65
 # Clear titles that are this similar are spellings of one title.

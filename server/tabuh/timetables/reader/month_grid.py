@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 
 import numpy as np
 
-from tabuh.records.dates import PrayerAnchor
+from tabuh.prayer.anchors import PrayerAnchor
 from tabuh.timetables.entries import Entry
 from tabuh.timetables.reader.cell_text import SessionText, parse_cell
 from tabuh.timetables.reader.geometry import Box, PageContent, Word, list_phrase_boxes

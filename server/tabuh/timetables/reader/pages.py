@@ -10,13 +10,14 @@ from tabuh.timetables.reader.consensus import correct_words
 from tabuh.timetables.reader.dated_list import read_dated_list
 from tabuh.timetables.reader.geometry import Box, Pixels, Word, group_lines
 from tabuh.timetables.reader.month_grid import read_month_grid
-from tabuh.timetables.reader.pictures import Corners, rectify_orientations
+from tabuh.timetables.reader.pictures import rectify_orientations
 from tabuh.timetables.reader.recognition import recognize_words
 from tabuh.timetables.reader.row_table import read_row_table
 from tabuh.timetables.reader.separators import analyze_page
 from tabuh.timetables.reader.sessions import create_entries
 from tabuh.timetables.reader.spelling_votes import vote_on_spellings
 from tabuh.timetables.reader.title_repair import repair_titles
+from tabuh.timetables.reader_messages import Corners
 
 
 @dataclass(frozen=True)

@@ -23,6 +23,7 @@ from tabuh.timetables.reader.text_detection import (
     has_background,
     measure_glyph_height,
 )
+from tabuh.timetables.reader_messages import Corners
 
 MAX_OCR_EDGE_PIXELS = 3600
 MIN_WORD_COUNT = 4
@@ -30,9 +31,6 @@ MIN_WORD_COUNT = 4
 QUARTER_TURN_COUNTS = (0, 1, 3, 2)
 # More regions than this may be a texture, and take long enough to justify a sample first.
 MAX_UNSAMPLED_REGION_COUNT = 200
-
-# Clockwise from the top left, in fractions of the page size.
-Corners = list[tuple[float, float]]
 
 # Further threads add CPU time, which the TV needs, and save little on images of this size.
 cv2.setNumThreads(1)

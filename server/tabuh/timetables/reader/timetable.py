@@ -5,13 +5,12 @@ from pathlib import Path
 
 from PIL import Image
 
-from tabuh.records.dates import PrayerAnchor
-from tabuh.timetables.documents import is_pdf, render_page
+from tabuh.prayer.anchors import PrayerAnchor
+from tabuh.timetables.documents import is_pdf, render_pages
 from tabuh.timetables.entries import Timetable
 from tabuh.timetables.reader.date_order import repair_years
 from tabuh.timetables.reader.pages import PageReading, read_picture, read_text_page
-from tabuh.timetables.reader.pictures import Corners
-from tabuh.timetables.reader.text_layer import extract_words
+from tabuh.timetables.reader_messages import Corners
 from tabuh.timetables.text.dates import parse_title_month
 from tabuh.timetables.text.start_times import find_prayer
 
@@ -23,6 +22,9 @@ def read_page(
     path: Path, image: Image.Image, page_index: int, corners: Corners | None
 ) -> PageReading | None:
     if is_pdf(path) and not corners:
+        # Importing pdfplumber would delay the reading of every picture.
+        from tabuh.timetables.reader.text_layer import extract_words
+
         words = extract_words(path, page_index, image.width)
         if reading := read_text_page(image, words, page_index):
             return reading
@@ -31,14 +33,12 @@ def read_page(
 
 def read_timetable(
     path: Path,
-    page_count: int,
     corners_by_page: dict[int, Corners] | None = None,
     on_page_read: PageCallback | None = None,
 ) -> Timetable:
     timetable = Timetable(entries=[])
     page_month = page_year = None
-    for page_index in range(page_count):
-        image = render_page(path, page_index)
+    for page_index, image in enumerate(render_pages(path)):
         reading = read_page(path, image, page_index, (corners_by_page or {}).get(page_index))
         if on_page_read:
             on_page_read(page_index, image, reading.image if reading else None)

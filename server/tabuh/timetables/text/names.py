@@ -116,6 +116,10 @@ def create_kitab_key(title: str) -> str:
     return re.sub(r"^kitab(?=.)", "", re.sub(r"[\W_]", "", title.casefold()))
 
 
+def list_digits(text: str) -> list[str]:
+    return [character for character in text if character.isdigit()]
+
+
 def is_activity(text: str) -> bool:
     return ACTIVITY.search(text) is not None
 

@@ -3,8 +3,8 @@
 import re
 from dataclasses import dataclass
 
+from tabuh.prayer.anchors import PrayerAnchor
 from tabuh.prayer.times import HALF_DAY_MINUTES, MINUTES_PER_DAY, format_time
-from tabuh.records.dates import PrayerAnchor
 from tabuh.timetables.text.vocabulary import find_term, index_spellings, split_tokens
 
 PRAYERS = index_spellings(
