@@ -59,6 +59,12 @@ def test_photo_with_one_malformed_time_saves_the_other_rows(media, import_file):
     assert [session["date"][-2:] for session in list_sessions(media)] == ["11", "13", "16", "17"]
 
 
+def test_clear_photo_has_no_warnings(media, import_file):
+    rows = media.get(import_file(read_fixture("malformed-time.jpg"))).json["rows"]
+
+    assert [row["warnings"] for row in rows] == [[]] * 5
+
+
 def test_poster_without_a_month_asks_for_it(media, import_file):
     body = media.get(import_file(read_fixture("poster-without-month.jpg"))).json
 

@@ -64,6 +64,22 @@ def test_unsure_word_is_read_again_unless_another_line_confirms_it(text, expecte
     assert (unsure in list_weak_regions([clear, unsure], words_by_region)) == expected
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("171", True), ("1711", True), ("17/12027", True), ("740", True), ("17/1/2027", False)],
+)
+def test_number_that_may_have_lost_a_separator_is_read_again(text, expected):
+    region = TextRegion(BOX, False, 4)
+
+    assert (region in list_weak_regions([region], {region: [Word(text, BOX, 95)]})) == expected
+
+
+def test_reading_with_a_separator_outweighs_a_more_confident_one_without():
+    words = merge_readings(create_reading("171", 91), create_reading("17/1", 87))
+
+    assert join_words(words) == "17/1"
+
+
 def test_condensed_font_is_widened_for_the_second_reading():
     assert choose_retry_scale([Word("Kamaruddin", BOX, 70)]).aspect > RETRY_SCALE.aspect
 

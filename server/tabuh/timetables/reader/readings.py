@@ -1,5 +1,6 @@
 """Combines the readings that Tesseract gives for one line of text at different scales."""
 
+import re
 from dataclasses import replace
 from statistics import fmean
 
@@ -10,6 +11,8 @@ from tabuh.timetables.text.vocabulary import split_tokens
 
 # Two readings with the same letters confirm each other if one has this confidence.
 MIN_AGREEING_CONFIDENCE = 65
+# A date or a time whose separator was skipped or read as a digit: "17/1" as "171" or "1711".
+DIGIT_RUN = re.compile(r"(?<!\d)(?!20\d\d(?!\d))\d{3}")
 
 
 def is_title(word: Word) -> bool:
@@ -17,13 +20,20 @@ def is_title(word: Word) -> bool:
     return bool(tokens) and TITLES.issuperset(tokens)
 
 
+def has_digit_run(word: Word) -> bool:
+    """Tesseract loses a thin separator without lowering its confidence. A year is no such run."""
+    return DIGIT_RUN.search(word.text) is not None
+
+
 def is_clear(word: Word) -> bool:
     """A title is certain however unsure its punctuation is."""
-    return word.confidence >= MIN_CONFIDENCE or is_title(word)
+    return (word.confidence >= MIN_CONFIDENCE and not has_digit_run(word)) or is_title(word)
 
 
 def merge_words(first: Word, second: Word) -> Word:
-    best = max(first, second, key=lambda word: (is_title(word), word.confidence))
+    best = max(
+        first, second, key=lambda word: (is_title(word), not has_digit_run(word), word.confidence)
+    )
     is_same = first.text.casefold().strip(".,") == second.text.casefold().strip(".,")
     if is_same and best.confidence >= MIN_AGREEING_CONFIDENCE:
         return replace(best, confidence=max(best.confidence, MIN_CONFIDENCE))
