@@ -2,10 +2,12 @@ from unittest.mock import Mock
 
 import numpy as np
 import pytest
-from PIL import Image
+from PIL import Image, ImageDraw
 
 from tabuh.timetables.reader import recognition
+from tabuh.timetables.reader.geometry import Box
 from tabuh.timetables.reader.pages import read_picture
+from tabuh.timetables.reader.text_detection import TextRegion
 from tests.support.timetables import FIXTURE_DIRECTORY
 
 EXPECTED_DAYS = [11, 13, 15, 16, 17]
@@ -38,6 +40,18 @@ def test_striped_background_does_not_set_the_direction_of_the_text(photo):
     background.paste(photo, (360, 270))
 
     assert read_days(background) == EXPECTED_DAYS
+
+
+def test_short_bold_word_is_not_discarded_as_noise():
+    image = Image.new("L", (240, 120), "white")
+    ImageDraw.Draw(image).text(
+        (120, 60), "Musa", "black", font_size=64, anchor="mm", stroke_width=3
+    )
+    region = TextRegion(Box(13, 11, 59, 26), is_light=False, glyph_count=4)
+
+    words = recognition.recognize_words(np.asarray(image.resize((72, 36))), [region])
+
+    assert [word.text for word in words] == ["Musa"]
 
 
 def test_noise_is_rejected_without_ocr(monkeypatch):

@@ -150,6 +150,11 @@ MIXED_TUNING = Profile(
     distortions=CONDENSED_TUNING.distortions,
 )
 
+# These fonts are narrower than those of any other profile.
+NARROW_TUNING = replace(
+    MIXED_TUNING, name="narrow-tuning", first_seed=50_000, fonts=("Oswald", "Roboto Condensed")
+)
+
 NAME_TUNING = Profile(
     name="name-tuning",
     first_seed=60_000,
@@ -192,5 +197,13 @@ HELD_OUT = replace(
 
 PROFILES = {
     profile.name: profile
-    for profile in (TUNING, DISTORTED_TUNING, CONDENSED_TUNING, MIXED_TUNING, NAME_TUNING, HELD_OUT)
+    for profile in (
+        TUNING,
+        DISTORTED_TUNING,
+        CONDENSED_TUNING,
+        MIXED_TUNING,
+        NARROW_TUNING,
+        NAME_TUNING,
+        HELD_OUT,
+    )
 }

@@ -21,7 +21,11 @@ from tabuh.timetables.reader.text_detection import GLYPH_HEIGHT, TextRegion
 
 # The Malay model also reads English headers, while the English one turns "Luqman" into "Lugman".
 LANGUAGE = "msa"
-SINGLE_LINE_OPTIONS = ("--psm", "7", "--dpi", "300", "-c", "tessedit_do_invert=0")
+SINGLE_LINE_OPTIONS = (
+    *("--psm", "7", "--dpi", "300", "-c", "tessedit_do_invert=0"),
+    # Tesseract otherwise discards a bold, condensed word whose letters fill 70% of their boxes.
+    *("-c", "textord_noise_area_ratio=1"),
+)
 TIMEOUT_SECONDS = 180
 MARGIN = 10
 # The quantiles of a line's pixels that become black and white.
