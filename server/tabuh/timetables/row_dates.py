@@ -9,6 +9,8 @@ from tabuh.timetables.entries import Entry
 
 # Offsets from the current month, in the order of their likelihood.
 MONTH_OFFSETS = (0, 1, 2, -1, 3, 4, 5, -2, 6, 7, 8, -3)
+# Month numbers that differ by this much lie on either side of New Year.
+MIN_NEW_YEAR_DISTANCE = 9
 
 
 def list_likely_months(today: date) -> list[tuple[int, int]]:
@@ -25,13 +27,25 @@ def is_month_missing(entry: Entry, draft: Draft) -> bool:
     return not (entry.month or draft.month) and bool(entry.day or entry.weekday_ordinal)
 
 
+def count_years_from_title(month: int, draft: Draft) -> int:
+    """Return 1 for January in a timetable of December, and -1 for the reverse."""
+    distance = (draft.month or month) - month
+    # A timetable with rows in the middle of the year covers one whole year.
+    if abs(distance) < MIN_NEW_YEAR_DISTANCE or any(row.month in (6, 7) for row in draft.rows):
+        return 0
+    return 1 if distance > 0 else -1
+
+
 def resolve_date(entry: Entry, draft: Draft, today: date) -> date | None:
     month = entry.month or draft.month
     if month is None or not 1 <= month <= 12:
         return None
-    year = entry.year or draft.year or infer_year(month, today)
-    if not entry.year and draft.year and (draft.month, month) == (12, 1):
-        year += 1
+    if entry.year:
+        year = entry.year
+    elif draft.year:
+        year = draft.year + count_years_from_title(month, draft)
+    else:
+        year = infer_year(month, today)
     if not MIN_YEAR <= year <= MAX_YEAR:
         return None
     first_weekday, day_count = calendar.monthrange(year, month)

@@ -45,6 +45,22 @@ def test_missing_year_is_the_nearest_one():
     assert review(create_row(), month=12, year=None)[0].date == date(2026, 12, 11)
 
 
+@pytest.mark.parametrize(
+    ("title_month", "row_month", "expected_year"),
+    [(12, 1, 2028), (11, 1, 2028), (1, 12, 2026), (3, 4, 2027)],
+)
+def test_row_across_new_year_takes_the_adjacent_year(title_month, row_month, expected_year):
+    [row] = review(create_row(month=row_month), month=title_month)
+
+    assert row.date.year == expected_year
+
+
+def test_timetable_of_a_whole_year_stays_in_that_year():
+    rows = review(*(create_row(month=month) for month in range(1, 13)), month=12)
+
+    assert {row.date.year for row in rows} == {2027}
+
+
 def test_third_monday_is_resolved():
     assert review(create_row(day=None, weekday=0, weekday_ordinal=3))[0].date == date(2027, 1, 18)
 

@@ -24,7 +24,8 @@ MORNING_PRAYERS = (PrayerAnchor.SUBUH, PrayerAnchor.DHUHA)
 PERIODS = index_spellings(
     {
         "morning": "am pg pagi ص",
-        "afternoon": "pm ptg petang tgh tghari tengah tengahari م",
+        "afternoon": "pm ptg petang م",
+        "noon": "tgh tghari tengah tengahari",
         "night": "mlm mim malam",
     }
 )
@@ -71,7 +72,11 @@ def parse_clock_match(match: re.Match[str]) -> tuple[int, int] | None:
 
 def convert_to_minutes(hour: int, minute: int, period: str) -> int:
     if 1 <= hour <= 12:
-        is_before_noon = period == "morning" or (period == "night" and hour == 12)
+        is_before_noon = (
+            period == "morning"
+            or (period == "noon" and 7 <= hour < 12)
+            or (period == "night" and hour == 12)
+        )
         hour = hour % 12 + (0 if is_before_noon else 12)
     return hour * 60 + minute
 
@@ -81,10 +86,16 @@ def infer_period(hour: int, prayer: PrayerAnchor | None) -> str:
     return "morning" if is_morning and hour != 12 else "afternoon"
 
 
+def normalize_periods(text: str) -> str:
+    """Reduce "p.m." and "tengah malam" to one word of PERIODS."""
+    text = re.sub(r"(?i)\b([ap])\.m\b", r"\1m", text)
+    return re.sub(r"(?i)(tengah|tgh) ?(?=malam|mlm)", "", text)
+
+
 def parse_start(text: str) -> Start | None:
     """Return None if text is malformed. A clock time takes precedence over a prayer."""
     prayer = find_prayer(text)
-    matches = list(CLOCK_TIME.finditer(re.sub(r"(?i)\b([ap])\.m\b", r"\1m", text)))
+    matches = list(CLOCK_TIME.finditer(normalize_periods(text)))
     if not matches or (prayer and not has_clock_time(text)):
         return Start(after_prayer=prayer) if prayer else None
     times = [time for match in matches if (time := parse_clock_match(match))]
@@ -102,7 +113,7 @@ def parse_start(text: str) -> Start | None:
         return Start(start_time=format_time(start), is_period_assumed=is_assumed)
 
     end = convert_to_minutes(*times[1], periods[1] or period)
-    # "11.00 - 12.30 tgh" crosses noon with one period for both times.
+    # "11.00 - 1.00 ptg" crosses noon with one period for both times.
     if end <= start and periods[0] is None and periods[1] == "afternoon" and hour <= 12:
         start -= HALF_DAY_MINUTES
     elif end <= start and periods[1] is None and period == "morning":
