@@ -37,7 +37,7 @@ class RowReviewer:
             rows = [
                 row for row in draft.rows if row.is_checked == is_checked and not row.is_excluded
             ]
-            # A clear reading takes precedence over a more frequent unsure one.
+            # A clear reading takes precedence over a more frequent uncertain one.
             for is_uncertain in (False, True):
                 self.speakers.add_new_names(
                     (row.speaker_name for row in rows if row.is_name_uncertain == is_uncertain),

@@ -5,8 +5,9 @@ import pytest
 from tabuh.timetables.entries import Entry
 from tabuh.timetables.reader.cell_text import parse_cell
 from tabuh.timetables.reader.consensus import correct_words
-from tabuh.timetables.reader.geometry import TEXT_LAYER_CONFIDENCE, Box, Word
-from tabuh.timetables.reader.sessions import MIN_CONFIDENCE, Layout, LocatedSession, create_entries
+from tabuh.timetables.reader.geometry import MIN_CONFIDENCE, TEXT_LAYER_CONFIDENCE, Box, Word
+from tabuh.timetables.reader.layout import Layout, LocatedSession
+from tabuh.timetables.reader.sessions import create_entries
 from tests.support.timetables import create_words
 
 CELL = Box(0, 0, 200, 200)
@@ -55,13 +56,13 @@ def test_reading_with_more_detail_outweighs_a_more_frequent_one(misread, expecte
     assert {word.text for word in correct_words(words)} == {expected}
 
 
-def test_spelling_chosen_against_the_majority_is_unsure():
+def test_spelling_chosen_against_the_majority_is_uncertain():
     words = [Word("Jazlan", CELL, 93), Word("Jazlan", CELL, 90), Word("Jazian", CELL, 88)]
 
     assert all(word.confidence < MIN_CONFIDENCE for word in correct_words(words))
 
 
-def test_unsure_word_keeps_its_details():
+def test_uncertain_word_keeps_its_details():
     words = [Word("Tajuddin", CELL, 70), Word("Tojuddin", CELL, 90)]
 
     assert correct_words(words) == words

@@ -10,7 +10,7 @@ from tabuh.timetables.reader.recognition import (
     RETRY_SCALE,
     choose_retry_scale,
     convert_word,
-    list_weak_regions,
+    list_retry_regions,
 )
 from tabuh.timetables.reader.spelling_votes import vote_on_spellings
 from tabuh.timetables.reader.text_detection import TextRegion
@@ -50,18 +50,18 @@ def test_readings_with_different_word_counts_are_not_mixed():
     ("text", "confidence", "expected"),
     [("Daud", 70, True), ("Oaud", 70, False), ("Daud", 40, False)],
 )
-def test_two_fair_readings_that_agree_are_clear(text, confidence, expected):
+def test_two_uncertain_readings_that_agree_are_clear(text, confidence, expected):
     [word] = merge_readings(create_reading("Daud", confidence), create_reading(text, confidence))
 
     assert is_clear(word) == expected
 
 
 @pytest.mark.parametrize(("text", "expected"), [("Daud", False), ("Oaud", True)])
-def test_unsure_word_is_read_again_unless_another_line_confirms_it(text, expected):
-    clear, unsure = TextRegion(BOX, False, 4), TextRegion(BOX, True, 4)
-    words_by_region = {clear: [Word("Daud", BOX, 95)], unsure: [Word(text, BOX, 50)]}
+def test_uncertain_word_is_read_again_unless_another_line_confirms_it(text, expected):
+    clear, uncertain = TextRegion(BOX, False, 4), TextRegion(BOX, True, 4)
+    words_by_region = {clear: [Word("Daud", BOX, 95)], uncertain: [Word(text, BOX, 50)]}
 
-    assert (unsure in list_weak_regions([clear, unsure], words_by_region)) == expected
+    assert (uncertain in list_retry_regions([clear, uncertain], words_by_region)) == expected
 
 
 @pytest.mark.parametrize(
@@ -71,7 +71,7 @@ def test_unsure_word_is_read_again_unless_another_line_confirms_it(text, expecte
 def test_number_that_may_have_lost_a_separator_is_read_again(text, expected):
     region = TextRegion(BOX, False, 4)
 
-    assert (region in list_weak_regions([region], {region: [Word(text, BOX, 95)]})) == expected
+    assert (region in list_retry_regions([region], {region: [Word(text, BOX, 95)]})) == expected
 
 
 def test_reading_with_a_separator_outweighs_a_more_confident_one_without():
@@ -98,13 +98,13 @@ def test_thin_initial_is_repaired(text, expected):
     assert convert_word(row, TextRegion(BOX, False, 5), FIRST_SCALE).text == expected
 
 
-def test_unsure_word_takes_the_spelling_of_other_cells():
+def test_uncertain_word_takes_the_spelling_of_other_cells():
     words = vote_on_spellings(create_reading("TARMID TARMIZI", 40, 90))
 
     assert join_words(words) == "TARMIZI TARMIZI"
 
 
-def test_corrected_word_stays_unsure():
+def test_corrected_word_stays_uncertain():
     assert not is_clear(vote_on_spellings(create_reading("TARMID TARMIZI", 40, 90))[0])
 
 
@@ -147,7 +147,7 @@ def test_portrait_edge_before_a_title_is_removed():
 
 
 @pytest.mark.parametrize(
-    ("unsure_title", "clear_titles", "expected"),
+    ("uncertain_title", "clear_titles", "expected"),
     [
         ("Sabdai Muhtadin", ["Fiqh Solat", "Sabilal Muhtadin"], "Sabilal Muhtadin"),
         ("Nida", ["Al-Azkar"], None),
@@ -155,5 +155,7 @@ def test_portrait_edge_before_a_title_is_removed():
         ("Tafsir Surah Ys", ["Tafsir Surah Yusuf", "Tafsir Surah Yasin"], None),
     ],
 )
-def test_unsure_kitab_takes_the_only_similar_clear_title(unsure_title, clear_titles, expected):
-    assert find_clear_title(unsure_title, clear_titles) == expected
+def test_uncertain_kitab_takes_the_only_similar_clear_title(
+    uncertain_title, clear_titles, expected
+):
+    assert find_clear_title(uncertain_title, clear_titles) == expected

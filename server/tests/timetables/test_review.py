@@ -10,7 +10,7 @@ from tabuh.timetables.schemas import TimetableNameMatch
 from tests.support.timetables import TODAY, create_row
 
 
-def review(*rows, speakers=(), kitabs=(), month=1, year=2027):
+def review_draft(*rows, speakers=(), kitabs=(), month=1, year=2027):
     saved_names = SavedNames(
         *(
             [TimetableNameMatch(id=uuid4(), name=name) for name in names]
@@ -31,18 +31,18 @@ def review(*rows, speakers=(), kitabs=(), month=1, year=2027):
         ({"speaker_name": "A" * 81}, "text_too_long"),
     ],
 )
-def test_faulty_row_is_invalid(fields, error):
-    [row] = review(create_row(**fields))
+def test_row_with_an_error_is_invalid(fields, error):
+    [row] = review_draft(create_row(**fields))
 
     assert (row.status, row.errors) == ("invalid", [error])
 
 
 def test_row_needs_a_month():
-    assert review(create_row(), month=None, year=None)[0].errors == ["missing_month"]
+    assert review_draft(create_row(), month=None, year=None)[0].errors == ["missing_month"]
 
 
 def test_missing_year_is_the_nearest_one():
-    assert review(create_row(), month=12, year=None)[0].date == date(2026, 12, 11)
+    assert review_draft(create_row(), month=12, year=None)[0].date == date(2026, 12, 11)
 
 
 @pytest.mark.parametrize(
@@ -50,23 +50,25 @@ def test_missing_year_is_the_nearest_one():
     [(12, 1, 2028), (11, 1, 2028), (1, 12, 2026), (3, 4, 2027)],
 )
 def test_row_across_new_year_takes_the_adjacent_year(title_month, row_month, expected_year):
-    [row] = review(create_row(month=row_month), month=title_month)
+    [row] = review_draft(create_row(month=row_month), month=title_month)
 
     assert row.date.year == expected_year
 
 
 def test_timetable_of_a_whole_year_stays_in_that_year():
-    rows = review(*(create_row(month=month) for month in range(1, 13)), month=12)
+    rows = review_draft(*(create_row(month=month) for month in range(1, 13)), month=12)
 
     assert {row.date.year for row in rows} == {2027}
 
 
 def test_third_monday_is_resolved():
-    assert review(create_row(day=None, weekday=0, weekday_ordinal=3))[0].date == date(2027, 1, 18)
+    assert review_draft(create_row(day=None, weekday=0, weekday_ordinal=3))[0].date == date(
+        2027, 1, 18
+    )
 
 
 def test_fifth_weekday_that_the_month_lacks_is_excluded():
-    assert review(create_row(day=None, weekday=0, weekday_ordinal=5))[0].status == "excluded"
+    assert review_draft(create_row(day=None, weekday=0, weekday_ordinal=5))[0].status == "excluded"
 
 
 def test_suggested_month_agrees_with_the_weekdays():
@@ -74,29 +76,28 @@ def test_suggested_month_agrees_with_the_weekdays():
 
 
 def test_speaker_matches_despite_titles():
-    [row] = review(create_row(speaker_name="UST.DR. HAKIM BIN DAUD"), speakers=["Ustaz Hakim Daud"])
+    [row] = review_draft(
+        create_row(speaker_name="UST.DR. HAKIM BIN DAUD"), speakers=["Ustaz Hakim Daud"]
+    )
 
     assert (row.speaker.name, row.warnings) == ("Ustaz Hakim Daud", [])
 
 
 @pytest.mark.parametrize("name", ["Ust. Hakem Daud", "Ust. Hakim Daud"])
 def test_similar_speaker_matches_with_a_warning(name):
-    [row] = review(create_row(speaker_name=name), speakers=["Ustaz Hakiem Daud"])
+    [row] = review_draft(create_row(speaker_name=name), speakers=["Ustaz Hakiem Daud"])
 
     assert (row.speaker.name, row.warnings) == ("Ustaz Hakiem Daud", ["similar_speaker"])
 
 
 def test_different_speaker_is_new():
-    assert (
-        review(create_row(speaker_name="Ust. Hakim Omar"), speakers=["Ust. Hakim Daud"])[
-            0
-        ].speaker.id
-        is None
-    )
+    [row] = review_draft(create_row(speaker_name="Ust. Hakim Omar"), speakers=["Ust. Hakim Daud"])
+
+    assert row.speaker.id is None
 
 
 def test_checked_row_keeps_a_similar_name():
-    [row] = review(
+    [row] = review_draft(
         create_row(speaker_name="Ust. Hakem Daud", is_checked=True), speakers=["Ust. Hakim Daud"]
     )
 
@@ -104,35 +105,40 @@ def test_checked_row_keeps_a_similar_name():
 
 
 def test_rare_spelling_joins_the_frequent_one():
-    rows = review(create_row(speaker_name="Ust. Hakim Daua"), create_row(), create_row())
+    rows = review_draft(create_row(speaker_name="Ust. Hakim Daua"), create_row(), create_row())
 
     assert {row.speaker.name for row in rows} == {"Ust. Hakim Daud"}
 
 
-def test_clear_spelling_outweighs_a_more_frequent_unsure_one():
-    unsure_rows = [
+def test_clear_spelling_outweighs_a_more_frequent_uncertain_one():
+    uncertain_rows = [
         create_row(speaker_name="Ust. Hakim Daua", is_name_uncertain=True) for _ in range(2)
     ]
 
-    assert {row.speaker.name for row in review(*unsure_rows, create_row())} == {"Ust. Hakim Daud"}
+    assert {row.speaker.name for row in review_draft(*uncertain_rows, create_row())} == {
+        "Ust. Hakim Daud"
+    }
 
 
 def test_kitab_matches_despite_spelling():
-    [row] = review(create_row(kitab_title="Kitab Riyadus Salihin"), kitabs=["Riyadhus Salihin"])
+    [row] = review_draft(
+        create_row(kitab_title="Kitab Riyadus Salihin"), kitabs=["Riyadhus Salihin"]
+    )
 
     assert row.kitab.name == "Riyadhus Salihin"
 
 
 def test_another_volume_is_a_new_kitab():
-    assert (
-        review(create_row(kitab_title="Sirah Jilid 2"), kitabs=["Sirah Jilid 1"])[0].kitab.id
-        is None
-    )
+    [row] = review_draft(create_row(kitab_title="Sirah Jilid 2"), kitabs=["Sirah Jilid 1"])
+
+    assert row.kitab.id is None
 
 
 def test_uncertain_name_has_a_warning():
-    assert review(create_row(is_name_uncertain=True))[0].warnings == ["low_confidence"]
+    assert review_draft(create_row(is_name_uncertain=True))[0].warnings == ["low_confidence"]
 
 
 def test_saved_speaker_confirms_an_uncertain_name():
-    assert review(create_row(is_name_uncertain=True), speakers=["Hakim Daud"])[0].warnings == []
+    assert (
+        review_draft(create_row(is_name_uncertain=True), speakers=["Hakim Daud"])[0].warnings == []
+    )

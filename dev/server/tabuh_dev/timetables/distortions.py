@@ -41,14 +41,14 @@ def simulate_photo(
     if is_screen:
         frequency_x, frequency_y = generator.uniform(60, 260, 2)
         light *= 1 + 0.05 * np.sin(frequency_x * x + frequency_y * y + 30 * x * y)
-    if faults := distortions.camera_faults:
-        light *= 1 - faults.shadow_depth / (
+    if artifacts := distortions.camera_artifacts:
+        light *= 1 - artifacts.shadow_depth / (
             1 + np.exp(-25 * (x + 0.4 * y - generator.uniform(-0.6, 0.8)))
         )
-        radial = 1 + generator.uniform(-1, 1) * faults.max_lens_distortion * (x**2 + y**2)
+        radial = 1 + generator.uniform(-1, 1) * artifacts.max_lens_distortion * (x**2 + y**2)
         map_x, map_y = (x * radial + 1) * PHOTO_SIZE[0] / 2, (y * radial + 1) * PHOTO_SIZE[1] / 2
         photo = cv2.remap(photo, map_x.astype("f4"), map_y.astype("f4"), cv2.INTER_CUBIC)
-        photo = cv2.blur(photo, faults.motion_blur_size)
+        photo = cv2.blur(photo, artifacts.motion_blur_size)
     glare_x, glare_y = generator.uniform(-0.7, 0.7, 2)
     glare = 0.45 * np.exp(-((x - glare_x) ** 2 + (y - glare_y) ** 2) / 0.08)[..., None]
     lit = photo * light[..., None] * (1 - glare) + 255 * glare

@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 
 
 @dataclass(frozen=True)
-class CameraFaults:
+class CameraArtifacts:
     # The fraction of the light that a shadow removes from one side of the page.
     shadow_depth: float
     # The largest radial displacement at the middle of an edge, as a fraction of its radius.
@@ -22,7 +22,7 @@ class Distortions:
     photo_jpeg_quality: int = 72
     # None keeps a poster lossless.
     poster_jpeg_quality: int | None = None
-    camera_faults: CameraFaults | None = None
+    camera_artifacts: CameraArtifacts | None = None
 
 
 @dataclass(frozen=True)
@@ -83,7 +83,7 @@ DISTORTED_TUNING = Profile(
         max_rotation_degrees=5,
         max_corner_shift=0.04,
         poster_jpeg_quality=88,
-        camera_faults=CameraFaults(
+        camera_artifacts=CameraArtifacts(
             shadow_depth=0.25, max_lens_distortion=0.008, motion_blur_size=(2, 1)
         ),
     ),
@@ -118,7 +118,7 @@ CONDENSED_TUNING = Profile(
         noise_deviation=5,
         photo_jpeg_quality=68,
         poster_jpeg_quality=84,
-        camera_faults=CameraFaults(
+        camera_artifacts=CameraArtifacts(
             shadow_depth=0.3, max_lens_distortion=0.01, motion_blur_size=(1, 2)
         ),
     ),

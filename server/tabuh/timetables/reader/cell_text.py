@@ -50,7 +50,7 @@ def is_calendar_word(word: Word) -> bool:
 
 def is_calendar_text(phrase: Line) -> bool:
     """Return whether phrase is a number, a date or a week label."""
-    has_digit = any(character.isdigit() for character in phrase.text)
+    has_digit = bool(names.list_digits(phrase.text))
     return not has_clock_time(phrase.text) and (
         not split_tokens(phrase.text) or (has_digit and all(map(is_calendar_word, phrase.words)))
     )

@@ -4,8 +4,7 @@ import re
 from collections import Counter, defaultdict
 from dataclasses import replace
 
-from tabuh.timetables.reader.geometry import Word
-from tabuh.timetables.reader.sessions import MIN_CONFIDENCE
+from tabuh.timetables.reader.geometry import MIN_CONFIDENCE, Word
 
 # A word with at least this confidence is replaced only by a reading with more detail.
 TRUSTED_CONFIDENCE = 92

@@ -15,7 +15,7 @@ from tabuh.timetables.reader.geometry import (
     merge_boxes,
     split_phrases,
 )
-from tabuh.timetables.reader.sessions import Layout, LocatedSession
+from tabuh.timetables.reader.layout import Layout, LocatedSession
 from tabuh.timetables.text.dates import is_full_date, parse_date
 from tabuh.timetables.text.start_times import has_clock_time
 from tabuh.timetables.text.vocabulary import WEEKDAYS, find_term

@@ -8,6 +8,8 @@ import numpy as np
 from numpy.typing import NDArray
 
 TEXT_LAYER_CONFIDENCE = 100
+# A word with less confidence is uncertain.
+MIN_CONFIDENCE = 80
 
 Pixels = NDArray[np.uint8]
 

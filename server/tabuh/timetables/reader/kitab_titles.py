@@ -17,12 +17,12 @@ def is_similar(first: str, second: str, min_similarity: float) -> bool:
     return has_same_numbers and Levenshtein.normalized_similarity(*keys) >= min_similarity
 
 
-def find_clear_title(unsure_title: str, clear_titles: list[str]) -> str | None:
-    """Return None if no title, or more than one different title, resembles unsure_title."""
+def find_clear_title(uncertain_title: str, clear_titles: list[str]) -> str | None:
+    """Return None if no title, or more than one different title, resembles uncertain_title."""
     candidates = [
         title
         for title, _ in Counter(clear_titles).most_common()
-        if is_similar(title, unsure_title, MIN_SIMILARITY)
+        if is_similar(title, uncertain_title, MIN_SIMILARITY)
     ]
     is_unique = all(
         is_similar(title, candidates[0], MIN_SPELLING_SIMILARITY) for title in candidates

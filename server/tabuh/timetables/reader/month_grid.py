@@ -16,8 +16,8 @@ from tabuh.timetables.reader.grid_rows import (
     find_numbered_rows,
     find_unnumbered_rows,
 )
+from tabuh.timetables.reader.layout import Layout, LocatedSession
 from tabuh.timetables.reader.separators import find_row_separators
-from tabuh.timetables.reader.sessions import Layout, LocatedSession
 from tabuh.timetables.text import names
 from tabuh.timetables.text.dates import parse_day_number
 

@@ -4,8 +4,7 @@ import re
 from dataclasses import replace
 from statistics import fmean
 
-from tabuh.timetables.reader.geometry import Word
-from tabuh.timetables.reader.sessions import MIN_CONFIDENCE
+from tabuh.timetables.reader.geometry import MIN_CONFIDENCE, Word
 from tabuh.timetables.text.names import TITLES
 from tabuh.timetables.text.vocabulary import split_tokens
 
@@ -26,7 +25,7 @@ def has_digit_run(word: Word) -> bool:
 
 
 def is_clear(word: Word) -> bool:
-    """A title is certain however unsure its punctuation is."""
+    """A title is certain however uncertain its punctuation is."""
     return (word.confidence >= MIN_CONFIDENCE and not has_digit_run(word)) or is_title(word)
 
 

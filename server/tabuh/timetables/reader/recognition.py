@@ -205,30 +205,30 @@ def choose_retry_scale(words: Iterable[Word]) -> LineScale:
     return replace(RETRY_SCALE, aspect=min(aspect, MAX_RETRY_ASPECT))
 
 
-def list_weak_regions(
+def list_retry_regions(
     regions: list[TextRegion], words_by_region: dict[TextRegion, list[Word]]
 ) -> list[TextRegion]:
-    """Return the regions that are unread, or hold an unsure word that no other region confirms."""
+    """Return the unread regions, and those with an uncertain word that no other confirms."""
     clear_texts = {
         word.text for word in chain.from_iterable(words_by_region.values()) if is_clear(word)
     }
 
-    def is_weak(region: TextRegion) -> bool:
+    def needs_retry(region: TextRegion) -> bool:
         words = words_by_region.get(region, [])
         is_confirmed = all(word.text in clear_texts for word in words)
         return not words or not is_confirmed or has_omission(region, words)
 
-    return [region for region in regions if is_word_shaped(region) and is_weak(region)]
+    return [region for region in regions if is_word_shaped(region) and needs_retry(region)]
 
 
 def recognize_words(gray: Pixels, regions: list[TextRegion]) -> list[Word]:
     words_by_region = recognize_regions(gray, regions, FIRST_SCALE)
     retry_scale = choose_retry_scale(chain.from_iterable(words_by_region.values()))
-    weak_regions = list_weak_regions(regions, words_by_region)
-    for region, words in recognize_regions(gray, weak_regions, retry_scale).items():
+    retry_regions = list_retry_regions(regions, words_by_region)
+    for region, words in recognize_regions(gray, retry_regions, retry_scale).items():
         if region in words_by_region:
             words_by_region[region] = merge_readings(words_by_region[region], words)
-        # A portrait that gave no text at first gives an unsure one now.
+        # A portrait that gave no text at first gives an uncertain one now.
         elif any(word.confidence > LEGIBLE_CONFIDENCE for word in words):
             words_by_region[region] = words
     return list(chain.from_iterable(words_by_region.values()))

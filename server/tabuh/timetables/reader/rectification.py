@@ -29,8 +29,8 @@ Matrix = NDArray[np.float64]
 
 def detect_segments(gray: Pixels) -> Matrix:
     """Return rows of (x1, y1, x2, y2)."""
-    found = cv2.createLineSegmentDetector(cv2.LSD_REFINE_NONE).detect(gray)[0]
-    segments = np.reshape([] if found is None else found, (-1, 4)).astype(np.float64)
+    lines = cv2.createLineSegmentDetector(cv2.LSD_REFINE_NONE).detect(gray)[0]
+    segments = np.reshape([] if lines is None else lines, (-1, 4)).astype(np.float64)
     contrast = cv2.morphologyEx(gray, cv2.MORPH_GRADIENT, create_kernel(3, 3))
     return segments[average_along_segments(np.asarray(contrast), segments) > MIN_SEGMENT_CONTRAST]
 

@@ -18,8 +18,8 @@ from tabuh.timetables.reader.geometry import (
     merge_boxes,
     split_phrases,
 )
+from tabuh.timetables.reader.layout import Layout, LocatedSession
 from tabuh.timetables.reader.separators import find_row_separators
-from tabuh.timetables.reader.sessions import Layout, LocatedSession
 from tabuh.timetables.reader.table_columns import (
     Role,
     TableColumn,
@@ -233,9 +233,9 @@ def read_rows(page: PageContent, columns: list[TableColumn]) -> list[LocatedSess
 
 
 def read_row_table(page: PageContent) -> Layout | None:
-    if (found := find_body(page)) is None:
+    if (body_and_header := find_body(page)) is None:
         return None
-    body, header = found
+    body, header = body_and_header
     sessions = [
         session
         for columns in find_tables(page, body, header)

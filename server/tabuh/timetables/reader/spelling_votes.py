@@ -1,4 +1,4 @@
-"""Replaces an unsure word with a similar one that the page's other cells support better."""
+"""Replaces an uncertain word with a similar one that the page's other cells support better."""
 
 import re
 from collections import defaultdict
@@ -7,14 +7,13 @@ from dataclasses import replace
 from rapidfuzz.distance import Levenshtein
 
 from tabuh.timetables.reader.consensus import DETAIL_WEIGHT, TRUSTED_CONFIDENCE
-from tabuh.timetables.reader.geometry import Word
-from tabuh.timetables.reader.sessions import MIN_CONFIDENCE
+from tabuh.timetables.reader.geometry import MIN_CONFIDENCE, Word
 from tabuh.timetables.text.names import TITLES
 
 TOKEN = re.compile(r"[^\W\d_]+")
 MIN_TOKEN_LENGTH = 4
 # A reading with less confidence may have several wrong letters.
-POOR_CONFIDENCE = 55
+LOW_CONFIDENCE = 55
 # Blur fills the diagonals of these capitals.
 DIAGONAL_CAPITALS = str.maketrans("mnkw", "hhhh")
 # Spellings that count as read once on every page.
@@ -24,11 +23,11 @@ COMMON_TOKENS = ("mohd", "abdul", "muhammad", "ahmad", "binti", "subuh", "maghri
 def get_max_distance(token: str, confidence: float) -> int:
     if confidence >= MIN_CONFIDENCE:
         return 0
-    return max(1, len(token) // (3 if confidence < POOR_CONFIDENCE else 4))
+    return max(1, len(token) // (3 if confidence < LOW_CONFIDENCE else 4))
 
 
-def copy_case(token: str, model: str) -> str:
-    is_upper = sum(map(str.isupper, model)) > len(model) / 2
+def copy_case(token: str, template: str) -> str:
+    is_upper = sum(map(str.isupper, template)) > len(template) / 2
     return token.upper() if is_upper else token.capitalize()
 
 
@@ -38,12 +37,14 @@ class SpellingVotes:
         for word in words:
             for token in TOKEN.findall(word.text):
                 readings[token.lower()].append(word.confidence)
-        self.confidences = {token: max(each) for token, each in readings.items()}
-        self.votes = {token: sum(value**2 for value in each) for token, each in readings.items()}
+        self.confidences = {token: max(values) for token, values in readings.items()}
+        self.votes = {
+            token: sum(value**2 for value in values) for token, values in readings.items()
+        }
 
     def is_misreading(self, token: str, other: str) -> bool:
         confidence = self.confidences[token]
-        if self.confidences[other] < POOR_CONFIDENCE or len(other) < MIN_TOKEN_LENGTH:
+        if self.confidences[other] < LOW_CONFIDENCE or len(other) < MIN_TOKEN_LENGTH:
             return False
         if token.translate(DIAGONAL_CAPITALS) == other.translate(DIAGONAL_CAPITALS):
             # "M" reads as "H" far more often than "H" as "M".
@@ -68,7 +69,7 @@ class SpellingVotes:
         return copy_case(best, printed_token) if best else printed_token
 
     def correct_word(self, word: Word) -> Word:
-        """A corrected word stays unsure, so that the review flags an unconfirmed name."""
+        """A corrected word stays uncertain, so that the review flags an unconfirmed name."""
         tokens = [
             token for token in map(str.lower, TOKEN.findall(word.text)) if token not in TITLES
         ]

@@ -78,7 +78,7 @@ def count_prayers(line: Line) -> int:
 def is_header(line: Line) -> bool:
     roles = [role for word in line.words if (role := find_term(word.text, HEADERS))]
     week_count = sum(bool(parse_weekday_ordinal(phrase.text)) for phrase in split_phrases(line))
-    has_digit = any(character.isdigit() for character in line.text)
+    has_digit = bool(names.list_digits(line.text))
     has_names = len(set(roles)) >= 2 or (bool(roles) and count_prayers(line) >= 2)
     # A spreadsheet numbers its header row too.
     is_data = has_digit and (len(set(roles)) < 3 or any(map(is_full_date, line.text.split())))

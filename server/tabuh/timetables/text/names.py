@@ -41,14 +41,13 @@ NO_SESSION = re.compile(
     r"\b(tiada|cuti|ditangguhkan|tangguh|dibatalkan|batal|cancelled|postponed|no class)\b",
     re.IGNORECASE,
 )
-SUBJECTS = dict.fromkeys(
+SUBJECTS = frozenset(
     split_tokens(
         "kitab tajuk topik topic tafsir tafseer tadabbur fiqh fiqah feqah fekah fikah hadis hadith"
         " sirah seerah tauhid akidah aqidah tasawuf tasawwuf akhlak adab tajwid quran surah syarah"
         " matan risalah fardhu fardu ibadah solat muamalat munakahat faraid kisah bab umum"
         " riyadhus riyadus bidayatul munyatul penawar"
-    ),
-    True,
+    )
 )
 FIELD_LABEL = re.compile(r"^(penceramah|speaker|oleh|bersama|kitab|tajuk|topik|topic)\s*:\s*", re.I)
 SPEAKER_PREFIX = re.compile(r"^(oleh|bersama|al[- ]?fadh?il(ah)?)\s+", re.IGNORECASE)
@@ -67,13 +66,17 @@ OCR_TITLE_REPAIRS = (
 )
 
 
+def is_upper_case(text: str) -> bool:
+    return sum(map(str.isupper, text)) > 2 * sum(map(str.islower, text))
+
+
 def clean_text(text: str) -> str:
     """Remove a field label and stray punctuation, and convert upper case to title case."""
     text = FIELD_LABEL.sub("", " ".join(text.split()))
     text = re.sub(r"^[^\w(]+|[^\w)]+$", "", text.replace("_", " ")).strip()
     if text.startswith("(") and text.endswith(")"):
         text = text[1:-1]
-    if sum(map(str.isupper, text)) > 2 * sum(map(str.islower, text)):
+    if is_upper_case(text):
         text = re.sub(r"[^\W\d_][\w'’]*", lambda match: match[0].capitalize(), text)
     return text
 

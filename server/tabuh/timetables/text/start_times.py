@@ -114,7 +114,7 @@ def parse_start(text: str) -> Start | None:
 
     end = convert_to_minutes(*times[1], periods[1] or period)
     # "11.00 - 1.00 ptg" crosses noon with one period for both times.
-    if end <= start and periods[0] is None and periods[1] == "afternoon" and hour <= 12:
+    if end <= start and periods[0] is None and periods[1] in ("noon", "afternoon") and hour <= 12:
         start -= HALF_DAY_MINUTES
     elif end <= start and periods[1] is None and period == "morning":
         end += HALF_DAY_MINUTES
