@@ -3,7 +3,7 @@
 from flask import Flask
 from sqlalchemy.orm import configure_mappers
 
-from tabuh.api.errors import register_error_handlers
+from tabuh.api.error_responses import register_error_handlers
 from tabuh.api.rate_limits import limiter
 from tabuh.api.routing import MAX_JSON_BYTES, register_access_checks
 from tabuh.box.identity import load_identity

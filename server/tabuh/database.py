@@ -7,14 +7,20 @@ from datetime import datetime
 from typing import Any, ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import OperationalError as DriverOperationalError
 from sqlalchemy import DateTime, Enum, MetaData, Text, event, text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction
 
 from tabuh.access.permissions import Permission
 
 logger = logging.getLogger(__name__)
 
+# PostgreSQL is down or a lock wait timed out, or every pooled connection stayed in use.
+# COPY bypasses SQLAlchemy, so it raises the driver's own error.
+DATABASE_OUTAGE_ERRORS = (OperationalError, DriverOperationalError, PoolTimeoutError)
 COMMIT_CALLBACKS_KEY = "commit_callbacks"
 ACQUIRE_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:lock_name, 0))")
 

@@ -1,22 +1,8 @@
-"""API errors and their translation to {code, message, details} responses."""
+"""API errors. The timetable reader raises them too, so this module imports no web framework."""
 
-import errno
-import logging
 from typing import Any, ClassVar
 
-from flask import Flask, Response, jsonify
-from psycopg import OperationalError as DriverOperationalError
 from pydantic import ValidationError
-from sqlalchemy.exc import DataError, OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from sqlalchemy.orm.exc import StaleDataError
-from werkzeug.exceptions import HTTPException
-
-logger = logging.getLogger(__name__)
-
-# PostgreSQL is down or a lock wait timed out, or every pooled connection stayed in use.
-# COPY bypasses SQLAlchemy, so it raises the driver's own error.
-DATABASE_OUTAGE_ERRORS = (OperationalError, DriverOperationalError, PoolTimeoutError)
 
 
 class ApiError(Exception):
@@ -80,12 +66,6 @@ class DiskFullError(ApiError):
     code = "disk_full"
 
 
-ERRORS_BY_HTTP_STATUS: dict[int | None, type[ApiError]] = {
-    error.status: error
-    for error in (NotFoundError, PayloadTooLargeError, RateLimitedError, InternalError)
-}
-
-
 def create_field_error(field_name: str, reason: str) -> InvalidRequestError:
     return InvalidRequestError(f"{field_name}: {reason}", {"fields": {field_name: reason}})
 
@@ -94,59 +74,3 @@ def convert_validation_error(error: ValidationError) -> InvalidRequestError:
     fields = {".".join(map(str, item["loc"])): item["msg"] for item in error.errors()}
     message = "; ".join(f"{name or 'body'}: {reason}" for name, reason in fields.items())
     return InvalidRequestError(message, {"fields": fields})
-
-
-def create_error_response(error: ApiError) -> Response:
-    response = jsonify(code=error.code, message=str(error), details=error.details)
-    response.status_code = error.status
-    return response
-
-
-def create_outage_response(reason: str) -> Response:
-    # The later lines quote the statement's parameters, which can hold secrets.
-    logger.error("Database operation failed: %s", reason.partition("\n")[0])
-    return create_error_response(ServiceUnavailableError("The database is unavailable."))
-
-
-def handle_database_outage(error: Exception) -> Response:
-    return create_outage_response(str(error))
-
-
-def handle_validation_error(error: ValidationError) -> Response:
-    """Detect an outage in a lazy load, of which Pydantic keeps only "<class name>: <message>"."""
-    outage_prefixes = tuple(f"{error_class.__name__}:" for error_class in DATABASE_OUTAGE_ERRORS)
-    for item in error.errors():
-        if item["type"] == "get_attribute_error":
-            reason = item["ctx"]["error"]
-            if reason.startswith(outage_prefixes):
-                return create_outage_response(reason)
-    # Invalid input is an InvalidRequestError by now, so this is a fault of the server.
-    raise error
-
-
-def register_error_handlers(app: Flask) -> None:
-    app.register_error_handler(ApiError, create_error_response)
-    app.register_error_handler(ValidationError, handle_validation_error)
-    for error_class in DATABASE_OUTAGE_ERRORS:
-        app.register_error_handler(error_class, handle_database_outage)
-
-    @app.errorhandler(HTTPException)
-    def handle_http_error(error: HTTPException) -> Response:
-        error_class = ERRORS_BY_HTTP_STATUS.get(error.code, InvalidRequestError)
-        response = create_error_response(error_class(error.description or error.name))
-        response.status_code = error.code or error_class.status
-        return response
-
-    @app.errorhandler(DataError)
-    def handle_data_error(error: DataError) -> Response:
-        return create_error_response(InvalidRequestError(f"Unstorable value: {error.orig}"))
-
-    @app.errorhandler(StaleDataError)
-    def handle_stale_data(_error: StaleDataError) -> Response:
-        return create_error_response(VersionConflictError("A concurrent write changed the row."))
-
-    @app.errorhandler(OSError)
-    def handle_os_error(error: OSError) -> Response:
-        logger.error("Operating system error", exc_info=error)
-        error_class = DiskFullError if error.errno == errno.ENOSPC else InternalError
-        return create_error_response(error_class(error.strerror or "Operating system error."))

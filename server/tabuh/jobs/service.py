@@ -10,9 +10,8 @@ from uuid import UUID, uuid4
 from celery import shared_task
 from sqlalchemy import delete, func, select
 
-from tabuh.api.errors import DATABASE_OUTAGE_ERRORS
 from tabuh.clients import get_current_time
-from tabuh.database import db, run_after_commit
+from tabuh.database import DATABASE_OUTAGE_ERRORS, db, run_after_commit
 from tabuh.jobs.celery_app import QueueName
 from tabuh.jobs.models import Job
 

@@ -8,7 +8,8 @@ from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from tabuh.access.permissions import Permission
 from tabuh.media.models import MediaKey
-from tabuh.records.dates import PrayerAnchor, build_start_sort_key
+from tabuh.prayer.anchors import PrayerAnchor
+from tabuh.records.dates import build_start_sort_key
 from tabuh.records.models import Record
 
 KULIAH_AUDIENCE = (Permission.READ_KULIAH, Permission.DISPLAY)

@@ -6,7 +6,8 @@ from pydantic import Field, model_validator
 
 from tabuh.api.schemas import CalendarDate, CreateRequest, RecordResponse, Schema, UpdateRequest
 from tabuh.kuliah.models import RepeatRule, SessionStatus
-from tabuh.records.dates import ClockTime, PrayerAnchor
+from tabuh.prayer.anchors import PrayerAnchor
+from tabuh.records.dates import ClockTime
 
 
 class SpeakerFields(Schema):

@@ -3,7 +3,7 @@ import datetime as dt
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tabuh.access.permissions import Permission
-from tabuh.records.dates import PrayerAnchor
+from tabuh.prayer.anchors import PrayerAnchor
 from tabuh.records.models import Record
 
 

@@ -3,7 +3,8 @@ from typing import Self
 from pydantic import Field, model_validator
 
 from tabuh.api.schemas import CalendarDate, RecordResponse, Schema
-from tabuh.records.dates import ClockTime, PrayerAnchor
+from tabuh.prayer.anchors import PrayerAnchor
+from tabuh.records.dates import ClockTime
 
 
 class ProgrammeFields(Schema):

@@ -10,13 +10,9 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from tabuh.access.authentication import authenticate_token
 from tabuh.access.permissions import Permission
-from tabuh.api.errors import (
-    DATABASE_OUTAGE_ERRORS,
-    ApiError,
-    LocalOnlyError,
-    ServiceUnavailableError,
-)
+from tabuh.api.errors import ApiError, LocalOnlyError, ServiceUnavailableError
 from tabuh.box.identity import get_identity
+from tabuh.database import DATABASE_OUTAGE_ERRORS
 from tabuh.realtime.events import handle_client_event, socketio
 from tabuh.settings import ConnectionMode, Settings, get_settings
 

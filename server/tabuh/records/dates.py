@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func, tru
 from tabuh.api.pagination import PageQuery
 from tabuh.api.schemas import CalendarDate
 from tabuh.box.service import get_site_date
-from tabuh.prayer.anchors import PrayerAnchor as PrayerAnchor
+from tabuh.prayer.anchors import PrayerAnchor
 
 # How far ahead the TV receives dated content, so that it keeps running while the server is down.
 DISPLAY_LOOKAHEAD = timedelta(days=35)

@@ -5,6 +5,10 @@ from pathlib import Path
 
 from PIL import Image
 
+from tabuh.media.errors import UnsupportedImageError
+from tabuh.media.images import decode_image
+from tabuh.timetables.errors import UnreadableTimetableError
+
 MAX_EDGE_PIXELS = 2400
 
 
@@ -13,11 +17,21 @@ def is_pdf(path: Path) -> bool:
         return b"%PDF-" in file.read(1024)
 
 
+def decode_picture(path: Path) -> Image.Image:
+    """Return an upright RGB image, in which transparent areas are white."""
+    try:
+        image = decode_image(path, MAX_EDGE_PIXELS)
+    except UnsupportedImageError as error:
+        raise UnreadableTimetableError("file is neither a PDF nor an intact image.") from error
+    if image.mode == "RGB":
+        return image
+    return Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
+
+
 def render_pages(path: Path) -> Iterator[Image.Image]:
     """Yield each page in RGB. A PDF page has MAX_EDGE_PIXELS on its longer edge."""
     if not is_pdf(path):
-        with Image.open(path) as picture:
-            yield picture.convert("RGB")
+        yield decode_picture(path)
         return
     # The API and the worker import this module, and must not load PDFium.
     import pypdfium2

@@ -1,6 +1,7 @@
 """Creates an import and applies the user's corrections to its draft."""
 
 import hashlib
+import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -26,7 +27,7 @@ from tabuh.timetables.schemas import (
     TimetableRowFields,
 )
 from tabuh.timetables.storage import get_upload_path
-from tabuh.timetables.uploads import open_upload
+from tabuh.timetables.uploads import count_pages
 
 IMPORTS_LOCK = "timetable:imports"
 MAX_FILE_NAME_LENGTH = 120
@@ -45,7 +46,7 @@ def get_import(import_id: UUID, *, lock: bool = False) -> TimetableImport:
 
 def open_import(source_path: Path, file_name: str, year_month: str | None) -> TimetableImport:
     """Start reading a new file, or return the import of an identical one."""
-    upload = open_upload(source_path)
+    page_count = count_pages(source_path)
     with source_path.open("rb") as file:
         file_hash = hashlib.file_digest(file, "sha256").hexdigest()
     acquire_transaction_lock(IMPORTS_LOCK)
@@ -58,7 +59,7 @@ def open_import(source_path: Path, file_name: str, year_month: str | None) -> Ti
             id=uuid4(),
             file_name=file_name[:MAX_FILE_NAME_LENGTH],
             file_hash=file_hash,
-            page_count=upload.page_count,
+            page_count=page_count,
         )
         db.session.add(record)
     record.opened_at = get_current_time()
@@ -72,7 +73,7 @@ def open_import(source_path: Path, file_name: str, year_month: str | None) -> Ti
     if is_new or record.status is TimetableImportStatus.FAILED or not upload_path.exists():
         upload_path.parent.mkdir(parents=True, exist_ok=True)
         with write_atomically(upload_path) as temporary_path:
-            upload.save(temporary_path)
+            shutil.copyfile(source_path, temporary_path)
         enqueue_reading(record)
     db.session.flush()
     return record

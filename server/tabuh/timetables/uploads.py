@@ -1,48 +1,16 @@
-"""Validates an uploaded picture or PDF, and writes it in the form that the reader opens."""
+"""Validates an uploaded picture or PDF."""
 
-import shutil
 import subprocess
 import sys
-from dataclasses import dataclass
 from pathlib import Path
 
-from PIL import Image
-
-from tabuh.media.errors import UnsupportedImageError
-from tabuh.media.images import decode_image
 from tabuh.settings import SERVER_DIRECTORY
 from tabuh.timetables import pdf_probe
-from tabuh.timetables.documents import MAX_EDGE_PIXELS, is_pdf
+from tabuh.timetables.documents import decode_picture, is_pdf
 from tabuh.timetables.errors import EncryptedPdfError, TooManyPagesError, UnreadableTimetableError
 
 MAX_PAGE_COUNT = 12
 PROBE_TIMEOUT_SECONDS = 60
-
-
-@dataclass(frozen=True)
-class Upload:
-    path: Path
-    page_count: int
-    # None for a PDF.
-    picture: Image.Image | None = None
-
-    def save(self, output_path: Path) -> None:
-        if self.picture:
-            # Lossless, and compression would take longer than the rest of the request.
-            self.picture.save(output_path, "PPM")
-        else:
-            shutil.copyfile(self.path, output_path)
-
-
-def decode_picture(path: Path) -> Image.Image:
-    """Return an upright RGB image, in which transparent areas are white."""
-    try:
-        image = decode_image(path, MAX_EDGE_PIXELS)
-    except UnsupportedImageError as error:
-        raise UnreadableTimetableError("file is neither a PDF nor an intact image.") from error
-    if image.mode == "RGB":
-        return image
-    return Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
 
 
 def count_pdf_pages(path: Path) -> int:
@@ -63,11 +31,12 @@ def count_pdf_pages(path: Path) -> int:
     return int(result.stdout)
 
 
-def open_upload(path: Path) -> Upload:
+def count_pages(path: Path) -> int:
     """Raise an ApiError if the file cannot be opened or exceeds MAX_PAGE_COUNT."""
     if not is_pdf(path):
-        return Upload(path, page_count=1, picture=decode_picture(path))
+        decode_picture(path)
+        return 1
     page_count = count_pdf_pages(path)
     if page_count > MAX_PAGE_COUNT:
         raise TooManyPagesError(f"file has {page_count} pages, and the limit is {MAX_PAGE_COUNT}.")
-    return Upload(path, page_count)
+    return page_count

@@ -9,7 +9,7 @@ from tabuh.kuliah.schemas import KuliahSeriesCreate
 from tabuh.kuliah.series import create_series
 from tabuh.kuliah.service import select_sessions
 from tabuh.media.purposes import MediaPurpose
-from tabuh.records.dates import PrayerAnchor
+from tabuh.prayer.anchors import PrayerAnchor
 from tabuh_dev.artwork import store_picture
 from tabuh_dev.bulk import insert_rows
 

@@ -7,8 +7,8 @@ from tabuh.box.service import get_site_date
 from tabuh.calendar.models import CalendarEvent
 from tabuh.committee_tasks.models import Task
 from tabuh.database import db
+from tabuh.prayer.anchors import PrayerAnchor
 from tabuh.programmes.models import Programme
-from tabuh.records.dates import PrayerAnchor
 from tabuh.rosters.models import RosterSlot
 from tabuh.rosters.service import save_slots
 from tabuh_dev.bulk import insert_rows
