@@ -4,6 +4,7 @@ from datetime import date
 from functools import lru_cache
 
 from tabuh.api.schemas import Language
+from tabuh.calendar.arabic_titles import translate_to_arabic
 from tabuh.prayer.settings import get_prayer_settings, get_site_region
 
 FEDERAL_TERRITORIES = "Wilayah Persekutuan"
@@ -43,4 +44,7 @@ def compute_year_holidays(
         return ()
     locale = LOCALES[language] if LOCALES[language] in supported_locales else FALLBACK_LOCALE
     holidays = country_holidays(country_code, subdiv=state, years=year, language=locale)
-    return tuple((day, title) for day in sorted(holidays) for title in holidays.get_list(day))
+    entries = ((day, title) for day in sorted(holidays) for title in holidays.get_list(day))
+    if language == Language.ARABIC and locale == FALLBACK_LOCALE:
+        return tuple((day, translate_to_arabic(title)) for day, title in entries)
+    return tuple(entries)

@@ -1,7 +1,11 @@
+import re
+
 import pytest
+from holidays import country_holidays
 
 from tabuh.api.schemas import Language
 from tabuh.box.service import get_box
+from tabuh.calendar.arabic_titles import translate_to_arabic
 from tabuh.database import db
 from tabuh.prayer.settings import get_prayer_settings
 from tabuh.prayer.zones import load_districts
@@ -41,7 +45,7 @@ def test_each_federal_territory_has_its_own_holidays(media, location_name, expec
 
 @pytest.mark.parametrize(
     ("lang", "expected_title"),
-    [("ms", "Hari Kebangsaan"), ("en", "National Day"), ("ar", "National Day")],
+    [("ms", "Hari Kebangsaan"), ("en", "National Day"), ("ar", "اليوم الوطني")],
 )
 def test_site_without_a_state_has_national_holidays(media, lang, expected_title):
     assert list_titles(media, "2027-08-31", lang=lang) == [expected_title]
@@ -52,6 +56,28 @@ def test_every_malaysian_state_has_holidays(media):
         set_site_region("MY", district.state, district.name)
 
         assert list_titles(media, "2027-08-31") == ["Hari Kebangsaan"], district
+
+
+def test_every_malaysian_holiday_has_an_arabic_title():
+    english_titles = set()
+    for state in country_holidays("MY").subdivisions:
+        holidays = country_holidays("MY", subdiv=state, years=range(2026, 2046), language="en_US")
+        english_titles.update(title for day in holidays for title in holidays.get_list(day))
+
+    arabic_titles = map(translate_to_arabic, english_titles)
+
+    assert [title for title in arabic_titles if re.search("[A-Za-z]", title)] == []
+
+
+def test_arabic_title_keeps_its_qualifiers():
+    title = translate_to_arabic("Eid al-Fitr (Second Day) (estimated)")
+
+    assert title == "عيد الفطر (اليوم الثاني، موعد تقديري)"
+
+
+@pytest.mark.parametrize("english_title", ["Boxing Day", "Eid al-Fitr (Fourth Day)"])
+def test_title_without_a_whole_arabic_translation_stays_english(english_title):
+    assert translate_to_arabic(english_title) == english_title
 
 
 def test_site_abroad_has_its_countrys_holidays(media):
