@@ -1,13 +1,15 @@
-from datetime import timedelta
+from datetime import date, datetime, time, timedelta
 
 from tabuh.announcements.models import Announcement, AnnouncementKind
 from tabuh.api.schemas import Language
-from tabuh.clients import get_current_time
+from tabuh.box.service import get_site_date, get_site_time_zone
 from tabuh.database import db
 from tabuh_dev.bulk import insert_rows
 
 BASELINE_ROW_COUNT = 1000
-BASELINE_PERIOD = timedelta(days=5 * 365)
+BASELINE_DAY_COUNT = 5 * 365
+# The app ends a schedule at the last millisecond of a day.
+END_OF_DAY = time(23, 59, 59, 999_000)
 
 # Title, body, first day and last day relative to today.
 SAMPLE_ANNOUNCEMENTS = [
@@ -19,32 +21,36 @@ SAMPLE_ANNOUNCEMENTS = [
 ]
 
 
-def build_row(title: str, body: str, start: timedelta, end: timedelta) -> dict[str, object]:
-    now = get_current_time()
+def build_row(title: str, body: str, first_date: date, last_date: date) -> dict[str, object]:
+    time_zone = get_site_time_zone()
     return {
         "title": title,
         "body": body,
         "urgent": title == SAMPLE_ANNOUNCEMENTS[0][0],
         "lang": Language.MALAY,
         "kind": AnnouncementKind.GENERAL,
-        "start_at": now + start,
-        "end_at": now + end,
+        "start_at": datetime.combine(first_date, time.min, time_zone),
+        "end_at": datetime.combine(last_date, END_OF_DAY, time_zone),
     }
 
 
 def seed_sample_data() -> None:
+    today = get_site_date()
     for title, body, first_day, last_day in SAMPLE_ANNOUNCEMENTS:
-        row = build_row(title, body, timedelta(days=first_day), timedelta(days=last_day))
+        row = build_row(title, body, today + timedelta(first_day), today + timedelta(last_day))
         db.session.add(Announcement(**row))
 
 
 def seed_baseline_data(scale: int) -> None:
     row_count = BASELINE_ROW_COUNT * scale
-    ends = (-BASELINE_PERIOD * (index + 1) / row_count for index in range(row_count))
+    yesterday = get_site_date() - timedelta(1)
+    last_dates = (
+        yesterday - timedelta(BASELINE_DAY_COUNT * index // row_count) for index in range(row_count)
+    )
     insert_rows(
         Announcement,
         (
-            build_row(f"Pengumuman {index}", "Semua dijemput hadir.", end - timedelta(days=3), end)
-            for index, end in enumerate(ends)
+            build_row(f"Pengumuman {index}", "Semua dijemput hadir.", day - timedelta(3), day)
+            for index, day in enumerate(last_dates)
         ),
     )
