@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeBox, refuseRequest } from './fakes/box';
+import { FakeBox, type FakeRequest, type JsonObject, refuseRequest } from './fakes/box';
 import { fillField, pressButton, renderApp } from './support/render';
+import { chooseOption } from './support/schedule';
 
 const OWN_COLOURS = { background: null, text: null, accent: null };
 
-function createBox(role = 'Media') {
+function createBox(role: 'Media' | 'Committee' = 'Media') {
   const box = new FakeBox(role);
   const items = ['mihrab', 'bar'].map((base) => ({
     id: base,
@@ -26,20 +27,21 @@ function createBox(role = 'Media') {
   box.addRoute('get', '/display-settings', () => settings);
   box.addRoute('put', '/display-settings', () => settings);
   box.addRoute('put', '/box', () => box.session.box);
-  return box;
+  return { box, settings, barTheme: items[1]! };
 }
 
-async function chooseOption(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
+function createVersionCheck(stored: { version: number }) {
+  return ({ body }: FakeRequest) =>
+    body.version === stored.version ? stored : refuseRequest('version_conflict');
 }
 
-async function waitForBody(box, path) {
+async function waitForBody(box: FakeBox, path: string): Promise<JsonObject> {
   await waitFor(() => expect(box.findRequests('put', path)).toHaveLength(1));
-  return box.findRequests('put', path)[0].body;
+  return box.findRequests('put', path)[0]!.body;
 }
 
 test('a chosen colour reaches the preview and is not saved yet', async () => {
-  const box = createBox();
+  const { box } = createBox();
   await renderApp(box, '/themes/bar');
 
   await chooseOption('Green');
@@ -49,7 +51,7 @@ test('a chosen colour reaches the preview and is not saved yet', async () => {
 });
 
 test('applying sends the typed colour and the font', async () => {
-  const box = createBox();
+  const { box } = createBox();
   await renderApp(box, '/themes/bar');
 
   await fillField('Another colour’s code', ' 0a4433 ');
@@ -66,7 +68,7 @@ test('applying sends the typed colour and the font', async () => {
 });
 
 test('an unreadable text colour is reported as adjusted', async () => {
-  await renderApp(createBox(), '/themes/bar');
+  await renderApp(createBox().box, '/themes/bar');
 
   await chooseOption('Text');
   await chooseOption('Black');
@@ -75,7 +77,7 @@ test('an unreadable text colour is reported as adjusted', async () => {
 });
 
 test('a malformed colour on another tab is shown beside its field', async () => {
-  await renderApp(createBox(), '/themes/bar');
+  await renderApp(createBox().box, '/themes/bar');
 
   await fillField('Another colour’s code', 'green');
   await chooseOption('Font');
@@ -85,7 +87,7 @@ test('a malformed colour on another tab is shown beside its field', async () => 
 });
 
 test('a refused theme keeps the choice', async () => {
-  const box = createBox();
+  const { box } = createBox();
   box.addRoute('put', '/themes/{id}', () => refuseRequest('forbidden'));
   await renderApp(box, '/themes/bar');
 
@@ -96,8 +98,22 @@ test('a refused theme keeps the choice', async () => {
   expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
 });
 
+test("applying a theme reports another person's change to it", async () => {
+  const { box, barTheme } = createBox();
+  box.addRoute('put', '/themes/{id}', createVersionCheck(barTheme));
+  await renderApp(box, '/themes/bar');
+  await chooseOption('Green');
+  barTheme.version += 1;
+  await act(async () => box.emitEvent('content:changed', { entity: 'Theme', id: 'bar' }));
+  await waitFor(() => expect(box.findRequests('get', '/themes')).toHaveLength(2));
+
+  await pressButton('Apply to the TV');
+
+  expect(await screen.findByText(/Someone else has just changed this/)).toBeOnTheScreen();
+});
+
 test('the TV language is saved at once', async () => {
-  const box = createBox();
+  const { box } = createBox();
   await renderApp(box, '/themes');
   await screen.findByText('On the TV now');
 
@@ -107,7 +123,7 @@ test('the TV language is saved at once', async () => {
 });
 
 test('slide order, duration and visibility are saved together', async () => {
-  const box = createBox();
+  const { box } = createBox();
   await renderApp(box, '/slides');
 
   await pressButton('Move Announcements down');
@@ -121,8 +137,24 @@ test('slide order, duration and visibility are saved together', async () => {
   ]);
 });
 
+test("another person's slide settings are reported, and saving again replaces them", async () => {
+  const { box, settings } = createBox();
+  box.addRoute('put', '/display-settings', createVersionCheck(settings));
+  await renderApp(box, '/slides');
+  await pressButton('Lengthen Announcements');
+  settings.version += 1;
+  await act(async () => box.emitEvent('content:changed', { entity: 'DisplaySettings', id: '1' }));
+  await waitFor(() => expect(box.findRequests('get', '/display-settings')).toHaveLength(2));
+
+  await pressButton('Save');
+  await screen.findByText(/Someone else has just changed this/);
+  await pressButton('Save');
+
+  expect(await screen.findByText('Slide settings saved.')).toBeOnTheScreen();
+});
+
 test('the Committee role reads slide settings without controls', async () => {
-  await renderApp(createBox('Committee'), '/slides');
+  await renderApp(createBox('Committee').box, '/slides');
 
   expect(await screen.findByRole('switch', { name: 'Announcements' })).toBeDisabled();
   expect(screen.queryByRole('button', { name: /Move|Save/ })).toBeNull();

@@ -1,7 +1,7 @@
 import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { hasErrorCode } from '@core/api/client';
 import type { ApiPath, EntityName, RequestBody, ResponseBody } from '@core/api/types';
@@ -13,6 +13,7 @@ import type { TranslationKey } from '@/lib/translator';
 import { showToast } from '@/stores/toasts';
 
 import { type Page, useApiMutation } from './useApi';
+import { useVersionedUpdate } from './useVersionedUpdate';
 
 type ResourcePath = {
   [P in ApiPath<'post'>]: `${P}/{id}/restore` extends ApiPath<'post'> ? P : never;
@@ -121,21 +122,15 @@ function createHooks<Item extends RecordIdentity, Fields extends object>(
   /** Updates record, or creates one if it is omitted. Call it once per form. */
   function useSave(record?: RecordIdentity): (fields: Fields) => Promise<Item> {
     const [newId] = useState(randomUUID);
-    const baseVersion = useRef(record?.version);
+    const runUpdate = useVersionedUpdate(record?.version ?? 0);
 
-    async function saveRecord(fields: Fields): Promise<Item> {
-      if (!record || baseVersion.current === undefined) return createRecord(newId, fields);
-      try {
-        const saved = await putRecord({ id: record.id, version: baseVersion.current }, fields);
-        baseVersion.current = saved.version;
-        return saved;
-      } catch (error) {
-        // The error's text tells the user that saving again replaces the other person's change.
-        if (hasErrorCode(error, 'version_conflict')) {
-          baseVersion.current = (await fetchRecord(record.id)).version;
-        }
-        throw error;
-      }
+    function saveRecord(fields: Fields): Promise<Item> {
+      if (!record) return createRecord(newId, fields);
+      const { id } = record;
+      return runUpdate(
+        (version) => putRecord({ id, version }, fields),
+        () => fetchRecord(id),
+      );
     }
 
     return useApiMutation({ mutationFn: saveRecord, entities, handlesErrors: true }).mutateAsync;

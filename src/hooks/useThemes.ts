@@ -4,6 +4,7 @@ import type { ThemeChoice } from '@core/theme/definitions';
 import { api } from '@/lib/api';
 
 import { useApiMutation, useApiQuery } from './useApi';
+import { useVersionedUpdate } from './useVersionedUpdate';
 
 export type Theme = Schemas['ThemeResponse'];
 export type SlideSetting = Schemas['DisplaySettingsResponse']['slides'][number];
@@ -18,10 +19,21 @@ export function useTheme(id: string) {
 }
 
 /** Saves the choice and puts the theme on the TV. */
-export function useApplyTheme({ id, version }: Theme) {
+export function useApplyTheme(theme: Theme) {
+  const { id } = theme;
+  const runUpdate = useVersionedUpdate(theme.version);
+  const fetchTheme = async () =>
+    (await api.get('/themes')).items.find((item) => item.id === id) ?? theme;
   return useApiMutation({
     mutationFn: ({ colours, font, backgroundKey }: ThemeChoice) =>
-      api.put('/themes/{id}', { path: { id }, body: { version, colours, font, backgroundKey } }),
+      runUpdate(
+        (version) =>
+          api.put('/themes/{id}', {
+            path: { id },
+            body: { version, colours, font, backgroundKey },
+          }),
+        fetchTheme,
+      ),
     entities: ['Theme', 'DisplaySettings'],
     handlesErrors: true,
   }).mutateAsync;
@@ -31,10 +43,14 @@ export function useDisplaySettings() {
   return useApiQuery('/display-settings', { entities: ['DisplaySettings', 'Theme'] });
 }
 
-export function useSaveSlideSettings(version: number) {
+export function useSaveSlideSettings(initialVersion: number) {
+  const runUpdate = useVersionedUpdate(initialVersion);
   return useApiMutation({
     mutationFn: (slides: SlideSetting[]) =>
-      api.put('/display-settings', { body: { version, slides } }),
+      runUpdate(
+        (version) => api.put('/display-settings', { body: { version, slides } }),
+        () => api.get('/display-settings'),
+      ),
     entities: ['DisplaySettings'],
     handlesErrors: true,
   }).mutateAsync;
