@@ -67,6 +67,21 @@ describe('links', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tazkirah');
   });
 
+  test("an unverified link does not keep the previous link's title", async () => {
+    const { box } = createBox();
+    box.addRoute('get', '/video-link', ({ query }) => ({
+      ...LINK,
+      title: query.url === LINK.url ? 'Tazkirah' : null,
+    }));
+    await renderApp(box, '/videos/link');
+    await fillField('Link', LINK.url);
+    await screen.findByDisplayValue('Tazkirah');
+
+    await fillField('Link', 'youtu.be/zY9_xW8-vU7');
+
+    await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue(''));
+  });
+
   test('a private video is not saved', async () => {
     const { box, rows } = createBox();
     box.addRoute('get', '/video-link', () => refuseRequest('video_unavailable'));

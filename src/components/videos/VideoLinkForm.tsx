@@ -39,7 +39,7 @@ export function VideoLinkForm() {
   const { data: link, error, isFetching } = useVideoLink(url);
 
   useEffect(() => {
-    if (link?.title && !getFieldState('title').isDirty) setValue('title', link.title);
+    if (link && !getFieldState('title').isDirty) setValue('title', link.title ?? '');
   }, [link, getFieldState, setValue]);
 
   async function saveValues(values: z.output<typeof schema>): Promise<void> {

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useColors } from '@/hooks/useColors';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Video } from '@/hooks/useVideos';
+import { joinDetails } from '@/lib/activities';
 import { formatDuration } from '@/lib/media-format';
 import type { Translate } from '@/lib/translator';
 
@@ -16,7 +17,7 @@ function describeVideo(video: Video, t: Translate): string {
     video.durationSec === null
       ? t(`videos.values.${video.source}`)
       : formatDuration(video.durationSec);
-  return `${length} · ${t(video.soundEnabled ? 'videos.withSound' : 'videos.muted')}`;
+  return joinDetails(length, t(video.soundEnabled ? 'videos.withSound' : 'videos.muted'));
 }
 
 export function VideoRow({ video }: { video: Video }) {
@@ -26,7 +27,12 @@ export function VideoRow({ video }: { video: Video }) {
     <ListRow
       title={video.title || t('videos.edit')}
       subtitle={describeVideo(video, t)}
-      leading={<MediaThumbnail mediaKey={video.mediaKey} icon="logo-youtube" />}
+      leading={
+        <MediaThumbnail
+          mediaKey={video.mediaKey}
+          icon={video.youtubeId ? 'logo-youtube' : 'videocam'}
+        />
+      }
       trailing={video.status === 'pending' && <ActivityIndicator color={colors.primary} />}
       onPress={() => router.push(`/videos/${video.id}`)}
     />
