@@ -129,7 +129,7 @@ test('a cancelled upload shows no error', async () => {
   expect(await screen.findByText(/No retyping/)).toBeOnTheScreen();
 });
 
-test('progress gives way to the review without a socket event', async () => {
+test('the review replaces the progress without a socket event', async () => {
   const { box, timetable } = createBox({ status: 'reading' });
   await renderApp(box, SCREEN_PATH);
   await screen.findByText('Reading the timetable');

@@ -7,7 +7,7 @@ import { PRAYERS } from './types';
 /** An alarm that a clock correction or a stalled page skipped by more than this stays silent. */
 const MAX_ALARM_DELAY_MS = 5 * SECOND_MS;
 
-export interface Alarm {
+interface Alarm {
   event: AlarmEvent;
   at: number;
   /** A built-in sound's name or an uploaded sound's id. */
@@ -26,7 +26,8 @@ function listDayEvents(day: DayEntries): Omit<Alarm, 'soundId'>[] {
 
 const listAlarms = cacheByDate((schedule, date): Alarm[] => {
   const manualPhases = listManualPhases(schedule);
-  const isDuringManualPrayer = (at: number) => manualPhases.some((p) => isActivePhase(p, at));
+  const isDuringManualPrayer = (at: number) =>
+    manualPhases.some((phase) => isActivePhase(phase, at));
   return listSurroundingDays(schedule, date)
     .flatMap(listDayEvents)
     .map((event) => ({ ...event, soundId: schedule.settings.alarms[event.event] }))

@@ -20,11 +20,11 @@ const STYLE = `
   th, td { padding: 1.1mm 1.5mm; border-bottom: 0.2mm solid #c9c5ba; white-space: nowrap }
   thead th { background: #12315a; color: #fff }
   tbody th { font-weight: normal }
-tbody th, .date { text-align: start }
+  tbody th, .date { text-align: start }
   .friday > * { background: #faefcf; font-weight: bold }
 `;
 
-export interface MonthSheet {
+interface MonthSheet {
   siteName: string;
   subtitle: string;
   /** The headings of the Gregorian and the Hijri date. */

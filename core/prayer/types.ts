@@ -75,4 +75,3 @@ export type TimedPhase = Interval &
   );
 
 export type Phase = TimedPhase | { name: 'normal' };
-export type PhaseName = Phase['name'];

@@ -1,8 +1,6 @@
 /** Summaries of a calendar response's hijriDates, which maps dates to Hijri dates in order. */
 import type { Language } from '../api/types';
-import { getHijriMonthName, parseHijriDate } from '../prayer/hijri';
-
-const RAMADAN = 9;
+import { getHijriMonthName, parseHijriDate, RAMADAN } from '../prayer/hijri';
 
 type HijriDates = Record<string, string>;
 

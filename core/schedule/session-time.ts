@@ -10,7 +10,7 @@ const DEFAULT_DURATION_MS = 2 * 60 * MINUTE_MS;
 type SessionTime = Pick<KuliahSession, 'date' | 'afterPrayer' | 'startTime' | 'endTime'>;
 
 /** Epoch milliseconds. */
-export interface SessionInterval {
+interface SessionInterval {
   startAt: number;
   endAt: number;
 }

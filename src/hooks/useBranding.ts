@@ -5,7 +5,7 @@ import { api } from '@/lib/api';
 import { useApiMutation, useApiQuery } from './useApi';
 
 export type Branding = Schemas['BrandingResponse'];
-export type BrandingChanges = Partial<Omit<Branding, 'version'> & { name: string }>;
+type BrandingChanges = Partial<Omit<Branding, 'version'> & { name: string }>;
 
 export function useBranding() {
   return useApiQuery('/branding', { entities: ['Branding'] });

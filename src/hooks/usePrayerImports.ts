@@ -12,7 +12,7 @@ import { useApiMutation, usePagedQuery } from './useApi';
 
 export type PrayerImport = Schemas['PrayerImportResponse'];
 
-export interface YearFile {
+interface YearFile {
   file: LocalFile;
   year: number;
 }

@@ -4,6 +4,7 @@ import { PRAYER_SCHEDULE_ENTITIES, type PrayerDay, type TimeLabel } from '@core/
 import { getMonthRange } from '@core/schedule/calendar';
 import { formatClockTime, formatDate, formatTimeOfDay } from '@core/time/format';
 
+import { joinDetails } from '@/lib/activities';
 import { getServices } from '@/services';
 
 import { createResourceHooks } from './createResourceHooks';
@@ -41,7 +42,7 @@ export function useSharePrayerMonth() {
   async function shareMonth({ yearMonth, days }: { yearMonth: string; days: PrayerDay[] }) {
     if (!schedule) return;
     const month = formatDate(yearMonth, 'monthYear', language);
-    const subtitle = [t('prayer.title'), month, schedule.settings.locationName].join(' · ');
+    const subtitle = joinDetails(t('prayer.title'), month, schedule.settings.locationName);
     const html = buildMonthSheetHtml({
       siteName,
       subtitle,

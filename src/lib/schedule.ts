@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import type { Language } from '@core/api/types';
+import { joinWithCommas } from '@core/text/list';
 import { formatDate, formatTimeOfDay } from '@core/time/format';
 import { getScheduleStatus, type Schedule } from '@core/time/schedule';
 import {
@@ -10,6 +11,7 @@ import {
   getSiteTime,
   type Instant,
   MINUTE_MS,
+  SECOND_MS,
   toInstant,
 } from '@core/time/site-time';
 
@@ -18,6 +20,8 @@ import { withMessage } from './validation';
 
 const START_OF_DAY = '00:00';
 const END_OF_DAY = '23:59';
+/** The phone's estimate of the box's clock can be slightly ahead, which would delay a start. */
+export const START_MARGIN_MS = 5 * SECOND_MS;
 
 export interface TimeContext {
   now: number;
@@ -39,10 +43,8 @@ function getEndOfDay(date: string, timeZone: string): string {
 /** Returns a schedule from now to the end of day dayCount, where today is day 1. */
 export function createSchedule(dayCount: number, { now, timeZone }: TimeContext): Schedule {
   const lastDate = addDays(getSiteDate(now, timeZone), dayCount - 1);
-  // The phone's estimate of the box's clock can be slightly ahead, which would delay the start.
-  const startAt = now - 5_000;
   return {
-    startAt: new Date(startAt).toISOString(),
+    startAt: new Date(now - START_MARGIN_MS).toISOString(),
     endAt: getEndOfDay(lastDate, timeZone),
   };
 }
@@ -71,10 +73,9 @@ export function formatMoment(
   if (date === today) return formatTimeOfDay(time, language);
   const style = date.slice(0, 4) === today.slice(0, 4) ? 'weekdayDayMonth' : 'dayMonthYear';
   const dateText = formatDate(date, style, language);
-  const separator = language === 'ar' ? '،' : ',';
   return time === impliedTime
     ? dateText
-    : `${dateText}${separator} ${formatTimeOfDay(time, language)}`;
+    : joinWithCommas([dateText, formatTimeOfDay(time, language)], language);
 }
 
 export function formatStart(startAt: Instant, context: TimeContext): string {

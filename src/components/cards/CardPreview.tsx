@@ -1,18 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { getTextDirection } from '@core/text/direction';
-
+import { SlideLine } from '@/components/display/SlideMockup';
 import { TvMockup } from '@/components/display/TvMockup';
 import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import type { Card } from '@/hooks/useCards';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 import { createTranslator } from '@/lib/translator';
 
 import { ArabicText } from './ArabicText';
-
-const TEXT_PROPS = { isCentered: true, color: 'onHero' } as const;
 
 export function CardPreview({
   kind,
@@ -26,27 +22,18 @@ export function CardPreview({
   return (
     <TvMockup>
       <Column gap="xs" style={styles.slide}>
-        <Text {...TEXT_PROPS} variant="eyebrow" color="heroAccent">
-          {translateForTv(`content.values.${kind}`)}
-        </Text>
+        <SlideLine
+          text={translateForTv(`content.values.${kind}`)}
+          variant="eyebrow"
+          color="heroAccent"
+        />
         {arabicText !== '' && (
-          <ArabicText {...TEXT_PROPS} numberOfLines={3}>
+          <ArabicText isCentered color="onHero" numberOfLines={3}>
             {arabicText}
           </ArabicText>
         )}
-        {translation !== '' && (
-          <Text
-            {...TEXT_PROPS}
-            variant="subhead"
-            numberOfLines={4}
-            style={{ writingDirection: getTextDirection(translation) }}
-          >
-            {translation}
-          </Text>
-        )}
-        <Text {...TEXT_PROPS} variant="caption" color="onHeroSecondary" numberOfLines={1}>
-          {reference}
-        </Text>
+        <SlideLine text={translation} variant="subhead" numberOfLines={4} />
+        <SlideLine text={reference} variant="caption" color="onHeroSecondary" numberOfLines={1} />
       </Column>
     </TvMockup>
   );

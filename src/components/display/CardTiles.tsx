@@ -1,10 +1,12 @@
+import { joinWithCommas } from '@core/text/list';
+
 import { Tile } from '@/components/ui/Tile';
 import { useCards } from '@/hooks/useCards';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useWorldClocks } from '@/hooks/useWorldClocks';
 
 export function CardTiles() {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const cards = useCards().data?.filter((card) => card.active);
   const clocks = useWorldClocks().data;
   return (
@@ -23,7 +25,13 @@ export function CardTiles() {
         tone="success"
         label={t('content.worldClocks.title')}
         value={clocks?.length}
-        caption={clocks?.map((clock) => clock.label).join(t('content.listSeparator'))}
+        caption={
+          clocks &&
+          joinWithCommas(
+            clocks.map(({ label }) => label),
+            language,
+          )
+        }
       />
       <Tile
         href="/branding"

@@ -51,7 +51,6 @@ const styles = StyleSheet.create({
   shortcut: {
     flexGrow: 1,
     flexBasis: '45%',
-
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

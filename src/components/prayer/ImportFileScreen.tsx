@@ -34,7 +34,6 @@ const MIME_TYPES = [
 
 export function ImportFileScreen() {
   const { t } = useTranslation();
-
   const currentYear = Number(useToday().slice(0, 4));
   const [year, setYear] = useState(currentYear);
   const isOnline = useIsOnline();

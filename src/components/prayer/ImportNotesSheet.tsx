@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { PrayerImport } from '@/hooks/usePrayerImports';
 import { usePrayerFormat } from '@/hooks/usePrayerSchedule';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 import { formatDateList } from '@/lib/prayer-text';
 
 import { DerivedTimesHint } from './DerivedTimesHint';
@@ -32,7 +33,7 @@ export function ImportNotesSheet({ item, onClose }: { item: PrayerImport; onClos
           {repairs.map(({ date, field, published, corrected }) => (
             <ListRow
               key={date + field}
-              title={`${getName(field)} · ${formatDate(date, 'dayMonth', language)}`}
+              title={joinDetails(getName(field), formatDate(date, 'dayMonth', language))}
               subtitle={t('prayer.imports.repair', { published: published || '–', corrected })}
             />
           ))}

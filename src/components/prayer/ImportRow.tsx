@@ -5,6 +5,7 @@ import { useIsOnline } from '@/hooks/useConnection';
 import { useTimeContext } from '@/hooks/useNow';
 import { type PrayerImport, useUndoPrayerImport } from '@/hooks/usePrayerImports';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 import { formatMoment } from '@/lib/schedule';
 import { requestConfirmation } from '@/stores/confirmation';
 
@@ -36,7 +37,7 @@ export function ImportRow({ item, isInForce, isOnlySource, onShowNotes }: Import
   }
 
   const lines = [
-    `${t(`prayer.values.${source}`)} · ${t('prayer.imports.days', { count: rows })}`,
+    joinDetails(t(`prayer.values.${source}`), t('prayer.imports.days', { count: rows })),
     formatMoment(item.createdAt, context),
     faultCount > 0 && t('prayer.imports.faults', { count: faultCount }),
   ];

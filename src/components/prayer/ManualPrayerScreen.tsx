@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { MANUAL_PRAYER_NAMES } from '@core/prayer/names';
 import { getBoxTime } from '@core/time/box-clock';
-import { addDays, getSiteDate, MINUTE_MS, SECOND_MS, toInstant } from '@core/time/site-time';
+import { addDays, getSiteDate, MINUTE_MS, toInstant } from '@core/time/site-time';
 
 import { FormChoiceChips, FormDateTimeRow } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -13,13 +13,12 @@ import { useTimeContext } from '@/hooks/useNow';
 import { useSaveManualPrayer } from '@/hooks/usePrayerSchedule';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useZodForm } from '@/hooks/useZodForm';
+import { START_MARGIN_MS } from '@/lib/schedule';
 
 import { StepperRow } from './StepperRow';
 
 const KINDS = ['jenazah', 'raya', 'tarawih', 'other'] as const;
 const DURATION_LIMITS = { minimum: 5, maximum: 240 };
-/** The phone's estimate of the box's clock can be slightly ahead, which would delay the start. */
-const START_MARGIN_MS = 2 * SECOND_MS;
 
 function createSchema(timeZone: string) {
   return z

@@ -109,7 +109,6 @@ const arabicColumnStyles = StyleSheet.create({ date: { width: 52 }, name: { lett
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, gap: 0, paddingVertical: spacing.xs, paddingHorizontal: 2 },
   header: { minHeight: 36 },
-
   name: { flex: 1, fontSize: 12 },
   time: { flex: 1, fontVariant: ['tabular-nums'] },
 });

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { usePrayerFormat } from '@/hooks/usePrayerSchedule';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 
 function CountdownPart({ count, unit }: { count: number; unit: string }) {
   return (
@@ -51,7 +52,7 @@ export function NextPrayer({ state, now }: { state: PrayerState; now: number }) 
   return (
     <Column>
       <Text variant="headline" color="heroAccent">
-        {`${target.name} · ${formatSpokenTime(target.time)}`}
+        {joinDetails(target.name, formatSpokenTime(target.time))}
       </Text>
       <Row gap="lg" align="flex-end">
         <Row grows gap="md" align="baseline" style={styles.countdown}>

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 
 export function SettingsLinks({ schedule }: { schedule: PrayerSchedule }) {
   const { t, language } = useTranslation();
@@ -48,7 +49,7 @@ export function SettingsLinks({ schedule }: { schedule: PrayerSchedule }) {
           icon="location"
           tone="success"
           title={settings.locationName ?? ''}
-          subtitle={[settings.regionName, isInternational ? timeZone : settings.zone].join(' · ')}
+          subtitle={joinDetails(settings.regionName, isInternational ? timeZone : settings.zone)}
           onPress={() => router.push('/prayer/location')}
         />
         {isInternational && (

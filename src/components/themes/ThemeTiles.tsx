@@ -2,6 +2,7 @@ import { Tile } from '@/components/ui/Tile';
 import { useSession } from '@/hooks/useSession';
 import { useDisplaySettings } from '@/hooks/useThemes';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 import { LANGUAGE_NAMES } from '@/stores/preferences';
 
 export function ThemeTiles() {
@@ -15,7 +16,7 @@ export function ThemeTiles() {
         icon="color-palette"
         tone="success"
         label={t('themes.title')}
-        caption={settings && `${t(`themes.values.${settings.theme.base}`)} · ${languageName}`}
+        caption={settings && joinDetails(t(`themes.values.${settings.theme.base}`), languageName)}
       />
       <Tile
         href="/slides"

@@ -14,6 +14,7 @@ import { useFilePicker } from '@/hooks/useFilePicker';
 import { useSession } from '@/hooks/useSession';
 import { useUnsavedImports, useUploadTimetable } from '@/hooks/useTimetableImport';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 import { describeError } from '@/lib/i18n';
 import type { LocalFile } from '@/services/media';
 
@@ -35,7 +36,10 @@ function UnsavedImports() {
           icon="time"
           tone="accent"
           title={t('timetable.pick.resume')}
-          subtitle={`${formatDate(getSiteDate(Date.parse(openedAt), timeZone), 'dayMonth', language)} · ${fileName}`}
+          subtitle={joinDetails(
+            formatDate(getSiteDate(openedAt, timeZone), 'dayMonth', language),
+            fileName,
+          )}
           onPress={() => openImport(id)}
         />
       ))}

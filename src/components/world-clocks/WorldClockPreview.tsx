@@ -1,15 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { getTextDirection } from '@core/text/direction';
-
+import { SlideLine } from '@/components/display/SlideMockup';
 import { TvMockup } from '@/components/display/TvMockup';
 import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { useTimeContext } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { describeWorldTime } from '@/lib/world-time';
-
-const TEXT_PROPS = { isCentered: true, numberOfLines: 1 };
 
 export function WorldClockPreview({ label, tz }: { label: string; tz: string }) {
   const context = { ...useTimeContext(), language: useSession().box.tvLang };
@@ -17,20 +13,9 @@ export function WorldClockPreview({ label, tz }: { label: string; tz: string }) 
   return (
     <TvMockup>
       <Column style={styles.slide}>
-        <Text {...TEXT_PROPS} variant="title" color="heroAccent">
-          {label}
-        </Text>
-        <Text
-          {...TEXT_PROPS}
-          variant="titleLarge"
-          color="onHero"
-          style={{ writingDirection: getTextDirection(time) }}
-        >
-          {time}
-        </Text>
-        <Text {...TEXT_PROPS} variant="subhead" color="onHeroSecondary">
-          {weekday}
-        </Text>
+        <SlideLine text={label} variant="title" color="heroAccent" numberOfLines={1} />
+        <SlideLine text={time} variant="titleLarge" />
+        <SlideLine text={weekday} variant="subhead" color="onHeroSecondary" />
       </Column>
     </TvMockup>
   );

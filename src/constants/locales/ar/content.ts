@@ -5,7 +5,6 @@ export const content: Translation<typeof source> = {
   hiddenSection: 'مخفي · %{total}',
   activeHint: 'أوقفه للاحتفاظ به دون عرضه',
   characterCount: 'عدد الأحرف: %{length} من %{maxLength}',
-  listSeparator: '، ',
   slideOff: 'هذه الشريحة متوقفة، فلا تظهر على الشاشة.',
   slideSettings: 'الإعدادات',
   posters: {

@@ -5,7 +5,6 @@ export const content: Translation<typeof source> = {
   hiddenSection: 'Hidden · %{total}',
   activeHint: 'Turn off to keep it without showing it',
   characterCount: '%{length} of %{maxLength} characters',
-  listSeparator: ', ',
   slideOff: 'This slide is turned off, so the TV does not show it.',
   slideSettings: 'Settings',
   posters: {

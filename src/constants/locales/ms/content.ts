@@ -2,7 +2,6 @@ export const content = {
   hiddenSection: 'Disembunyikan · %{total}',
   activeHint: 'Matikan untuk sembunyikan sementara',
   characterCount: '%{length} daripada %{maxLength} aksara',
-  listSeparator: ', ',
   slideOff: 'Slaid ini dimatikan, jadi ia tidak dipaparkan di TV.',
   slideSettings: 'Tetapan',
   posters: {
