@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@core/time/site-time';
 
 import { setBoxTimeToMorning } from '../../dev/box/temporary-box';
 import { test } from '../support/fixtures';
+import { importYear, setSiteTime } from '../support/prayer';
 import { createImageUploader, moveSiteToLondon, SCHEDULE, TODAY } from '../support/tv-content';
 import {
   applyTheme,
@@ -17,6 +18,16 @@ import {
   visitEveryPage,
 } from '../support/tv-control';
 import { saveTvScreenshot } from '../support/tv-screenshot';
+
+const OTHER_FUND_NAMES = [
+  'Tabung Pembangunan dan Penyelenggaraan Dewan Serbaguna',
+  'Tabung Anak Yatim',
+  'Khairat Kematian',
+  'صندوق الأيتام',
+  'Tabung Ramadan',
+  'Tabung Korban',
+  'Wakaf Al-Quran',
+];
 
 test.describe('with sample data', () => {
   test.use({ dataset: 'sample' });
@@ -75,6 +86,42 @@ test('states of every theme', async ({ box, adminApi: api, openTv }) => {
   await saveEveryTheme('strip-before-azan', /^Haji Ahmad bin Fulan:/);
   await setTvTime(api, tv, at + 4 * MINUTE_MS);
   await saveEveryTheme('strip-in-iqamah', /^Iqamah/);
+});
+
+test('funds in songket', async ({ box, adminApi: api, openTv }) => {
+  await importYear(api);
+  setSiteTime(box, '2027-01-10 12:58');
+  await applyTheme(api, 'songket');
+  const tv = await openTv();
+  await holdRotation(api, tv, ['funds']);
+  const createFund = (name: string) => api.post('/funds', { body: { name, displayOnTv: true } });
+  async function saveEveryPage(name: string): Promise<void> {
+    await reloadTv(tv);
+    let pageNumber = 0;
+    await visitEveryPage(tv, () => saveTvScreenshot(tv, `songket/funds-${name}-${++pageNumber}`));
+  }
+
+  const { id: fundId } = await createFund('Tabung Am');
+  await saveEveryPage('without-collection');
+
+  await api.post('/finance-entries', {
+    body: {
+      fundId,
+      type: 'collection',
+      category: 'friday',
+      date: '2027-01-08',
+      amountSen: 284_650,
+    },
+  });
+  for (const name of OTHER_FUND_NAMES) await createFund(name);
+  await saveEveryPage('many');
+
+  await updateBox(api, { tvLang: 'ar' });
+  await saveEveryPage('arabic');
+
+  await updateBox(api, { tvLang: 'en' });
+  await tv.setViewportSize(PORTRAIT);
+  await saveEveryPage('portrait');
 });
 
 test.describe('an unclaimed box', () => {

@@ -70,6 +70,7 @@ export const ar: TvText = {
   cardKinds: { hadith: 'حديث شريف', zikir: 'ذكر', quran: 'القرآن الكريم' },
   formatRemainingTime: ({ hours, minutes }) =>
     hours > 0 ? `بعد ${hours} س ${minutes} د` : `بعد ${formatMinutes(minutes)}`,
+  formatBalanceLabel: (fundName) => `رصيد ${fundName}`,
   formatAzanTitle: (prayerName) => `حان الآن وقت صلاة ${prayerName}`,
   formatIqamahTitle: (prayerName) => `إقامة صلاة ${prayerName}`,
   formatIqamahCountdownLabel: (prayerName) => `إقامة صلاة ${prayerName} بعد`,

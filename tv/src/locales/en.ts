@@ -64,6 +64,7 @@ export const en: TvText = {
   cardKinds: { hadith: 'Hadith', zikir: 'Dhikr', quran: 'The Quran' },
   formatRemainingTime: ({ hours, minutes }) =>
     hours > 0 ? `in ${hours}h ${minutes}m` : `in ${minutes} min`,
+  formatBalanceLabel: (fundName) => `${fundName} balance`,
   formatAzanTitle: (prayerName) => `It is time for ${prayerName}`,
   formatIqamahTitle: (prayerName) => `${prayerName} iqamah`,
   formatIqamahCountdownLabel: (prayerName) => `${prayerName} iqamah in`,

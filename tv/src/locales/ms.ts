@@ -62,6 +62,7 @@ export const ms = {
   cardKinds: { hadith: 'Hadis', zikir: 'Zikir', quran: 'Al-Quran' },
   formatRemainingTime: ({ hours, minutes }: { hours: number; minutes: number }): string =>
     hours > 0 ? `${hours}j ${minutes}m lagi` : `${minutes} minit lagi`,
+  formatBalanceLabel: (fundName: string): string => `Baki ${fundName}`,
   formatAzanTitle: (prayerName: string): string => `Telah masuk waktu ${prayerName}`,
   formatIqamahTitle: (prayerName: string): string => `Iqamah ${prayerName}`,
   formatIqamahCountdownLabel: (prayerName: string): string => `Iqamah ${prayerName} dalam`,

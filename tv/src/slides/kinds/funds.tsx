@@ -6,6 +6,7 @@ import { formatDate } from '@core/time/format';
 import { useDisplayData } from '../../hooks/useDisplayData';
 import type { Slide } from '../../rotation/types';
 import { useSite } from '../../site';
+import { FundTiles } from '../../themes/songket/FundTiles';
 import { PagedSlide } from '../parts/PagedSlide';
 import { TableSlide } from '../parts/TableSlide';
 import { Text } from '../parts/Text';
@@ -49,9 +50,12 @@ function FridaySlide({ date, amount }: { date: string; amount: string }) {
 }
 
 export function useFundSlides(): Slide[] {
-  const { text } = useSite();
+  const { text, theme } = useSite();
   const funds = useDisplayData('/display/funds', ['Fund', 'FinanceEntry', 'Box']);
   if (!funds?.items.length) return [];
+  if (theme.base === 'songket') {
+    return [{ key: 'funds', title: text.funds, content: <FundTiles funds={funds} /> }];
+  }
 
   const balances = { key: 'funds', title: text.funds, content: <FundsSlide funds={funds} /> };
   if (!funds.fridayCollection) return [balances];

@@ -22,6 +22,15 @@
   flex-direction: column;
 }
 
+.box[data-paging='none'] .frame[data-growing-header='true'] {
+  min-height: 100%;
+
+  > header {
+    display: flex;
+    flex-grow: 1;
+  }
+}
+
 .box[data-paging='body'] .frame {
   display: flex;
   flex-direction: column;

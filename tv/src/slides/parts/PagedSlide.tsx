@@ -20,10 +20,13 @@ interface PagedSlideProps extends PropsWithChildren {
   contentKey?: string;
   /** Keeps a page on screen until its text can be read, even past the slide's duration. */
   isProse?: boolean;
+  /** Gives header the height that the rest of a single page leaves. */
+  hasGrowingHeader?: boolean;
 }
 
 /** Shrinks its content to fit, splits it into pages if that is not enough, and times the pages. */
-export function PagedSlide({ header, contentKey = '', isProse, children }: PagedSlideProps) {
+export function PagedSlide(props: PagedSlideProps) {
+  const { header, contentKey = '', isProse, hasGrowingHeader, children } = props;
   const boxRef = useRef<HTMLElement>(null);
   const bodyRef = useRef<HTMLDivElement>(null);
   const [{ pageCount, readingMs }, setPagination] = useState({ pageCount: 1, readingMs: 0 });
@@ -52,7 +55,7 @@ export function PagedSlide({ header, contentKey = '', isProse, children }: Paged
       className={styles.box}
       style={{ '--page-index': pageIndex } as CSSProperties}
     >
-      <div className={styles.frame}>
+      <div className={styles.frame} data-growing-header={hasGrowingHeader}>
         <header>{header}</header>
         <div className={styles.viewport}>
           <div ref={bodyRef} className={styles.body}>

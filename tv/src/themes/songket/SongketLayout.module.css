@@ -6,17 +6,8 @@
   --secondary-name-size: 40px;
   --name-size: 58px;
   --cloth: var(--color-background);
-  --cut-corners: polygon(
-    18px 0,
-    calc(100% - 18px) 0,
-    100% 18px,
-    100% calc(100% - 18px),
-    calc(100% - 18px) 100%,
-    18px 100%,
-    0 calc(100% - 18px),
-    0 18px
-  );
 
+  composes: cutCorners from './corners.module.css';
   position: relative;
   isolation: isolate;
   display: grid;
@@ -78,6 +69,12 @@
   outline-offset: -18px;
   background: var(--photo), radial-gradient(var(--color-highlight), var(--color-surface));
   clip-path: var(--cut-corners);
+
+  &:has([data-frameless]) {
+    padding: 0;
+    outline: none;
+    background: none;
+  }
 }
 
 .footer {
