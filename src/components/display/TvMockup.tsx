@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getLanguageDirection } from '@core/text/direction';
 import { formatClockTime } from '@core/time/format';
 import { getSiteTime } from '@core/time/site-time';
 
@@ -24,7 +25,7 @@ export function TvMockup({ children }: PropsWithChildren) {
       <SectionTitle title={t('home.tvMockup')} />
       <LinearGradient aria-hidden colors={gradients.brand} style={styles.screen}>
         <FontScaleOverride value={1}>
-          <Row>
+          <Row style={[styles.header, { direction: getLanguageDirection(box.tvLang) }]}>
             <Text variant="label" color="onHero" numberOfLines={1} style={styles.siteName}>
               {box.name}
             </Text>
@@ -41,5 +42,6 @@ export function TvMockup({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   screen: { minHeight: 196, gap: spacing.sm, padding: spacing.md, borderRadius: radius.md },
-  siteName: { flex: 1 },
+  header: { justifyContent: 'space-between' },
+  siteName: { flexShrink: 1 },
 });
