@@ -175,6 +175,17 @@ describe('world time', () => {
     await waitFor(() => expect(rows).toMatchObject([{ label: 'Tokyo', tz: 'Asia/Tokyo' }]));
   });
 
+  test("a suggested city is saved with its name in the TV's language", async () => {
+    const box = createBox();
+    const rows = box.addCollection('/world-clocks');
+    await renderApp(box, '/world-clocks/new');
+
+    await pressButton(/Cairo/);
+    await pressButton('Save');
+
+    await waitFor(() => expect(rows).toMatchObject([{ label: 'Kaherah', tz: 'Africa/Cairo' }]));
+  });
+
   test.each([
     ['Asia/Singapore', 'Same as here'],
     ['Asia/Tokyo', '1 hour ahead'],

@@ -4,9 +4,8 @@ import { SlideLine } from '@/components/display/SlideMockup';
 import { TvMockup } from '@/components/display/TvMockup';
 import { Column } from '@/components/ui/Layout';
 import type { Card } from '@/hooks/useCards';
-import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
-import { createTranslator } from '@/lib/translator';
+import { useTvTranslator } from '@/hooks/useTvTranslator';
 
 import { ArabicText } from './ArabicText';
 
@@ -17,7 +16,7 @@ export function CardPreview({
   reference,
 }: Pick<Card, 'kind' | 'arabicText' | 'text' | 'reference'>) {
   const { t } = useTranslation();
-  const translateForTv = createTranslator(useSession().box.tvLang);
+  const translateForTv = useTvTranslator();
   const translation = text || (arabicText ? '' : t('content.cards.placeholder'));
   return (
     <TvMockup>

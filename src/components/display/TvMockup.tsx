@@ -11,6 +11,7 @@ import { SectionTitle } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { gradients } from '@/constants/colors';
 import { radius, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
 import { FontScaleOverride } from '@/hooks/useFontScale';
 import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
@@ -23,7 +24,11 @@ export function TvMockup({ children }: PropsWithChildren) {
   return (
     <Column gap="sm">
       <SectionTitle title={t('home.tvMockup')} />
-      <LinearGradient aria-hidden colors={gradients.brand} style={styles.screen}>
+      <LinearGradient
+        aria-hidden
+        colors={gradients.brand}
+        style={[styles.screen, { borderColor: useColors().divider }]}
+      >
         <FontScaleOverride value={1}>
           <Row style={[styles.header, { direction: getLanguageDirection(box.tvLang) }]}>
             <Text variant="label" color="onHero" numberOfLines={1} style={styles.siteName}>
@@ -41,7 +46,13 @@ export function TvMockup({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  screen: { minHeight: 196, gap: spacing.sm, padding: spacing.md, borderRadius: radius.md },
+  screen: {
+    minHeight: 196,
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
   header: { justifyContent: 'space-between' },
   siteName: { flexShrink: 1 },
 });

@@ -12,12 +12,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useDeleteSuspension, useSaveSuspension } from '@/hooks/useKuliah';
-import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useTvTranslator } from '@/hooks/useTvTranslator';
 import { useZodForm } from '@/hooks/useZodForm';
 import { dateSchema, formatDateRange } from '@/lib/activities';
-import { createTranslator } from '@/lib/translator';
 import { createTextSchema, withMessage } from '@/lib/validation';
 
 const schema = z
@@ -33,7 +32,7 @@ const schema = z
 
 export function SuspensionForm({ suspension }: { suspension?: KuliahSuspension }) {
   const { t, language } = useTranslation();
-  const { tvLang } = useSession().box;
+  const translateForTv = useTvTranslator();
   const today = useToday();
   const deleteSuspension = useDeleteSuspension();
   const calendar = useCalendar({ from: today, to: addDays(today, 365) }).data;
@@ -46,7 +45,7 @@ export function SuspensionForm({ suspension }: { suspension?: KuliahSuspension }
   const { control, formState } = form;
 
   function applyRamadan({ from, to }: { from: string; to: string }): void {
-    const reason = createTranslator(tvLang)('kuliah.suspensions.ramadan');
+    const reason = translateForTv('kuliah.suspensions.ramadan');
     form.reset({ startDate: from, endDate: to, reason }, { keepDefaultValues: true });
   }
 

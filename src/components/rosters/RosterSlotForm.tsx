@@ -14,12 +14,11 @@ import {
   useRosterSuggestions,
   useSaveRosterSlot,
 } from '@/hooks/useRosters';
-import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useTvTranslator } from '@/hooks/useTvTranslator';
 import { useZodForm } from '@/hooks/useZodForm';
 import { dateSchema, parseDateParameter } from '@/lib/activities';
-import { createTranslator } from '@/lib/translator';
 import { createTextSchema, withMessage } from '@/lib/validation';
 
 import { SuggestedTextField } from './SuggestedTextField';
@@ -37,7 +36,7 @@ const schema = z.object({
 /** Assigns a duty on several days of a week, or edits one slot. */
 export function RosterSlotForm({ slot }: { slot?: RosterSlot }) {
   const { t } = useTranslation();
-  const translateForTv = createTranslator(useSession().box.tvLang);
+  const translateForTv = useTvTranslator();
   const today = useToday();
   const weekStart = getWeekStart(parseDateParameter(useLocalSearchParams().date) ?? today);
   const { duties = [], personNames = [] } = useRosterSuggestions().data ?? {};

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useTvTranslator } from '@/hooks/useTvTranslator';
 import { useDeleteWorldClock, useSaveWorldClock, type WorldClock } from '@/hooks/useWorldClocks';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createTextSchema } from '@/lib/validation';
@@ -35,6 +36,7 @@ const schema = z.object({
 
 export function WorldClockForm({ worldClock }: { worldClock?: WorldClock }) {
   const { t } = useTranslation();
+  const translateForTv = useTvTranslator();
   const canEdit = usePermission('editContent');
   const saveWorldClock = useSaveWorldClock(worldClock);
   const deleteWorldClock = useDeleteWorldClock();
@@ -52,17 +54,14 @@ export function WorldClockForm({ worldClock }: { worldClock?: WorldClock }) {
   if (isChoosingCity) {
     const suggestions = (
       <Section title={t('content.worldClocks.suggestions')}>
-        {SUGGESTED_TIME_ZONES.map(([city, timeZone]) => {
-          const cityName = t(`content.cities.names.${city}`);
-          return (
-            <WorldClockRow
-              key={city}
-              label={cityName}
-              tz={timeZone}
-              onPress={() => selectCity(cityName, timeZone)}
-            />
-          );
-        })}
+        {SUGGESTED_TIME_ZONES.map(([city, timeZone]) => (
+          <WorldClockRow
+            key={city}
+            label={t(`content.cities.names.${city}`)}
+            tz={timeZone}
+            onPress={() => selectCity(translateForTv(`content.cities.names.${city}`), timeZone)}
+          />
+        ))}
       </Section>
     );
     return (

@@ -13,7 +13,7 @@ export const content = {
     emptyMessage:
       'Pilih poster daripada galeri atau WhatsApp. Ia dipaparkan penuh di TV dan tamat sendiri.',
     imageHint: 'Seluruh poster dipaparkan, tanpa dipotong.',
-    name: 'Nama poster (tidak wajib)',
+    name: 'Nama poster (jika ada)',
     nameHint: 'Untuk senarai sahaja. Tidak dipaparkan di TV.',
     seconds: {
       other: '%{count} saat',

@@ -12,8 +12,7 @@ export const media = {
   cameraDeniedMessage:
     'Untuk mengambil gambar, benarkan Tabuh menggunakan kamera dalam Tetapan telefon.',
   errors: {
-    unsupported_image:
-      'Gambar ini rosak atau bukan gambar. Pilih gambar JPEG, PNG, HEIC atau WebP.',
+    unsupported_image: 'Fail ini rosak atau bukan gambar. Pilih gambar JPEG, PNG, HEIC atau WebP.',
     unsupported_sound: 'Fail ini rosak atau tiada bunyi. Pilih fail MP3, M4A atau WAV.',
     unsupported_video: 'Fail ini rosak atau bukan video. Sila pilih video lain.',
     file_too_large: 'Fail ini melebihi %{maxMegabytes} MB. Sila pilih yang lebih kecil.',
