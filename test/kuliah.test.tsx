@@ -106,6 +106,25 @@ test('a suspended session can be held anyway', async () => {
   await waitFor(() => expect(sessions[0]?.ignoresSuspension).toBe(true));
 });
 
+test('a suspended session is not listed as on the TV', async () => {
+  await renderApp(createBox({ isSuspended: true }).box, '/kuliah');
+
+  await screen.findByText('Fiqh Solat');
+
+  expect(screen.queryByText(/On the TV now/)).toBeNull();
+});
+
+test('a session is saved after the chosen prayer', async () => {
+  const { box, sessions } = createBox();
+  await renderApp(box, '/kuliah/session');
+
+  await pressButton(/After prayer/);
+  await chooseOption('Fajr');
+  await pressButton('Save');
+
+  await waitFor(() => expect(sessions[0]?.afterPrayer).toBe('subuh'));
+});
+
 test('a replacement copies a postponed session to another date', async () => {
   const { sessions } = await openSessionSheet({ status: 'postponed' });
 

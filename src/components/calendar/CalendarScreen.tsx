@@ -11,6 +11,7 @@ import { RecordListScreen } from '@/components/records/RecordListScreen';
 import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { DateBadge } from '@/components/schedule/DateBadge';
 import { PeriodStepper } from '@/components/schedule/PeriodStepper';
+import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Hint } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -39,6 +40,7 @@ export function CalendarScreen() {
     ...event,
     id: event.id ?? `${event.date} ${event.title}`,
   }));
+  const selectedEntries = entries.filter(({ date }) => date === selectedDate);
 
   function formatHijri(date: string): string | undefined {
     return hijriDates[date] && formatHijriDate(parseHijriDate(hijriDates[date]), language);
@@ -74,12 +76,19 @@ export function CalendarScreen() {
         entries={events}
         onSelect={setTappedDate}
       />
-      <Text variant="label" isCentered aria-live="polite">
-        {joinDetails(
-          formatDate(selectedDate, 'weekdayDayMonth', language),
-          formatHijri(selectedDate),
+      <Column aria-live="polite">
+        <Text variant="label" isCentered>
+          {joinDetails(
+            formatDate(selectedDate, 'weekdayDayMonth', language),
+            formatHijri(selectedDate),
+          )}
+        </Text>
+        {entries.length > 0 && selectedEntries.length === 0 && (
+          <Text variant="subhead" color="textSecondary" isCentered>
+            {t('schedule.calendar.noEventsOnDate')}
+          </Text>
         )}
-      </Text>
+      </Column>
     </>
   );
 
@@ -88,7 +97,7 @@ export function CalendarScreen() {
       title={t('schedule.calendar.title')}
       query={calendar}
       sections={[
-        { items: entries.filter(({ date }) => date === selectedDate) },
+        { items: selectedEntries },
         {
           title: t('schedule.calendar.restOfMonth'),
           items: entries.filter(({ date }) => date !== selectedDate),

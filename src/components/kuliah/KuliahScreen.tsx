@@ -25,16 +25,18 @@ function buildSections(
   t: Translate,
 ): ListSection<KuliahSession>[] {
   const lastTvDate = getWeekEnd(today);
-  const thisWeek = sessions.filter(({ date }) => date >= today && date <= lastTvDate);
-  const shownCount = thisWeek.filter(({ isSuspended }) => !isSuspended).length;
-  const later = sessions.filter(({ date }) => date > lastTvDate);
+  const upcoming = sessions.filter(({ date }) => date >= today);
+  const unsuspended = upcoming.filter(({ isSuspended }) => !isSuspended);
+  const thisWeek = unsuspended.filter(({ date }) => date <= lastTvDate);
+  const later = unsuspended.filter(({ date }) => date > lastTvDate);
   return [
     {
-      title: t('common.schedule.section.showing', { total: shownCount }),
+      title: t('common.schedule.section.showing', { total: thisWeek.length }),
       color: 'success',
       items: thisWeek,
     },
     { title: t('common.schedule.section.scheduled', { total: later.length }), items: later },
+    { title: t('kuliah.suspended'), items: upcoming.filter(({ isSuspended }) => isSuspended) },
     {
       title: t('common.schedule.section.ended'),
       items: sessions.filter(({ date }) => date < today),

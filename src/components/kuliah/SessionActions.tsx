@@ -88,13 +88,13 @@ export function SessionActions({ session, onChangeSpeaker, onClose }: SessionAct
             onPress={() => setStatus('cancelled')}
           />
         )}
+      </Section>
+      <Section>
         <ActionRow
           icon="swap-horizontal"
           title={t('kuliah.actions.changeSpeaker')}
           onPress={onChangeSpeaker}
         />
-      </Section>
-      <Section>
         <ActionRow
           icon="create"
           title={t('kuliah.actions.edit')}

@@ -64,6 +64,7 @@ export function SuspensionForm({ suspension }: { suspension?: KuliahSuspension }
             tone="accent"
             title={t('kuliah.suspensions.ramadan')}
             subtitle={formatDateRange(ramadan.from, ramadan.to, language)}
+            isImmediate
             onPress={() => applyRamadan(ramadan)}
           />
         </Section>

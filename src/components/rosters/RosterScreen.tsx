@@ -46,6 +46,7 @@ export function RosterScreen() {
     ([date, daySlots]): ListSection<RosterSlot> => ({
       title: joinDetails(
         date === today && formatDaysRemaining(0, language),
+        date < today && weekOffset === 0 && t('common.schedule.section.ended'),
         formatDate(date, 'weekdayDayMonth', language),
       ),
       color: date === today ? 'success' : undefined,

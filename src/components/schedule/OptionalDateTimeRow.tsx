@@ -22,7 +22,13 @@ export function OptionalDateTimeRow<Values extends FieldValues, Output>({
       <Field error={error}>
         <Row gap="xs">
           <Column grows>
-            <DateTimeRow {...row} value={value} onChange={onChange} isDisabled={isReadOnly} />
+            <DateTimeRow
+              {...row}
+              value={value}
+              placeholder={t('schedule.notSet')}
+              onChange={onChange}
+              isDisabled={isReadOnly}
+            />
           </Column>
           {value !== null && !isReadOnly && (
             <Button

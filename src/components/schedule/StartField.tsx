@@ -6,7 +6,8 @@ import { PRAYER_ANCHORS } from '@core/schedule/types';
 import { type BindingProps, useFormField } from '@/components/form/fields';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field } from '@/components/ui/Field';
-import { DateTimeRow } from '@/components/ui/PickerRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { DateTimeRow, PickerRow } from '@/components/ui/PickerRow';
 import { Section } from '@/components/ui/Section';
 import { useActivityLabels } from '@/hooks/useActivityLabels';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -32,11 +33,25 @@ export function StartField<Values extends FieldValues, Output>({
   ...binding
 }: BindingProps<Values, Output> & PropsWithChildren<{ allowsAllDay?: boolean }>) {
   const { t } = useTranslation();
-  const { getPrayerName } = useActivityLabels();
+  const { getPrayerName, formatStart } = useActivityLabels();
   const { value, onChange, error, isReadOnly } = useFormField(binding);
   const start: ActivityStart = value;
   const mode = getStartMode(start);
   const modes: StartMode[] = allowsAllDay ? ['prayer', 'clock', 'allDay'] : ['prayer', 'clock'];
+
+  if (isReadOnly) {
+    return (
+      <Section>
+        <ListRow
+          isField
+          icon="time"
+          title={t('schedule.start.label')}
+          subtitle={formatStart(start.afterPrayer, start.time) || t('schedule.start.allDay')}
+        />
+        {start.time && children}
+      </Section>
+    );
+  }
 
   return (
     <Field label={t('schedule.start.label')} error={error}>
@@ -45,20 +60,21 @@ export function StartField<Values extends FieldValues, Output>({
         label={t('schedule.start.label')}
         choices={modes.map((choice) => ({ value: choice, label: t(`schedule.start.${choice}`) }))}
         value={mode}
-        isDisabled={isReadOnly}
         onChange={(newMode) => newMode !== mode && onChange(INITIAL_STARTS[newMode])}
       />
       {start.afterPrayer && (
-        <ChoiceChips
-          label={t('schedule.start.prayer')}
-          choices={PRAYER_ANCHORS.map((prayer) => ({
-            value: prayer,
-            label: getPrayerName(prayer),
-          }))}
-          value={start.afterPrayer}
-          isDisabled={isReadOnly}
-          onChange={(afterPrayer) => onChange({ afterPrayer, time: null })}
-        />
+        <Section>
+          <PickerRow
+            icon="moon"
+            title={t('schedule.start.prayer')}
+            choices={PRAYER_ANCHORS.map((prayer) => ({
+              value: prayer,
+              label: getPrayerName(prayer),
+            }))}
+            value={start.afterPrayer}
+            onChange={(afterPrayer) => onChange({ afterPrayer, time: null })}
+          />
+        </Section>
       )}
       {start.time && (
         <Section>
@@ -66,7 +82,6 @@ export function StartField<Values extends FieldValues, Output>({
             mode="time"
             title={t('common.schedule.startAtTime')}
             value={start.time}
-            isDisabled={isReadOnly}
             onChange={(time) => onChange({ afterPrayer: null, time })}
           />
           {children}

@@ -4,6 +4,7 @@ import type { Translation } from '../types';
 export const schedule: Translation<typeof source> = {
   title: 'الجداول والأنشطة',
   clearField: 'مسح: %{field}',
+  notSet: 'غير محدد',
   period: {
     week: {
       previous: 'الأسبوع السابق',
@@ -42,6 +43,7 @@ export const schedule: Translation<typeof source> = {
     name: 'اسم المناسبة',
     formHint: 'تظهر هذه المناسبة في تقويم الشاشة.',
     holiday: 'عطلة رسمية',
+    noEventsOnDate: 'لا مناسبات في هذا اليوم',
     restOfMonth: 'بقية أيام الشهر',
     stateHolidays: 'الأرقام الصغيرة هي التاريخ الهجري. العطل الرسمية بحسب %{state}.',
     nationalHolidays: 'الأرقام الصغيرة هي التاريخ الهجري. العطل الوطنية بحسب موقع مواقيت الصلاة.',

@@ -4,6 +4,7 @@ import type { Translation } from '../types';
 export const schedule: Translation<typeof source> = {
   title: 'Schedules and activities',
   clearField: 'Clear: %{field}',
+  notSet: 'Not set',
   period: {
     week: {
       previous: 'Previous week',
@@ -43,6 +44,7 @@ export const schedule: Translation<typeof source> = {
     name: 'Event name',
     formHint: 'This event appears on the TV’s calendar.',
     holiday: 'Public holiday',
+    noEventsOnDate: 'No events on this day',
     restOfMonth: 'Other days this month',
     stateHolidays: 'Small numbers are Hijri dates. Public holidays are those of %{state}.',
     nationalHolidays:

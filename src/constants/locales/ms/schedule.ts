@@ -1,6 +1,7 @@
 export const schedule = {
   title: 'Jadual dan aktiviti',
   clearField: 'Kosongkan: %{field}',
+  notSet: 'Tidak ditetapkan',
   period: {
     week: {
       previous: 'Minggu sebelumnya',
@@ -40,6 +41,7 @@ export const schedule = {
     name: 'Nama acara',
     formHint: 'Acara ini muncul pada kalendar di TV.',
     holiday: 'Cuti umum',
+    noEventsOnDate: 'Tiada acara pada tarikh ini',
     restOfMonth: 'Hari lain bulan ini',
     stateHolidays: 'Nombor kecil ialah tarikh Hijrah. Cuti umum mengikut %{state}.',
     nationalHolidays:
