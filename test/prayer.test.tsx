@@ -68,6 +68,12 @@ test('a Committee member sees the times and no settings', async () => {
   expect(screen.queryByText('Updates and imports')).toBeNull();
 });
 
+test("after Isha, the timetable marks Fajr as tomorrow's", async () => {
+  await renderApp(createBox({ time: '22:00' }).box, '/prayer');
+
+  expect(await screen.findByLabelText(/^Tomorrow, Fajr 6:10 am/)).toBeOnTheScreen();
+});
+
 test('a month that is only partly cached cannot be shared', async () => {
   const { box } = createBox();
   await renderApp(box, '/prayer');

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { type PrayerEntry, PRAYERS, type DayEntries, type TimeKey } from '@core/prayer/types';
+import { formatDaysRemaining } from '@core/schedule/labels';
 
 import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
@@ -12,11 +13,20 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 const SECONDARY_KEYS = ['imsak', 'syuruk', 'isyraq', 'dhuha'] as const;
 
-function PrayerRow({ prayer, isNext }: { prayer: PrayerEntry; isNext: boolean }) {
-  const { t } = useTranslation();
+interface PrayerRowProps {
+  prayer: PrayerEntry;
+  isNext: boolean;
+  /** After Isyak, the table shows tomorrow's Subuh among today's times. */
+  isTomorrow: boolean;
+}
+
+function PrayerRow({ prayer, isNext, isTomorrow }: PrayerRowProps) {
+  const { t, language } = useTranslation();
   const { getName, formatTime, formatSpokenTime } = usePrayerFormat();
   const { accentContainer } = useColors();
+  const dayName = isTomorrow && formatDaysRemaining(1, language);
   const label = [
+    dayName,
     `${getName(prayer.label)} ${formatSpokenTime(prayer.time)}`,
     prayer.iqamah && `${t('prayer.iqamah')} ${formatSpokenTime(prayer.iqamah.time)}`,
     isNext && t('prayer.next'),
@@ -30,6 +40,11 @@ function PrayerRow({ prayer, isNext }: { prayer: PrayerEntry; isNext: boolean })
     >
       <Column style={styles.name}>
         <Text variant={isNext ? 'headline' : 'body'}>{getName(prayer.label)}</Text>
+        {dayName && (
+          <Text variant="caption" color="accentText">
+            {dayName}
+          </Text>
+        )}
       </Column>
       <Text variant="numeral" isCentered style={styles.cell}>
         {formatTime(prayer.time)}
@@ -67,7 +82,12 @@ export function DayTimetable({ times, title, hint, nextKey }: DayTimetableProps)
         ))}
       </Row>
       {PRAYERS.map((key) => (
-        <PrayerRow key={key} prayer={times[key]} isNext={key === nextKey} />
+        <PrayerRow
+          key={key}
+          prayer={times[key]}
+          isNext={key === nextKey}
+          isTomorrow={times[key].date > times.zohor.date}
+        />
       ))}
       <Row style={styles.row}>
         {SECONDARY_KEYS.map((key) => (

@@ -1,4 +1,5 @@
 import type { Schemas } from '@core/api/types';
+import { isolateLeftToRight } from '@core/text/direction';
 
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
@@ -64,7 +65,7 @@ function RejectedFile({ preview }: { preview: Preview }) {
             title={row ? t('prayer.file.row', { row }) : t('prayer.file.wholeFile')}
             subtitle={t(`prayer.file.issues.${code}`, {
               column: field ? getName(field) : t('prayer.file.dateColumn'),
-              value: value ?? '',
+              value: isolateLeftToRight(value ?? ''),
             })}
           />
         ))}

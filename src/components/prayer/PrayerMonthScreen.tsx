@@ -2,9 +2,10 @@ import { type ComponentRef, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getDayEntries } from '@core/prayer/days';
-import { formatHijriDate, getHijriMonthName, parseHijriDate } from '@core/prayer/hijri';
+import { formatHijriDate, parseHijriDate } from '@core/prayer/hijri';
 import type { PrayerDay } from '@core/prayer/types';
 import { getYearMonth, shiftMonth } from '@core/schedule/calendar';
+import { formatHijriMonths } from '@core/schedule/hijri-range';
 import { formatDate } from '@core/time/format';
 import { getSiteDate } from '@core/time/site-time';
 
@@ -76,8 +77,8 @@ export function PrayerMonthScreen() {
   const [monthOffset, setMonthOffset] = useState(0);
   const yearMonth = shiftMonth(getYearMonth(today), monthOffset);
   const query = usePrayerMonth(yearMonth);
-  const hijriMonths = (query.data ?? []).flatMap(({ hijriDate }) =>
-    hijriDate ? getHijriMonthName(parseHijriDate(hijriDate).month, language) : [],
+  const hijriDates = Object.fromEntries(
+    (query.data ?? []).flatMap(({ date, hijriDate }) => (hijriDate ? [[date, hijriDate]] : [])),
   );
   const shareMonth = useSharePrayerMonth();
   const shareButton = (
@@ -98,7 +99,7 @@ export function PrayerMonthScreen() {
         <PeriodStepper
           unit="month"
           title={formatDate(yearMonth, 'monthYear', language)}
-          subtitle={[...new Set(hijriMonths)].join(' – ')}
+          subtitle={formatHijriMonths(hijriDates, language)}
           offset={monthOffset}
           onChange={setMonthOffset}
         />

@@ -12,7 +12,7 @@ import { joinDetails } from '@/lib/activities';
 
 export function SettingsLinks({ schedule }: { schedule: PrayerSchedule }) {
   const { t, language } = useTranslation();
-  const { settings, isInternational, firstMissingDate, timeZone } = schedule;
+  const { settings, isInternational, firstMissingDate } = schedule;
   const today = useToday();
 
   function describeCoverage(): string {
@@ -49,7 +49,7 @@ export function SettingsLinks({ schedule }: { schedule: PrayerSchedule }) {
           icon="location"
           tone="success"
           title={settings.locationName ?? ''}
-          subtitle={joinDetails(settings.regionName, isInternational ? timeZone : settings.zone)}
+          subtitle={joinDetails(settings.regionName, !isInternational && settings.zone)}
           onPress={() => router.push('/prayer/location')}
         />
         {isInternational && (

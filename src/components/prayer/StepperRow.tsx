@@ -44,7 +44,7 @@ export function StepperRow(props: StepperRowProps) {
       <Row gap="xs" style={styles.stepper}>
         {renderButton(-1)}
         <Text variant="label" isCentered aria-live="polite" style={styles.value}>
-          {formatValue?.(value) ?? t('prayer.minutes', { total: value })}
+          {formatValue?.(value) ?? t('prayer.minutes', { count: value })}
         </Text>
         {renderButton(1)}
       </Row>

@@ -17,7 +17,9 @@ export const prayer: Translation<typeof source> = {
     one: 'min left',
     other: 'min left',
   },
-  minutes: '%{total} min',
+  minutes: {
+    other: '%{count} min',
+  },
   decrease: 'Decrease: %{name}',
   increase: 'Increase: %{name}',
   zoneTimes: 'Times for %{name}, zone %{zone}.',

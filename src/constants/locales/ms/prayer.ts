@@ -12,7 +12,9 @@ export const prayer = {
   minutesLeft: {
     other: 'minit lagi',
   },
-  minutes: '%{total} min',
+  minutes: {
+    other: '%{count} min',
+  },
   decrease: 'Kurangkan: %{name}',
   increase: 'Tambah: %{name}',
   zoneTimes: 'Waktu bagi %{name}, zon %{zone}.',
@@ -145,12 +147,12 @@ export const prayer = {
     emptyTitle: 'Belum ada import',
     emptyAbroad:
       'Waktu dikira secara automatik. Import fail untuk menggunakan jadual masjid anda sendiri.',
-    undoTitle: 'Batalkan import %{year} ini?',
+    undoTitle: 'Buat asal import %{year} ini?',
     undoMessage:
       'TV akan kembali kepada waktu sebelum import ini, kecuali jika ada import yang lebih baharu.',
     undoOnlySource:
       'Tiada data lain untuk tahun ini. TV tidak akan memaparkan waktu solat tahun ini sehingga ada data baharu.',
-    undoConfirm: 'Batalkan import',
+    undoConfirm: 'Ya, buat asal',
     repairs: 'Dibetulkan secara automatik',
     repair: 'Diterbitkan %{published}, dibetulkan kepada %{corrected}',
     skippedTitle: {
