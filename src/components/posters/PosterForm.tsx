@@ -44,7 +44,7 @@ export function PosterForm({ poster }: { poster?: Poster }) {
   const { control } = form;
   const durationChoices = [...new Set([...DURATIONS_SEC, durationSec])]
     .sort((first, second) => first - second)
-    .map((count) => ({ value: count, label: t('content.posters.seconds', { count }) }));
+    .map((count) => ({ value: count, label: t('content.seconds', { count }) }));
 
   async function saveValues({ schedule, ...fields }: z.output<typeof schema>): Promise<void> {
     await savePoster({ ...fields, ...schedule });

@@ -26,6 +26,7 @@ export function ColourField({ control, name, ownColour }: ColourFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { value, onChange, isReadOnly } = useFormField({ control, name });
+  const colourText: string = value;
   const label = t(`themes.colourLabels.${name}`);
   const swatches = [['own', null], ...SWATCHES[name]] as const;
   return (
@@ -33,7 +34,9 @@ export function ColourField({ control, name, ownColour }: ColourFieldProps) {
       <Field label={label}>
         <View role="radiogroup" aria-label={label} style={styles.swatches}>
           {swatches.map(([colourName, colour]) => {
-            const isSelected = colour === parseColour(value as string);
+            const isSelected = colour
+              ? colour === parseColour(colourText)
+              : colourText.trim() === '';
             const fill = colour ?? ownColour;
             const icon = isSelected ? 'checkmark' : colour === null && 'refresh';
             return (

@@ -59,7 +59,7 @@ export function SlideSettingRow(props: SlideSettingRowProps) {
   const hasOwnDuration = kind === 'posters' || kind === 'videos';
   const duration = hasOwnDuration
     ? t(`themes.slides.ownDuration.${kind}`)
-    : t('themes.slides.seconds', { count: durationSec });
+    : t('content.seconds', { count: durationSec });
   const hasControls = enabled && !isReadOnly;
   const stepTo = (step: number | undefined) =>
     step === undefined ? undefined : () => onChange({ ...slide, durationSec: step });
@@ -117,6 +117,6 @@ export function SlideSettingRow(props: SlideSettingRowProps) {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  controls: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   duration: { flexShrink: 1, minWidth: 68 },
 });

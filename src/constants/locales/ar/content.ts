@@ -5,6 +5,10 @@ export const content: Translation<typeof source> = {
   hiddenSection: 'مخفي · %{total}',
   activeHint: 'أوقفه للاحتفاظ به دون عرضه',
   characterCount: 'عدد الأحرف: %{length} من %{maxLength}',
+  seconds: {
+    few: '%{count} ثوانٍ',
+    other: '%{count} ثانية',
+  },
   slideOff: 'هذه الشريحة متوقفة، فلا تظهر على الشاشة.',
   slideSettings: 'الإعدادات',
   posters: {
@@ -17,10 +21,6 @@ export const content: Translation<typeof source> = {
     imageHint: 'يُعرض الملصق كاملًا دون قص.',
     name: 'اسم الملصق (اختياري)',
     nameHint: 'للقائمة فقط، ولا يظهر على الشاشة.',
-    seconds: {
-      few: '%{count} ثوانٍ',
-      other: '%{count} ثانية',
-    },
     deleted: 'حُذف الملصق',
     saved: {
       showing: 'الملصق معروض على الشاشة',
@@ -58,7 +58,7 @@ export const content: Translation<typeof source> = {
     deleted: 'حُذفت البطاقة',
   },
   worldClocks: {
-    title: 'التوقيت العالمي',
+    title: 'الوقت حول العالم',
     new: 'إضافة مدينة',
     edit: 'المدينة',
     addFirst: 'أضف أول مدينة',
@@ -106,7 +106,7 @@ export const content: Translation<typeof source> = {
     Poster: 'الملصق',
     Ticker: 'النص المتحرك',
     Card: 'البطاقة',
-    WorldClock: 'التوقيت العالمي',
+    WorldClock: 'الوقت حول العالم',
     Branding: 'الشعار ورمز التبرع',
   },
   fields: {

@@ -63,13 +63,6 @@ export const themes: Translation<typeof source> = {
     hint: 'تُعرض الإعلانات العاجلة أولًا دائمًا، ويُمنح النص الطويل وقتًا أطول.',
     saved: 'تم حفظ إعدادات الشرائح.',
     hidden: 'لا تُعرض',
-    seconds: {
-      one: 'ثانية',
-      two: 'ثانيتان',
-      few: '%{count} ثوانٍ',
-      many: '%{count} ثانية',
-      other: '%{count} ثانية',
-    },
     ownDuration: {
       posters: 'حسب مدة كل ملصق',
       videos: 'فيديو واحد في كل دورة',

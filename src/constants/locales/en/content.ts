@@ -5,6 +5,10 @@ export const content: Translation<typeof source> = {
   hiddenSection: 'Hidden · %{total}',
   activeHint: 'Turn off to keep it without showing it',
   characterCount: '%{length} of %{maxLength} characters',
+  seconds: {
+    one: '%{count} sec',
+    other: '%{count} sec',
+  },
   slideOff: 'This slide is turned off, so the TV does not show it.',
   slideSettings: 'Settings',
   posters: {
@@ -18,10 +22,6 @@ export const content: Translation<typeof source> = {
     imageHint: 'The whole poster is shown, never cropped.',
     name: 'Poster name (optional)',
     nameHint: 'Only for the list. It is not shown on the TV.',
-    seconds: {
-      one: '%{count} sec',
-      other: '%{count} sec',
-    },
     deleted: 'Poster deleted',
     saved: {
       showing: 'The poster is on the TV',

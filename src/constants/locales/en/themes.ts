@@ -64,10 +64,6 @@ export const themes: Translation<typeof source> = {
     hint: 'Urgent announcements always show first. Long text is given more time.',
     saved: 'Slide settings saved.',
     hidden: 'Not shown',
-    seconds: {
-      one: '%{count} second',
-      other: '%{count} s',
-    },
     ownDuration: {
       posters: 'Each poster’s own duration',
       videos: 'One video each round',

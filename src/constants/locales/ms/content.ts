@@ -2,6 +2,9 @@ export const content = {
   hiddenSection: 'Disembunyikan · %{total}',
   activeHint: 'Matikan untuk sembunyikan sementara',
   characterCount: '%{length} daripada %{maxLength} aksara',
+  seconds: {
+    other: '%{count} saat',
+  },
   slideOff: 'Slaid ini dimatikan, jadi ia tidak dipaparkan di TV.',
   slideSettings: 'Tetapan',
   posters: {
@@ -15,9 +18,6 @@ export const content = {
     imageHint: 'Seluruh poster dipaparkan, tanpa dipotong.',
     name: 'Nama poster (jika ada)',
     nameHint: 'Untuk senarai sahaja. Tidak dipaparkan di TV.',
-    seconds: {
-      other: '%{count} saat',
-    },
     deleted: 'Poster dipadam',
     saved: {
       showing: 'Poster dipaparkan di TV',

@@ -62,9 +62,6 @@ export const themes = {
     hint: 'Pengumuman segera sentiasa dipaparkan dahulu. Teks yang panjang diberi lebih masa.',
     saved: 'Susunan slaid disimpan.',
     hidden: 'Tidak dipaparkan',
-    seconds: {
-      other: '%{count} saat',
-    },
     ownDuration: {
       posters: 'Ikut tempoh setiap poster',
       videos: 'Satu video setiap pusingan',
