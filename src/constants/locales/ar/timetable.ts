@@ -10,14 +10,14 @@ export const timetable: Translation<typeof source> = {
     save: 'حفظ',
   },
   pick: {
-    introduction: 'لا حاجة لإعادة الكتابة. يقرأ صندوق التلفاز جدول الدروس، وتراجعه أنت قبل الحفظ.',
+    introduction: 'لا حاجة لإعادة الكتابة. يقرأ جهاز الشاشة جدول الدروس، وتراجعه أنت قبل الحفظ.',
     gallery: 'اختر من المعرض',
     galleryHint: 'ملصق أو صورة من واتساب',
     camera: 'التقط صورة',
     cameraHint: 'صوّر العنوان والجدول كاملًا',
     pdf: 'اختر ملف PDF',
     pdfHint: 'الأدق. حتى 12 صفحة',
-    uploading: 'جارٍ الإرسال إلى صندوق التلفاز',
+    uploading: 'جارٍ الإرسال إلى جهاز الشاشة',
     uploadingHint: 'ابقَ في هذه الشاشة حتى يكتمل الإرسال.',
     failed: 'تعذّر استيراد الملف',
     unsaved: 'لم يُحفظ بعد',
@@ -37,7 +37,7 @@ export const timetable: Translation<typeof source> = {
     },
     reader_error: {
       title: 'تعذّرت قراءة الجدول',
-      message: 'توقف صندوق التلفاز أثناء القراءة. أرسل الملف مجددًا، أو جرّب لقطة شاشة له.',
+      message: 'توقف جهاز الشاشة أثناء القراءة. أرسل الملف مجددًا، أو جرّب لقطة شاشة له.',
     },
     pickAnother: 'اختر ملفًا آخر',
   },
@@ -75,7 +75,7 @@ export const timetable: Translation<typeof source> = {
     uncertainTitle: {
       other: 'صفوف لم تُراجع بعد: %{count}',
     },
-    uncertainMessage: 'قد تكون الصفوف المُعلَّمة بالأصفر قُرئت خطأً، وستظهر على التلفاز كما هي.',
+    uncertainMessage: 'قد تكون الصفوف المُعلَّمة بالأصفر قُرئت خطأً، وستظهر على الشاشة كما هي.',
     saveAnyway: 'احفظ على أي حال',
     checkFirst: 'راجع أولًا',
   },
@@ -155,7 +155,7 @@ export const timetable: Translation<typeof source> = {
     title: {
       other: 'الدروس المحفوظة: %{count}',
     },
-    message: 'يعرضها التلفاز في مواعيدها.',
+    message: 'تعرضها الشاشة في مواعيدها.',
     leftOutCount: 'لم تُحفظ',
     duplicateCount: 'محفوظة مسبقًا',
     replacedCount: 'دروس سابقة استُبدلت',
