@@ -1,3 +1,10 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { type Direction, getLanguageDirection } from '@core/text/direction';
+
+import { ROOT_DIRECTORY } from '../../dev/box/paths';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/phone';
 import {
@@ -8,6 +15,21 @@ import {
   saveScreenshot,
 } from './capture';
 
+const SWIPE_OFFSETS = [20, 40, 60, 80, 100, 120];
+
+/** Swipes the row that holds text towards its start. A mouse drag would also click the row. */
+async function swipeRowOpen(phone: Page, text: string, direction: Direction): Promise<void> {
+  const bounds = (await phone.getByText(text).boundingBox())!;
+  const [x, y] = [phone.viewportSize()!.width / 2, bounds.y + bounds.height / 2];
+  const session = await phone.context().newCDPSession(phone);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (const offset of SWIPE_OFFSETS) {
+    const touchPoints = [{ x: direction === 'rtl' ? x + offset : x - offset, y }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 for (const variant of PHONE_VARIANTS) {
   const { name, options, t } = variant;
   const saveScreen = createScreenSaver('announcements', name);
@@ -15,6 +37,19 @@ for (const variant of PHONE_VARIANTS) {
   test.describe(name, () => {
     test.describe('with sample data', () => {
       test.use({ dataset: 'sample' });
+
+      test('swipe to delete', async ({ openPhone }) => {
+        const phone = await openPhone({ ...options, role: 'Media', path: '/announcements' });
+        await swipeRowOpen(
+          phone,
+          'Pendaftaran kelas mengaji',
+          getLanguageDirection(options.language!),
+        );
+        // An open row clips its text, which saveScreenshot would report as a fault.
+        await phone.screenshot({
+          path: path.join(ROOT_DIRECTORY, `screenshots/announcements/swipe-${name}.png`),
+        });
+      });
 
       test('announcement list and form', async ({ openPhone }) => {
         const phone = await openPhone({ ...options, role: 'Media', path: '/announcements' });
@@ -28,7 +63,7 @@ for (const variant of PHONE_VARIANTS) {
         await phone.getByText(t('announcements.deleted')).waitFor();
         await saveScreenshot(phone, `announcements/undo-${name}`);
 
-        await pressButton(phone, t('common.add'));
+        await openScreen(phone, '/announcements/new');
         await pressButton(phone, t('announcements.publish'));
         await saveScreen(phone, 'form-invalid', t('common.required'));
 

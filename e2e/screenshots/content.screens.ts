@@ -1,6 +1,7 @@
 import { test } from '../support/fixtures';
 import { chooseFile, createImageFile } from '../support/media';
 import { pressButton } from '../support/phone';
+import { showOnlyKinds } from '../support/tv-control';
 import { createScreenSaver, openScreen, PHONE_VARIANTS } from './capture';
 
 const LISTS = [
@@ -17,7 +18,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     test.describe('with sample data', () => {
       test.use({ dataset: 'sample' });
 
-      test('content lists and forms', async ({ openPhone }) => {
+      test('content lists and forms', async ({ adminApi, openPhone }) => {
         const phone = await openPhone({ ...options, role: 'Media', path: '/branding' });
         await saveScreen(phone, 'branding', t('content.branding.name'));
 
@@ -31,6 +32,10 @@ for (const { name, options, t } of PHONE_VARIANTS) {
           await phone.getByRole('button', { name: t('common.save'), exact: true }).waitFor();
           await saveScreen(phone, `${path}-form`);
         }
+
+        await showOnlyKinds(adminApi, []);
+        await openScreen(phone, '/posters');
+        await saveScreen(phone, 'slide-off', t('content.slideOff'));
 
         const reader = await openPhone({ ...options, role: 'Committee', path: '/posters' });
         await reader.getByRole('button', { name: LISTS[0].sampleText }).click();
@@ -65,6 +70,8 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       await saveScreen(phone, 'city-suggestions');
       await phone.getByLabel(t('content.cities.search')).fill('Lond');
       await saveScreen(phone, 'city-results', 'United Kingdom');
+      await phone.getByLabel(t('content.cities.search')).fill('Xyzzy');
+      await saveScreen(phone, 'city-no-results', 'Xyzzy');
 
       for (const { path, key } of LISTS) {
         await openScreen(phone, `/${path}`);

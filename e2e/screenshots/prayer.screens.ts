@@ -66,6 +66,8 @@ for (const variant of PHONE_VARIANTS) {
       await pressButton(phone, 'Selangor');
       await saveScreen(phone, 'location-districts');
       await pressButton(phone, t('common.close'));
+      await phone.getByLabel(t('prayer.location.search')).fill('xyzzy');
+      await saveScreen(phone, 'location-no-match', t('prayer.location.noMatch'));
       await phone.getByLabel(t('prayer.location.search')).fill('shah');
       await saveScreen(phone, 'location-search');
       await phone
@@ -78,6 +80,9 @@ for (const variant of PHONE_VARIANTS) {
       await phone.getByRole('textbox').fill('London');
       await phone.getByRole('button', { name: 'London' }).first().waitFor();
       await saveScreen(phone, 'location-abroad');
+
+      await openScreen(phone, '/prayer/month');
+      await saveScreen(phone, 'month-empty', t('prayer.month.emptyTitle'));
 
       await adminApi.put('/prayer/city', { body: { cityId: LONDON_CITY_ID }, timeoutMs: 60_000 });
       await openScreen(phone, '/prayer/calculation');
@@ -105,6 +110,14 @@ for (const variant of PHONE_VARIANTS) {
         await phone.getByText(t('prayer.sounds.names.chime')).click();
         await phone.getByText(t('prayer.sounds.upload')).waitFor();
         await saveScreen(phone, 'sound-sheet');
+
+        await openScreen(phone, '/prayer/iqamah');
+        await phone.getByRole('switch').first().click();
+        await saveScreen(phone, 'iqamah-fixed');
+
+        await openScreen(phone, '/prayer/manual');
+        await phone.getByRole('radio', { name: t('prayer.manual.later') }).click();
+        await saveScreen(phone, 'manual-scheduled');
 
         await openScreen(phone, '/prayer/import');
         await saveScreen(phone, 'import');

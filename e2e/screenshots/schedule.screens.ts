@@ -54,7 +54,8 @@ for (const { name, options, t } of PHONE_VARIANTS) {
         await openRow(phone, t('kuliah.actions.edit'));
         await phone.getByRole('dialog').waitFor({ state: 'detached' });
         await phone.getByLabel(t('kuliah.optionalTopic')).waitFor();
-        await saveScreen(phone, 'kuliah-edit');
+        await openScreen(phone, phone.url());
+        await saveScreen(phone, 'kuliah-edit', t('kuliah.optionalTopic'));
         await openScreen(phone, `${phone.url()}/replacement`);
         await phone.getByLabel(t('kuliah.optionalTopic')).waitFor();
         await saveScreen(phone, 'kuliah-replacement');
@@ -73,6 +74,11 @@ for (const { name, options, t } of PHONE_VARIANTS) {
         await pressButton(phone, t('common.save'));
         await phone.getByText(t('kuliah.suspensions.emptyTitle')).waitFor({ state: 'detached' });
         await saveScreen(phone, 'suspension-list');
+
+        await openScreen(phone, '/kuliah/new');
+        await openRow(phone, t('kuliah.kitabs.none'));
+        await phone.getByLabel(t('kuliah.picker.search')).fill('Riyadhus');
+        await saveScreen(phone, 'kuliah-new-kitab');
       });
 
       test('lists and forms', async ({ openPhone }) => {
@@ -86,6 +92,11 @@ for (const { name, options, t } of PHONE_VARIANTS) {
           await phone.getByRole('button', { name: t('common.save') }).waitFor();
           await saveScreen(phone, `${list}-form`);
         }
+        await openScreen(phone, '/tasks/new');
+        await openRow(phone, t('schedule.tasks.unassigned'));
+        await phone.getByRole('dialog').waitFor();
+        await saveScreen(phone, 'tasks-assignee');
+
         await openScreen(phone, '/rosters/new');
         await phone.getByRole('checkbox').nth(4).click();
         await saveScreen(phone, 'rosters-new');
@@ -137,6 +148,12 @@ for (const { name, options, t } of PHONE_VARIANTS) {
       await openRow(phone, t('kuliah.actions.postpone'));
       await phone.getByText(t('kuliah.changed.postponed')).waitFor();
       await saveScreen(phone, 'long-kuliah');
+
+      await adminApi.post('/kuliah-suspensions', {
+        body: { startDate: date, endDate: date, reason: 'Kerja membaik pulih dewan solat' },
+      });
+      await openScreen(phone, '/kuliah');
+      await saveScreen(phone, 'kuliah-suspended', t('kuliah.suspensions.view'));
     });
 
     test('list states', async ({ box, openPhone }) => {

@@ -30,6 +30,11 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await phone.getByRole('radio', { name: t('themes.colourNames.navy') }).click();
     await saveScreen(phone, 'corrected');
 
+    await phone.getByLabel(t('themes.colourCode')).fill('hijau');
+    await pressButton(phone, t('themes.apply'));
+    await saveScreen(phone, 'invalid', t('themes.invalidColour'));
+    await phone.getByLabel(t('themes.colourCode')).clear();
+
     await phone.getByRole('radio', { name: t('themes.tabs.font'), exact: true }).click();
     await box.stopService('api', 'SIGKILL');
     await phone.getByText(t('themes.sketchHint')).waitFor();

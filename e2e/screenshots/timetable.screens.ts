@@ -69,7 +69,11 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await waitForText(t('timetable.corners.hint'));
     await saveScreen(phone, 'corners');
 
-    await openScreen(phone, phone.url().replace(/\/corners.*/, ''));
+    const reviewUrl = phone.url().replace(/\/corners.*/, '');
+    await openScreen(phone, '/kuliah/import');
+    await saveScreen(phone, 'unsaved', t('timetable.pick.resume'));
+
+    await openScreen(phone, reviewUrl);
     await waitForText(t('timetable.review.title'));
     await stopBoxAndWait(box, phone, t);
     await saveScreen(phone, 'offline');

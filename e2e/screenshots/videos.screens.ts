@@ -1,7 +1,8 @@
 import { test } from '../support/fixtures';
 import { chooseFile, createVideoFile, setPhoneNetwork } from '../support/media';
 import { pressButton } from '../support/phone';
-import { createScreenSaver, PHONE_VARIANTS, saveLoadingAndError } from './capture';
+import { createScreenSaver, openScreen, PHONE_VARIANTS, saveLoadingAndError } from './capture';
+import { patchResponses } from './states';
 
 for (const variant of PHONE_VARIANTS) {
   const { name, options, t } = variant;
@@ -52,6 +53,13 @@ for (const variant of PHONE_VARIANTS) {
         await phone.unrouteAll();
         await pressButton(phone, t('common.retry'));
         await saveScreen(phone, 'converting', t('videos.converting'));
+
+        await patchResponses<{ items: object[] }>(phone, '/videos', (page) => ({
+          ...page,
+          items: page.items.map((item) => ({ ...item, status: 'failed', failure: 'diskFull' })),
+        }));
+        await openScreen(phone, '/videos');
+        await saveScreen(phone, 'conversion-failed', t('videos.failures.diskFull'));
       });
     });
 
