@@ -26,7 +26,7 @@ export function ColourField({ control, name, ownColour }: ColourFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { value, onChange, isReadOnly } = useFormField({ control, name });
-  const colourText: string = value;
+  const colourText = value ?? '';
   const label = t(`themes.colourLabels.${name}`);
   const swatches = [['own', null], ...SWATCHES[name]] as const;
   return (

@@ -6,7 +6,8 @@ export const videos: Translation<typeof source> = {
   edit: 'Video',
   addFirst: 'Add first video',
   emptyTitle: 'No videos yet',
-  emptyMessage: 'Videos from a phone, YouTube or a lecture recording play on the TV between slides.',
+  emptyMessage:
+    'Videos from a phone, YouTube or a lecture recording play on the TV between slides.',
   deleted: 'Video deleted',
   upload: 'Upload video',
   wifiRequired: 'Connect to the mosque’s Wi-Fi to upload a video.',

@@ -5,7 +5,7 @@
   display: grid;
   place-content: center;
   width: 100%;
-  padding: max(24px, 34px * var(--fit-scale)) 40px max(22px, 26px * var(--fit-scale));
+  padding: max(24px, 30px * var(--fit-scale)) 40px 22px;
   outline: 3px dotted rgb(from var(--color-background) r g b / 0.5);
   outline-offset: -18px;
   background: var(--color-text);
