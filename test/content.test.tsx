@@ -137,6 +137,19 @@ describe('cards', () => {
     expect(await screen.findByText(/This slide is turned off/)).toBeOnTheScreen();
   });
 
+  test('a card is not listed as on the TV while its slide is turned off', async () => {
+    const box = createBox();
+    box.addRoute('get', '/display-settings', () => ({
+      slides: [{ kind: 'cards', enabled: false }],
+    }));
+    box.addCollection('/cards', [
+      { kind: 'zikir', arabicText: '', text: 'Subhanallah', reference: '', active: true },
+    ]);
+    await renderApp(box, '/cards');
+
+    expect(await screen.findByText('Ready for the TV · 1')).toBeOnTheScreen();
+  });
+
   test('Arabic text alone is saved exactly as entered', async () => {
     const arabicText = '\u0628\u0651\u064e';
     const box = createBox();

@@ -43,6 +43,10 @@ export function useDisplaySettings() {
   return useApiQuery('/display-settings', { entities: ['DisplaySettings', 'Theme'] });
 }
 
+export function useIsSlideOff(kind: Schemas['SlideKind'] | undefined): boolean {
+  return useDisplaySettings().data?.slides.find((slide) => slide.kind === kind)?.enabled === false;
+}
+
 export function useSaveSlideSettings(initialVersion: number) {
   const runUpdate = useVersionedUpdate(initialVersion);
   return useApiMutation({

@@ -1,4 +1,5 @@
 import { RecordListScreen } from '@/components/records/RecordListScreen';
+import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { useScheduleSections } from '@/components/records/useScheduleSections';
 import { useAnnouncements, useDeleteAnnouncement } from '@/hooks/useAnnouncements';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -13,8 +14,9 @@ export function AnnouncementListScreen() {
     <RecordListScreen
       title={t('announcements.title')}
       query={{ ...current, loadMore: ended.loadMore, isLoadingMore: ended.isLoadingMore }}
-      sections={useScheduleSections(current.data, ended.data)}
+      sections={useScheduleSections('announcements', current.data, ended.data)}
       renderRow={(announcement) => <AnnouncementRow announcement={announcement} />}
+      header={<SlideOffBanner kind="announcements" />}
       permission="editContent"
       addHref="/announcements/new"
       onDelete={useDeleteAnnouncement()}

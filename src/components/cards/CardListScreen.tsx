@@ -13,7 +13,7 @@ export function CardListScreen() {
     <RecordListScreen
       title={t('content.cards.title')}
       query={cards}
-      sections={useVisibilitySections(cards.data)}
+      sections={useVisibilitySections(cards.data, 'cards')}
       renderRow={(card) => <CardRow card={card} />}
       header={<SlideOffBanner kind="cards" />}
       permission="editContent"

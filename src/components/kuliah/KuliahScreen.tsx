@@ -7,34 +7,30 @@ import { formatDate } from '@core/time/format';
 
 import { type ListSection, RecordListScreen } from '@/components/records/RecordListScreen';
 import { SlideOffBanner } from '@/components/records/SlideOffBanner';
+import { useShowingSection } from '@/components/records/useShowingSection';
 import { PeriodStepper } from '@/components/schedule/PeriodStepper';
 import { Banner } from '@/components/ui/Banner';
 import { useDeleteKuliahSession, useKuliahSessions, useSuspensions } from '@/hooks/useKuliah';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDateRange } from '@/lib/activities';
-import type { Translate } from '@/lib/translator';
 
 import { KuliahShortcuts } from './KuliahShortcuts';
 import { SessionRow } from './SessionRow';
 import { SessionSheet } from './SessionSheet';
 
-function buildSections(
+function useSessionSections(
   sessions: KuliahSession[],
   today: string,
-  t: Translate,
 ): ListSection<KuliahSession>[] {
+  const { t } = useTranslation();
   const lastTvDate = getWeekEnd(today);
   const upcoming = sessions.filter(({ date }) => date >= today);
   const unsuspended = upcoming.filter(({ isSuspended }) => !isSuspended);
   const thisWeek = unsuspended.filter(({ date }) => date <= lastTvDate);
   const later = unsuspended.filter(({ date }) => date > lastTvDate);
   return [
-    {
-      title: t('common.schedule.section.showing', { total: thisWeek.length }),
-      color: 'success',
-      items: thisWeek,
-    },
+    useShowingSection('kuliahWeek', thisWeek),
     { title: t('common.schedule.section.scheduled', { total: later.length }), items: later },
     { title: t('kuliah.suspended'), items: upcoming.filter(({ isSuspended }) => isSuspended) },
     {
@@ -89,7 +85,7 @@ export function KuliahScreen() {
       <RecordListScreen
         title={t('kuliah.title')}
         query={sessions}
-        sections={buildSections(sessions.data ?? [], today, t)}
+        sections={useSessionSections(sessions.data ?? [], today)}
         renderRow={(session) => (
           <SessionRow session={session} today={today} onPress={() => setSelectedId(session.id)} />
         )}

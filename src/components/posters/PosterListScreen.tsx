@@ -16,7 +16,7 @@ export function PosterListScreen() {
     <RecordListScreen
       title={t('content.posters.title')}
       query={{ ...current, loadMore: ended.loadMore, isLoadingMore: ended.isLoadingMore }}
-      sections={useScheduleSections(current.data, ended.data)}
+      sections={useScheduleSections('posters', current.data, ended.data)}
       renderRow={(poster) => (
         <ScheduleRow
           title={poster.title || t('content.posters.edit')}

@@ -7,6 +7,7 @@ import { countDaysBetween } from '@core/time/site-time';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
 import { SlideOffBanner } from '@/components/records/SlideOffBanner';
+import { useShowingSection } from '@/components/records/useShowingSection';
 import { ActivityRow } from '@/components/schedule/ActivityRow';
 import { DateBadge } from '@/components/schedule/DateBadge';
 import { Badge } from '@/components/ui/Badge';
@@ -57,11 +58,7 @@ export function ProgrammeListScreen() {
       title={t('schedule.programmes.title')}
       query={{ ...current, loadMore: ended.loadMore, isLoadingMore: ended.isLoadingMore }}
       sections={[
-        {
-          title: t('common.schedule.section.showing', { total: upcoming.length }),
-          color: 'success',
-          items: upcoming,
-        },
+        useShowingSection('programmes', upcoming),
         {
           title: t('common.schedule.section.ended'),
           items: programmes.filter(({ date }) => date < today),

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -51,6 +51,7 @@ interface GroupedRowProps extends PropsWithChildren {
 /** One row of a virtualized list, drawn as part of a card, with optional swipe to delete. */
 export function GroupedRow({ itemKey, isFirst, isLast, onDelete, children }: GroupedRowProps) {
   const colors = useColors();
+  const { direction } = useTranslation();
   const surface = { backgroundColor: colors.surface };
 
   const renderDeleteAction = (
@@ -79,8 +80,15 @@ export function GroupedRow({ itemKey, isFirst, isLast, onDelete, children }: Gro
     >
       {!isFirst && <Divider />}
       {onDelete ? (
-        <Swipeable key={itemKey} overshootRight={false} renderRightActions={renderDeleteAction}>
-          <View style={surface}>{children}</View>
+        <Swipeable
+          key={itemKey}
+          overshootLeft={false}
+          overshootRight={false}
+          renderLeftActions={direction === 'rtl' ? renderDeleteAction : undefined}
+          renderRightActions={direction === 'ltr' ? renderDeleteAction : undefined}
+          containerStyle={styles.swipeable}
+        >
+          <View style={[surface, { direction }]}>{children}</View>
         </Swipeable>
       ) : (
         children
@@ -98,5 +106,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.md,
     marginBottom: spacing.lg,
   },
+  // Swipeable's sides are physical, and it positions them by I18nManager's direction.
+  swipeable: { direction: I18nManager.isRTL ? 'rtl' : 'ltr' },
   deleteAction: { flex: 1, width: 96, alignItems: 'center' },
 });

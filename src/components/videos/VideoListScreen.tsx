@@ -26,7 +26,7 @@ export function VideoListScreen() {
     { title: t('videos.sections.queued'), items: queuedVideos },
     { title: t('videos.sections.failed'), color: 'danger', items: filterByStatus('failed') },
     { title: t('videos.sections.pending'), items: filterByStatus('pending') },
-    ...useVisibilitySections(filterByStatus('ready')),
+    ...useVisibilitySections(filterByStatus('ready'), 'videos'),
   ];
   return (
     <RecordListScreen

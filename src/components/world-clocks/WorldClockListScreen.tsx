@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
 import { SlideOffBanner } from '@/components/records/SlideOffBanner';
+import { useShowingSection } from '@/components/records/useShowingSection';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDeleteWorldClock, useWorldClocks } from '@/hooks/useWorldClocks';
 
@@ -10,18 +11,11 @@ import { WorldClockRow } from './WorldClockRow';
 export function WorldClockListScreen() {
   const { t } = useTranslation();
   const clocks = useWorldClocks();
-  const items = clocks.data ?? [];
   return (
     <RecordListScreen
       title={t('content.worldClocks.title')}
       query={clocks}
-      sections={[
-        {
-          title: t('common.schedule.section.showing', { total: items.length }),
-          color: 'success',
-          items,
-        },
-      ]}
+      sections={[useShowingSection('worldTime', clocks.data ?? [])]}
       renderRow={({ id, label, tz }) => (
         <WorldClockRow label={label} tz={tz} onPress={() => router.push(`/world-clocks/${id}`)} />
       )}

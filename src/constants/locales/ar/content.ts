@@ -10,6 +10,8 @@ export const content: Translation<typeof source> = {
     other: '%{count} ثانية',
   },
   slideOff: 'هذه الشريحة متوقفة، فلا تظهر على الشاشة.',
+  urgentOnly: 'هذه الشريحة متوقفة، فلا تظهر على الشاشة إلا الإعلانات العاجلة.',
+  readySection: 'جاهز للعرض · %{total}',
   slideSettings: 'الإعدادات',
   posters: {
     title: 'الملصقات',

@@ -10,6 +10,8 @@ export const content: Translation<typeof source> = {
     other: '%{count} sec',
   },
   slideOff: 'This slide is turned off, so the TV does not show it.',
+  urgentOnly: 'This slide is turned off, so the TV shows only urgent announcements.',
+  readySection: 'Ready for the TV · %{total}',
   slideSettings: 'Settings',
   posters: {
     title: 'Posters',

@@ -6,6 +6,8 @@ export const content = {
     other: '%{count} saat',
   },
   slideOff: 'Slaid ini dimatikan, jadi ia tidak dipaparkan di TV.',
+  urgentOnly: 'Slaid ini dimatikan, jadi TV hanya memaparkan pengumuman segera.',
+  readySection: 'Sedia untuk TV · %{total}',
   slideSettings: 'Tetapan',
   posters: {
     title: 'Poster',
