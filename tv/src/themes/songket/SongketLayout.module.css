@@ -65,16 +65,22 @@
 
   composes: slideArea from '../layout.module.css';
   padding: 36px 52px;
+
+  &:has([data-frameless]) {
+    padding: 0;
+
+    .panel {
+      display: none;
+    }
+  }
+}
+
+.panel {
+  height: 100%;
   outline: 3px dotted rgb(from var(--color-ornament) r g b / 0.7);
   outline-offset: -18px;
   background: var(--photo), radial-gradient(var(--color-highlight), var(--color-surface));
   clip-path: var(--cut-corners);
-
-  &:has([data-frameless]) {
-    padding: 0;
-    outline: none;
-    background: none;
-  }
 }
 
 .footer {

@@ -2,6 +2,7 @@ import { Clock } from '../../board/Clock';
 import { Dates } from '../../board/Dates';
 import { LISTED_TIMES, PrayerTimes } from '../../board/PrayerTimes';
 import { SiteName } from '../../board/SiteName';
+import { ToneLayers } from '../ToneLayers';
 import type { LayoutProps } from '../types';
 import styles from './SongketLayout.module.css';
 import { WovenBorder } from './WovenBorder';
@@ -21,7 +22,10 @@ export function SongketLayout({ tone, slide, footer }: LayoutProps) {
         </div>
         <Clock />
       </header>
-      <main className={styles.slide} data-tone={tone}>
+      <main className={styles.slide}>
+        <ToneLayers tone={tone}>
+          <div className={styles.panel} />
+        </ToneLayers>
         {slide}
       </main>
       <PrayerTimes className={styles.evening} arrangement="stack" timeKeys={EVENING_TIMES} />
