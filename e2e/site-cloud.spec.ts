@@ -1,20 +1,9 @@
-import type { Page } from '@playwright/test';
 
 import { createBoxApi } from '../dev/box/api';
-import type { RunningBox } from '../dev/box/box';
 import { postAnnouncement } from './support/announcements';
 import { expect } from './support/fixtures';
-import { pressButton } from './support/phone';
+import { blockLocalAddress, pressButton } from './support/phone';
 import { test } from './support/site-fixtures';
-
-/** Makes the box's local address unreachable, and reopens the app. */
-async function leaveSite(phone: Page, box: RunningBox): Promise<void> {
-  await phone.route(
-    (url) => url.searchParams.get('address') === box.address,
-    (route) => route.abort(),
-  );
-  await phone.goto('/');
-}
 
 test('a phone works through the relay away from the site, and prefers local on its return', async ({
   box,
@@ -34,7 +23,8 @@ test('a phone works through the relay away from the site, and prefers local on i
   });
 
   await test.step('edit content from elsewhere', async () => {
-    await leaveSite(phone, box);
+    await blockLocalAddress(phone, box);
+    await phone.goto('/');
     await expect(phone.getByText('Via cloud').first()).toBeVisible();
     await pressButton(phone, 'New announcement');
     await phone.getByLabel('Title').fill('Dari Makkah');

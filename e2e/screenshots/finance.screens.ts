@@ -159,6 +159,13 @@ for (const variant of PHONE_VARIANTS) {
         await openScreen(phone, `/finance-entries/${closed.items[0]?.id}`);
         await phone.getByText(t('finance.errors.month_closed')).waitFor();
         await saveScreen(phone, 'entry-closed');
+
+        await adminApi.post('/months/{yearMonth}/reopen', {
+          path: { yearMonth: closedMonth! },
+          body: { reason: 'Resit elektrik tertinggal' },
+        });
+        await openScreen(phone, screens['month-closed']);
+        await saveScreen(phone, 'month-reopened', t('finance.reopen.history'));
       });
     });
 

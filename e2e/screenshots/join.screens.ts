@@ -1,6 +1,6 @@
 import { createBoxApi } from '../../dev/box/api';
 import { test } from '../support/fixtures';
-import { enterPin, pressButton } from '../support/phone';
+import { enterPin, pressButton, scanQrCode } from '../support/phone';
 import { createScreenSaver, PHONE_VARIANTS } from './capture';
 
 test.use({ dataset: 'empty' });
@@ -17,8 +17,12 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     const saveStep = (step: string, expectedText: string) => saveScreen(phone, step, expectedText);
 
     await saveStep('01-welcome', t('join.welcome'));
+    await pressButton(phone, t('join.paste'));
+    await saveStep('01-nothing-to-paste', t('join.nothingToPaste'));
     await pressButton(phone, t('join.scan'));
     await saveStep('02-scan', t('join.scanHint'));
+    await scanQrCode(phone, 'https://example.org');
+    await saveStep('02-scan-other-code', t('join.otherCode'));
     await pressButton(phone, t('common.cancel'));
     await phone.evaluate(() => localStorage.setItem('preview.camera', 'denied'));
     await pressButton(phone, t('join.scan'));
@@ -52,6 +56,18 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await pressButton(phone, t('common.back'));
     await enterPin(phone, '246810');
     await saveStep('10-empty-home', t('home.onTvNow'));
+
+    await phone.getByRole('tab', { name: t('home.tabs.more') }).click();
+    await phone.getByText(t('lock.settingsTitle')).click();
+    await saveStep('10-lock-settings', t('lock.useBiometrics'));
+    await phone.getByText(t('lock.change')).click();
+    await saveStep('10-change-pin', t('lock.currentTitle'));
+    await enterPin(phone, '246810');
+    await phone.getByText(t('lock.createTitle')).waitFor();
+    await enterPin(phone, '135790');
+    await saveStep('10-change-pin-repeat', t('lock.repeatTitle'));
+    await enterPin(phone, '135791');
+    await saveStep('10-change-pin-mismatch', t('lock.mismatch'));
 
     await phone.reload();
     for (let attemptCount = 0; attemptCount < 5; attemptCount++) {

@@ -29,6 +29,7 @@ const SESSION_FAULTS: Partial<Schemas['LiveSessionResponse']> = {
   recordState: 'failed',
 };
 const RECORDING_STATES: Record<string, Partial<Schemas['RecordingResponse']>> = {
+  processing: { status: 'processing' },
   failed: { status: 'failed' },
   'upload-failed': { uploadStatus: 'failed', uploadFailure: 'longUploadNotAllowed' },
   uploaded: { uploadStatus: 'done', platformUrl: 'https://youtu.be/AAAAAAAAAAA' },
@@ -95,6 +96,8 @@ for (const variant of PHONE_VARIANTS) {
         await openScreen(otherPhone, '/live');
         await otherPhone.getByText(t('live.reconnecting')).waitFor();
         await saveScreen(otherPhone, 'other-phone');
+        await pressButton(otherPhone, t('live.takeOver.action'));
+        await saveScreen(otherPhone, 'take-over', t('live.takeOver.title'));
 
         await patchResponses<Schemas['LiveOverview']>(otherPhone, '/live/overview', (overview) => ({
           ...overview,
@@ -109,6 +112,11 @@ for (const variant of PHONE_VARIANTS) {
         await openScreen(otherPhone, '/live');
         await otherPhone.getByText(t('live.platformFailed')).waitFor();
         await saveScreen(otherPhone, 'faults');
+
+        await otherPhone.unrouteAll({ behavior: 'wait' });
+        await pressButton(otherPhone, t('live.stop.action'));
+        await pressButton(otherPhone, t('live.stop.confirm'));
+        await saveScreen(otherPhone, 'ended', t('live.viewRecording'));
       });
     });
 

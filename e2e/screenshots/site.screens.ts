@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import type { Schemas } from '@core/api/types';
+
 import { pressButton } from '../support/phone';
 import { test } from '../support/site-fixtures';
 import {
@@ -9,6 +11,23 @@ import {
   saveLoadingAndError,
   saveScreenshot,
 } from './capture';
+import { patchResponses } from './states';
+
+const FAILED_RESTORE: Partial<Schemas['RestoreResponse']> = {
+  state: 'failed',
+  errorCode: 'backup_damaged',
+};
+
+function markBackupsFailed(status: Schemas['BackupStatus']): Schemas['BackupStatus'] {
+  return {
+    ...status,
+    recentBackups: status.recentBackups.map((backup) => ({ ...backup, state: 'failed' })),
+    locations: status.locations.map((location) => ({
+      ...location,
+      errorCode: 'backup_location_full',
+    })),
+  };
+}
 
 for (const variant of PHONE_VARIANTS) {
   const { name, options, t } = variant;
@@ -49,6 +68,16 @@ for (const variant of PHONE_VARIANTS) {
         path: '/restore',
         apiPath: '/restore',
       });
+      await patchResponses(phone, '/restore', () => ({ restore: FAILED_RESTORE }));
+      await openScreen(phone, '/restore');
+      await saveScreen(phone, 'restore-failed', t('site.restore.failedTitle'));
+
+      await patchResponses<Schemas['CloudStatus']>(phone, '/cloud-link', ({ link }) => ({
+        link: link && { ...link, status: 'failed', errorCode: 'relay_unreachable' },
+      }));
+      await openScreen(phone, '/cloud');
+      await saveScreen(phone, 'cloud-failed', t('site.cloud.status.failed'));
+
       await openScreen(phone, '/backups');
       await saveScreen(phone, 'backups-empty', t('site.backups.never'));
       await phone.route('**/gateway/**', (route) => route.abort());
@@ -68,6 +97,10 @@ for (const variant of PHONE_VARIANTS) {
         await saveScreen(phone, 'backups', t('site.backups.state.succeeded'));
         await openScreen(phone, '/');
         await saveScreen(phone, 'home-banner', t('site.backups.noOffBoxBanner'));
+
+        await patchResponses(phone, '/backups', markBackupsFailed);
+        await openScreen(phone, '/backups');
+        await saveScreen(phone, 'backups-failed', t('site.backups.state.failed'));
 
         await openScreen(phone, '/recovery-sheet');
         await saveScreen(phone, 'recovery');

@@ -1,9 +1,13 @@
+import type { Schemas } from '@core/api/types';
+
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/phone';
 import { createScreenSaver, openScreen, PHONE_VARIANTS, saveScreenshot } from './capture';
+import { patchResponses } from './states';
 
 const LONG_USER_NAME = 'Dato’ Seri Haji Wan Muhammad Badrulhisham bin Wan Abdurrahim';
 const LONG_SITE_NAME = 'Masjid Jamek Sultan Abdul Halim Mu’adzam Shah Kampung Baharu';
+const INACTIVE_DEVICE = { isInactive: true, lastSeen: '2025-03-14T06:20:00Z' };
 
 test.use({ dataset: 'sample' });
 
@@ -42,6 +46,17 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await saveScreen(phone, 'devices');
     await pressButton(phone, /Aiman/);
     await saveSheet('device');
+
+    await patchResponses<{ items: Schemas['DeviceResponse'][] }>(phone, '/devices', (page) => ({
+      ...page,
+      items: page.items.map((device) =>
+        device.user.role === 'Admin' ? device : { ...device, ...INACTIVE_DEVICE },
+      ),
+    }));
+    await openScreen(phone, '/devices');
+    await saveScreen(phone, 'devices-inactive', t('devices.removeInactive'));
+    await pressButton(phone, t('devices.removeInactive'));
+    await saveSheet('devices-remove-inactive');
 
     await openScreen(phone, '/change-log');
     await saveScreenshot(phone, `users/change-log-${name}`);

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { RunningBox } from '../../dev/box/box';
+
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
@@ -24,4 +26,12 @@ export async function swipeLeft(target: Locator): Promise<void> {
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Makes the box's local address unreachable for the next connection, as away from the site. */
+export async function blockLocalAddress(page: Page, box: RunningBox): Promise<void> {
+  await page.route(
+    (url) => url.searchParams.get('address') === box.address,
+    (route) => route.abort(),
+  );
 }

@@ -5,7 +5,6 @@ import type { Page } from '@playwright/test';
 
 import type { ApiClient } from '@core/api/client';
 import { parseMalaysianTime } from '@core/prayer/test-fixtures';
-import type { PrayerSettings } from '@core/prayer/types';
 import { addDays } from '@core/time/site-time';
 
 import type { RunningBox } from '../../dev/box/box';
@@ -42,10 +41,4 @@ export function setSiteTime(box: RunningBox, time: string): void {
 /** Makes the fake clock report a boot without NTP. */
 export function rebootWithoutNtp(box: RunningBox): void {
   writeFileSync(path.join(box.dataDirectory, 'fakes', 'clock-boot-id'), 'second-boot');
-}
-
-export async function updatePrayerSettings(api: ApiClient, changes: Partial<PrayerSettings>) {
-  await api.put('/prayer/settings', {
-    body: { ...(await api.get('/prayer/settings')), ...changes },
-  });
 }
