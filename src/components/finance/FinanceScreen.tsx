@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Hint, Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useIsOnline } from '@/hooks/useConnection';
 import { type Overview, useCurrency, useOverview } from '@/hooks/useFinance';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -37,7 +36,6 @@ export function FinanceScreen() {
 function FirstFundPrompt({ isCurrencyLocked }: { isCurrencyLocked: boolean }) {
   const { t } = useTranslation();
   const canEdit = usePermission('editFinance');
-  const isOnline = useIsOnline();
   return (
     <>
       <EmptyState
@@ -46,10 +44,9 @@ function FirstFundPrompt({ isCurrencyLocked }: { isCurrencyLocked: boolean }) {
         message={t(canEdit ? 'finance.funds.emptyMessage' : 'finance.funds.emptyReadOnly')}
       >
         {canEdit && (
-          <Button
-            icon={isOnline ? 'add' : 'lock-closed'}
+          <OnlineButton
+            icon="add"
             label={t('finance.funds.addFirst')}
-            isDisabled={!isOnline}
             onPress={() => router.push('/funds/new')}
           />
         )}
@@ -62,7 +59,6 @@ function FirstFundPrompt({ isCurrencyLocked }: { isCurrencyLocked: boolean }) {
 function OverviewSections({ overview }: { overview: Overview }) {
   const { t } = useTranslation();
   const canEdit = usePermission('editFinance');
-  const isOnline = useIsOnline();
   const { symbol } = useCurrency();
   const currentMonth = overview.months[0]?.yearMonth ?? '';
   const firstMonth = overview.firstMonth ?? currentMonth;
@@ -77,10 +73,9 @@ function OverviewSections({ overview }: { overview: Overview }) {
   return (
     <>
       {canEdit && (
-        <Button
-          icon={isOnline ? 'add-circle' : 'lock-closed'}
+        <OnlineButton
+          icon="add-circle"
           label={t('finance.entry.new')}
-          isDisabled={!isOnline}
           onPress={() => router.push('/finance-entries/new')}
         />
       )}

@@ -6,10 +6,9 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Permission } from '@core/api/types';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Screen } from '@/components/ui/Screen';
-import { useIsOnline } from '@/hooks/useConnection';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeError } from '@/lib/i18n';
@@ -39,7 +38,6 @@ export function FormScreen<Input extends FieldValues, Output>(
   const { title, form, onSubmit, onSaved = navigateBack, onDelete, children } = props;
   const { t } = useTranslation();
   const canEdit = usePermission(props.permission);
-  const isOnline = useIsOnline();
   const [errorText, setErrorText] = useState<string>();
   const [outcome, setOutcome] = useState<'saved' | 'deleted' | 'discarded'>();
   const { isDirty, isSubmitting, errors } = form.formState;
@@ -76,10 +74,9 @@ export function FormScreen<Input extends FieldValues, Output>(
   const footer = (
     <>
       {bannerText && <Banner tone="danger" message={bannerText} />}
-      <Button
+      <OnlineButton
         label={props.submitLabel ?? t('common.save')}
-        icon={isOnline ? (props.submitIcon ?? 'checkmark') : 'lock-closed'}
-        isDisabled={!isOnline}
+        icon={props.submitIcon ?? 'checkmark'}
         isLoading={isSubmitting || outcome === 'saved'}
         onPress={form.handleSubmit(saveValues)}
       />
@@ -91,11 +88,10 @@ export function FormScreen<Input extends FieldValues, Output>(
       {!canEdit && <Banner tone="primary" icon="eye" message={t('common.readOnly')} />}
       <IsFormReadOnly value={!canEdit}>{children}</IsFormReadOnly>
       {canEdit && onDelete && (
-        <Button
+        <OnlineButton
           variant="plainDestructive"
           icon="trash-outline"
           label={t('common.delete')}
-          isDisabled={!isOnline}
           onPress={async () => (await onDelete()) && setOutcome('deleted')}
         />
       )}

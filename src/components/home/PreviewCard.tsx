@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { usePreviewFrame } from '@/hooks/usePreviewFrame';
 import { usePermission } from '@/hooks/useSession';
@@ -18,7 +17,6 @@ export function PreviewCard() {
   const { t } = useTranslation();
   const frame = usePreviewFrame();
   const status = usePreviewStatus(frame);
-  const isOnline = useIsOnline();
   const canEdit = usePermission('editContent');
   const isSingleColumn = useIsSingleColumn();
   const Layout = isSingleColumn ? Column : Row;
@@ -38,10 +36,9 @@ export function PreviewCard() {
         </Layout>
       </Touchable>
       {canEdit && (
-        <Button
-          icon={isOnline ? 'add-circle' : 'lock-closed'}
+        <OnlineButton
+          icon="add-circle"
           label={t('announcements.new')}
-          isDisabled={!isOnline}
           onPress={() => router.push('/announcements/new')}
         />
       )}

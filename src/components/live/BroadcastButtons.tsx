@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { type BroadcastDetails, useBroadcastAction, useStartBroadcast } from '@/hooks/useLive';
 import type { Studio } from '@/hooks/useStudio';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -16,7 +17,7 @@ interface BroadcastButtonsProps {
   onStart: () => void;
 }
 
-function SessionButtons({ session, isOnline }: { session: LiveSession; isOnline: boolean }) {
+function SessionButtons({ session }: { session: LiveSession }) {
   const { t } = useTranslation();
   const stop = useBroadcastAction('stop');
   const [isSharing, setIsSharing] = useState(false);
@@ -42,11 +43,10 @@ function SessionButtons({ session, isOnline }: { session: LiveSession; isOnline:
           isDisabled={session.status !== 'live'}
           onPress={() => setIsSharing(true)}
         />
-        <Button
+        <OnlineButton
           variant="destructive"
           icon="stop"
           label={t('live.stop.action')}
-          isDisabled={!isOnline}
           isLoading={stop.isPending || session.status === 'stopping'}
           onPress={confirmStop}
         />
@@ -60,7 +60,7 @@ export function BroadcastButtons({ studio, details, onStart }: BroadcastButtonsP
   const { t } = useTranslation();
   const start = useStartBroadcast();
   const { session, setup, overview, capture } = studio;
-  if (session) return <SessionButtons session={session} isOnline={studio.isOnline} />;
+  if (session) return <SessionButtons session={session} />;
 
   const isSourceReady = !studio.isSending || capture.status === 'open';
   const canStart = studio.isLocal && overview && isSourceReady && setup.destinations.length > 0;

@@ -7,8 +7,7 @@ import type { Schemas } from '@core/api/types';
 import { FormChoiceChips, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { useIsOnline } from '@/hooks/useConnection';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { useDeleteLiveSource, useSaveLiveSource, useTestLiveSource } from '@/hooks/useLiveSources';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -50,7 +49,6 @@ interface SourceFormProps {
 
 export function SourceForm({ source, requestedKind }: SourceFormProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const saveSource = useSaveLiveSource(source);
   const deleteSource = useDeleteLiveSource();
   const test = useTestLiveSource();
@@ -120,11 +118,10 @@ export function SourceForm({ source, requestedKind }: SourceFormProps) {
         secureTextEntry
         label={t('live.sources.password')}
       />
-      <Button
+      <OnlineButton
         variant="secondary"
         icon="pulse"
         label={t('live.sources.test')}
-        isDisabled={!isOnline}
         isLoading={test.isPending}
         onPress={testSource}
       />

@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useInstantFormatter } from '@/hooks/useInstantFormatter';
 import { type Recording, useDeleteRecording, useRetryRecording } from '@/hooks/useRecordings';
 import { usePermission } from '@/hooks/useSession';
@@ -43,7 +42,6 @@ export function RecordingScreen({ recording }: { recording: Recording }) {
   const { t } = useTranslation();
   const canManage = usePermission('broadcast');
   const canCutClip = usePermission('editContent');
-  const isOnline = useIsOnline();
   const deleteRecording = useDeleteRecording();
   const { id, status } = recording;
   const { mutate: retry } = useRetryRecording(id);
@@ -73,11 +71,10 @@ export function RecordingScreen({ recording }: { recording: Recording }) {
         </Section>
       )}
       {canManage && !isBusy && (
-        <Button
+        <OnlineButton
           variant="plainDestructive"
           icon="trash-outline"
           label={t('common.delete')}
-          isDisabled={!isOnline}
           onPress={async () => (await deleteRecording(recording)) && navigateBack()}
         />
       )}

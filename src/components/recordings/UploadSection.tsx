@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ProgressBar } from '@/components/media/ProgressBar';
-import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/theme';
 import { showErrorToast } from '@/hooks/useApi';
@@ -42,7 +42,6 @@ function UploadedVideo({ title, url }: { title: string; url: string }) {
 
 function PendingUpload({ recording }: { recording: Recording }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const cancel = useCancelUpload(recording.id);
   const state = describeRecordingState(recording, t);
   return (
@@ -57,11 +56,10 @@ function PendingUpload({ recording }: { recording: Recording }) {
         />
         <Column gap="xs" style={styles.progress}>
           <ProgressBar fraction={recording.uploadedBytes / recording.sizeBytes} label={state} />
-          <Button
+          <OnlineButton
             isCompact
             variant="plain"
             label={t('live.uploads.cancel')}
-            isDisabled={!isOnline}
             isLoading={cancel.isPending}
             onPress={cancel.mutate}
           />

@@ -6,9 +6,9 @@ import { fieldLimits } from '@core/api/generated/limits';
 
 import { FormTextField } from '@/components/form/fields';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Field } from '@/components/ui/Field';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConnectionStatus } from '@/hooks/useConnection';
 import { useLiveOverview } from '@/hooks/useLive';
@@ -62,7 +62,7 @@ export function UploadSheet({ recording, onClose }: { recording: Recording; onCl
       </Field>
       {isAway && <Banner tone="primary" icon="wifi" message={t('live.uploads.wifiHint')} />}
       {upload.isError && <Banner tone="danger" message={describeLiveError(upload.error)} />}
-      <Button
+      <OnlineButton
         icon="cloud-upload"
         label={t(isAway ? 'live.uploads.queue' : 'live.uploads.start')}
         isDisabled={isDisconnected}

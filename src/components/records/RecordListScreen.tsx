@@ -5,11 +5,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Permission } from '@core/api/types';
 
-import { Button } from '@/components/ui/Button';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { ListCell } from '@/components/ui/ListCell';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { QueryPlaceholder, type QueryState } from '@/components/ui/QueryView';
 import { ActiveQueryRefreshControl, ScreenFrame, useBottomPadding } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/Section';
@@ -82,11 +82,10 @@ export function RecordListScreen<Item extends { id: string | number }>(
   const renderAddButton = (label: string, isCompact: boolean) =>
     canEdit &&
     addHref && (
-      <Button
+      <OnlineButton
         label={label}
         isCompact={isCompact}
-        icon={isOnline ? 'add' : 'lock-closed'}
-        isDisabled={!isOnline}
+        icon="add"
         onPress={() => router.push(addHref)}
       />
     );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsOnline } from '@/hooks/useConnection';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { type Device, useDevices, useRevokeInactiveDevices } from '@/hooks/useDevices';
 import { useTimeContext } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
@@ -17,7 +16,6 @@ export function DeviceListScreen() {
   const { t } = useTranslation();
   const { deviceId } = useSession();
   const context = useTimeContext();
-  const isOnline = useIsOnline();
   const devices = useDevices();
   const revokeInactive = useRevokeInactiveDevices();
   const [selectedDevice, setSelectedDevice] = useState<Device>();
@@ -68,11 +66,10 @@ export function DeviceListScreen() {
         }}
         footer={
           inactiveDevices.length > 0 && (
-            <Button
+            <OnlineButton
               variant="secondary"
               icon="trash-outline"
               label={t('devices.removeInactive')}
-              isDisabled={!isOnline}
               isLoading={revokeInactive.isPending}
               onPress={confirmAndRevokeInactive}
             />

@@ -3,9 +3,8 @@ import { z } from 'zod';
 import { fieldLimits } from '@core/api/generated/limits';
 
 import { FormTextField } from '@/components/form/fields';
-import { Button } from '@/components/ui/Button';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { useIsOnline } from '@/hooks/useConnection';
 import { type Device, useRenameDevice, useRevokeDevice } from '@/hooks/useDevices';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -16,7 +15,6 @@ const schema = z.object({ name: createTextSchema(fieldLimits.DeviceUpdate.name) 
 
 export function DeviceSheet({ device, onClose }: { device: Device; onClose: () => void }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { control, handleSubmit } = useZodForm(schema, { name: device.name });
   const rename = useRenameDevice(device.id);
   const revoke = useRevokeDevice(device.id);
@@ -34,17 +32,15 @@ export function DeviceSheet({ device, onClose }: { device: Device; onClose: () =
   return (
     <Sheet title={device.user.displayName} onClose={onClose}>
       <FormTextField control={control} name="name" label={t('devices.name')} />
-      <Button
+      <OnlineButton
         label={t('common.save')}
-        isDisabled={!isOnline}
         isLoading={rename.isPending}
         onPress={handleSubmit((values) => rename.mutate(values, { onSuccess: onClose }))}
       />
-      <Button
+      <OnlineButton
         variant="plainDestructive"
         icon="log-out-outline"
         label={t('devices.revoke')}
-        isDisabled={!isOnline}
         isLoading={revoke.isPending}
         onPress={confirmAndRevoke}
       />

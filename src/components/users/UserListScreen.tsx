@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsOnline } from '@/hooks/useConnection';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { useDevices } from '@/hooks/useDevices';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type User, useRestoreUser, useUsers } from '@/hooks/useUsers';
@@ -28,11 +27,10 @@ function DeletedUserRow({ user }: { user: User }) {
       title={user.displayName}
       subtitle={t(`users.values.${user.role}`)}
       trailing={
-        <Button
+        <OnlineButton
           isCompact
           variant="plain"
           label={t('users.restore')}
-          isDisabled={!useIsOnline()}
           isLoading={restore.isPending}
           onPress={restoreUser}
         />

@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { getEntryLabel } from '@core/finance/labels';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
-import { Button } from '@/components/ui/Button';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Hint } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { useIsOnline } from '@/hooks/useConnection';
 import { type Entry, useLedger, useRestoreEntry } from '@/hooks/useFinance';
 import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/stores/toasts';
@@ -18,7 +17,6 @@ import { EntryRow } from './EntryRow';
 export function DeletedEntriesScreen() {
   const { t, language } = useTranslation();
   const { fundId, yearMonth } = useLocalSearchParams<{ fundId?: string; yearMonth?: string }>();
-  const isOnline = useIsOnline();
   const query = useLedger({ fundId, yearMonth, deleted: true });
   const { mutate: restoreEntry } = useRestoreEntry();
   const [selected, setSelected] = useState<Entry>();
@@ -47,10 +45,9 @@ export function DeletedEntriesScreen() {
       />
       {selected && (
         <Sheet title={getEntryLabel(selected, language)} onClose={() => setSelected(undefined)}>
-          <Button
+          <OnlineButton
             icon="arrow-undo"
             label={t('finance.deleted.restore')}
-            isDisabled={!isOnline}
             onPress={() => restoreSelected(selected)}
           />
           <EntryHistory entry={selected} />

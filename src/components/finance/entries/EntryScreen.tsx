@@ -9,14 +9,13 @@ import { formatDate } from '@core/time/format';
 import { createEditScreen } from '@/components/records/createEditScreen';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/useConnection';
 import { type Entry, useDeleteEntry, useEntry, useFundName, useOverview } from '@/hooks/useFinance';
 import { useTranslation } from '@/hooks/useTranslation';
 import { navigateBack } from '@/lib/navigation';
@@ -34,19 +33,17 @@ export const EntryScreen = createEditScreen('finance.entry.title', useEntry, (en
 
 function EntryDetails({ entry }: { entry: Entry }) {
   const { t, language } = useTranslation();
-  const isOnline = useIsOnline();
   const deleteEntry = useDeleteEntry();
   const formatAmountText = useAmountFormatter();
   const lastClosedMonth = useOverview().data?.lastClosedMonth ?? null;
   const isClosed = isMonthClosed(getYearMonth(entry.date), lastClosedMonth);
 
   const editButton = !isClosed && (
-    <Button
+    <OnlineButton
       isCompact
       variant="secondary"
-      icon={isOnline ? 'create-outline' : 'lock-closed'}
+      icon="create-outline"
       label={t('finance.entry.editAction')}
-      isDisabled={!isOnline}
       onPress={() => router.push(`/finance-entries/${entry.id}/edit`)}
     />
   );
@@ -77,11 +74,10 @@ function EntryDetails({ entry }: { entry: Entry }) {
       )}
       <EntryHistory entry={entry} />
       {!isClosed && (
-        <Button
+        <OnlineButton
           variant="plainDestructive"
           icon="trash-outline"
           label={t('common.delete')}
-          isDisabled={!isOnline}
           onPress={async () => (await deleteEntry(entry)) && navigateBack()}
         />
       )}

@@ -6,13 +6,12 @@ import { formatMonthRange } from '@core/finance/months';
 import { formatDate } from '@core/time/format';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useCloseMonth, useClosePreview } from '@/hooks/useFinance';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeError } from '@/lib/i18n';
@@ -25,7 +24,6 @@ import { StatementCard } from './StatementCard';
 export function CloseMonthScreen() {
   const { t, language } = useTranslation();
   const { yearMonth } = useLocalSearchParams<{ yearMonth: string }>();
-  const isOnline = useIsOnline();
   const query = useClosePreview(yearMonth);
   const { mutate: closeMonth, isPending, error } = useCloseMonth(yearMonth);
   const preview = query.data;
@@ -40,10 +38,10 @@ export function CloseMonthScreen() {
   const footer = preview && (
     <>
       {error && <Banner tone="danger" message={describeError(error)} />}
-      <Button
+      <OnlineButton
         icon="lock-closed"
         label={t('finance.close.confirm', { month })}
-        isDisabled={!isOnline || preview.pendingEntries.length > 0}
+        isDisabled={preview.pendingEntries.length > 0}
         isLoading={isPending}
         onPress={() => closeMonth(preview.digest, { onSuccess: finishClosing })}
       />

@@ -8,10 +8,10 @@ import { formatDate } from '@core/time/format';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useIsOnline } from '@/hooks/useConnection';
 import { type Statement, useOverview, useStatement } from '@/hooks/useFinance';
 import { useInstantFormatter } from '@/hooks/useInstantFormatter';
 import { usePermission } from '@/hooks/useSession';
@@ -31,17 +31,15 @@ export function MonthScreen() {
   const [fundId, setFundId] = useState(parameters.fundId);
   const [isReopening, setIsReopening] = useState(false);
   const [canEdit, canClose] = [usePermission('editFinance'), usePermission('closeMonth')];
-  const isOnline = useIsOnline();
   const query = useStatement({ firstMonth: yearMonth, lastMonth: yearMonth, fundId });
   const isLatestClosed = useOverview().data?.lastClosedMonth === yearMonth;
   const hasEnded = yearMonth < getYearMonth(useToday());
   const params = { yearMonth, fundId };
 
   const closeButton = canClose && hasEnded && query.data?.close === null && (
-    <Button
+    <OnlineButton
       icon="lock-closed"
       label={t('finance.close.title')}
-      isDisabled={!isOnline}
       onPress={() => router.push(`/months/${yearMonth}/close`)}
     />
   );
@@ -98,11 +96,10 @@ export function MonthScreen() {
       </QueryView>
       {canEdit && <ReopeningSection yearMonth={yearMonth} />}
       {canClose && isLatestClosed && (
-        <Button
+        <OnlineButton
           variant="plain"
           icon="lock-open"
           label={t('finance.reopen.title')}
-          isDisabled={!isOnline}
           onPress={() => setIsReopening(true)}
         />
       )}

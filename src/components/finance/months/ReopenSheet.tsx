@@ -4,7 +4,7 @@ import { fieldLimits } from '@core/api/generated/limits';
 
 import { FormTextField } from '@/components/form/fields';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Hint } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useReopenMonth } from '@/hooks/useFinance';
@@ -34,7 +34,7 @@ export function ReopenSheet({ yearMonth, onClose }: { yearMonth: string; onClose
         multiline
       />
       {error !== null && <Banner tone="danger" message={describeError(error)} />}
-      <Button
+      <OnlineButton
         icon="lock-open"
         label={t('finance.reopen.confirm')}
         isLoading={isPending}

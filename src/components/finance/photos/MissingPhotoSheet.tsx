@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Hint } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useFilePicker } from '@/hooks/useFilePicker';
 import { useTranslation } from '@/hooks/useTranslation';
 import { uploadPhoto } from '@/lib/finance/photo-uploads';
@@ -20,7 +19,6 @@ interface MissingPhotoSheetProps {
 /** The ways to settle a photo that has not reached the box: retry, replace or drop it. */
 export function MissingPhotoSheet({ photoKey, onRemove, onClose }: MissingPhotoSheetProps) {
   const { t } = useTranslation();
-  const isDisabled = !useIsOnline();
   const { pickImages, takePhoto } = useFilePicker();
   const upload = usePhotoUploads((uploads) => uploads[photoKey]);
   const failure = upload?.status === 'failed' ? upload : undefined;
@@ -50,32 +48,24 @@ export function MissingPhotoSheet({ photoKey, onRemove, onClose }: MissingPhotoS
     <Sheet title={t('finance.photos.missingTitle')} onClose={onClose}>
       <Hint>{failure?.errorText ?? t('finance.photos.missingMessage')}</Hint>
       {hasStoredFile && (
-        <Button
-          icon="refresh"
-          label={t('common.retry')}
-          isDisabled={isDisabled}
-          onPress={() => sendPhoto()}
-        />
+        <OnlineButton icon="refresh" label={t('common.retry')} onPress={() => sendPhoto()} />
       )}
-      <Button
+      <OnlineButton
         variant="secondary"
         icon="camera"
         label={t('finance.photos.retake')}
-        isDisabled={isDisabled}
         onPress={async () => replacePhoto(await takePhoto())}
       />
-      <Button
+      <OnlineButton
         variant="secondary"
         icon="images"
         label={t('finance.photos.pickAgain')}
-        isDisabled={isDisabled}
         onPress={async () => replacePhoto((await pickImages())[0])}
       />
-      <Button
+      <OnlineButton
         variant="plainDestructive"
         icon="trash-outline"
         label={t('finance.photos.remove')}
-        isDisabled={isDisabled}
         onPress={removePhoto}
       />
     </Sheet>

@@ -3,15 +3,14 @@ import { useState } from 'react';
 
 import { getYearMonth, shiftMonth } from '@core/schedule/calendar';
 
-import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { PickerRow } from '@/components/ui/PickerRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Banner } from '@/components/ui/Banner';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Section } from '@/components/ui/Section';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useOverview, useStatement } from '@/hooks/useFinance';
 import { type ReportFormat, useShareReport } from '@/hooks/useShareReport';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -33,7 +32,6 @@ function listPresets(currentMonth: string) {
 export function ReportScreen() {
   const { t } = useTranslation();
   const parameters = useLocalSearchParams<{ yearMonth?: string; fundId?: string }>();
-  const isOnline = useIsOnline();
   const currentMonth = getYearMonth(useToday());
   const hasEarlierMonths = (useOverview().data?.firstMonth ?? currentMonth) < currentMonth;
   const initialMonth = parameters.yearMonth ?? shiftMonth(currentMonth, hasEarlierMonths ? -1 : 0);
@@ -49,14 +47,14 @@ export function ReportScreen() {
   const getShareProps = (format: ReportFormat) => ({
     label: t(`finance.report.${format}`),
     isLoading: share.isPending && share.variables === format,
-    isDisabled: !isOnline || (share.isPending && share.variables !== format),
+    isDisabled: share.isPending && share.variables !== format,
     onPress: () => share.mutate(format),
   });
 
   return (
     <Screen
       title={t('finance.report.title')}
-      footer={<Button icon="share-outline" {...getShareProps('pdf')} />}
+      footer={<OnlineButton icon="share-outline" {...getShareProps('pdf')} />}
     >
       <ChoiceChips
         label={t('finance.report.period')}
@@ -98,7 +96,7 @@ export function ReportScreen() {
           onChange={setIncludesLedger}
         />
       </Section>
-      <Button variant="secondary" icon="grid-outline" {...getShareProps('csv')} />
+      <OnlineButton variant="secondary" icon="grid-outline" {...getShareProps('csv')} />
       <QueryView query={statementQuery}>
         {(statement) => (
           <>

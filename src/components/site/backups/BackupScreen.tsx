@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -11,7 +11,7 @@ import {
   useBackupStatus,
   useStartBackup,
 } from '@/hooks/useBackups';
-import { useConnectionStatus, useIsOnline } from '@/hooks/useConnection';
+import { useConnectionStatus } from '@/hooks/useConnection';
 import { useTimeContext } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatMoment } from '@/lib/schedule';
@@ -23,7 +23,6 @@ function LatestBackup({ backup }: { backup?: Backup }) {
   const { t } = useTranslation();
   const timeContext = useTimeContext();
   const startBackup = useStartBackup();
-  const isOnline = useIsOnline();
   const isRunning = backup?.state === 'running';
   const card = backup
     ? {
@@ -41,10 +40,10 @@ function LatestBackup({ backup }: { backup?: Backup }) {
       } as const);
   return (
     <StatusCard {...card} isBusy={isRunning}>
-      <Button
+      <OnlineButton
         icon="archive"
         label={t('site.backups.backUpNow')}
-        isDisabled={!isOnline || isRunning}
+        isDisabled={isRunning}
         isLoading={startBackup.isPending}
         onPress={startBackup.mutate}
       />

@@ -1,12 +1,11 @@
 import { isolateLeftToRight } from '@core/text/direction';
 
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { type CloudLink, useCloudStatus, useUnlinkRelay } from '@/hooks/useCloudLink';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useTimeContext } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatMoment } from '@/lib/schedule';
@@ -44,7 +43,6 @@ function Capabilities() {
 function LinkedRelay({ link }: { link: CloudLink }) {
   const { t } = useTranslation();
   const unlinkRelay = useUnlinkRelay();
-  const isOnline = useIsOnline();
   const since = t('site.cloud.since', {
     moment: formatMoment(link.statusChangedAt, useTimeContext()),
   });
@@ -74,11 +72,10 @@ function LinkedRelay({ link }: { link: CloudLink }) {
         />
       </Section>
       <Capabilities />
-      <Button
+      <OnlineButton
         variant="plainDestructive"
         icon="unlink"
         label={t('site.cloud.unlink')}
-        isDisabled={!isOnline}
         isLoading={unlinkRelay.isPending}
         onPress={confirmUnlink}
       />

@@ -7,8 +7,8 @@ import { FormTextField } from '@/components/form/fields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { useLinkRelay } from '@/hooks/useCloudLink';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useZodForm } from '@/hooks/useZodForm';
 import { describeError } from '@/lib/i18n';
@@ -20,7 +20,6 @@ export function LinkCodeForm() {
   const { t } = useTranslation();
   const { control, handleSubmit, setValue } = useZodForm(schema, { linkCode: '' });
   const linkRelay = useLinkRelay();
-  const isOnline = useIsOnline();
   return (
     <>
       <FormTextField
@@ -42,10 +41,9 @@ export function LinkCodeForm() {
             setValue('linkCode', await readClipboard(), { shouldValidate: true })
           }
         />
-        <Button
+        <OnlineButton
           icon="link"
           label={t('site.cloud.link')}
-          isDisabled={!isOnline}
           isLoading={linkRelay.isPending}
           onPress={handleSubmit((values) => linkRelay.mutate(values))}
         />

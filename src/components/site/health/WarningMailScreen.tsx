@@ -6,14 +6,13 @@ import { FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordLoader } from '@/components/records/RecordLoader';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import {
   type MailPreference,
   useMailPreference,
   useSendTestMail,
   useUpdateMailPreference,
 } from '@/hooks/useBoxHealth';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createTextSchema, withMessage } from '@/lib/validation';
@@ -32,7 +31,6 @@ function MailForm({ preference }: { preference: MailPreference }) {
   const form = useZodForm(schema, { recipient });
   const updatePreference = useUpdateMailPreference();
   const sendTestMail = useSendTestMail();
-  const isOnline = useIsOnline();
   const reportSent = () => showToast({ message: t('site.mail.testSent', { recipient }) });
   return (
     <FormScreen
@@ -57,11 +55,11 @@ function MailForm({ preference }: { preference: MailPreference }) {
         autoCorrect={false}
       />
       {isServerConfigured && recipient !== '' && (
-        <Button
+        <OnlineButton
           variant="secondary"
           icon="send"
           label={t('site.mail.test')}
-          isDisabled={!isOnline || form.formState.isDirty}
+          isDisabled={form.formState.isDirty}
           isLoading={sendTestMail.isPending}
           onPress={() => sendTestMail.mutate(undefined, { onSuccess: reportSent })}
         />

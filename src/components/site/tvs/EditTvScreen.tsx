@@ -8,10 +8,9 @@ import { fieldLimits } from '@core/api/generated/limits';
 import { FormSwitchRow, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordLoader } from '@/components/records/RecordLoader';
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Section } from '@/components/ui/Section';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useTimeContext } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type Tv, useCreatePairingCode, useRevokeTv, useTvs, useUpdateTv } from '@/hooks/useTvs';
@@ -31,7 +30,6 @@ const schema = z.object({
 function TvForm({ tv }: { tv: Tv }) {
   const { t } = useTranslation();
   const timeContext = useTimeContext();
-  const isOnline = useIsOnline();
   const { name, soundEnabled, liveSoundEnabled } = tv;
   const form = useZodForm(schema, { name, soundEnabled, liveSoundEnabled });
   const updateTv = useUpdateTv(tv);
@@ -70,11 +68,10 @@ function TvForm({ tv }: { tv: Tv }) {
         />
       </Section>
       {!tv.isPaired && (
-        <Button
+        <OnlineButton
           variant="secondary"
           icon="keypad"
           label={t('site.tvs.getCode')}
-          isDisabled={!isOnline}
           isLoading={createPairingCode.isPending}
           onPress={() => createPairingCode.mutate(tv.id)}
         />

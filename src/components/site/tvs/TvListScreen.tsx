@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useTimeContext } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type Tv, useTvs } from '@/hooks/useTvs';
@@ -36,7 +35,6 @@ export function TvListScreen() {
   const { t } = useTranslation();
   const addButtonProps = {
     icon: 'add',
-    isDisabled: !useIsOnline(),
     onPress: () => router.navigate('/tvs/new'),
   } as const;
 
@@ -49,7 +47,7 @@ export function TvListScreen() {
           <TvSection title={t('site.tvs.followers')} hint={t('site.tvs.hint')} tvs={followers} />
         ) : (
           <EmptyState icon="albums" title={t('site.tvs.emptyTitle')} message={t('site.tvs.hint')}>
-            <Button {...addButtonProps} label={t('site.tvs.addFirst')} />
+            <OnlineButton {...addButtonProps} label={t('site.tvs.addFirst')} />
           </EmptyState>
         )}
       </>
@@ -59,7 +57,7 @@ export function TvListScreen() {
   return (
     <Screen
       title={t('site.tvs.title')}
-      action={<Button {...addButtonProps} isCompact label={t('common.add')} />}
+      action={<OnlineButton {...addButtonProps} isCompact label={t('common.add')} />}
       isRefreshable
     >
       <QueryView query={useTvs()}>{renderTvs}</QueryView>
