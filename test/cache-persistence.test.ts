@@ -160,7 +160,7 @@ test('a file of another app version restores nothing', async () => {
   expect(listCachedNames()).toEqual([]);
 });
 
-test('a failed write is made up for at the next change', async () => {
+test('a failed write is retried at the next change', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   jest.spyOn(cacheStorage, 'write').mockRejectedValueOnce(new Error('No space left on device.'));
   await storeData('/tasks', { title: 'Sweep' });

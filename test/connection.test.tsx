@@ -4,6 +4,7 @@ import { BOX_ADDRESS, BOX_FINGERPRINT, FakeBox, refuseRequest } from './fakes/bo
 import { closeApp, createFakeServices, fillField, pressButton, renderApp } from './support/render';
 
 const RELAY_ADDRESS = 'relay.example.org:20001';
+const OTHER_FINGERPRINT = 'cd34'.repeat(16);
 
 function createBox() {
   const box = new FakeBox('Admin');
@@ -116,8 +117,8 @@ test('the phone reconnects by itself when the box returns', async () => {
 test.each([
   ['Connected', { [BOX_ADDRESS]: BOX_FINGERPRINT, [RELAY_ADDRESS]: BOX_FINGERPRINT }],
   ['Via cloud', { [RELAY_ADDRESS]: BOX_FINGERPRINT }],
-  ['Via cloud', { [BOX_ADDRESS]: 'stranger', [RELAY_ADDRESS]: BOX_FINGERPRINT }],
-  ['Box identity changed', { [BOX_ADDRESS]: 'stranger' }],
+  ['Via cloud', { [BOX_ADDRESS]: OTHER_FINGERPRINT, [RELAY_ADDRESS]: BOX_FINGERPRINT }],
+  ['Box identity changed', { [BOX_ADDRESS]: OTHER_FINGERPRINT }],
 ])('the status is "%s" when these hosts answer: %j', async (expectedStatus, fingerprints) => {
   const box = createBox();
   box.session.relayAddress = RELAY_ADDRESS;
@@ -148,7 +149,7 @@ test('a working tunnel stays when another address of the box answers sooner', as
 
 test('nothing is sent to a box with another identity', async () => {
   const box = createBox();
-  box.fingerprint = 'stranger';
+  box.fingerprint = OTHER_FINGERPRINT;
 
   await renderApp(box, '/users');
   await screen.findByText('Box identity changed');

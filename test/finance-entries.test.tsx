@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getWeekday } from '@core/time/site-time';
 
@@ -6,12 +6,9 @@ import { refuseRequest } from './fakes/box';
 import { buildLocalFile, stallUpload } from './fakes/media';
 import { buildEntry, CLOSED_MONTH, createFinanceBox, TODAY } from './support/finance';
 import { createFakeServices, fillField, pressButton, renderApp } from './support/render';
+import { chooseOption } from './support/schedule';
 
 const AMOUNT_LABEL = /^Amount /;
-
-async function chooseOption(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
 
 async function openNewEntry() {
   const context = createFinanceBox('Treasurer');

@@ -29,7 +29,7 @@ async function startWithLock(settings: Partial<AppLock> = {}) {
   return { services, restartApp };
 }
 
-async function leaveApp(durationMs: number) {
+async function backgroundApp(durationMs: number) {
   const emitState = (state: AppStateStatus) =>
     act(async () =>
       jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
@@ -51,7 +51,7 @@ test('a restart hides the app until the PIN is entered', async () => {
   expect(await screen.findByText('App lock')).toBeOnTheScreen();
 });
 
-test('five failures start a wait that a restart does not end', async () => {
+test('five failures start a lockout that a restart does not end', async () => {
   const { restartApp } = await startWithLock();
   await restartApp();
   for (let attempt = 0; attempt < 5; attempt++) await enterPin(WRONG_PIN);
@@ -74,15 +74,15 @@ test('the PIN is accepted again after 60 seconds', async () => {
 });
 
 test.each([
-  { timeoutMinutes: 5, absenceMinutes: 4, isLocked: false },
-  { timeoutMinutes: 5, absenceMinutes: 5, isLocked: true },
-  { timeoutMinutes: null, absenceMinutes: 600, isLocked: false },
+  { timeoutMinutes: 5, backgroundMinutes: 4, isLocked: false },
+  { timeoutMinutes: 5, backgroundMinutes: 5, isLocked: true },
+  { timeoutMinutes: null, backgroundMinutes: 600, isLocked: false },
 ])(
-  'timeout $timeoutMinutes after $absenceMinutes minutes away: locked is $isLocked',
-  async ({ timeoutMinutes, absenceMinutes, isLocked }) => {
+  'timeout $timeoutMinutes after $backgroundMinutes minutes in the background: locked is $isLocked',
+  async ({ timeoutMinutes, backgroundMinutes, isLocked }) => {
     await startWithLock({ timeoutMinutes });
 
-    await leaveApp(absenceMinutes * MINUTE_MS);
+    await backgroundApp(backgroundMinutes * MINUTE_MS);
 
     expect(screen.queryByText('Enter your PIN') !== null).toBe(isLocked);
   },

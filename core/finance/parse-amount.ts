@@ -1,3 +1,4 @@
+import { normalizeDigits } from '../text/digits';
 import type { Currency } from './currencies';
 
 export type AmountError = 'empty' | 'negative' | 'malformed' | 'ambiguous' | 'tooPrecise';
@@ -10,12 +11,6 @@ const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 const INTEGER_PART = /^(?:\d*|[1-9]\d{0,2}([,. \u066c])\d{3}(?:\1\d{3})*)$/;
 // `1,234` and `1.234`: the separator could mark either thousands or a fraction.
 const LONE_SEPARATOR_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2}([,.])\d{3}$/;
-
-/** Replaces Arabic-Indic and Persian digits with ASCII digits. */
-export function normalizeDigits(text: string): string {
-  // Both blocks start at a multiple of 16, so the low four bits are the digit's value.
-  return text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
-}
 
 function removeCurrencyLabel(text: string, { code, symbol }: Currency): string {
   for (const label of [code, symbol.toUpperCase()]) {

@@ -10,7 +10,7 @@ import { HELD_DURATION_SEC } from './tv-control';
 
 /** A Wednesday in Ramadan, between two prayers in London, where the clock shows UTC. */
 export const TODAY = '2027-02-24';
-export const MID_MORNING = `${TODAY}T10:40:00Z`;
+const MID_MORNING = `${TODAY}T10:40:00Z`;
 export const SCHEDULE = { startAt: '2027-02-01T00:00:00Z', endAt: '2027-03-31T00:00:00Z' };
 
 const LAST_FRIDAY = '2027-02-19';

@@ -30,7 +30,6 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  displayLarge: { fontFamily: fonts.display, fontSize: 56, lineHeight: 64, letterSpacing: -0.5 },
   display: { fontFamily: fonts.display, fontSize: 44, lineHeight: 52, letterSpacing: -0.5 },
   titleLarge: { fontFamily: fonts.display, fontSize: 30, lineHeight: 38, letterSpacing: -0.5 },
   title: { fontFamily: fonts.display, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },

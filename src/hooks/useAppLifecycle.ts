@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { lockAfterAbsence } from '@/lib/app-lock';
+import { lockIfTimedOut } from '@/lib/app-lock';
 import { startPersistingCache } from '@/lib/cache-persistence';
 import { connectToBox, disconnectFromBox } from '@/lib/connection';
 import { startVideoQueue } from '@/lib/video-queue';
@@ -33,7 +33,7 @@ export function useAppLifecycle(): void {
       focusManager.setFocused(state === 'active');
       if (state === 'background') backgroundedAt ??= Date.now();
       if (state === 'active' && backgroundedAt !== null) {
-        lockAfterAbsence(Date.now() - backgroundedAt);
+        lockIfTimedOut(Date.now() - backgroundedAt);
         backgroundedAt = null;
         void connectToBox();
       }

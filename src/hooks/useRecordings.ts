@@ -55,7 +55,7 @@ export function useCreateClip(id: string) {
 /** Starts the uploads that were requested away from the site, whenever this phone is back. */
 export function useUploadRelease(): void {
   const canUpload = usePermission('broadcast');
-  const isOnSite = useConnectionStatus() === 'local';
+  const isLocal = useConnectionStatus() === 'local';
   const { mutate: releaseUploads } = useApiMutation({
     mutationFn: () => api.post('/recordings/release-uploads'),
     entities: [],
@@ -63,6 +63,6 @@ export function useUploadRelease(): void {
     handlesErrors: true,
   });
   useEffect(() => {
-    if (canUpload && isOnSite) releaseUploads();
-  }, [canUpload, isOnSite, releaseUploads]);
+    if (canUpload && isLocal) releaseUploads();
+  }, [canUpload, isLocal, releaseUploads]);
 }

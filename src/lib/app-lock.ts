@@ -63,10 +63,10 @@ export async function verifyPin(pin: string): Promise<boolean> {
   return isCorrect;
 }
 
-export function lockAfterAbsence(absenceMs: number): void {
+export function lockIfTimedOut(backgroundDurationMs: number): void {
   const timeoutMinutes = useSessionStore.getState().appLock?.timeoutMinutes ?? null;
   if (timeoutMinutes === null) return;
-  if (absenceMs < 0 || absenceMs >= timeoutMinutes * MINUTE_MS) {
+  if (backgroundDurationMs < 0 || backgroundDurationMs >= timeoutMinutes * MINUTE_MS) {
     useSessionStore.setState({ isLocked: true });
   }
 }

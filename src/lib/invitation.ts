@@ -1,3 +1,5 @@
+import { normalizeDigits } from '@core/text/digits';
+
 export const DEFAULT_BOX_ADDRESS = 'tabuh.local:8443';
 const JOIN_CODE_LENGTH = 8;
 export const RECOVERY_KEY_LENGTH = 24;
@@ -8,11 +10,6 @@ export interface JoinTarget {
   fingerprint: string;
   /** The address to show comes first. */
   addresses: [string, ...string[]];
-}
-
-/** Replaces Arabic-Indic and Persian digits, which an Arabic keyboard types. */
-function normalizeDigits(text: string): string {
-  return text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
 export function normalizeJoinCode(text: string): string {

@@ -4,7 +4,7 @@ import { getServices } from '@/services';
 import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
-import { lockAfterAbsence, readAppLock } from './app-lock';
+import { lockIfTimedOut, readAppLock } from './app-lock';
 import { restoreCache } from './cache-persistence';
 import { readEnrollment } from './enrollment';
 
@@ -16,7 +16,7 @@ export async function loadStoredState(): Promise<void> {
     usePreferences.persist.rehydrate(),
   ]);
   useSessionStore.setState({ enrollment, appLock });
-  lockAfterAbsence(Infinity);
+  lockIfTimedOut(Infinity);
   await restoreCache();
   getServices().filePicker.removePickedFiles();
   const direction = getLanguageDirection(usePreferences.getState().language);

@@ -45,7 +45,7 @@ export interface FakeRequest {
   body: JsonObject;
 }
 
-/** What refuse throws from a handler. */
+/** What refuseRequest throws from a handler. */
 class FakeBoxError extends Error {
   constructor(
     readonly code: Schemas['ErrorCode'],

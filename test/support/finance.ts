@@ -5,7 +5,7 @@ import { getSiteDate } from '@core/time/site-time';
 import { FakeBox, type JsonObject } from '../fakes/box';
 
 export const TODAY = getSiteDate(Date.now(), 'Asia/Kuala_Lumpur');
-export const CURRENT_MONTH = TODAY.slice(0, 7);
+const CURRENT_MONTH = TODAY.slice(0, 7);
 export const ENDED_MONTH = shiftMonth(CURRENT_MONTH, -1);
 export const CLOSED_MONTH = shiftMonth(CURRENT_MONTH, -2);
 

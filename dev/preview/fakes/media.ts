@@ -25,7 +25,7 @@ async function chooseFile(accept: string): Promise<LocalFile | null> {
   return (await chooseFiles(accept))[0] ?? null;
 }
 
-async function upload({ url, headers, file, fields = {}, onProgress, signal }: UploadRequest) {
+async function uploadFile({ url, headers, file, fields = {}, onProgress, signal }: UploadRequest) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   form.append('file', await (await fetch(file.uri)).blob(), file.name);
@@ -53,7 +53,7 @@ export const previewMediaServices: MediaServices = {
     // The browser reads a chosen file in place, so there is no copy to remove.
     removePickedFiles: () => undefined,
   },
-  uploader: { upload },
+  uploader: { upload: uploadFile },
   pendingFiles: {
     async save(id, file) {
       const content = await (await fetch(file.uri)).blob();

@@ -13,6 +13,7 @@ import { type ChangeLogFilters, useChangeLog } from '@/hooks/useChangeLog';
 import { useTimeContext } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 import { type Change, describeChange, describeFields } from '@/lib/change-description';
 
 import { ChangeFilters } from './ChangeFilters';
@@ -43,12 +44,10 @@ export function ChangeLogScreen() {
       {...ACTION_ICONS[change.action]}
       isSentence
       title={describeChange(change, context)}
-      subtitle={[
+      subtitle={joinDetails(
         formatTimeOfDay(getSiteTime(change.at, context.timeZone), language),
         change.deviceName,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      )}
       onPress={Object.keys(change.changes).length > 0 ? () => setSelectedChange(change) : undefined}
     />
   );

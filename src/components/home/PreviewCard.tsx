@@ -8,10 +8,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsSingleColumn } from '@/hooks/useFontScale';
 import { usePreviewFrame } from '@/hooks/usePreviewFrame';
+import { usePreviewStatus } from '@/hooks/usePreviewStatus';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 
-import { PreviewImage, usePreviewStatus } from './PreviewImage';
+import { PreviewImage } from './PreviewImage';
 
 export function PreviewCard() {
   const { t } = useTranslation();

@@ -8,9 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { ColorSchemeOverride } from '@/hooks/useColors';
 import { usePreviewFrame } from '@/hooks/usePreviewFrame';
+import { usePreviewStatus } from '@/hooks/usePreviewStatus';
 import { useTranslation } from '@/hooks/useTranslation';
 
-import { PreviewImage, usePreviewStatus } from './PreviewImage';
+import { PreviewImage } from './PreviewImage';
 
 export function PreviewScreen() {
   const { t } = useTranslation();

@@ -14,14 +14,18 @@ const CODEC_NAMES: Record<string, string> = { h264: 'H.264', hevc: 'H.265' };
 export function SourceTestResult({ result }: { result: Schemas['LiveSourceTestResult'] }) {
   const { t } = useTranslation();
   const { videoCodec, width, height, image } = result;
-  const facts = [
+  const details = [
     videoCodec && (CODEC_NAMES[videoCodec] ?? videoCodec),
     videoCodec && isolateLeftToRight(`${width}×${height}`),
     t(result.hasAudio ? 'live.sources.withSound' : 'live.sources.withoutSound'),
   ];
   return (
     <>
-      <Banner tone="success" title={t('live.sources.testPassed')} message={joinDetails(...facts)} />
+      <Banner
+        tone="success"
+        title={t('live.sources.testPassed')}
+        message={joinDetails(...details)}
+      />
       {image && (
         <Image
           source={{ uri: image }}

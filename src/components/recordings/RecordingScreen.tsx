@@ -19,7 +19,7 @@ import { navigateBack } from '@/lib/navigation';
 import { RecordingPlayer } from './RecordingPlayer';
 import { UploadSection } from './UploadSection';
 
-function RecordingFacts({ recording }: { recording: Recording }) {
+function RecordingDetails({ recording }: { recording: Recording }) {
   const { t } = useTranslation();
   const formatInstant = useInstantFormatter('full');
   const { createdAt, durationSec, sizeBytes } = recording;
@@ -31,7 +31,7 @@ function RecordingFacts({ recording }: { recording: Recording }) {
       `${t('live.recordings.length', { time: formatDuration(durationSec) })} · ${formatFileSize(sizeBytes)}`,
   ];
   return (
-    <Column gap="xs" style={styles.facts}>
+    <Column gap="xs" style={styles.details}>
       <Text variant="title">{recording.title}</Text>
       <Text color="textSecondary">{lines.filter(Boolean).join('\n')}</Text>
     </Column>
@@ -44,14 +44,14 @@ export function RecordingScreen({ recording }: { recording: Recording }) {
   const canCutClip = usePermission('editContent');
   const deleteRecording = useDeleteRecording();
   const { id, status } = recording;
-  const { mutate: retry } = useRetryRecording(id);
+  const { mutate: retryRecording } = useRetryRecording(id);
   const isBusy = status === 'recording' || status === 'processing';
-  const retryAction = { label: t('common.retry'), onPress: retry };
+  const retryAction = { label: t('common.retry'), onPress: retryRecording };
 
   return (
     <Screen title={t('live.recordings.item')}>
       <RecordingPlayer recording={recording} />
-      <RecordingFacts recording={recording} />
+      <RecordingDetails recording={recording} />
       {status !== 'ready' && (
         <Banner
           tone={isBusy ? 'primary' : 'accent'}
@@ -83,5 +83,5 @@ export function RecordingScreen({ recording }: { recording: Recording }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { paddingHorizontal: spacing.xs },
+  details: { paddingHorizontal: spacing.xs },
 });

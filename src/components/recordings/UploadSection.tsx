@@ -73,7 +73,7 @@ export function UploadSection({ recording }: { recording: Recording }) {
   const { t } = useTranslation();
   const canUpload = usePermission('broadcast');
   const isOnline = useIsOnline();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { platformUrl, uploadStatus, uploadFailure } = recording;
 
   if (platformUrl) return <UploadedVideo title={recording.uploadTitle} url={platformUrl} />;
@@ -90,10 +90,10 @@ export function UploadSection({ recording }: { recording: Recording }) {
           title={t(uploadFailure ? 'live.uploads.retry' : 'live.uploads.title')}
           subtitle={uploadFailure ? t(`live.channel.failures.${uploadFailure}`) : undefined}
           isDisabled={!isOnline}
-          onPress={() => setIsAsking(true)}
+          onPress={() => setIsSheetOpen(true)}
         />
       </Section>
-      {isAsking && <UploadSheet recording={recording} onClose={() => setIsAsking(false)} />}
+      {isSheetOpen && <UploadSheet recording={recording} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

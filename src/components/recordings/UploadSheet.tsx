@@ -24,7 +24,7 @@ const schema = z.object({ title: createTextSchema(titleLimits), privacy: z.enum(
 
 export function UploadSheet({ recording, onClose }: { recording: Recording; onClose: () => void }) {
   const { t } = useTranslation();
-  const isAway = useConnectionStatus() === 'cloud';
+  const isCloudMode = useConnectionStatus() === 'cloud';
   const isDisconnected = useLiveOverview().data?.channel.isConnected === false;
   const canManageChannel = usePermission('manageChannel');
   const upload = useRequestUpload(recording.id);
@@ -60,11 +60,11 @@ export function UploadSheet({ recording, onClose }: { recording: Recording; onCl
           )}
         />
       </Field>
-      {isAway && <Banner tone="primary" icon="wifi" message={t('live.uploads.wifiHint')} />}
+      {isCloudMode && <Banner tone="primary" icon="wifi" message={t('live.uploads.wifiHint')} />}
       {upload.isError && <Banner tone="danger" message={describeLiveError(upload.error)} />}
       <OnlineButton
         icon="cloud-upload"
-        label={t(isAway ? 'live.uploads.queue' : 'live.uploads.start')}
+        label={t(isCloudMode ? 'live.uploads.queue' : 'live.uploads.start')}
         isDisabled={isDisconnected}
         isLoading={upload.isPending}
         onPress={handleSubmit((values) => upload.mutate(values, { onSuccess: onClose }))}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { NewPinPad } from '@/components/lock/PinSetupScreen';
+import { NewPinPad } from '@/components/lock/NewPinPad';
 import { VerifyPinPad } from '@/components/lock/VerifyPinPad';
 import { Button } from '@/components/ui/Button';
 import { ChoiceList } from '@/components/ui/ChoiceList';

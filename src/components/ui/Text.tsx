@@ -17,7 +17,6 @@ import { appendDirectionMark } from '@/lib/direction-mark';
 const MAX_FONT_SCALE = 1.6;
 // Titles start large, so they grow less, as the system's own do.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  displayLarge: 1.15,
   display: 1.15,
   titleLarge: 1.15,
   title: 1.3,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { fieldLimits } from '@core/api/generated/limits';
 import { sumDenominations } from '@core/finance/entries';
 import { formatPlainAmount } from '@core/finance/money';
-import { normalizeDigits } from '@core/finance/parse-amount';
+import { normalizeDigits } from '@core/text/digits';
 
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';

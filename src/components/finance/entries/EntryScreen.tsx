@@ -58,7 +58,7 @@ function EntryDetails({ entry }: { entry: Entry }) {
         <Text color="textSecondary">{formatDate(entry.date, 'full', language)}</Text>
         {entry.note !== '' && <Text isCentered>{entry.note}</Text>}
       </Card>
-      <EntryFacts entry={entry} />
+      <EntryFields entry={entry} />
       {entry.photoKeys.length > 0 && <EntryPhotos entry={entry} />}
       {entry.denominations.length > 0 && (
         <Section title={t('finance.fields.denominations')}>
@@ -85,37 +85,33 @@ function EntryDetails({ entry }: { entry: Entry }) {
   );
 }
 
-function EntryFacts({ entry }: { entry: Entry }) {
+function EntryFields({ entry }: { entry: Entry }) {
   const { t, language } = useTranslation();
   const getFundName = useFundName();
   const { type, paymentMethod } = entry;
-  const facts = [
-    [
-      'wallet',
-      type === 'transfer' ? 'entry.sourceFund' : 'fields.fundId',
-      getFundName(entry.fundId),
-    ],
-    ['arrow-forward', 'fields.destinationFundId', getFundName(entry.destinationFundId)],
-    [
-      'cash',
-      'fields.paymentMethod',
-      paymentMethod && PAYMENT_METHOD_LABELS[language][paymentMethod],
-    ],
-    ['receipt', 'fields.voucherNumber', entry.voucherNumber],
-    ['people', 'fields.witnesses', entry.witnesses.join(' · ')],
+  const fields = [
+    {
+      icon: 'wallet',
+      title: t(type === 'transfer' ? 'finance.entry.sourceFund' : 'finance.fields.fundId'),
+      subtitle: getFundName(entry.fundId),
+    },
+    {
+      icon: 'arrow-forward',
+      title: t('finance.fields.destinationFundId'),
+      subtitle: getFundName(entry.destinationFundId),
+    },
+    {
+      icon: 'cash',
+      title: t('finance.fields.paymentMethod'),
+      subtitle: paymentMethod ? PAYMENT_METHOD_LABELS[language][paymentMethod] : '',
+    },
+    { icon: 'receipt', title: t('finance.fields.voucherNumber'), subtitle: entry.voucherNumber },
+    { icon: 'people', title: t('finance.fields.witnesses'), subtitle: entry.witnesses.join(' · ') },
   ] as const;
   return (
     <Section>
-      {facts.map(([icon, labelKey, value]) =>
-        value ? (
-          <ListRow
-            key={labelKey}
-            isField
-            icon={icon}
-            title={t(`finance.${labelKey}`)}
-            subtitle={value}
-          />
-        ) : null,
+      {fields.map(
+        (field) => field.subtitle !== '' && <ListRow key={field.icon} isField {...field} />,
       )}
     </Section>
   );

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import type { Schemas } from '@core/api/types';
-import { isolateLeftToRight } from '@core/text/direction';
 
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
@@ -77,7 +76,7 @@ export function BackupHistory({ backups }: { backups: Backup[] }) {
           {...BACKUP_STATE_STYLES[state]}
           title={formatMoment(createdAt, timeContext)}
           subtitle={`${t(`site.values.${kind}`)} · ${t(`site.backups.result.${state}`)}`}
-          value={sizeBytes > 0 ? isolateLeftToRight(formatFileSize(sizeBytes)) : undefined}
+          value={sizeBytes > 0 ? formatFileSize(sizeBytes) : undefined}
         />
       ))}
     </Section>

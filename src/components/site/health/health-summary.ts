@@ -1,4 +1,3 @@
-import { isolateLeftToRight } from '@core/text/direction';
 import { formatDate } from '@core/time/format';
 import { addDays, getSiteDate } from '@core/time/site-time';
 
@@ -33,8 +32,8 @@ export function summarizeHealth(health: BoxHealth, t: Translate, context: TimeCo
       ? t('site.health.warningCount', { count: warnings.length })
       : t('site.health.allWell'),
     disk: t('site.health.diskFree', {
-      free: isolateLeftToRight(formatFileSize(health.diskFreeBytes)),
-      total: isolateLeftToRight(formatFileSize(health.diskTotalBytes)),
+      free: formatFileSize(health.diskFreeBytes),
+      total: formatFileSize(health.diskTotalBytes),
     }),
     clock: t(
       warnings.includes('clockUntrusted')
