@@ -108,6 +108,7 @@ test.each([
   ['FinanceEntry', '2026-12-25 · Jumaat', '“25 Dis 2026 · Jumaat”'],
   ['KuliahSuspension', '2027-02-08 - 2027-03-09', '“8 Feb 2027 - 9 Mac 2027”'],
   ['MonthClose', '2026-12', '“Disember 2026”'],
+  ['Announcement', '2011-12 reunion', '“2011-12 reunion”'],
   ['Announcement', '2027-02-31', '“2027-02-31”'],
 ])('the %s summary %s is shown as %s', (entity, summary, expected) => {
   expect(describeChange({ ...CHANGE, entity, summary }, CONTEXT)).toContain(expected);
@@ -122,6 +123,17 @@ test('a join is described as the use of its code', () => {
 });
 
 test.each([
+  ['Device', 'revoked', true, 'Aiman mengeluarkan telefon “Lama”'],
+  ['Fund', 'archived', true, 'Aiman mengarkibkan tabung “Lama”'],
+  ['Fund', 'archived', false, 'Aiman mengubah tabung “Lama”'],
+])('a %s whose %s becomes %s is described as: %s', (entity, flag, after, expected) => {
+  const changes = { [flag]: { before: !after, after } };
+
+  expect(describeChange({ ...CHANGE, entity, summary: 'Lama', changes }, CONTEXT)).toBe(expected);
+});
+
+test.each([
+  ['yearMonth', null, '2026-12', { label: 'Bulan', after: 'Disember 2026' }],
   ['urgent', false, true, { label: 'Segera', before: 'Tidak', after: 'Ya' }],
   ['title', 'Admin', '', { label: 'Tajuk', before: 'Admin', after: '(kosong)' }],
   ['role', 'Media', 'Treasurer', { label: 'Peranan', before: 'Media', after: 'Bendahari' }],

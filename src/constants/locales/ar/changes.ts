@@ -22,7 +22,6 @@ export const changes: Translation<typeof source> = {
   yes: 'نعم',
   no: 'لا',
   reference: '(محدد)',
-  usedJoinCode: 'استخدم %{actor} رمز الانضمام',
   sentences: {
     create: 'أضاف %{actor} %{subject}',
     update: 'عدّل %{actor} %{subject}',
@@ -31,5 +30,10 @@ export const changes: Translation<typeof source> = {
     close: 'أغلق %{actor} %{subject}',
     reopen: 'أعاد %{actor} فتح %{subject}',
     purge: 'حذف %{actor} %{subject} نهائيًا',
+    used: 'استخدم %{actor} رمز الانضمام',
+    revoked: 'أزال %{actor} %{subject}',
+    archived: 'أرشف %{actor} %{subject}',
+    undone: 'تراجع %{actor} عن %{subject}',
+    done: 'أنجز %{actor} %{subject}',
   },
 };

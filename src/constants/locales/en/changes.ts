@@ -22,7 +22,6 @@ export const changes: Translation<typeof source> = {
   yes: 'Yes',
   no: 'No',
   reference: '(selected)',
-  usedJoinCode: '%{actor} used a join code',
   sentences: {
     create: '%{actor} added %{subject}',
     update: '%{actor} changed %{subject}',
@@ -31,5 +30,10 @@ export const changes: Translation<typeof source> = {
     close: '%{actor} closed %{subject}',
     reopen: '%{actor} reopened %{subject}',
     purge: '%{actor} permanently removed %{subject}',
+    used: '%{actor} used a join code',
+    revoked: '%{actor} removed %{subject}',
+    archived: '%{actor} archived %{subject}',
+    undone: '%{actor} undid %{subject}',
+    done: '%{actor} completed %{subject}',
   },
 };

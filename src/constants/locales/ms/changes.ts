@@ -19,7 +19,6 @@ export const changes = {
   yes: 'Ya',
   no: 'Tidak',
   reference: '(dipilih)',
-  usedJoinCode: '%{actor} menggunakan kod sertai',
   sentences: {
     create: '%{actor} menambah %{subject}',
     update: '%{actor} mengubah %{subject}',
@@ -28,5 +27,10 @@ export const changes = {
     close: '%{actor} menutup %{subject}',
     reopen: '%{actor} membuka semula %{subject}',
     purge: '%{actor} memadam terus %{subject}',
+    used: '%{actor} menggunakan kod sertai',
+    revoked: '%{actor} mengeluarkan %{subject}',
+    archived: '%{actor} mengarkibkan %{subject}',
+    undone: '%{actor} membatalkan %{subject}',
+    done: '%{actor} menyelesaikan %{subject}',
   },
 };
