@@ -92,6 +92,11 @@ export async function restoreCache(): Promise<void> {
   }
 }
 
+export async function clearCache(): Promise<void> {
+  queryClient.clear();
+  await getServices().cacheStorage.remove();
+}
+
 /** Returns a function that stops persisting. */
 export function startPersistingCache(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
