@@ -10,8 +10,11 @@ import {
 import { enrollDevice } from '@/lib/enrollment';
 import { queryClient, SESSION_QUERY_KEY } from '@/lib/query-client';
 import { installServices } from '@/services';
+import type { CacheStorage } from '@/services/device';
 
+import { createFakeAudioServices } from './fakes/audio';
 import { BOX_ADDRESS, FakeBox } from './fakes/box';
+import { createFakeBroadcastServices } from './fakes/broadcast';
 import { createFakeDeviceServices } from './fakes/device';
 import { createFakeDocumentServices } from './fakes/documents';
 import { createFakeMediaServices } from './fakes/media';
@@ -19,13 +22,13 @@ import { createFakeMediaServices } from './fakes/media';
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
 jest.useFakeTimers();
 
-let cacheStorage;
-let stopPersisting;
+let cacheStorage: CacheStorage;
+let stopPersisting: () => void;
 
 const joinBox = () => enrollDevice({ ...new FakeBox().session, token: 'token' }, BOX_ADDRESS);
 const waitForWrite = () => jest.advanceTimersByTimeAsync(2_000);
 
-async function storeData(name, data) {
+async function storeData(name: string, data: unknown): Promise<void> {
   queryClient.setQueryData([name], data);
   await waitForWrite();
 }
@@ -49,6 +52,8 @@ beforeEach(async () => {
     ...createFakeDeviceServices(new FakeBox()),
     ...createFakeDocumentServices(),
     ...createFakeMediaServices(),
+    ...createFakeAudioServices(),
+    ...createFakeBroadcastServices(),
   };
   cacheStorage = services.cacheStorage;
   installServices(services);
@@ -78,7 +83,7 @@ test('a change encrypts only its own query, also after a restart', async () => {
   await storeData('/tasks', { title: 'Sweep' });
 
   expect(secretbox).toHaveBeenCalledTimes(1);
-  expect(secretbox.mock.lastCall[0].length).toBeLessThan(1_000);
+  expect(secretbox.mock.lastCall?.[0].length).toBeLessThan(1_000);
 });
 
 test('a refetch that changes nothing writes nothing', async () => {
@@ -135,7 +140,7 @@ test('a long list keeps its first pages', async () => {
 
 test('an interrupted write loses only the incomplete query', async () => {
   await storeData('/tasks', { title: 'Sweep' });
-  await cacheStorage.write((await cacheStorage.read()).slice(0, -10));
+  await cacheStorage.write((await cacheStorage.read())!.slice(0, -10));
 
   await restartApp();
 
@@ -145,7 +150,7 @@ test('an interrupted write loses only the incomplete query', async () => {
 test('a file of another enrollment restores nothing', async () => {
   const content = await cacheStorage.read();
   await joinBox();
-  await cacheStorage.write(content);
+  await cacheStorage.write(content!);
 
   await restartApp();
 
@@ -153,7 +158,7 @@ test('a file of another enrollment restores nothing', async () => {
 });
 
 test('a file of another app version restores nothing', async () => {
-  jest.replaceProperty(Constants.expoConfig, 'version', '1.1.0');
+  jest.replaceProperty(Constants.expoConfig!, 'version', '1.1.0');
 
   await restartApp();
 

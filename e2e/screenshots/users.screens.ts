@@ -50,7 +50,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await patchResponses<{ items: Schemas['DeviceResponse'][] }>(phone, '/devices', (page) => ({
       ...page,
       items: page.items.map((device) =>
-        device.user.role === 'Admin' ? device : { ...device, ...INACTIVE_DEVICE },
+        /Aiman|Noraini/.test(device.user.displayName) ? { ...device, ...INACTIVE_DEVICE } : device,
       ),
     }));
     await openScreen(phone, '/devices');

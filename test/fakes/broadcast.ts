@@ -33,8 +33,8 @@ export function createFakeBroadcastServices() {
     webRtc: {
       createPeer,
       getVideoCodecs: () => [],
-      hasPermission: jest.fn(async () => true),
-      requestPermission: jest.fn(async () => true),
+      hasPermission: jest.fn(async (): Promise<boolean> => true),
+      requestPermission: jest.fn(async (): Promise<boolean> => true),
       openStream: jest.fn(async () => stream as unknown as MediaStream),
       closeStream: jest.fn(),
       View: () => createElement(View, { testID: 'stream' }),

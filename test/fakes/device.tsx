@@ -19,11 +19,11 @@ export function createFakeDeviceServices(box: FakeBox) {
       remove: async () => void (cache = null),
     },
     biometrics: {
-      isAvailable: jest.fn(async () => false),
-      authenticate: jest.fn(async () => false),
+      isAvailable: jest.fn(async (): Promise<boolean> => false),
+      authenticate: jest.fn(async (): Promise<boolean> => false),
     },
     network: {
-      isOnWifi: jest.fn(async () => true),
+      isOnWifi: jest.fn(async (): Promise<boolean> => true),
       subscribe: jest.fn((_listener: () => void) => () => {}),
     },
     pinnedConnection: {
@@ -34,7 +34,7 @@ export function createFakeDeviceServices(box: FakeBox) {
       openTunnel: jest.fn(async () => 'http://127.0.0.1:1'),
     },
     scanner: {
-      requestPermission: jest.fn(async () => true),
+      requestPermission: jest.fn(async (): Promise<boolean> => true),
       View: ({ onScan }) => <TextInput testID="scanner" onChangeText={onScan} />,
     },
     DateTimePicker: ({ onConfirm }) => (

@@ -39,7 +39,7 @@ export function createFakeMediaServices() {
       pickDocument: jest.fn(async (_mimeTypes: string[]): Promise<LocalFile | null> =>
         buildLocalFile('document.pdf'),
       ),
-      requestCameraPermission: jest.fn(async () => true),
+      requestCameraPermission: jest.fn(async (): Promise<boolean> => true),
       takePhoto: jest.fn(async (): Promise<LocalFile | null> => buildLocalFile()),
       removePickedFiles: jest.fn(),
     },

@@ -1,11 +1,13 @@
-import { createAudioPlayer } from 'expo-audio';
+import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audio';
 
 import { nativeAudioServices } from '@/services/native/audio';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
+type StatusListener = (status: Partial<AudioStatus>) => void;
+
 function startSound() {
-  const listeners = new Set();
+  const listeners = new Set<StatusListener>();
   const player = {
     isPlaying: false,
     isReleased: false,
@@ -15,15 +17,15 @@ function startSound() {
       player.isPlaying = false;
     },
     release: () => (player.isReleased = true),
-    addListener(_name, listener) {
+    addListener(_name: string, listener: StatusListener) {
       listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
     },
   };
-  createAudioPlayer.mockReturnValue(player);
+  jest.mocked(createAudioPlayer).mockReturnValue(player as unknown as AudioPlayer);
   const onEnd = jest.fn();
   const stopSound = nativeAudioServices.playSound('chime.mp3', onEnd);
-  const emitStatus = (status) => listeners.forEach((listener) => listener(status));
+  const emitStatus: StatusListener = (status) => listeners.forEach((listener) => listener(status));
   return { player, onEnd, stopSound, emitStatus };
 }
 

@@ -15,8 +15,8 @@ test.each([
 ])(
   'with sensor %s and enrolment %s, availability is %s',
   async (hasSensor, isEnrolled, expected) => {
-    hasHardwareAsync.mockResolvedValue(hasSensor);
-    isEnrolledAsync.mockResolvedValue(isEnrolled);
+    jest.mocked(hasHardwareAsync).mockResolvedValue(hasSensor);
+    jest.mocked(isEnrolledAsync).mockResolvedValue(isEnrolled);
 
     expect(await biometrics.isAvailable()).toBe(expected);
   },
@@ -26,8 +26,8 @@ test.each([
   [{ success: true }, true],
   [{ success: false, error: 'user_cancel' }, false],
   [{ success: false, error: 'lockout' }, false],
-])('the result %j unlocks: %s', async (result, expected) => {
-  authenticateAsync.mockResolvedValue(result);
+] as const)('the result %j unlocks: %s', async (result, expected) => {
+  jest.mocked(authenticateAsync).mockResolvedValue(result);
 
   expect(await biometrics.authenticate('Unlock', 'Use PIN')).toBe(expected);
 });

@@ -3,15 +3,17 @@ import { Platform } from 'react-native';
 
 import { nativeBroadcastServices } from '@/services/native/broadcast';
 
-const mockAudioInput = { isRouting: false, listeners: new Set() };
-const mockEmitInput = (isUsb) =>
+type InputListener = (event: { isUsb: boolean }) => void;
+
+const mockAudioInput = { isRouting: false, listeners: new Set<InputListener>() };
+const mockEmitInput = (isUsb: boolean) =>
   mockAudioInput.listeners.forEach((listener) => listener({ isUsb }));
 
 jest.mock('@/services/native/live-notifications', () => ({}));
 jest.mock('@/services/native/sharing', () => ({}));
 jest.mock('../../modules/audio-input', () => ({
   AudioInput: {
-    addListener(_name, listener) {
+    addListener(_name: string, listener: InputListener) {
       mockAudioInput.listeners.add(listener);
       return { remove: () => mockAudioInput.listeners.delete(listener) };
     },
@@ -32,6 +34,8 @@ jest.mock('@livekit/react-native-webrtc', () => ({
   permissions: { query: jest.fn() },
 }));
 
+// The tests' streams are plain values.
+const getUserMedia = mediaDevices.getUserMedia as jest.Mock<Promise<unknown>>;
 const { routeAudioInput, webRtc } = nativeBroadcastServices;
 
 afterEach(() => {
@@ -40,7 +44,7 @@ afterEach(() => {
 });
 
 test('a USB microphone that is already attached is reported, and so is its removal', () => {
-  const inputs = [];
+  const inputs: string[] = [];
   routeAudioInput((input) => inputs.push(input));
 
   mockEmitInput(false);
@@ -59,7 +63,7 @@ test.each([
   ['prompt', false],
   ['denied', false],
 ])('the permission state "%s" allows capture: %s', async (state, expected) => {
-  permissions.query.mockResolvedValue(state);
+  jest.mocked(permissions.query).mockResolvedValue(state);
 
   expect(await webRtc.hasPermission('camera')).toBe(expected);
 });
@@ -67,30 +71,32 @@ test.each([
 test('on iOS, voice processing is off before the microphone opens', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
   let isProcessing = true;
-  AudioDeviceModule.setVoiceProcessingEnabled.mockImplementation(async (isEnabled) => {
+  jest.mocked(AudioDeviceModule.setVoiceProcessingEnabled).mockImplementation(async (isEnabled) => {
     isProcessing = await Promise.resolve(isEnabled);
   });
-  mediaDevices.getUserMedia.mockImplementation(async () => ({ isProcessing }));
+  getUserMedia.mockImplementation(async () => ({ isProcessing }));
 
   expect(await webRtc.openStream({ audio: true })).toEqual({ isProcessing: false });
 });
 
 test('on Android, the stream opens without the audio device module of iOS', async () => {
-  AudioDeviceModule.setVoiceProcessingEnabled.mockRejectedValue(new Error('Only on iOS.'));
-  mediaDevices.getUserMedia.mockResolvedValue('stream');
+  jest
+    .mocked(AudioDeviceModule.setVoiceProcessingEnabled)
+    .mockRejectedValue(new Error('Only on iOS.'));
+  getUserMedia.mockResolvedValue('stream');
 
   expect(await webRtc.openStream({ audio: true })).toBe('stream');
 });
 
 test('closing a stream stops its tracks before it releases the camera', () => {
-  const steps = [];
-  const createTrack = (kind) => ({ stop: () => steps.push(kind) });
+  const steps: string[] = [];
+  const createTrack = (kind: string) => ({ stop: () => steps.push(kind) });
   const stream = {
     getTracks: () => [createTrack('audio'), createTrack('video')],
     release: () => steps.push('release'),
   };
 
-  webRtc.closeStream(stream);
+  webRtc.closeStream(stream as unknown as MediaStream);
 
   expect(steps).toEqual(['audio', 'video', 'release']);
 });

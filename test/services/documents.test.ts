@@ -11,22 +11,24 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const { documents } = nativeDocumentServices;
 
-const createCodedError = (code) => Object.assign(new Error(code), { code });
+const createCodedError = (code: string) => Object.assign(new Error(code), { code });
 const listFileNames = () => [...storedFiles.keys()].map((uri) => uri.split('/').at(-1));
 
 beforeEach(() => {
   resetFileSystem();
-  printToFileAsync.mockImplementation(async () => ({ uri: addCachedFile('77a0.pdf', '%PDF') }));
+  jest
+    .mocked(printToFileAsync)
+    .mockImplementation(async () => ({ uri: addCachedFile('77a0.pdf', '%PDF'), numberOfPages: 1 }));
 });
 
 test('closing the print dialog on iOS is no error', async () => {
-  printAsync.mockRejectedValue(createCodedError('ERR_PRINT_INCOMPLETE'));
+  jest.mocked(printAsync).mockRejectedValue(createCodedError('ERR_PRINT_INCOMPLETE'));
 
   await expect(documents.printHtml('<p>')).resolves.toBeUndefined();
 });
 
 test('a failed print job is an error', async () => {
-  printAsync.mockRejectedValue(createCodedError('ERR_PRINTING_JOB_FAILED'));
+  jest.mocked(printAsync).mockRejectedValue(createCodedError('ERR_PRINTING_JOB_FAILED'));
 
   await expect(documents.printHtml('<p>')).rejects.toThrow('ERR_PRINTING_JOB_FAILED');
 });
@@ -34,7 +36,7 @@ test('a failed print job is an error', async () => {
 test('a shared PDF has the given name, and outlives the share sheet', async () => {
   await documents.sharePdf('Penyata.pdf', '<p>');
 
-  const [sharedUri] = shareAsync.mock.lastCall;
+  const [sharedUri] = jest.mocked(shareAsync).mock.lastCall!;
   expect(listFileNames()).toEqual(['Penyata.pdf']);
   expect(storedFiles.get(sharedUri)).toBe('%PDF');
 });

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
+import type { LocalFile } from '@/services/media';
 import { filePicker } from '@/services/native/file-picker';
 
 import { addCachedFile, resetFileSystem, storedFiles } from '../fakes/expo-file-system';
@@ -12,22 +13,24 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 
-const CANCELLED = { canceled: true, assets: null };
+const CANCELLED = { canceled: true, assets: null } as const;
+const IMAGE_SIZE = { width: 1, height: 1 };
 
 beforeEach(resetFileSystem);
 
-function pickDocumentNamed(name) {
-  const asset = { uri: addCachedFile('4f1c.pdf', '12345'), name };
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
-  return filePicker.pickDocument(['application/pdf']);
+async function pickDocumentNamed(name: string): Promise<LocalFile> {
+  const asset = { uri: addCachedFile('4f1c.pdf', '12345'), name, lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  return (await filePicker.pickDocument(['application/pdf']))!;
 }
 
-function selectImages(...fileNames) {
+function selectImages(...fileNames: string[]): void {
   const assets = fileNames.map((fileName, index) => ({
     uri: addCachedFile(index + '.jpg'),
     fileName,
+    ...IMAGE_SIZE,
   }));
-  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
 }
 
 test('a document is stored under its original name, which an upload sends', async () => {
@@ -47,7 +50,7 @@ test('characters that a path or a header cannot hold are replaced', async () => 
 test('a long name is shortened to 255 bytes and keeps its extension', async () => {
   const { uri } = await pickDocumentNamed('🕌'.repeat(100) + '.pdf');
 
-  const name = uri.split('/').at(-1);
+  const name = uri.split('/').at(-1)!;
   expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255);
   expect(name).toMatch(/^(🕌)+\.pdf$/u);
 });
@@ -55,7 +58,7 @@ test('a long name is shortened to 255 bytes and keeps its extension', async () =
 test('a converted picture has the extension of its new format', async () => {
   selectImages('IMG_1.HEIC');
 
-  expect((await filePicker.pickSquareImage()).uri).toMatch(/\/IMG_1\.jpg$/);
+  expect((await filePicker.pickSquareImage())?.uri).toMatch(/\/IMG_1\.jpg$/);
 });
 
 test('two pictures with the same name stay two files', async () => {
@@ -74,24 +77,24 @@ test('the limit holds when the system picker ignores it', async () => {
 });
 
 test('a photo without a name takes the name of its file', async () => {
-  const asset = { uri: addCachedFile('9d2e.jpg'), fileName: null };
-  launchCameraAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  const asset = { uri: addCachedFile('9d2e.jpg'), fileName: null, ...IMAGE_SIZE };
+  jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: false, assets: [asset] });
 
-  expect((await filePicker.takePhoto()).name).toBe('9d2e.jpg');
+  expect((await filePicker.takePhoto())?.name).toBe('9d2e.jpg');
 });
 
 test.each([
-  ['pickImages', 3, []],
-  ['pickSquareImage', undefined, null],
-  ['pickVideo', undefined, null],
-  ['pickDocument', ['text/csv'], null],
-  ['takePhoto', undefined, null],
-])('a cancelled %s returns no file', async (method, argument, expected) => {
+  ['pickImages', () => filePicker.pickImages(3), []],
+  ['pickSquareImage', filePicker.pickSquareImage, null],
+  ['pickVideo', filePicker.pickVideo, null],
+  ['pickDocument', () => filePicker.pickDocument(['text/csv']), null],
+  ['takePhoto', filePicker.takePhoto, null],
+])('a cancelled %s returns no file', async (_method, pickFile, expected) => {
   for (const picker of [getDocumentAsync, launchCameraAsync, launchImageLibraryAsync]) {
-    picker.mockResolvedValue(CANCELLED);
+    jest.mocked(picker).mockResolvedValue(CANCELLED);
   }
 
-  expect(await filePicker[method](argument)).toEqual(expected);
+  expect(await pickFile()).toEqual(expected);
 });
 
 test('removing the picked files leaves no copy on the phone', async () => {

@@ -11,7 +11,10 @@ beforeEach(async () => {
   let isForced = false;
   I18nManager.isRTL = false;
   jest.spyOn(I18nManager, 'forceRTL').mockImplementation((value) => (isForced = value));
-  reloadAppAsync.mockReset().mockImplementation(async () => (I18nManager.isRTL = isForced));
+  jest
+    .mocked(reloadAppAsync)
+    .mockReset()
+    .mockImplementation(async () => void (I18nManager.isRTL = isForced));
 });
 
 test('an unchanged direction does not restart the app', async () => {
@@ -21,7 +24,7 @@ test('an unchanged direction does not restart the app', async () => {
 });
 
 test('each change restarts the app once, in the new direction', async () => {
-  for (const direction of ['rtl', 'ltr', 'rtl']) {
+  for (const direction of ['rtl', 'ltr', 'rtl'] as const) {
     await layoutDirection.apply(direction);
     // The restarted app applies its direction again.
     await layoutDirection.apply(direction);
@@ -32,7 +35,7 @@ test('each change restarts the app once, in the new direction', async () => {
 });
 
 test('a restart that did not change the direction is not repeated', async () => {
-  reloadAppAsync.mockImplementation(async () => undefined);
+  jest.mocked(reloadAppAsync).mockImplementation(async () => undefined);
 
   await layoutDirection.apply('rtl');
   await layoutDirection.apply('rtl');

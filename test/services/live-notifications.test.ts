@@ -7,12 +7,12 @@ const mockSystem = { tasks: new Set(), hasChannel: false, isGranted: false, user
 
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async (name) => mockSystem.tasks.add(name),
-  unregisterTaskAsync: async (name) => mockSystem.tasks.delete(name),
+  registerTaskAsync: async (name: string) => mockSystem.tasks.add(name),
+  unregisterTaskAsync: async (name: string) => mockSystem.tasks.delete(name),
 }));
 jest.mock('expo-task-manager', () => ({
   defineTask: jest.fn(),
-  isTaskRegisteredAsync: async (name) => mockSystem.tasks.has(name),
+  isTaskRegisteredAsync: async (name: string) => mockSystem.tasks.has(name),
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
@@ -65,12 +65,14 @@ test('disabling stops the background check', async () => {
 });
 
 test.each([
-  ['Success', async () => undefined],
+  ['Success', () => Promise.resolve()],
   ['Failed', () => Promise.reject(new Error('The box is unreachable.'))],
-])('the task reports %s to the system', async (expected, checkForBroadcast) => {
+] as const)('the task reports %s to the system', async (expected, checkForBroadcast) => {
   defineLiveCheckTask(checkForBroadcast);
 
-  const [, runTask] = defineTask.mock.lastCall;
+  const [taskName, runTask] = jest.mocked(defineTask).mock.lastCall!;
 
-  expect(await runTask()).toBe(BackgroundTaskResult[expected]);
+  expect(
+    await runTask({ data: null, error: null, executionInfo: { eventId: 'event', taskName } }),
+  ).toBe(BackgroundTaskResult[expected]);
 });

@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState, type NetworkStateType } from 'expo-network';
 
 import { network } from '@/services/native/network';
 
@@ -8,14 +8,14 @@ jest.mock('expo-network', () => ({
 }));
 jest.mock('../../modules/pinned-tunnel', () => ({ PinnedTunnel: { hasWifi: async () => true } }));
 
-const listeners = new Set();
-addNetworkStateListener.mockImplementation((listener) => {
+const listeners = new Set<(state: NetworkState) => void>();
+jest.mocked(addNetworkStateListener).mockImplementation((listener) => {
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };
 });
 
-function emitTypes(...types) {
-  for (const type of types) listeners.forEach((listener) => listener({ type }));
+function emitTypes(...types: `${NetworkStateType}`[]): void {
+  for (const type of types) listeners.forEach((listener) => listener({ type } as NetworkState));
 }
 
 test('Wi-Fi without internet counts while mobile data is the default network', async () => {

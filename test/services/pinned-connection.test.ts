@@ -19,7 +19,7 @@ test.each([
   ['192.168.1.20:8443', '192.168.1.20', 8443],
   ['[2001:db8::1]:20001', '2001:db8::1', 20001],
 ])('a tunnel to %s connects to host %s and port %i', async (address, host, port) => {
-  PinnedTunnel.open.mockResolvedValue(50123);
+  jest.mocked(PinnedTunnel.open).mockResolvedValue(50123);
 
   const baseUrl = await pinnedConnection.openTunnel({ address, isLocal: false }, 'ab12');
 
@@ -28,7 +28,7 @@ test.each([
 });
 
 test('a failed probe of an active app is not repeated', async () => {
-  PinnedTunnel.readFingerprint.mockRejectedValue(new Error('Timed out.'));
+  jest.mocked(PinnedTunnel.readFingerprint).mockRejectedValue(new Error('Timed out.'));
 
   await expect(pinnedConnection.readFingerprint(TARGET)).rejects.toThrow('Timed out.');
 
@@ -37,13 +37,15 @@ test('a failed probe of an active app is not repeated', async () => {
 
 test('a probe that timed out behind the local network prompt is repeated after it', async () => {
   AppState.currentState = 'inactive';
-  PinnedTunnel.readFingerprint.mockImplementation(async () =>
-    AppState.currentState === 'active' ? 'ab12' : Promise.reject(new Error('Timed out.')),
-  );
-  const subscribed = Promise.withResolvers();
+  jest
+    .mocked(PinnedTunnel.readFingerprint)
+    .mockImplementation(async () =>
+      AppState.currentState === 'active' ? 'ab12' : Promise.reject(new Error('Timed out.')),
+    );
+  const subscribed = Promise.withResolvers<(state: 'active') => void>();
   const subscription = { remove: jest.fn() };
-  AppState.addEventListener.mockImplementation((_name, listener) => {
-    subscribed.resolve(listener);
+  jest.mocked(AppState.addEventListener).mockImplementation((_name, listener) => {
+    subscribed.resolve(listener as (state: 'active') => void);
     return subscription;
   });
   const probe = pinnedConnection.readFingerprint(TARGET);

@@ -2,7 +2,10 @@ import { render } from '@testing-library/react-native';
 
 import { NativeVideoPlayer } from '@/services/native/players';
 
-const mockPlayer = { currentTime: 0, seekBy: (seconds) => (mockPlayer.currentTime += seconds) };
+const mockPlayer = {
+  currentTime: 0,
+  seekBy: (seconds: number) => (mockPlayer.currentTime += seconds),
+};
 
 jest.mock('expo-video', () => ({ useVideoPlayer: () => mockPlayer, VideoView: () => null }));
 jest.mock('react-native-webview', () => ({}));

@@ -1,6 +1,6 @@
 import { act, render } from '@testing-library/react-native';
-import { useCameraDevice, VisionCamera } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+import { type CameraDevice, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
+import { type Barcode, useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
 import { scanner } from '@/services/native/scanner';
 
@@ -14,6 +14,7 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({
 }));
 jest.useFakeTimers();
 
+const BACK_CAMERA = { id: 'back' } as CameraDevice;
 const handlers = { onScan: jest.fn(), onUnavailable: jest.fn() };
 
 beforeEach(jest.clearAllMocks);
@@ -25,27 +26,27 @@ test.each([
 ])(
   'with the status %s and the answer %s, scanning is allowed: %s',
   async (status, answer, expected) => {
-    VisionCamera.cameraPermissionStatus = status;
-    VisionCamera.requestCameraPermission.mockResolvedValue(answer);
+    Object.assign(VisionCamera, { cameraPermissionStatus: status });
+    jest.mocked(VisionCamera.requestCameraPermission).mockResolvedValue(answer);
 
     expect(await scanner.requestPermission()).toBe(expected);
   },
 );
 
 test('only a frame with a readable code is reported', async () => {
-  useCameraDevice.mockReturnValue({ id: 'back' });
+  jest.mocked(useCameraDevice).mockReturnValue(BACK_CAMERA);
   await render(<scanner.View {...handlers} />);
-  const [{ onBarcodeScanned }] = useBarcodeScannerOutput.mock.lastCall;
+  const [{ onBarcodeScanned }] = jest.mocked(useBarcodeScannerOutput).mock.lastCall!;
 
   for (const barcodes of [[], [{ rawValue: undefined }], [{ rawValue: 'tabuh://join' }]]) {
-    onBarcodeScanned(barcodes);
+    onBarcodeScanned(barcodes as Barcode[]);
   }
 
   expect(handlers.onScan.mock.calls).toEqual([['tabuh://join']]);
 });
 
 test('a phone without a camera is reported as unavailable', async () => {
-  useCameraDevice.mockReturnValue(undefined);
+  jest.mocked(useCameraDevice).mockReturnValue(undefined);
   await render(<scanner.View {...handlers} />);
 
   await act(() => jest.runOnlyPendingTimersAsync());
@@ -54,10 +55,10 @@ test('a phone without a camera is reported as unavailable', async () => {
 });
 
 test('a camera that is listed late is not reported as unavailable', async () => {
-  useCameraDevice.mockReturnValue(undefined);
+  jest.mocked(useCameraDevice).mockReturnValue(undefined);
   const { rerender } = await render(<scanner.View {...handlers} />);
 
-  useCameraDevice.mockReturnValue({ id: 'back' });
+  jest.mocked(useCameraDevice).mockReturnValue(BACK_CAMERA);
   await rerender(<scanner.View {...handlers} />);
   await act(() => jest.runOnlyPendingTimersAsync());
 

@@ -10,15 +10,17 @@ const PICTURE = 'data:image/jpeg;base64,AAAA';
 const WHATSAPP = 'net.whatsapp.WhatsApp.ShareExtension';
 
 /** Returns what the chosen app receives. On iOS, a null entry does not reach the native module. */
-function listSharedContent(activityType) {
-  const [{ message, url, activityItemSources = [] }] = Share.open.mock.lastCall;
-  const items = activityItemSources.map(({ item }) => item[activityType] ?? item.default);
-  return [message, url, ...items.map(({ content }) => content)].filter(Boolean);
+function listSharedContent(activityType: string) {
+  const [{ message, url, activityItemSources = [] }] = jest.mocked(Share.open).mock.lastCall!;
+  const items = activityItemSources.map(
+    ({ item }) => item[activityType as keyof typeof item] ?? item.default,
+  );
+  return [message, url, ...items.map((item) => item?.content)].filter(Boolean);
 }
 
 afterEach(() => {
   jest.restoreAllMocks();
-  Share.open.mockReset();
+  jest.mocked(Share.open).mockReset();
 });
 
 test.each([
@@ -26,7 +28,7 @@ test.each([
   ['ios', 'message', PICTURE, [MESSAGE, PICTURE]],
   ['ios', WHATSAPP, PICTURE, [MESSAGE]],
   ['ios', 'message', undefined, [MESSAGE]],
-])(
+] as const)(
   'on %s, %s with the picture %s receives %j',
   async (platform, activityType, picture, expected) => {
     jest.replaceProperty(Platform, 'OS', platform);
@@ -42,8 +44,9 @@ test.each([
   ['a broadcast link', shareBroadcastLink],
 ])('closing the share sheet of %s is no error', async (_subject, shareContent) => {
   jest.replaceProperty(Platform, 'OS', 'ios');
-  Share.open.mockImplementation(async ({ failOnCancel = true }) => {
+  jest.mocked(Share.open).mockImplementation(async ({ failOnCancel = true }) => {
     if (failOnCancel) throw new Error('User did not share');
+    return { success: false, message: '' };
   });
 
   await expect(shareContent(MESSAGE, PICTURE)).resolves.toBeUndefined();

@@ -7,8 +7,8 @@ const mockActivateKeepAwake = jest.fn();
 
 jest.mock('expo-file-system', () => jest.requireActual('../fakes/expo-file-system'));
 jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: (tag) => mockActivateKeepAwake(tag),
-  deactivateKeepAwake: async (tag) => mockKeepAwakeTags.delete(tag),
+  activateKeepAwakeAsync: (tag: string) => mockActivateKeepAwake(tag),
+  deactivateKeepAwake: async (tag: string) => mockKeepAwakeTags.delete(tag),
 }));
 
 const RESPONSE = { status: 201, body: '{}' };
@@ -83,7 +83,7 @@ test('a pending file moves out of the cache, which the system may empty', async 
     uri: expect.stringMatching(/^file:\/\/\/documents\//),
     sizeBytes: 4,
   });
-  expect([...storedFiles.keys()]).toEqual([file.uri]);
+  expect([...storedFiles.keys()]).toEqual([file?.uri]);
 });
 
 test('removing a pending file, even twice, keeps the others', async () => {
