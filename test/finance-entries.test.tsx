@@ -146,12 +146,14 @@ test('a photo that a restart interrupted can be sent, and then leaves the phone'
   box.addRoute('post', '/media', () => ({}));
   const services = createFakeServices(box);
   await services.pendingFiles.save('kept', buildLocalFile());
+  const removeFile = jest.spyOn(services.pendingFiles, 'remove');
   await renderApp(box, '/finance-entries/entry', { services });
 
   await pressButton('Photo 1: Not arrived');
   await pressButton('Try again');
 
-  await waitFor(async () => expect(await services.pendingFiles.find('kept')).toBeNull());
+  await waitFor(() => expect(removeFile).toHaveBeenCalled());
+  expect(await services.pendingFiles.find('kept')).toBeNull();
   expect(box.findRequests('post', '/media')).toMatchObject([{ query: { id: 'kept' } }]);
 });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { MINUTE_MS } from '@core/time/site-time';
@@ -10,6 +10,7 @@ import { FakeBox } from './fakes/box';
 import { closeApp, createFakeServices, pressButton, renderApp, TEST_PIN } from './support/render';
 
 const WRONG_PIN = '000000';
+const NEW_PIN = '135790';
 
 async function enterPin(pin: string) {
   for (const digit of pin)
@@ -17,14 +18,14 @@ async function enterPin(pin: string) {
 }
 
 /** Returns a function that restarts the app with the same stored state. */
-async function startWithLock(settings: Partial<AppLock> = {}) {
+async function startWithLock(settings: Partial<AppLock> = {}, path = '/more') {
   const box = new FakeBox('Treasurer');
-  const services = await renderApp(box, '/more', { services: createFakeServices(box) });
+  const services = await renderApp(box, path, { services: createFakeServices(box) });
   await screen.findByText('App lock');
   await act(() => updateAppLock({ timeoutMinutes: 5, ...settings }));
   const restartApp = async () => {
     await closeApp();
-    await renderApp(box, '/more', { services, enrolls: false });
+    await renderApp(box, path, { services, enrolls: false });
   };
   return { services, restartApp };
 }
@@ -106,5 +107,21 @@ test('a forgotten PIN signs the phone out and leads to Join', async () => {
   await pressButton('Sign out and join again');
 
   expect(await screen.findByText('Welcome')).toBeOnTheScreen();
-  await waitFor(async () => expect(await services.secureStorage.read('enrollment')).toBeNull());
+  expect(await services.secureStorage.read('enrollment')).toBeNull();
+});
+
+test('a changed PIN unlocks the app', async () => {
+  const { restartApp } = await startWithLock({}, '/app-lock');
+  await pressButton('Change PIN');
+
+  await enterPin(TEST_PIN);
+  await screen.findByText('New PIN');
+  await enterPin(NEW_PIN);
+  await screen.findByText('Repeat the PIN');
+  await enterPin(NEW_PIN);
+  await screen.findByText('Change PIN');
+  await restartApp();
+  await enterPin(NEW_PIN);
+
+  expect(await screen.findByText('App lock')).toBeOnTheScreen();
 });

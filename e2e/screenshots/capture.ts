@@ -57,8 +57,23 @@ function measureHiddenHeight(): number {
   return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
 }
 
+/** Writes screenshots/<name>.png until two captures in a row are equal. */
+async function captureUntilStable(page: Page, name: string): Promise<void> {
+  const options = {
+    path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`),
+    animations: 'disabled',
+  } as const;
+  let previous = await page.screenshot(options);
+  // A running countdown never settles, so the number of captures is bounded.
+  for (let captureCount = 0; captureCount < 8; captureCount++) {
+    const current = await page.screenshot(options);
+    if (current.equals(previous)) return;
+    previous = current;
+  }
+}
+
 /**
- * Writes screenshots/<name>.png once the page has loaded and two captures in a row are equal.
+ * Writes screenshots/<name>.png once the page has loaded, and checks its accessibility.
  * isFullPage makes the phone tall enough to show a screen that scrolls.
  */
 export async function saveScreenshot(
@@ -71,20 +86,13 @@ export async function saveScreenshot(
       0,
     );
   const viewport = page.viewportSize()!;
-  if (isFullPage) {
-    const height = viewport.height + (await page.evaluate(measureHiddenHeight));
-    await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_FULL_PAGE_HEIGHT) });
-  }
-  const options = {
-    path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`),
-    animations: 'disabled',
-  } as const;
-  let previous = await page.screenshot(options);
-  // A running countdown never settles, so the number of captures is bounded.
-  for (let captureCount = 0; captureCount < 8; captureCount++) {
-    const current = await page.screenshot(options);
-    if (current.equals(previous)) break;
-    previous = current;
+  // Data that is still arriving would make the screen taller after it was measured.
+  await captureUntilStable(page, name);
+  const hiddenHeight = isFullPage ? await page.evaluate(measureHiddenHeight) : 0;
+  if (hiddenHeight > 0) {
+    const height = Math.min(viewport.height + hiddenHeight, MAX_FULL_PAGE_HEIGHT);
+    await page.setViewportSize({ ...viewport, height });
+    await captureUntilStable(page, name);
   }
   if (viewport.width <= MAX_PHONE_WIDTH)
     expect.soft(await page.evaluate(findAccessibilityFaults), name).toEqual([]);

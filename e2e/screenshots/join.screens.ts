@@ -63,7 +63,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await phone.getByText(t('lock.change')).click();
     await saveStep('10-change-pin', t('lock.currentTitle'));
     await enterPin(phone, '246810');
-    await phone.getByText(t('lock.createTitle')).waitFor();
+    await phone.getByText(t('lock.newTitle')).waitFor();
     await enterPin(phone, '135790');
     await saveStep('10-change-pin-repeat', t('lock.repeatTitle'));
     await enterPin(phone, '135791');

@@ -70,6 +70,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await phone.getByRole('dialog').last().getByText(t('common.done')).click();
     await phone.getByTestId('date-time-input').waitFor({ state: 'hidden' });
     await pressButton(phone, t('common.done'));
+    await phone.getByRole('dialog').waitFor({ state: 'detached' });
     await saveScreen(phone, 'change-log-empty', t('changes.emptyMessage'));
 
     await openScreen(phone, '/branding');

@@ -15,6 +15,7 @@ export function FinanceTile() {
       tone="success"
       label={t('finance.title')}
       value={data?.funds.length ? formatAmountText(data.totalSen) : undefined}
+      caption={data?.funds.length === 0 ? t('finance.funds.emptyTitle') : undefined}
     />
   );
 }

@@ -21,9 +21,13 @@ export const CONNECTION_ICONS = {
 export function ConnectionPill() {
   const { t } = useTranslation();
   const status = useConnectionStatus();
+  const { heroOverlay, heroControl } = useColors();
   return (
     <Touchable onPress={() => router.navigate('/connection')} style={styles.target}>
-      <Row gap="xs" style={[styles.pill, { backgroundColor: useColors().heroOverlay }]}>
+      <Row
+        gap="xs"
+        style={[styles.pill, { backgroundColor: heroOverlay, borderColor: heroControl }]}
+      >
         <Icon
           name={CONNECTION_ICONS[status]}
           size={16}
@@ -39,5 +43,10 @@ export function ConnectionPill() {
 
 const styles = StyleSheet.create({
   target: { marginVertical: -spacing.sm },
-  pill: { paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radius.full },
+  pill: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 5,
+    borderRadius: radius.full,
+    borderWidth: 1,
+  },
 });

@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: lightColors.heroControl,
     backgroundColor: lightColors.screenBackground,
   },
   stale: { opacity: 0.35 },

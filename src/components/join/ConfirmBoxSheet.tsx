@@ -4,6 +4,7 @@ import { isolateLeftToRight } from '@core/text/direction';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -34,7 +35,10 @@ export function ConfirmBoxSheet({ target, onConfirm, onClose }: ConfirmBoxSheetP
         </Text>
       </Card>
       {isEnrolled && <Banner message={t('join.replacesEnrollment')} />}
-      <Button icon="shield-checkmark" label={t('join.confirm')} onPress={onConfirm} />
+      <Column gap="sm">
+        <Button icon="shield-checkmark" label={t('join.confirm')} onPress={onConfirm} />
+        <Button variant="secondary" label={t('join.reject')} onPress={onClose} />
+      </Column>
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { ScreenFrame } from '@/components/ui/Screen';
@@ -53,9 +54,8 @@ export function InvitationScanner({
             <CameraView onScan={handleScan} onUnavailable={onUnavailable} />
             <View style={styles.viewfinder} />
           </View>
-          <Text isCentered aria-live="polite" color={hasSeenOtherCode ? 'accentText' : 'text'}>
-            {hasSeenOtherCode ? t('join.otherCode') : (hint ?? t('join.scanHint'))}
-          </Text>
+          {hasSeenOtherCode && <Banner message={t('join.otherCode')} />}
+          <Text isCentered>{hint ?? t('join.scanHint')}</Text>
           <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
         </Column>
       </ScreenFrame>

@@ -91,7 +91,7 @@ export function LiveHeader({ studio, details, onEdit }: LiveHeaderProps) {
           <Button
             isCompact
             variant="plain"
-            icon="albums-outline"
+            icon="film-outline"
             label={t('live.recordings.title')}
             onPress={() => router.push('/recordings')}
           />

@@ -16,7 +16,7 @@ export function LiveSettingsSection() {
     <Section title={t('live.title')}>
       {canListRecordings && (
         <ListRow
-          icon="albums"
+          icon="film"
           title={t('live.recordings.title')}
           onPress={() => router.push('/recordings')}
         />

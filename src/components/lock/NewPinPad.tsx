@@ -5,8 +5,13 @@ import { savePin } from '@/lib/app-lock';
 
 import { PinPad } from './PinPad';
 
+interface NewPinPadProps extends PropsWithChildren {
+  title: string;
+  onSaved: () => void;
+}
+
 /** Collects a new PIN twice and stores it. */
-export function NewPinPad({ onSaved, children }: PropsWithChildren<{ onSaved: () => void }>) {
+export function NewPinPad({ title, onSaved, children }: NewPinPadProps) {
   const { t } = useTranslation();
   const [firstPin, setFirstPin] = useState<string>();
   const [hasMismatch, setHasMismatch] = useState(false);
@@ -25,7 +30,7 @@ export function NewPinPad({ onSaved, children }: PropsWithChildren<{ onSaved: ()
 
   return (
     <PinPad
-      title={t(firstPin ? 'lock.repeatTitle' : 'lock.createTitle')}
+      title={firstPin ? t('lock.repeatTitle') : title}
       subtitle={t(firstPin ? 'lock.repeatMessage' : 'lock.createMessage')}
       error={hasMismatch ? t('lock.mismatch') : undefined}
       onComplete={handlePin}

@@ -22,7 +22,7 @@ export function PinSetupScreen() {
 
   return (
     <ScreenFrame>
-      <NewPinPad onSaved={offerBiometrics} />
+      <NewPinPad title={t('lock.createTitle')} onSaved={offerBiometrics} />
     </ScreenFrame>
   );
 }

@@ -99,7 +99,7 @@ export function RecordingListScreen() {
         />
       )}
       empty={{
-        icon: 'albums',
+        icon: 'film',
         title: t('live.recordings.emptyTitle'),
         message: t('live.recordings.emptyMessage'),
       }}

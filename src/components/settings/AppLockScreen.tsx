@@ -1,8 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { NewPinPad } from '@/components/lock/NewPinPad';
-import { VerifyPinPad } from '@/components/lock/VerifyPinPad';
-import { Button } from '@/components/ui/Button';
+import { ChangePinScreen } from '@/components/lock/ChangePinScreen';
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Field } from '@/components/ui/Field';
 import { ListRow, SwitchRow } from '@/components/ui/ListRow';
@@ -12,33 +10,18 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { updateAppLock } from '@/lib/app-lock';
 import { getServices } from '@/services';
 import { useSessionStore } from '@/stores/session';
-import { showToast } from '@/stores/toasts';
 
 const TIMEOUT_MINUTES = [1, 5, 15];
 
 export function AppLockScreen() {
   const { t } = useTranslation();
   const appLock = useSessionStore((session) => session.appLock);
-  const [step, setStep] = useState<'settings' | 'verifyPin' | 'newPin'>('settings');
+  const [isChangingPin, setIsChangingPin] = useState(false);
   const [hasBiometrics, setHasBiometrics] = useState(false);
   useEffect(() => void getServices().biometrics.isAvailable().then(setHasBiometrics), []);
 
-  function finishPinChange(): void {
-    setStep('settings');
-    showToast({ message: t('lock.changed') });
-  }
+  if (isChangingPin) return <ChangePinScreen onClose={() => setIsChangingPin(false)} />;
 
-  const cancelButton = (
-    <Button variant="plain" label={t('common.cancel')} onPress={() => setStep('settings')} />
-  );
-  if (step === 'newPin') return <NewPinPad onSaved={finishPinChange}>{cancelButton}</NewPinPad>;
-  if (step === 'verifyPin') {
-    return (
-      <VerifyPinPad title={t('lock.currentTitle')} onVerified={() => setStep('newPin')}>
-        {cancelButton}
-      </VerifyPinPad>
-    );
-  }
   return (
     <Screen title={t('lock.settingsTitle')} hidesConnectionBanner>
       <Field label={t('lock.timeout')} hint={t('lock.timeoutHint')}>
@@ -63,7 +46,7 @@ export function AppLockScreen() {
             onChange={(isBiometricsEnabled) => updateAppLock({ isBiometricsEnabled })}
           />
         )}
-        <ListRow icon="keypad" title={t('lock.change')} onPress={() => setStep('verifyPin')} />
+        <ListRow icon="keypad" title={t('lock.change')} onPress={() => setIsChangingPin(true)} />
       </Section>
     </Screen>
   );

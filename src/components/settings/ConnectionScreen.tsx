@@ -49,7 +49,7 @@ function AddressForm({ fingerprint }: { fingerprint: string }) {
         name="address"
         label={t('connection.newAddress')}
         hint={t('connection.newAddressHint')}
-        placeholder="192.168.1.20:8443"
+        placeholder={t('connection.addressExample')}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}

@@ -38,7 +38,11 @@ function ToastView({ id, message, tone = 'success', action }: Toast) {
   return (
     <Row
       gap="md"
-      style={[styles.toast, { backgroundColor: colors[background] }, !action && styles.passive]}
+      style={[
+        styles.toast,
+        { backgroundColor: colors[background], borderColor: colors.heroControl },
+        !action && styles.passive,
+      ]}
     >
       {action ? (
         <View aria-hidden style={[styles.countdown, { borderColor: colors[actionColor] }]}>
@@ -99,6 +103,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.md,
+    borderWidth: 1,
     boxShadow: shadows.overlay,
   },
   passive: { pointerEvents: 'none' },

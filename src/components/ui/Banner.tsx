@@ -31,22 +31,28 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'accent', icon, action }: BannerProps) {
   const { foreground, background } = tones[tone];
+  const colors = useColors();
   const isInverse = tone === 'inverse';
+  const actionColor = isInverse ? 'inverseAction' : foreground;
   const textColor = isInverse ? foreground : 'text';
   const isLong = (title ?? '').length + message.length > MAX_INLINE_MESSAGE_LENGTH;
   const isActionBelow = useIsSingleColumn() || isLong;
   const actionButton = action && (
     <Touchable
       onPress={action.onPress}
-      style={isActionBelow ? styles.actionBelow : styles.inlineAction}
+      style={
+        isActionBelow
+          ? [styles.actionBelow, { borderColor: colors[actionColor] }]
+          : styles.inlineAction
+      }
     >
-      <Text variant="label" color={isInverse ? 'inverseAction' : foreground} isCentered>
+      <Text variant="label" color={actionColor} isCentered>
         {action.label}
       </Text>
     </Touchable>
   );
   return (
-    <Column style={[styles.banner, { backgroundColor: useColors()[background] }]}>
+    <Column style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Row gap="md" style={styles.row}>
         <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
         <Column grows role="alert" aria-live="polite" style={styles.text}>
@@ -71,5 +77,11 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.row },
   text: { paddingVertical: spacing.md },
   inlineAction: { maxWidth: '35%' },
-  actionBelow: { alignSelf: 'flex-end', marginTop: -spacing.md },
+  actionBelow: {
+    alignSelf: 'flex-end',
+    marginBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
 });

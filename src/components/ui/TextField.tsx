@@ -34,7 +34,8 @@ export function TextField({ label, hint, error, isLabelHidden, style, ...props }
   const Input = use(IsInsideSheet) ? SheetTextInput : TextInput;
   const editableBorderColor = isFocused ? colors.primary : colors.border;
   const idleBorderColor = props.readOnly ? colors.surfaceMuted : editableBorderColor;
-  const textDirection = props.value ? getTextDirection(props.value) : direction;
+  const shownText = props.value || props.placeholder;
+  const textDirection = shownText ? getTextDirection(shownText) : direction;
   const scaling = useFontScaling([
     styles.input,
     props.multiline && styles.multiline,
@@ -43,6 +44,7 @@ export function TextField({ label, hint, error, isLabelHidden, style, ...props }
       backgroundColor: props.readOnly ? colors.surfaceMuted : colors.surface,
       borderColor: error ? colors.danger : idleBorderColor,
       textAlign: textDirection === 'rtl' ? 'right' : 'left',
+      writingDirection: textDirection,
     },
     style,
   ]);

@@ -15,6 +15,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_SHORT_VALUE_LENGTH = 6;
+// A longer value does not fit beside the icon of a half-width tile.
+const MAX_INLINE_VALUE_LENGTH = 9;
 const NUMERAL_VARIANTS = { short: 'numeral', long: 'numeralSmall' } as const;
 const ARABIC_VARIANTS = { short: 'title', long: 'headline' } as const;
 
@@ -40,6 +42,9 @@ export function Tile(props: TileProps) {
   const { label, icon, href, tone, value, caption, badge } = props;
   const isFullWidth = useIsSingleColumn() || props.isFullWidth;
   const isValueLong = String(value).length > MAX_SHORT_VALUE_LENGTH;
+  const isValueBelowLabel = isFullWidth
+    ? isValueLong
+    : String(value).length > MAX_INLINE_VALUE_LENGTH;
   // The numeral font has no Arabic letters.
   const variants = getTextDirection(String(value)) === 'rtl' ? ARABIC_VARIANTS : NUMERAL_VARIANTS;
   const valueText = value !== undefined && (
@@ -48,6 +53,7 @@ export function Tile(props: TileProps) {
   const labels = (
     <Column style={styles.labels}>
       <Text variant="headline">{label}</Text>
+      {isValueBelowLabel && valueText}
       {caption ? (
         <Text variant="subhead" color="textSecondary">
           {caption}
@@ -65,16 +71,15 @@ export function Tile(props: TileProps) {
           <IconBox name={icon} tone={tone} />
           <Column grows gap="xs" align="flex-start">
             {labels}
-            {isValueLong && valueText}
             {badge}
           </Column>
-          {!isValueLong && valueText}
+          {!isValueBelowLabel && valueText}
         </Row>
       ) : (
         <>
           <Row style={styles.wrapping}>
             <IconBox name={icon} tone={tone} />
-            {valueText}
+            {!isValueBelowLabel && valueText}
             {badge}
           </Row>
           {labels}

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { formatDate } from '@core/time/format';
+import { getSiteDate } from '@core/time/site-time';
 import { RecordListScreen } from '@/components/records/RecordListScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { OnlineButton } from '@/components/ui/OnlineButton';
@@ -25,7 +27,7 @@ export function DeviceListScreen() {
   async function confirmAndRevokeInactive(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('devices.removeInactiveTitle', { total: inactiveDevices.length }),
-      message: t('devices.revokeMessage'),
+      message: t('devices.removeInactiveMessage'),
       confirmLabel: t('devices.revokeConfirm'),
       isDestructive: true,
     });
@@ -33,10 +35,11 @@ export function DeviceListScreen() {
   }
 
   function renderRow(device: Device) {
+    const moment = device.isInactive
+      ? formatDate(getSiteDate(device.lastSeen, context.timeZone), 'dayMonthYear', context.language)
+      : formatMoment(device.lastSeen, context);
     const activity =
-      device.id === deviceId
-        ? t('devices.thisPhone')
-        : t('devices.lastSeen', { moment: formatMoment(device.lastSeen, context) });
+      device.id === deviceId ? t('devices.thisPhone') : t('devices.lastSeen', { moment });
     return (
       <ListRow
         icon="phone-portrait"

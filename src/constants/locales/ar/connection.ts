@@ -26,6 +26,7 @@ export const connection: Translation<typeof source> = {
   notLinked: 'غير مربوط',
   newAddress: 'العنوان الجديد لجهاز الشاشة',
   newAddressHint: 'إن غيّر الموجّه عنوانه. لا حاجة إلى الانضمام من جديد.',
+  addressExample: 'مثال: 192.168.1.20:8443',
   connect: 'اتصال',
   joinAgain: 'الانضمام من جديد',
 };

@@ -27,6 +27,7 @@ export const join: Translation<typeof source> = {
   confirmTitle: 'هل هذا جهاز شاشتكم؟',
   confirmMessage: 'يجب أن تطابق هذه الهوية ما يظهر على الشاشة أو على هاتف المدير.',
   confirm: 'نعم، مطابقة. انضم',
+  reject: 'لا، غير مطابقة',
   replacesEnrollment: 'هذا الهاتف منضم إلى جهاز شاشة. ستحل المتابعة محل ذلك الاتصال.',
   setupTitle: 'لنبدأ',
   setupMessage: 'أنت المدير الأول. يمكنك تغيير كل هذا لاحقًا.',
@@ -36,7 +37,7 @@ export const join: Translation<typeof source> = {
   tvLanguage: 'لغة الشاشة',
   entities: {
     Box: 'بيانات المسجد',
-    JoinCode: 'رمز الانضمام',
+    JoinCode: 'الدعوة',
   },
   fields: {
     tvLang: 'لغة الشاشة',

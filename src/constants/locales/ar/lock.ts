@@ -9,6 +9,8 @@ export const lock: Translation<typeof source> = {
   mismatch: 'الرقمان غير متطابقين. يرجى البدء من جديد.',
   enterTitle: 'أدخل الرقم السري',
   currentTitle: 'الرقم السري الحالي',
+  currentMessage: 'أدخله أولًا لتغييره.',
+  newTitle: 'الرقم السري الجديد',
   digitCount: '%{entered} من 6 أرقام',
   wrongPin: {
     one: 'الرقم خاطئ. بقيت محاولة واحدة.',

@@ -27,6 +27,7 @@ export const connection: Translation<typeof source> = {
   notLinked: 'Not linked',
   newAddress: 'New TV box address',
   newAddressHint: 'If the router has changed its address. There is no need to join again.',
+  addressExample: 'For example: 192.168.1.20:8443',
   connect: 'Connect',
   joinAgain: 'Join again',
 };

@@ -28,6 +28,7 @@ export const join: Translation<typeof source> = {
   confirmTitle: 'Is this your TV box?',
   confirmMessage: "This must be the same as on the TV or on the Administrator's phone.",
   confirm: 'Yes, it matches. Join',
+  reject: 'No, it differs',
   replacesEnrollment:
     'This phone has already joined a TV box. Continuing replaces that connection.',
   setupTitle: "Let's begin",
@@ -38,7 +39,7 @@ export const join: Translation<typeof source> = {
   tvLanguage: 'TV language',
   entities: {
     Box: 'the mosque details',
-    JoinCode: 'the join code',
+    JoinCode: 'the invitation',
   },
   fields: {
     tvLang: 'TV language',

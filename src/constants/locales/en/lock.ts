@@ -9,6 +9,8 @@ export const lock: Translation<typeof source> = {
   mismatch: 'The PINs differ. Please start again.',
   enterTitle: 'Enter your PIN',
   currentTitle: 'Current PIN',
+  currentMessage: 'Enter it first to change it.',
+  newTitle: 'New PIN',
   digitCount: '%{entered} of 6 digits',
   wrongPin: {
     one: 'Wrong PIN. 1 attempt left.',

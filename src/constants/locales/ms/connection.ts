@@ -24,6 +24,7 @@ export const connection = {
   notLinked: 'Belum dipautkan',
   newAddress: 'Alamat baharu kotak TV',
   newAddressHint: 'Isi jika alamat kotak TV sudah bertukar. Tidak perlu menyertai semula.',
+  addressExample: 'Contoh: 192.168.1.20:8443',
   connect: 'Sambung',
   joinAgain: 'Sertai semula',
 };

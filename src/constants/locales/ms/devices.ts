@@ -12,6 +12,8 @@ export const devices = {
   revokeConfirm: 'Keluarkan',
   removeInactive: 'Keluarkan yang tidak aktif',
   removeInactiveTitle: 'Keluarkan telefon yang tidak aktif (%{total})?',
+  removeInactiveMessage:
+    'Pemiliknya kekal sebagai pengguna, dan boleh menyertai semula dengan kod baharu.',
   entities: {
     Device: 'telefon',
   },

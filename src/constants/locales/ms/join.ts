@@ -25,6 +25,7 @@ export const join = {
   confirmTitle: 'Inikah kotak TV anda?',
   confirmMessage: 'Tanda ini mesti sama dengan yang tertera di TV atau di telefon Pentadbir.',
   confirm: 'Ya, sama. Sertai',
+  reject: 'Tidak sama',
   replacesEnrollment:
     'Telefon ini sudah menyertai sebuah kotak TV. Jika diteruskan, sambungan itu akan diganti.',
   setupTitle: 'Mari bermula',
@@ -35,7 +36,7 @@ export const join = {
   tvLanguage: 'Bahasa TV',
   entities: {
     Box: 'maklumat masjid',
-    JoinCode: 'kod sertai',
+    JoinCode: 'jemputan',
   },
   fields: {
     tvLang: 'Bahasa TV',

@@ -6,6 +6,8 @@ export const lock = {
   mismatch: 'PIN tidak sama. Sila mula semula.',
   enterTitle: 'Masukkan PIN',
   currentTitle: 'PIN sekarang',
+  currentMessage: 'Masukkan PIN ini dahulu untuk menukarnya.',
+  newTitle: 'PIN baharu',
   digitCount: '%{entered} daripada 6 angka',
   wrongPin: {
     other: 'PIN salah. Tinggal %{count} cubaan.',
