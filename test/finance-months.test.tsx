@@ -73,6 +73,15 @@ test('the first fund is added with its opening balance', async () => {
   );
 });
 
+test('an opening balance in a closed month says why it cannot change', async () => {
+  const { box, overview } = createFinanceBox('Treasurer');
+  overview.funds[0]!.openingDate = `${CLOSED_MONTH}-01`;
+
+  await renderApp(box, '/funds/building');
+
+  expect(await screen.findByText(/closed month/)).toBeOnTheScreen();
+});
+
 test.each([
   ['Admin', 1],
   ['Treasurer', 0],

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { showToast } from '@/stores/toasts';
+
 import { FakeBox } from './fakes/box';
 import { pressButton, renderApp } from './support/render';
 
@@ -42,4 +44,14 @@ test('the response that caused a crash is fetched again', async () => {
   await act(async () => router.push('/tvs'));
 
   expect(await screen.findByText('No follower TVs yet')).toBeOnTheScreen();
+});
+
+test('an error toast, which covers the header, can be dismissed', async () => {
+  await renderApp(new FakeBox(), '/more');
+  await screen.findByText('App language');
+  await act(async () => showToast({ tone: 'error', message: 'Not sent' }));
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('Not sent')).toBeNull();
 });

@@ -72,6 +72,7 @@ for (const variant of PHONE_VARIANTS) {
           .getByRole('textbox', { name: t('finance.fields.note'), exact: true })
           .fill('Peti luar');
         await saveScreen(phone, 'form-photos');
+        await phone.getByText(t('finance.photos.failedToast')).waitFor({ state: 'detached' });
         await pressButton(phone, t('finance.entry.save.collection'));
 
         await getRow(phone, t('finance.photos.pending')).click();

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/theme';
 import { useIsSingleColumn } from '@/hooks/useFontScale';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Amount, type AmountFormat } from './Amount';
 
@@ -31,6 +32,8 @@ interface AmountRowProps {
 export function AmountRow(props: AmountRowProps) {
   const { title, subtitles = [], icon, tone, badge, amountSen, format, caption, onPress } = props;
   const isStacked = useIsSingleColumn();
+  // Aligns the badges that follow the names of months, which Arabic does not abbreviate.
+  const titleWidth = useTranslation().language === 'ar' ? 104 : 82;
   const content = (
     <Column gap="xs" style={styles.row}>
       <Row gap="md">
@@ -38,7 +41,10 @@ export function AmountRow(props: AmountRowProps) {
         <Row grows style={styles.texts}>
           <Column align="flex-start" style={isStacked ? styles.stackedTitles : styles.titles}>
             <Row style={styles.title}>
-              <Text variant="headline" style={[styles.titleText, !icon && styles.alignedTitle]}>
+              <Text
+                variant="headline"
+                style={[styles.titleText, !icon && { minWidth: titleWidth }]}
+              >
                 {title}
               </Text>
               {badge}
@@ -83,6 +89,4 @@ const styles = StyleSheet.create({
   stackedTitles: { flexBasis: '100%' },
   title: { flexWrap: 'wrap', rowGap: spacing.xs, maxWidth: '100%' },
   titleText: { flexShrink: 1 },
-  // Aligns the badges that follow short titles, such as months.
-  alignedTitle: { minWidth: 82 },
 });

@@ -38,6 +38,7 @@ export function useFormField<Values extends FieldValues, Output>({
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  hint,
   ...props
 }: BindingProps<Values, Output> & TextFieldProps) {
   const { value, onChange, onBlur, registerInput, error, isReadOnly } = useFormField({
@@ -52,6 +53,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       onBlur={onBlur}
       error={error}
       readOnly={isReadOnly}
+      hint={isReadOnly ? undefined : hint}
       {...props}
     />
   );

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { tones } from '@/constants/colors';
 import { radius, shadows, sizes, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useTranslation } from '@/hooks/useTranslation';
 import { dismissToast, type Toast, useToasts } from '@/stores/toasts';
 
 const LONG_DURATION_SECONDS = 10;
@@ -18,6 +19,7 @@ const SHORT_DURATION_SECONDS = 4;
 const ICONS = { success: 'checkmark-circle', error: 'alert-circle', urgent: 'megaphone' } as const;
 
 function ToastView({ id, message, tone = 'success', action }: Toast) {
+  const { t } = useTranslation();
   const colors = useColors();
   const isBrief = tone === 'success' && !action;
   const [remainingSeconds, setRemainingSeconds] = useState(
@@ -41,7 +43,7 @@ function ToastView({ id, message, tone = 'success', action }: Toast) {
       style={[
         styles.toast,
         { backgroundColor: colors[background], borderColor: colors.heroControl },
-        !action && styles.passive,
+        isBrief && styles.passive,
       ]}
     >
       {action ? (
@@ -56,6 +58,15 @@ function ToastView({ id, message, tone = 'success', action }: Toast) {
       <Text variant="subhead" color={foreground} style={styles.message}>
         {message}
       </Text>
+      {!isBrief && !action && (
+        <Touchable
+          aria-label={t('common.dismiss')}
+          onPress={() => dismissToast(id)}
+          style={styles.dismiss}
+        >
+          <Icon name="close" color={foreground} size={24} />
+        </Touchable>
+      )}
       {action && (
         <Touchable
           onPress={() => {
@@ -107,6 +118,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.overlay,
   },
   passive: { pointerEvents: 'none' },
+  dismiss: { alignItems: 'center', marginHorizontal: -spacing.md },
   countdown: {
     width: 30,
     height: 30,

@@ -49,11 +49,7 @@ export function TextField({ label, hint, error, isLabelHidden, style, ...props }
     style,
   ]);
   return (
-    <Field
-      label={isLabelHidden ? undefined : label}
-      hint={props.readOnly ? undefined : hint}
-      error={error}
-    >
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <Input
         aria-label={label}
         placeholderTextColor={colors.textSecondary}

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { getEntryLabel } from '@core/finance/labels';
+import { formatDate } from '@core/time/format';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
 import { OnlineButton } from '@/components/ui/OnlineButton';
@@ -11,12 +12,14 @@ import { type Entry, useLedger, useRestoreEntry } from '@/hooks/useFinance';
 import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/stores/toasts';
 
+import { useAmountFormatter } from '../Amount';
 import { EntryHistory } from './EntryHistory';
 import { EntryRow } from './EntryRow';
 
 export function DeletedEntriesScreen() {
   const { t, language } = useTranslation();
   const { fundId, yearMonth } = useLocalSearchParams<{ fundId?: string; yearMonth?: string }>();
+  const formatAmountText = useAmountFormatter();
   const query = useLedger({ fundId, yearMonth, deleted: true });
   const { mutate: restoreEntry } = useRestoreEntry();
   const [selected, setSelected] = useState<Entry>();
@@ -44,7 +47,11 @@ export function DeletedEntriesScreen() {
         }}
       />
       {selected && (
-        <Sheet title={getEntryLabel(selected, language)} onClose={() => setSelected(undefined)}>
+        <Sheet
+          title={getEntryLabel(selected, language)}
+          subtitle={`${formatAmountText(selected.amountSen)} · ${formatDate(selected.date, 'dayMonthYear', language)}`}
+          onClose={() => setSelected(undefined)}
+        >
           <OnlineButton
             icon="arrow-undo"
             label={t('finance.deleted.restore')}

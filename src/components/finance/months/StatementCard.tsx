@@ -22,6 +22,7 @@ const LINE_TEXT = {
 
 function StatementRow({ kind, label, amountSen }: StatementLine) {
   const colors = useColors();
+  const isRightToLeft = useTranslation().direction === 'rtl';
   const text = LINE_TEXT[kind];
   const fill = kind === 'balance' && { backgroundColor: colors.primaryContainer };
   return (
@@ -34,12 +35,14 @@ function StatementRow({ kind, label, amountSen }: StatementLine) {
         {label}
       </Text>
       {amountSen !== undefined && (
-        <Amount
-          amountSen={amountSen}
-          format={kind === 'balance' ? 'money' : 'plain'}
-          variant={text.amount}
-          color={text.color}
-        />
+        <View style={isRightToLeft && styles.mirroredAmount}>
+          <Amount
+            amountSen={amountSen}
+            format={kind === 'balance' ? 'money' : 'plain'}
+            variant={text.amount}
+            color={text.color}
+          />
+        </View>
       )}
     </Row>
   );
@@ -61,6 +64,8 @@ const styles = StyleSheet.create({
   // An amount that leaves its label less than this basis moves to the next line.
   row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingHorizontal: spacing.lg },
   label: { flexGrow: 1, flexBasis: '40%' },
+  // Digits run left to right, so the decimal points align only at the column's right edge.
+  mirroredAmount: { minWidth: 116, alignItems: 'flex-start' },
   balance: { paddingVertical: spacing.lg },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
   item: { paddingVertical: 6 },

@@ -25,6 +25,7 @@ export const common: Translation<typeof source> = {
   discardTitle: 'تجاهل التغييرات؟',
   discardMessage: 'لم يُحفظ ما أدخلته بعد.',
   discard: 'تجاهل',
+  dismiss: 'إخفاء الرسالة',
   keepEditing: 'متابعة التعديل',
   loadFailed: 'تعذّر التحميل',
   notFoundTitle: 'غير موجود',

@@ -25,6 +25,7 @@ export const common: Translation<typeof source> = {
   discardTitle: 'Discard changes?',
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',
+  dismiss: 'Dismiss',
   keepEditing: 'Keep editing',
   loadFailed: 'Could not load',
   notFoundTitle: 'Not found',

@@ -22,6 +22,7 @@ export const common = {
   discardTitle: 'Buang perubahan?',
   discardMessage: 'Apa yang anda isi belum disimpan.',
   discard: 'Buang',
+  dismiss: 'Tutup mesej',
   keepEditing: 'Sambung mengisi',
   loadFailed: 'Tidak dapat dimuatkan',
   notFoundTitle: 'Tidak ditemui',
