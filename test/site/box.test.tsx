@@ -24,7 +24,7 @@ test('a refused link code is explained and kept', async () => {
   await fillField('Link code', 'tabuh-relay:abc');
   await pressButton('Link');
 
-  expect(await screen.findByText(/The relay's identity has changed/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The cloud server's identity has changed/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('tabuh-relay:abc')).toBeOnTheScreen();
 });
 

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { getYearMonth, shiftMonth } from '@core/schedule/calendar';
+import { RecordLoader } from '@/components/records/RecordLoader';
 
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SwitchRow } from '@/components/ui/ListRow';
@@ -11,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Section } from '@/components/ui/Section';
-import { useOverview, useStatement } from '@/hooks/useFinance';
+import { type Overview, useOverview, useStatement } from '@/hooks/useFinance';
 import { type ReportFormat, useShareReport } from '@/hooks/useShareReport';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -29,14 +30,16 @@ function listPresets(currentMonth: string) {
   ] as const;
 }
 
-export function ReportScreen() {
+function ReportForm({ overview }: { overview: Overview }) {
   const { t } = useTranslation();
   const parameters = useLocalSearchParams<{ yearMonth?: string; fundId?: string }>();
   const currentMonth = getYearMonth(useToday());
-  const hasEarlierMonths = (useOverview().data?.firstMonth ?? currentMonth) < currentMonth;
+  const hasEarlierMonths = (overview.firstMonth ?? currentMonth) < currentMonth;
   const initialMonth = parameters.yearMonth ?? shiftMonth(currentMonth, hasEarlierMonths ? -1 : 0);
-  const [range, setRange] = useState<{ firstMonth: string; lastMonth: string }>();
-  const { firstMonth = initialMonth, lastMonth = initialMonth } = range ?? {};
+  const [{ firstMonth, lastMonth }, setRange] = useState({
+    firstMonth: initialMonth,
+    lastMonth: initialMonth,
+  });
   const [fundId, setFundId] = useState(parameters.fundId);
   const [includesLedger, setIncludesLedger] = useState(true);
   const monthChoices = useMonthChoices(firstMonth);
@@ -106,5 +109,14 @@ export function ReportScreen() {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+export function ReportScreen() {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader title={t('finance.report.title')} query={useOverview()}>
+      {(overview) => <ReportForm overview={overview} />}
+    </RecordLoader>
   );
 }

@@ -12,25 +12,22 @@ import {
   useStartBackup,
 } from '@/hooks/useBackups';
 import { useConnectionStatus } from '@/hooks/useConnection';
-import { useTimeContext } from '@/hooks/useNow';
+import { useInstantFormatter } from '@/hooks/useInstantFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatMoment } from '@/lib/schedule';
 
 import { StatusCard } from '../StatusCard';
 import { BACKUP_STATE_STYLES, BackupHistory, BackupLocations } from './BackupSections';
 
 function LatestBackup({ backup }: { backup?: Backup }) {
   const { t } = useTranslation();
-  const timeContext = useTimeContext();
+  const formatInstant = useInstantFormatter();
   const startBackup = useStartBackup();
   const isRunning = backup?.state === 'running';
   const card = backup
     ? {
         ...BACKUP_STATE_STYLES[backup.state],
         title: t(`site.backups.state.${backup.state}`),
-        message: isRunning
-          ? t('site.backups.runningMessage')
-          : formatMoment(backup.createdAt, timeContext),
+        message: isRunning ? t('site.backups.runningMessage') : formatInstant(backup.createdAt),
       }
     : ({
         icon: 'archive',

@@ -6,8 +6,10 @@ import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { Backup, BackupStatus } from '@/hooks/useBackups';
+import { useInstantFormatter } from '@/hooks/useInstantFormatter';
 import { useTimeContext } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinDetails } from '@/lib/activities';
 import { formatFileSize } from '@/lib/media-format';
 import { formatMoment } from '@/lib/schedule';
 
@@ -66,7 +68,7 @@ export function BackupLocations({ status }: { status: BackupStatus }) {
 
 export function BackupHistory({ backups }: { backups: Backup[] }) {
   const { t } = useTranslation();
-  const timeContext = useTimeContext();
+  const formatInstant = useInstantFormatter();
   if (backups.length === 0) return null;
   return (
     <Section title={t('site.backups.history')}>
@@ -74,9 +76,12 @@ export function BackupHistory({ backups }: { backups: Backup[] }) {
         <ListRow
           key={id}
           {...BACKUP_STATE_STYLES[state]}
-          title={formatMoment(createdAt, timeContext)}
-          subtitle={`${t(`site.values.${kind}`)} · ${t(`site.backups.result.${state}`)}`}
-          value={sizeBytes > 0 ? formatFileSize(sizeBytes) : undefined}
+          title={formatInstant(createdAt)}
+          subtitle={joinDetails(
+            t(`site.values.${kind}`),
+            t(`site.backups.result.${state}`),
+            sizeBytes > 0 && formatFileSize(sizeBytes),
+          )}
         />
       ))}
     </Section>

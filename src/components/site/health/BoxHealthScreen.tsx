@@ -30,7 +30,13 @@ function useChecks(health: BoxHealth): { overall: string; checks: Check[] } {
   const isOffBoxMissing = health.warnings.includes('noOffBoxBackup');
   const isSheetOutdated = health.warnings.includes('recoverySheetOutdated');
   const checks: Check[] = [
-    { warning: 'diskLow', icon: 'server', title: t('site.health.disk'), subtitle: summary.disk },
+    {
+      warning: 'diskLow',
+      icon: 'server',
+      title: t('site.health.disk'),
+      subtitle: summary.disk,
+      href: '/recordings',
+    },
     {
       warning: 'clockUntrusted',
       icon: 'time',

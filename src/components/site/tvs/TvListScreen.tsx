@@ -46,7 +46,7 @@ export function TvListScreen() {
         {followers.length > 0 ? (
           <TvSection title={t('site.tvs.followers')} hint={t('site.tvs.hint')} tvs={followers} />
         ) : (
-          <EmptyState icon="albums" title={t('site.tvs.emptyTitle')} message={t('site.tvs.hint')}>
+          <EmptyState icon="copy" title={t('site.tvs.emptyTitle')} message={t('site.tvs.hint')}>
             <OnlineButton {...addButtonProps} label={t('site.tvs.addFirst')} />
           </EmptyState>
         )}

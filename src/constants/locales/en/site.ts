@@ -12,7 +12,7 @@ export const site: Translation<typeof source> = {
       failed: 'Link is down',
     },
     since: 'Since %{moment}',
-    relay: 'Relay server',
+    relay: 'Cloud server',
     emptyTitle: 'Manage from anywhere',
     emptyMessage:
       'Link the TV box so the committee can work from home and backups are kept off site.',
@@ -24,7 +24,7 @@ export const site: Translation<typeof source> = {
     anywhereList: 'Announcements, posters, kuliah, finance and the TV preview',
     localOnly: "Only on the mosque's Wi-Fi",
     localOnlyList: 'Joining, video uploads, broadcasting and restoring',
-    privacy: 'Data is encrypted from the phone to the TV box. The relay cannot read it.',
+    privacy: 'Data is encrypted from the phone to the TV box. The cloud server cannot read it.',
     unlink: 'Unlink the cloud',
     unlinkTitle: 'Unlink the cloud?',
     unlinkMessage:
@@ -123,18 +123,19 @@ export const site: Translation<typeof source> = {
   },
   errors: {
     link_code_invalid: 'This link code is incomplete. Copy the whole code and paste it again.',
-    relay_unreachable: "The relay cannot be reached. Check the mosque's internet.",
+    relay_unreachable: "The cloud server cannot be reached. Check the mosque's internet.",
     relay_host_key_changed:
-      "The relay's identity has changed. Ask your technician for a new link code.",
-    relay_access_denied: 'The relay refused this code. Ask your technician for a new link code.',
+      "The cloud server's identity has changed. Ask your technician for a new link code.",
+    relay_access_denied:
+      'The cloud server refused this code. Ask your technician for a new link code.',
     relay_port_unavailable:
-      'Phones cannot get through the relay. Ask your technician to check its port.',
+      'Phones cannot get through the cloud server. Ask your technician to check its port.',
     backup_not_found: 'No backup was found there. Check the location and the recovery key.',
     recovery_key_wrong: 'This recovery key does not open the backup. Use the newest sheet.',
     backup_damaged: 'This backup is damaged.',
     backup_too_new: 'This backup is from a newer Tabuh. Ask your technician to upgrade the TV box.',
     backup_failed: 'The backup could not be processed. Try again, or call your technician.',
-    backup_location_full: 'This location is full.',
+    backup_location_full: 'This location is full. Free some space, then try again.',
     usb_drive_absent: 'No USB drive named TABUH is plugged into the TV box.',
     restore_not_ready: 'This restore has expired. Cancel it and choose the backup again.',
     restore_during_broadcast: 'A broadcast is running. Restore after it ends.',

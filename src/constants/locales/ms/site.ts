@@ -136,7 +136,7 @@ export const site = {
     backup_too_new:
       'Sandaran ini daripada versi Tabuh yang lebih baharu. Minta juruteknik menaik taraf kotak TV.',
     backup_failed: 'Sandaran tidak dapat diproses. Cuba lagi, atau hubungi juruteknik.',
-    backup_location_full: 'Tempat simpanan ini sudah penuh.',
+    backup_location_full: 'Tempat simpanan ini penuh. Kosongkan ruang, kemudian cuba lagi.',
     usb_drive_absent: 'Tiada pemacu USB bernama TABUH pada kotak TV.',
     restore_not_ready: 'Pemulihan ini sudah tamat tempoh. Batalkannya dan pilih sandaran semula.',
     restore_during_broadcast: 'Siaran sedang berlangsung. Pulihkan selepas ia tamat.',
