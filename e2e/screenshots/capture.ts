@@ -57,6 +57,15 @@ function measureHiddenHeight(): number {
   return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
 }
 
+/** Makes the viewport as tall as the screen. Returns false if its height did not change. */
+async function growViewport(page: Page): Promise<boolean> {
+  const { width, height } = page.viewportSize()!;
+  const hiddenHeight = await page.evaluate(measureHiddenHeight);
+  const fullHeight = Math.min(height + hiddenHeight, MAX_FULL_PAGE_HEIGHT);
+  await page.setViewportSize({ width, height: fullHeight });
+  return fullHeight !== height;
+}
+
 /** Writes screenshots/<name>.png until two captures in a row are equal. */
 async function captureUntilStable(page: Page, name: string): Promise<void> {
   const options = {
@@ -86,14 +95,10 @@ export async function saveScreenshot(
       0,
     );
   const viewport = page.viewportSize()!;
-  // Data that is still arriving would make the screen taller after it was measured.
+  if (isFullPage) await growViewport(page);
   await captureUntilStable(page, name);
-  const hiddenHeight = isFullPage ? await page.evaluate(measureHiddenHeight) : 0;
-  if (hiddenHeight > 0) {
-    const height = Math.min(viewport.height + hiddenHeight, MAX_FULL_PAGE_HEIGHT);
-    await page.setViewportSize({ ...viewport, height });
-    await captureUntilStable(page, name);
-  }
+  // Data that arrived meanwhile may have made the screen taller.
+  if (isFullPage && (await growViewport(page))) await captureUntilStable(page, name);
   if (viewport.width <= MAX_PHONE_WIDTH)
     expect.soft(await page.evaluate(findAccessibilityFaults), name).toEqual([]);
   if (isFullPage) await page.setViewportSize(viewport);

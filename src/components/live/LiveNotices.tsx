@@ -28,7 +28,7 @@ function EndNotice({ session }: { session: LiveSession }) {
   );
 }
 
-function IdleNotices({ studio }: { studio: Studio }) {
+export function IdleNotices({ studio }: { studio: Studio }) {
   const { t } = useTranslation();
   const { overview, overviewQuery, isOnline, isLocal } = studio;
   return (
@@ -71,7 +71,7 @@ function OtherPhoneNotice({ studio, session }: { studio: Studio; session: LiveSe
   );
 }
 
-function SessionNotices({ studio, session }: { studio: Studio; session: LiveSession }) {
+export function SessionNotices({ studio, session }: { studio: Studio; session: LiveSession }) {
   const { t } = useTranslation();
   const { mutate: extendBroadcast } = useBroadcastAction('extend');
   const { mutate: retryPlatform } = useBroadcastAction('retry-platform');
@@ -107,14 +107,5 @@ function SessionNotices({ studio, session }: { studio: Studio; session: LiveSess
         />
       )}
     </>
-  );
-}
-
-export function LiveNotices({ studio }: { studio: Studio }) {
-  const { session } = studio;
-  return session ? (
-    <SessionNotices studio={studio} session={session} />
-  ) : (
-    <IdleNotices studio={studio} />
   );
 }

@@ -18,7 +18,7 @@ import { BroadcastButtons } from './BroadcastButtons';
 import { CameraPreview } from './CameraPreview';
 import { DestinationChips } from './DestinationChips';
 import { LiveHeader } from './LiveHeader';
-import { LiveNotices } from './LiveNotices';
+import { IdleNotices, SessionNotices } from './LiveNotices';
 import { SoundCard } from './SoundCard';
 
 const SIDE_PANEL_WIDTH = 380;
@@ -35,11 +35,17 @@ function StudioLayout() {
     typedDetails ??
     kuliahDetails ?? { title: t('live.defaultTitle', { date }), speakerName: '' };
 
-  const header = <LiveHeader studio={studio} details={details} onEdit={setTypedDetails} />;
+  // Idle notices say why Start is disabled, so they must be visible without scrolling.
+  const header = (
+    <>
+      <LiveHeader studio={studio} details={details} onEdit={setTypedDetails} />
+      {!studio.session && <IdleNotices studio={studio} />}
+    </>
+  );
   const controls = (
     <>
       <DestinationChips studio={studio} />
-      <LiveNotices studio={studio} />
+      {studio.session && <SessionNotices studio={studio} session={studio.session} />}
       <SoundCard studio={studio} />
     </>
   );
