@@ -168,6 +168,19 @@ test('a typed address reconnects without a new join', async () => {
   expect(await screen.findByText('Connected')).toBeOnTheScreen();
 });
 
+test('a phone on the relay can type the new local address', async () => {
+  const box = createBox();
+  box.session.relayAddress = RELAY_ADDRESS;
+  const hosts = { [RELAY_ADDRESS]: BOX_FINGERPRINT, '192.168.1.77:8443': BOX_FINGERPRINT };
+  await renderApp(box, '/connection', { services: createServicesWithHosts(box, hosts) });
+
+  await pressButton('Change the TV box address');
+  await fillField('New TV box address', '192.168.1.77');
+  await pressButton('Connect');
+
+  expect(await screen.findByText('Connected')).toBeOnTheScreen();
+});
+
 test('a role change updates the tabs at once', async () => {
   const box = createBox();
   await renderApp(box, '/more');

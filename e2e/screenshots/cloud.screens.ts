@@ -18,7 +18,7 @@ for (const { name, options, t } of PHONE_VARIANTS) {
     await blockLocalAddress(phone, box);
 
     const screens = {
-      home: ['/', t('connection.status.cloud')],
+      home: ['/', t('users.secondAdmin')],
       connection: ['/connection', t('connection.explanation.cloud')],
       live: ['/live', t('live.needsSiteWifi')],
       backups: ['/backups', t('common.errors.local_only')],

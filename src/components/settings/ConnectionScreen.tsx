@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { formatFingerprint } from '@core/text/codes';
@@ -70,7 +71,12 @@ export function ConnectionScreen({ isRoot }: { isRoot?: boolean }) {
   const status = useConnectionStatus();
   const isOnline = useIsOnline();
   const enrollment = useSessionStore((session) => session.enrollment);
+  const [isEditingAddress, setIsEditingAddress] = useState(false);
   if (!enrollment) return null;
+
+  // Through the relay nothing is wrong, so the form waits until the user asks for it.
+  const showsAddressForm =
+    status === 'cloud' ? isEditingAddress : status === 'offline' || status === 'identityChanged';
   return (
     <Screen title={t('connection.title')} variant={isRoot ? 'root' : 'list'} hidesConnectionBanner>
       <Banner
@@ -97,8 +103,14 @@ export function ConnectionScreen({ isRoot }: { isRoot?: boolean }) {
           subtitle={t(enrollment.relayAddress ? 'connection.linked' : 'connection.notLinked')}
         />
       </Section>
-      {status !== 'local' && status !== 'connecting' && (
-        <AddressForm fingerprint={enrollment.fingerprint} />
+      {showsAddressForm && <AddressForm fingerprint={enrollment.fingerprint} />}
+      {status === 'cloud' && !isEditingAddress && (
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label={t('connection.changeAddress')}
+          onPress={() => setIsEditingAddress(true)}
+        />
       )}
       <Button
         variant="secondary"

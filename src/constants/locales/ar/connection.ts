@@ -24,6 +24,7 @@ export const connection: Translation<typeof source> = {
   cloudLink: 'الربط السحابي',
   linked: 'مربوط. يمكن الإدارة من أي مكان.',
   notLinked: 'غير مربوط',
+  changeAddress: 'تغيير عنوان جهاز الشاشة',
   newAddress: 'العنوان الجديد لجهاز الشاشة',
   newAddressHint: 'إن غيّر الموجّه عنوانه. لا حاجة إلى الانضمام من جديد.',
   addressExample: 'مثال: 192.168.1.20:8443',

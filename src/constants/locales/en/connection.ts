@@ -25,6 +25,7 @@ export const connection: Translation<typeof source> = {
   cloudLink: 'Cloud link',
   linked: 'Linked. You can manage it from anywhere.',
   notLinked: 'Not linked',
+  changeAddress: 'Change the TV box address',
   newAddress: 'New TV box address',
   newAddressHint: 'If the router has changed its address. There is no need to join again.',
   addressExample: 'For example: 192.168.1.20:8443',

@@ -22,6 +22,7 @@ export const connection = {
   cloudLink: 'Pautan awan',
   linked: 'Dipautkan. Boleh diurus dari luar.',
   notLinked: 'Belum dipautkan',
+  changeAddress: 'Tukar alamat kotak TV',
   newAddress: 'Alamat baharu kotak TV',
   newAddressHint: 'Isi jika alamat kotak TV sudah bertukar. Tidak perlu menyertai semula.',
   addressExample: 'Contoh: 192.168.1.20:8443',
