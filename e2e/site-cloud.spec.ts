@@ -1,4 +1,3 @@
-
 import { createBoxApi } from '../dev/box/api';
 import { postAnnouncement } from './support/announcements';
 import { expect } from './support/fixtures';

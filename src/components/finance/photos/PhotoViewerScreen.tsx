@@ -26,7 +26,7 @@ export function PhotoViewerScreen() {
     <ColorSchemeOverride value="dark">
       <ScreenFrame>
         <Row style={styles.bar}>
-          <Text role="heading" variant="headline">
+          <Text role="heading" variant="headline" style={styles.title}>
             {t('finance.photos.position', { number: index + 1, total: photoKeys.length })}
           </Text>
           <Button
@@ -68,6 +68,7 @@ export function PhotoViewerScreen() {
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   bar: {
     justifyContent: 'space-between',
     paddingHorizontal: spacing.lg,

@@ -103,7 +103,7 @@ export const finance = {
     camera: 'Kamera',
     gallery: 'Galeri',
     numbered: 'Gambar %{number}',
-    position: 'Gambar %{number} daripada %{total}',
+    position: 'Gambar %{number} / %{total}',
     previous: 'Sebelum',
     next: 'Seterusnya',
     zoom: 'Besarkan atau kecilkan',
