@@ -73,6 +73,12 @@ test('the first fund is added with its opening balance', async () => {
   );
 });
 
+test('a link to a deleted fund says that it no longer exists', async () => {
+  await renderApp(createFinanceBox('Treasurer').box, '/funds/deleted');
+
+  expect(await screen.findByText(/This no longer exists/)).toBeOnTheScreen();
+});
+
 test('an opening balance in a closed month says why it cannot change', async () => {
   const { box, overview } = createFinanceBox('Treasurer');
   overview.funds[0]!.openingDate = `${CLOSED_MONTH}-01`;

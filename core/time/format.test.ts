@@ -10,6 +10,10 @@ test.each([
   expect(formatDate('2027-01-10', 'full', language)).toBe(expected);
 });
 
+test.each(['dayMonth', 'monthYear'] as const)('August is Ogos in the Malay style %s', (style) => {
+  expect(formatDate('2027-08-31', style, 'ms').split(' ')).toContain('Ogos');
+});
+
 test.each([
   ['06:11', '6:11 pagi'],
   ['12:00', '12:00 tengah hari'],

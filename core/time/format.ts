@@ -27,7 +27,11 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 export function formatDate(date: string, style: DateStyle, language: Language): string {
   const pattern = DATE_PATTERNS[style];
   const localPattern = language === 'ar' ? pattern.replace(',', '') : pattern;
-  return format(parseISO(date), localPattern, { locale: LOCALES[language] });
+  // date-fns shortens the Malay name of August to "Ogo", but calendars write it in full.
+  return format(parseISO(date), localPattern, { locale: LOCALES[language] }).replace(
+    /Ogo\b/,
+    'Ogos',
+  );
 }
 
 /** Formats 'HH:mm' as '4:46', or as '16:46' when is24Hour is set. */

@@ -1,15 +1,14 @@
 import { type PropsWithChildren, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import type { Choice } from '@/components/ui/ChoiceChips';
 import { ChoiceList } from '@/components/ui/ChoiceList';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { type QueryState, QueryView } from '@/components/ui/QueryView';
 import { Hint } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useApiMutation } from '@/hooks/useApi';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeError } from '@/lib/i18n';
 
@@ -36,7 +35,6 @@ interface SearchPickerSheetProps<Item> extends PickerProps {
 /** Picks a record by name, or creates one from the search text. */
 export function SearchPickerSheet<Item>(props: SearchPickerSheetProps<Item>) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
   const name = searchText.trim();
 
@@ -67,11 +65,10 @@ export function SearchPickerSheet<Item>(props: SearchPickerSheetProps<Item>) {
         )}
         {matches.length > MAX_CHOICE_COUNT && <Hint>{t('kuliah.picker.searchForMore')}</Hint>}
         {isNewName && (
-          <Button
+          <OnlineButton
             variant="secondary"
             icon="add"
             label={t('kuliah.picker.create', { name })}
-            isDisabled={!isOnline}
             isLoading={creation.isPending}
             onPress={creation.mutate}
           />

@@ -1,8 +1,8 @@
 import type { Schemas } from '@core/api/types';
 
-import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow, SwitchRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Section } from '@/components/ui/Section';
 import type { Tone } from '@/constants/colors';
 import { useIsOnline } from '@/hooks/useConnection';
@@ -60,11 +60,10 @@ export function AutoUpdateSection({ isEnabled }: { isEnabled: boolean }) {
           subtitle={t(`prayer.update.outcomes.${outcome}`)}
         />
       ))}
-      <Button
+      <OnlineButton
         variant="plain"
         icon="refresh"
         label={t(isChecking ? 'prayer.update.checking' : 'prayer.update.checkNow')}
-        isDisabled={!isOnline}
         isLoading={isChecking}
         onPress={requestUpdate.mutate}
       />

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { ListSkeleton } from '@/components/ui/Skeleton';
@@ -61,18 +61,17 @@ export function ImportFileScreen() {
 
   const footer =
     file && preview.data?.isValid ? (
-      <Button
+      <OnlineButton
         icon="checkmark"
         label={t('prayer.file.save')}
-        isDisabled={!isOnline}
         isLoading={importFile.isPending}
         onPress={() => importFile.mutate({ file, year }, { onSuccess: finishImport })}
       />
     ) : (
-      <Button
+      <OnlineButton
         icon="folder-open"
         label={t(file ? 'prayer.file.pickAnother' : 'prayer.file.pick')}
-        isDisabled={!isOnline || preview.isPending}
+        isDisabled={preview.isPending}
         onPress={pickFile}
       />
     );

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { RecordListScreen } from '@/components/records/RecordListScreen';
-import { Button } from '@/components/ui/Button';
-import { useIsOnline } from '@/hooks/useConnection';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { type PrayerImport, usePrayerImports } from '@/hooks/usePrayerImports';
 import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -14,7 +13,6 @@ import { ImportRow } from './ImportRow';
 
 export function ImportHistoryScreen() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const query = usePrayerImports();
   const schedule = usePrayerSchedule().data;
   const [notesItem, setNotesItem] = useState<PrayerImport>();
@@ -37,11 +35,10 @@ export function ImportHistoryScreen() {
       {schedule && !schedule.isInternational && (
         <AutoUpdateSection isEnabled={schedule.settings.autoUpdate} />
       )}
-      <Button
+      <OnlineButton
         variant="secondary"
         icon="cloud-upload-outline"
         label={t('prayer.file.title')}
-        isDisabled={!isOnline}
         onPress={() => router.push('/prayer/import')}
       />
     </>

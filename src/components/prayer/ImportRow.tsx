@@ -1,7 +1,6 @@
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { ControlRow } from '@/components/ui/ControlRow';
-import { useIsOnline } from '@/hooks/useConnection';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { useTimeContext } from '@/hooks/useNow';
 import { type PrayerImport, useUndoPrayerImport } from '@/hooks/usePrayerImports';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -21,7 +20,6 @@ interface ImportRowProps {
 export function ImportRow({ item, isInForce, isOnlySource, onShowNotes }: ImportRowProps) {
   const { t } = useTranslation();
   const context = useTimeContext();
-  const isOnline = useIsOnline();
   const undo = useUndoPrayerImport();
   const { id, year, source, rows, undone, repairs, skippedDates, derivedFields } = item;
   const faultCount = repairs.length + skippedDates.length;
@@ -53,12 +51,11 @@ export function ImportRow({ item, isInForce, isOnlySource, onShowNotes }: Import
       {undone ? (
         <Badge label={t('prayer.fields.undone')} />
       ) : (
-        <Button
+        <OnlineButton
           isCompact
           variant="plain"
           icon="arrow-undo"
           label={t('common.undo')}
-          isDisabled={!isOnline}
           isLoading={undo.isPending}
           onPress={confirmAndUndo}
         />

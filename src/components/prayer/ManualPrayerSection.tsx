@@ -4,9 +4,9 @@ import { MANUAL_PRAYER_NAMES } from '@core/prayer/names';
 import type { ManualPrayer } from '@core/prayer/types';
 import { getScheduleStatus } from '@core/time/schedule';
 
-import { Button } from '@/components/ui/Button';
 import { ControlRow } from '@/components/ui/ControlRow';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Section } from '@/components/ui/Section';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useTimeContext } from '@/hooks/useNow';
@@ -32,11 +32,10 @@ export function ManualPrayerSection({ manualPrayers }: { manualPrayers: ManualPr
             title={MANUAL_PRAYER_NAMES[prayer.kind][language]}
             subtitle={describeSchedule(prayer, context)}
           >
-            <Button
+            <OnlineButton
               isCompact
               variant="plainDestructive"
               label={t(status === 'showing' ? 'prayer.manual.end' : 'common.delete')}
-              isDisabled={!isOnline}
               onPress={() => deletePrayer(prayer)}
             />
           </ControlRow>

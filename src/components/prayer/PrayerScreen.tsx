@@ -8,10 +8,10 @@ import { getSiteDate } from '@core/time/site-time';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useTrustedNow } from '@/hooks/useBoxClock';
-import { useIsOnline } from '@/hooks/useConnection';
 import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -25,7 +25,6 @@ import { SettingsLinks } from './SettingsLinks';
 function NoLocationState() {
   const { t } = useTranslation();
   const canManage = usePermission('managePrayer');
-  const isOnline = useIsOnline();
   return (
     <EmptyState
       icon="location"
@@ -33,9 +32,8 @@ function NoLocationState() {
       message={t(canManage ? 'prayer.expiry.chooseLocation' : 'prayer.expiry.tellAdmin')}
     >
       {canManage && (
-        <Button
+        <OnlineButton
           label={t('prayer.location.choose')}
-          isDisabled={!isOnline}
           onPress={() => router.push('/prayer/location')}
         />
       )}

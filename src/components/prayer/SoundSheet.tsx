@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
@@ -76,12 +77,11 @@ export function SoundSheet({ title, selectedId, usedIds, onSelect, onClose }: So
                 />
               </Touchable>
               {isUpload && !usedIds.includes(id) && (
-                <Button
+                <OnlineButton
                   isIconOnly
                   variant="plainDestructive"
                   icon="trash-outline"
                   label={t('prayer.sounds.delete', { name })}
-                  isDisabled={!isOnline}
                   onPress={() => deleteSound({ id })}
                 />
               )}
@@ -99,11 +99,10 @@ export function SoundSheet({ title, selectedId, usedIds, onSelect, onClose }: So
           );
         })}
       </Section>
-      <Button
+      <OnlineButton
         variant="secondary"
         icon="cloud-upload-outline"
         label={t('prayer.sounds.upload')}
-        isDisabled={!isOnline}
         isLoading={upload.isPending}
         onPress={pickAndUploadSound}
       />

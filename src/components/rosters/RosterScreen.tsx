@@ -10,9 +10,8 @@ import { addDays } from '@core/time/site-time';
 import { type ListSection, RecordListScreen } from '@/components/records/RecordListScreen';
 import { SlideOffBanner } from '@/components/records/SlideOffBanner';
 import { PeriodStepper } from '@/components/schedule/PeriodStepper';
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsOnline } from '@/hooks/useConnection';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { useCopyRosterWeek, useDeleteRosterSlot, useRosterWeek } from '@/hooks/useRosters';
 import { usePermission } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
@@ -29,7 +28,6 @@ export function RosterScreen() {
   const { t, language } = useTranslation();
   const today = useToday();
   const canEdit = usePermission('editContent');
-  const isOnline = useIsOnline();
   const copyWeek = useCopyRosterWeek();
   const [weekOffset, setWeekOffset] = useState(0);
   const weekStart = addDays(getWeekStart(today), weekOffset * DAYS_PER_WEEK);
@@ -65,12 +63,11 @@ export function RosterScreen() {
         onChange={setWeekOffset}
       />
       {canEdit && (
-        <Button
+        <OnlineButton
           isCompact
           variant="secondary"
           icon="copy-outline"
           label={t('schedule.rosters.copyWeek')}
-          isDisabled={!isOnline}
           isLoading={copyWeek.isPending}
           onPress={() => copyWeek.mutate(weekStart)}
         />

@@ -5,12 +5,11 @@ import Svg, { Polygon } from 'react-native-svg';
 import type { Schemas } from '@core/api/types';
 
 import { BoxImage } from '@/components/media/MediaImage';
-import { Button } from '@/components/ui/Button';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useMarkCorners } from '@/hooks/useTimetableImport';
 import { useTranslation } from '@/hooks/useTranslation';
 import { navigateBack } from '@/lib/navigation';
@@ -33,7 +32,6 @@ const INITIAL_CORNERS: Schemas['TimetablePoint'][] = [
 function CornerEditor({ timetable, pageIndex, image }: PageProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const isOnline = useIsOnline();
   const marking = useMarkCorners(timetable.id);
   const [corners, setCorners] = useState(INITIAL_CORNERS);
   const [area, setArea] = useState({ width: 0, height: 0 });
@@ -88,10 +86,9 @@ function CornerEditor({ timetable, pageIndex, image }: PageProps) {
           ))}
         </View>
       </View>
-      <Button
+      <OnlineButton
         icon="scan"
         label={t('timetable.corners.read')}
-        isDisabled={!isOnline}
         isLoading={marking.isPending}
         onPress={readPage}
       />

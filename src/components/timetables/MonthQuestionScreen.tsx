@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ChoiceList } from '@/components/ui/ChoiceList';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Screen } from '@/components/ui/Screen';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useUpdateImport } from '@/hooks/useTimetableImport';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { TimetableImport } from '@/lib/timetable';
@@ -14,14 +13,12 @@ import { useMonthChoices } from './useMonthChoices';
 
 export function MonthQuestionScreen({ timetable }: { timetable: TimetableImport }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const update = useUpdateImport(timetable.id);
   const choices = useMonthChoices(timetable);
   const [yearMonth, setYearMonth] = useState(timetable.suggestedYearMonth);
   const footer = (
-    <Button
+    <OnlineButton
       label={t('common.continue')}
-      isDisabled={!isOnline}
       isLoading={update.isPending}
       onPress={() => update.mutate({ yearMonth })}
     />

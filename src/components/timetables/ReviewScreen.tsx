@@ -7,18 +7,18 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '@core/api/types';
 
 import { GroupedRow } from '@/components/records/GroupedRow';
-import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListCell } from '@/components/ui/ListCell';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { ScreenFrame, useBottomPadding } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useColors } from '@/hooks/useColors';
 import { useIsOnline } from '@/hooks/useConnection';
+import { useColors } from '@/hooks/useColors';
 import { useSaveImport } from '@/hooks/useTimetableImport';
 import { useTranslation } from '@/hooks/useTranslation';
 import { countRows, needsAttention, type TimetableImport } from '@/lib/timetable';
@@ -38,7 +38,6 @@ interface ReviewScreenProps {
 
 function SaveFooter({ timetable, onSaved }: ReviewScreenProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const saving = useSaveImport(timetable.id);
   const { valid, uncertain, invalid, duplicate } = countRows(timetable.rows);
   const surface = { paddingBottom: useBottomPadding(), borderColor: useColors().divider };
@@ -69,10 +68,10 @@ function SaveFooter({ timetable, onSaved }: ReviewScreenProps) {
           {t(isAlreadySaved ? 'timetable.review.alreadySaved' : 'timetable.review.invalidHint')}
         </Text>
       )}
-      <Button
-        icon={isOnline ? 'checkmark' : 'lock-closed'}
+      <OnlineButton
+        icon="checkmark"
         label={valid > 0 ? t('timetable.review.save', { count: valid }) : t('common.save')}
-        isDisabled={!isOnline || valid === 0}
+        isDisabled={valid === 0}
         isLoading={saving.isPending}
         onPress={saveRows}
       />

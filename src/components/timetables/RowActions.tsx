@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import type { ButtonProps } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { useIsOnline } from '@/hooks/useConnection';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { usePutRow, useResolveClashes, useSetRowExclusion } from '@/hooks/useTimetableImport';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type TimetableRow, toRowFields, toRowFormInput } from '@/lib/timetable';
@@ -15,7 +15,6 @@ const INITIAL_TIME = '19:30';
 /** The one or two buttons that resolve a row's first problem. */
 export function RowActions({ importId, row }: { importId: string; row: TimetableRow }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const putRow = usePutRow(importId);
   const exclusion = useSetRowExclusion(importId);
   const resolution = useResolveClashes(importId);
@@ -70,7 +69,7 @@ export function RowActions({ importId, row }: { importId: string; row: Timetable
     <>
       <ButtonRow>
         {actions.map((action) => (
-          <Button key={action.label} isCompact isDisabled={!isOnline || isPending} {...action} />
+          <OnlineButton key={action.label} isCompact isDisabled={isPending} {...action} />
         ))}
       </ButtonRow>
       {isPickingTime && (

@@ -4,8 +4,8 @@ import type { Schemas } from '@core/api/types';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Screen } from '@/components/ui/Screen';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useTimetableImport } from '@/hooks/useTimetableImport';
 import { useTranslation } from '@/hooks/useTranslation';
 import { navigateBack } from '@/lib/navigation';
@@ -43,7 +43,6 @@ function ReadingScreen({ timetable }: { timetable: TimetableImport }) {
 
 function FailureScreen({ timetable }: { timetable: TimetableImport }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const failure = timetable.failure ?? 'reader_error';
   const canMarkCorners = failure === 'not_found';
   return (
@@ -54,10 +53,9 @@ function FailureScreen({ timetable }: { timetable: TimetableImport }) {
         message={t(`timetable.failures.${failure}.message`)}
       >
         {canMarkCorners && (
-          <Button
+          <OnlineButton
             icon="crop"
             label={t('timetable.corners.title')}
-            isDisabled={!isOnline}
             onPress={() => openCorners(timetable.id, 0)}
           />
         )}

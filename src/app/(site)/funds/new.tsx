@@ -1,1 +1,1 @@
-export { FundScreen as default } from '@/components/finance/funds/FundScreen';
+export { NewFundScreen as default } from '@/components/finance/funds/FundScreen';

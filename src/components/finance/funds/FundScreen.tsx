@@ -1,5 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -12,6 +10,7 @@ import { getYearMonth } from '@core/schedule/calendar';
 import { FormDateTimeRow, FormSwitchRow, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordLoader } from '@/components/records/RecordLoader';
+import { useListedRecord } from '@/components/records/useListedRecord';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Section } from '@/components/ui/Section';
 import {
@@ -22,12 +21,11 @@ import {
   useOverview,
   useSaveFund,
 } from '@/hooks/useFinance';
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createAmountSchema } from '@/lib/finance/amount-schema';
 import { createTextSchema } from '@/lib/validation';
-
-import { useToday } from '@/hooks/useToday';
 
 const COMMON_FUNDS = ['general', 'friday', 'building', 'orphans', 'funeral'] as const;
 
@@ -41,25 +39,30 @@ function createFundSchema(currency: Currency) {
   });
 }
 
-/** Edits the fund in the route's id, or creates one. */
-export function FundScreen() {
+export function NewFundScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id?: string }>();
   return (
     <RecordLoader title={t('finance.funds.title')} query={useOverview()}>
-      {(overview) => (
-        <FundForm overview={overview} fund={overview.funds.find((fund) => fund.id === id)} />
-      )}
+      {(overview) => <FundForm overview={overview} />}
     </RecordLoader>
   );
 }
 
-function FundForm({ overview, fund: currentFund }: { overview: Overview; fund?: Fund }) {
+export function EditFundScreen() {
+  const { t } = useTranslation();
+  const overview = useOverview();
+  const query = useListedRecord(overview, ({ funds }) => funds);
+  return (
+    <RecordLoader title={t('finance.funds.title')} query={query}>
+      {(fund) => overview.data && <FundForm overview={overview.data} fund={fund} />}
+    </RecordLoader>
+  );
+}
+
+function FundForm({ overview, fund }: { overview: Overview; fund?: Fund }) {
   const { t } = useTranslation();
   const currency = useCurrency();
   const today = useToday();
-  // Keeps the form an edit if another phone deletes the fund meanwhile.
-  const [fund] = useState(currentFund);
   const saveFund = useSaveFund(fund);
   const deleteFund = useDeleteFund();
   const form = useZodForm(createFundSchema(currency), {

@@ -1,13 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { z } from 'zod';
 
-import { ApiError } from '@core/api/client';
 import { fieldLimits } from '@core/api/generated/limits';
 
 import { FormSwitchRow, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordLoader } from '@/components/records/RecordLoader';
+import { useListedRecord } from '@/components/records/useListedRecord';
 import { ListRow } from '@/components/ui/ListRow';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Section } from '@/components/ui/Section';
@@ -111,19 +109,10 @@ function TvForm({ tv }: { tv: Tv }) {
 
 export function EditTvScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { data, error, refetch } = useTvs();
-  const listedTv = data?.items.find((item) => item.id === id);
-  // The form stays mounted after a removal, so that it can navigate back.
-  const [tv, setTv] = useState(listedTv);
-  if (listedTv && listedTv !== tv) setTv(listedTv);
-  const notFoundError = data ? new ApiError('not_found', `Tv ${id} does not exist.`) : null;
+  const query = useListedRecord(useTvs(), ({ items }) => items);
   return (
-    <RecordLoader
-      title={t('site.tvs.title')}
-      query={{ data: tv, error: error ?? notFoundError, refetch }}
-    >
-      {(loadedTv) => <TvForm tv={loadedTv} />}
+    <RecordLoader title={t('site.tvs.title')} query={query}>
+      {(tv) => <TvForm tv={tv} />}
     </RecordLoader>
   );
 }

@@ -107,7 +107,7 @@ export const siteBackups: Translation<typeof source> = {
     effects: 'What will happen',
     replaced: 'Content and finance are replaced',
     replacedDetail:
-      'Everything added after this backup is removed. Removed videos and recordings cannot be brought back.',
+      'Content and finance entries added after this backup are removed. Recordings stay, and newer videos are hidden from the TV.',
     kept: 'Users stay as they are',
     keptDetail: 'Roles, phones, TVs and the change log are kept as they are now.',
     takeover: 'This box takes over',

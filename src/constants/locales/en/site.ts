@@ -21,7 +21,7 @@ export const site: Translation<typeof source> = {
     paste: 'Paste',
     link: 'Link',
     anywhere: 'From anywhere',
-    anywhereList: 'Announcements, posters, kuliah, finance and the TV preview',
+    anywhereList: 'Announcements, posters, lectures, finance and the TV preview',
     localOnly: "Only on the mosque's Wi-Fi",
     localOnlyList: 'Joining, video uploads, broadcasting and restoring',
     privacy: 'Data is encrypted from the phone to the TV box. The cloud server cannot read it.',

@@ -104,7 +104,7 @@ export const siteBackups = {
     effects: 'Apa yang akan berlaku',
     replaced: 'Kandungan dan kewangan diganti',
     replacedDetail:
-      'Semua yang ditambah selepas sandaran ini dibuang. Video dan rakaman yang dibuang tidak boleh dikembalikan.',
+      'Kandungan dan rekod kewangan yang ditambah selepas sandaran ini dibuang. Rakaman kekal, dan video yang lebih baharu tidak dipaparkan di TV.',
     kept: 'Pengguna tidak berubah',
     keptDetail: 'Peranan, telefon, TV dan log perubahan kekal seperti sekarang.',
     takeover: 'Kotak ini mengambil alih',
