@@ -9,3 +9,11 @@ export function createBoxApi(box: RunningBox, caller: Schemas['Role'] | 'Display
   const httpClient = createHttpClient(box.proxyUrl, token);
   return createApiClient(() => httpClient);
 }
+
+/** The body of an upload. The box detects a file's type from its content, not from its name. */
+export function buildUploadForm(content: Buffer, fields: Record<string, string> = {}): FormData {
+  const form = new FormData();
+  form.set('file', new Blob([new Uint8Array(content)]), 'upload');
+  for (const [name, value] of Object.entries(fields)) form.set(name, value);
+  return form;
+}

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ApiError, createHttpClient } from '@core/api/client';
 
-import { createBoxApi } from '../../dev/box/api';
+import { buildUploadForm, createBoxApi } from '../../dev/box/api';
 import type { RunningBox } from '../../dev/box/box';
 import { postAnnouncement } from '../../e2e/support/announcements';
 import { createImageFile, createVideoFile, type TestFile } from '../../e2e/support/media';
@@ -18,16 +18,6 @@ export interface AcknowledgedWrite {
 const WRITE_INTERVAL_MS = 100;
 const JOB_INTERVAL_MS = 4_000;
 
-function buildForm(
-  { name, buffer }: Pick<TestFile, 'name' | 'buffer'>,
-  fields: Record<string, string> = {},
-): FormData {
-  const form = new FormData();
-  form.set('file', new Blob([new Uint8Array(buffer)]), name);
-  for (const [fieldName, value] of Object.entries(fields)) form.set(fieldName, value);
-  return form;
-}
-
 export async function startWorkload(box: RunningBox) {
   const api = createBoxApi(box, 'Admin');
   const http = createHttpClient(box.proxyUrl, box.deviceTokens.Admin);
@@ -35,13 +25,10 @@ export async function startWorkload(box: RunningBox) {
   const [fund] = (await api.get('/funds')).items;
   const today = new Date().toISOString().slice(0, 10);
   const year = today.slice(0, 4);
-  const prayerFile = {
-    name: 'times.csv',
-    buffer: Buffer.from((await http.get(`/prayer/template?year=${year}`)).data),
-  };
+  const prayerFile = Buffer.from((await http.get(`/prayer/template?year=${year}`)).data);
 
   const uploadMedia = async (purpose: string, file: TestFile): Promise<string> =>
-    (await http.post(`/media?purpose=${purpose}`, buildForm(file))).data.id;
+    (await http.post(`/media?purpose=${purpose}`, buildUploadForm(file.buffer))).data.id;
 
   const writers: [intervalMs: number, write: () => Promise<AcknowledgedWrite>][] = [
     [
@@ -79,7 +66,7 @@ export async function startWorkload(box: RunningBox) {
       JOB_INTERVAL_MS,
       async () => ({
         table: 'prayer_import',
-        id: (await http.post('/prayer/imports', buildForm(prayerFile, { year }))).data.id,
+        id: (await http.post('/prayer/imports', buildUploadForm(prayerFile, { year }))).data.id,
       }),
     ],
   ];
