@@ -1,5 +1,7 @@
 """The application factories."""
 
+from functools import cache
+
 from flask import Flask
 from sqlalchemy.orm import configure_mappers
 
@@ -16,6 +18,7 @@ from tabuh.realtime.connections import init_sockets
 from tabuh.settings import Settings
 
 
+@cache
 def import_application() -> None:
     """Load the code of every domain, without opening a connection or starting a thread."""
     for kind in ("models", "handlers", "tasks", "routes", "commands"):
