@@ -38,7 +38,9 @@ test('a failed location names its cause', async () => {
   });
   await renderApp(box, '/backups');
 
-  expect(await screen.findByText(/^This location is full/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This location is full. Free some space, then try again.'),
+  ).toBeOnTheScreen();
 });
 
 test('Home warns when no recent copy is off the box', async () => {
